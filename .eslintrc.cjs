@@ -1,0 +1,62 @@
+const tooling = ['./dev', './test', './bench'];
+const forbid = (...patterns) => ({'no-restricted-imports': ['error', {patterns}]});
+const tests = ['*.test.ts'];
+
+module.exports = {
+  root: true,
+  extends: ['@react-native'],
+  plugins: ['import'],
+  ignorePatterns: ['android', 'ios', 'dist', 'test-results'],
+  settings: {
+    'import/resolver': {node: {extensions: ['.ts', '.tsx', '.js']}},
+    'import/extensions': ['.ts', '.tsx'],
+    'import/parsers': {'@typescript-eslint/parser': ['.ts', '.tsx']},
+  },
+  rules: {
+    'no-void': ['error', {allowAsStatement: true}],
+    'import/no-cycle': ['error', {ignoreExternal: true}],
+    'import/no-duplicates': 'error',
+  },
+  overrides: [
+    {files: ['*.ts', '*.tsx'], rules: {'@typescript-eslint/no-explicit-any': 'error'}},
+    {files: ['*.cjs'], env: {node: true}},
+    {
+      // Imports run one way: app → core ← server, and nothing that ships reaches the tooling.
+      files: ['App.tsx', 'index.js', 'src/**', 'core/**', 'server/**'],
+      excludedFiles: tests,
+      rules: {
+        'import/no-restricted-paths': [
+          'error',
+          {
+            zones: [
+              {target: ['./App.tsx', './index.js', './src'], from: ['./server', ...tooling]},
+              {target: './server', from: ['./src', ...tooling]},
+              {target: './core', from: ['./src', './server', ...tooling]},
+              {target: './src/components', from: './src/screens'},
+              {target: './src/store', from: ['./src/screens', './src/components']},
+              {
+                target: './src/services',
+                from: ['./src/screens', './src/components', './src/store'],
+              },
+            ],
+          },
+        ],
+      },
+    },
+    {
+      files: ['App.tsx', '{src,core,server}/**/*.{ts,tsx}'],
+      excludedFiles: tests,
+      rules: {'@typescript-eslint/explicit-module-boundary-types': 'error'},
+    },
+    {
+      files: ['App.tsx', 'src/**'],
+      excludedFiles: tests,
+      rules: forbid('@choba/server/*', 'node:*'),
+    },
+    {
+      files: ['core/**'],
+      excludedFiles: tests,
+      rules: forbid('@choba/*', 'node:*', 'react', 'react-*', 'pg', 'axios'),
+    },
+  ],
+};

@@ -1,0 +1,23 @@
+export const LANGUAGES = ['ja', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** Words for a user. Both languages travel together, so neither can go missing. */
+export type Text = Readonly<Record<Language, string>>;
+
+export function text(ja: string, en: string): Text {
+  return {ja, en};
+}
+
+/** Folds width, case, kana type and spacing, so that ｱﾏｿﾞﾝ, アマゾン and あまぞん compare equal. */
+export function searchKey(words: string): string {
+  return (
+    words
+      // Some banks print voicing marks as characters of their own (ト゛).
+      .replace(/\u309b/g, '\u3099')
+      .replace(/\u309c/g, '\u309a')
+      .normalize('NFKC')
+      .toLowerCase()
+      .replace(/[ぁ-ゖ]/g, kana => String.fromCharCode(kana.charCodeAt(0) + 0x60))
+      .replace(/\s+/g, '')
+  );
+}

@@ -1,0 +1,3 @@
+import {runSubcommand} from '../subcommands';
+
+await runSubcommand('inspect', new URL('./commands/', import.meta.url));

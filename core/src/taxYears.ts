@@ -22,6 +22,11 @@ export const UNSUPPORTED_YEAR: Text = text(
   `Choba covers the tax years ${FIRST_YEAR} to ${LAST_YEAR}`,
 );
 
+export const OUTSIDE_YEAR: Text = text(
+  '年分の期間内の日付にしてください',
+  'The date must fall inside the tax year',
+);
+
 export function isTaxYear(year: number): year is TaxYear {
   return TAX_YEARS.includes(year as TaxYear);
 }

@@ -1,0 +1,35 @@
+import type {LedgerAccount} from '../records/account';
+import {text} from '../text';
+import {BUILT_IN_ACCOUNTS, type BuiltInAccount, type BuiltInId} from './builtInAccounts';
+
+export type Account = BuiltInAccount & {
+  id: string;
+  builtIn: boolean;
+  archived: boolean;
+  /** The built-in account that it counts as: itself, or the parent of one that the user added. */
+  role: BuiltInId;
+};
+
+/** The built-in accounts and the user's own, in the order of the statements. */
+export type Chart = {accounts: readonly Account[]; get(id: string): Account};
+
+export function chartOf(own: readonly LedgerAccount[]): Chart {
+  const accounts = (Object.keys(BUILT_IN_ACCOUNTS) as BuiltInId[]).flatMap((role): Account[] => {
+    const parent = {...BUILT_IN_ACCOUNTS[role], id: role, role, builtIn: true, archived: false};
+    const children = own
+      .filter(account => account.parentId === role)
+      .map(account => ({...parent, ...account, name: text(account.name, account.name)}));
+    return [parent, ...children];
+  });
+  const byId = new Map(accounts.map(account => [account.id, account]));
+  return {
+    accounts,
+    get(id) {
+      const account = byId.get(id);
+      if (!account) {
+        throw new Error('An entry refers to an account that is not in the chart');
+      }
+      return account;
+    },
+  };
+}

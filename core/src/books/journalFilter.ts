@@ -1,0 +1,22 @@
+import type {IsoDate} from '../dates';
+import type {JournalEntry, TaxRate} from '../records/entry';
+import type {AccountKind} from './builtInAccounts';
+
+/** What the Journal shows of a year. An entry must meet every part that is given. */
+export type JournalFilter = {
+  /** It has a line in one of these accounts… */
+  accountIds?: readonly string[];
+  /** …of this kind… */
+  accountKind?: AccountKind;
+  /** …with this tax treatment. */
+  taxRate?: TaxRate;
+  status?: JournalEntry['status'];
+  /** 1 to 12. */
+  month?: number;
+  from?: IsoDate;
+  to?: IsoDate;
+  text?: string;
+  counterparty?: string;
+  minYen?: number;
+  maxYen?: number;
+};

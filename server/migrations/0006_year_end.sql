@@ -1,0 +1,14 @@
+-- Up Migration
+CREATE TABLE fixed_assets (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  id text COLLATE "C" NOT NULL,
+  PRIMARY KEY (user_id, id)
+);
+
+CREATE TABLE year_ends (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  id text COLLATE "C" NOT NULL,
+  tax_year integer NOT NULL,
+  PRIMARY KEY (user_id, id),
+  FOREIGN KEY (user_id, tax_year) REFERENCES tax_profiles (user_id, tax_year) ON DELETE CASCADE
+);

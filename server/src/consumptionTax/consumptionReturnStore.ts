@@ -1,0 +1,3 @@
+import {yearStore} from '../profiles/yearStore';
+
+export const consumptionReturnStore = yearStore('consumptionReturns', 'consumption_returns');

@@ -1,0 +1,3 @@
+import {yearStore} from '../profiles/yearStore';
+
+export const deductionItemStore = yearStore('deductionItems', 'deduction_items');

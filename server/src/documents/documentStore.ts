@@ -1,0 +1,42 @@
+import type {RecordOf} from '@choba/core/api/collections';
+import {deductionItemStore} from '../deductions/deductionItemStore';
+import {entryStore} from '../journal/entryStore';
+import {slipStore} from '../returns/stores';
+import {enqueue} from '../support/jobs';
+import {tableStore} from '../sync/tableStore';
+import {putRecords, type RecordStore, type Write} from '../sync/write';
+
+const table = tableStore('documents', 'documents');
+
+async function unlink<C extends 'entries' | 'deductionItems' | 'slips'>(
+  write: Write,
+  store: RecordStore<C>,
+  tableName: string,
+  documentIds: readonly string[],
+): Promise<void> {
+  const linked = await write.sql.rows<{id: string}>(
+    `SELECT id FROM ${tableName} WHERE user_id = $1 AND document_id = ANY($2)`,
+    [write.userId, documentIds],
+  );
+  const records = await store.read(
+    write,
+    linked.map(row => row.id),
+  );
+  await putRecords(
+    write,
+    store,
+    records.map((record): RecordOf<C> => ({...record, documentId: null})),
+  );
+}
+
+export const documentStore: RecordStore<'documents'> = {
+  ...table,
+  async erase(write, ids) {
+    await unlink(write, entryStore, 'journal_entries', ids);
+    await unlink(write, deductionItemStore, 'deduction_items', ids);
+    await unlink(write, slipStore, 'withholding_slips', ids);
+    await table.erase(write, ids);
+    // A job, so that the files go only if this commits, and go even if the process then dies.
+    await enqueue(write.sql, 'removeDocumentFiles', {userId: write.userId, ids});
+  },
+};

@@ -1,0 +1,36 @@
+import {pipeline} from 'node:stream/promises';
+import {uploadSchema} from '@choba/core/records/document';
+import {parse, recordId} from '@choba/core/validation';
+import {callerOf} from '../auth/caller';
+import type {Feature} from '../feature';
+import {notFound} from '../http/errors';
+import {receiveUpload} from '../http/upload';
+import {storageKey} from '../support/fileStore';
+import {addDocument} from './addDocument';
+import {documentStore} from './documentStore';
+
+export const documents: Feature = {
+  routes(router, services) {
+    router.post('/documents', async (req, res) => {
+      const upload = await receiveUpload(req, res, uploadSchema);
+      res.status(201).json(await addDocument(services, callerOf(res).userId, upload));
+    });
+
+    router.get('/documents/:id/file', async (req, res) => {
+      const {userId} = callerOf(res);
+      const id = parse(recordId, req.params.id);
+      const [document] = await documentStore.read({sql: services.db, userId}, [id]);
+      if (!document) {
+        throw notFound();
+      }
+      res.attachment(document.fileName).type(document.mime);
+      await pipeline(services.files.stream(storageKey(userId, id)), res);
+    });
+  },
+
+  tasks: {
+    async removeDocumentFiles({files}, {userId, ids}: {userId: string; ids: string[]}) {
+      await Promise.all(ids.map(id => files.remove(storageKey(userId, id))));
+    },
+  },
+};

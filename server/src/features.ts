@@ -1,0 +1,31 @@
+import {account} from './account/feature';
+import {auth} from './auth/feature';
+import {books} from './books/feature';
+import {connections} from './connections/feature';
+import {consent} from './consent/feature';
+import {documents} from './documents/feature';
+import type {Feature} from './feature';
+import {filing} from './filing/feature';
+import {forms} from './forms/feature';
+import {health} from './http/health';
+import {imports} from './imports/feature';
+import {portal} from './portal/feature';
+import {returns} from './returns/feature';
+import {sync} from './sync/feature';
+
+/** `sync` is last because its general record routes yield to a feature's own. */
+export const FEATURES: readonly Feature[] = [
+  health,
+  auth,
+  consent,
+  account,
+  books,
+  documents,
+  connections,
+  imports,
+  portal,
+  returns,
+  forms,
+  filing,
+  sync,
+];

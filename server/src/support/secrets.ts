@@ -1,0 +1,41 @@
+import {createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes} from 'node:crypto';
+
+export type Secrets = {
+  tokenKey: Uint8Array;
+  /** A keyed hash, for matching a value without storing it. */
+  digest(...parts: string[]): string;
+  /** Encrypts for storage. The result opens only for the same `userId`. */
+  seal(userId: string, plain: Uint8Array | string): Buffer;
+  open(userId: string, sealed: Buffer): Buffer;
+};
+
+const CIPHER = 'aes-256-gcm';
+const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+
+function deriveKey(secret: string, use: string): Uint8Array {
+  return new Uint8Array(hkdfSync('sha256', secret, 'choba', use, 32));
+}
+
+/** Changing `tokenSecret` signs everyone out. Changing `dataSecret` makes sealed data unreadable. */
+export function createSecrets(tokenSecret: string, dataSecret: string): Secrets {
+  const digestKey = deriveKey(tokenSecret, 'digest');
+  const sealKey = deriveKey(dataSecret, 'seal');
+  return {
+    tokenKey: deriveKey(tokenSecret, 'token'),
+    digest: (...parts) =>
+      createHmac('sha256', digestKey).update(JSON.stringify(parts)).digest('base64url'),
+    seal(userId, plain) {
+      const nonce = randomBytes(NONCE_BYTES);
+      const cipher = createCipheriv(CIPHER, sealKey, nonce).setAAD(Buffer.from(userId));
+      return Buffer.concat([nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag()]);
+    },
+    open(userId, sealed) {
+      const decipher = createDecipheriv(CIPHER, sealKey, sealed.subarray(0, NONCE_BYTES))
+        .setAAD(Buffer.from(userId))
+        .setAuthTag(sealed.subarray(-TAG_BYTES));
+      const body = sealed.subarray(NONCE_BYTES, -TAG_BYTES);
+      return Buffer.concat([decipher.update(body), decipher.final()]);
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import type {Collection} from '@choba/core/api/collections';
+import {type Change, type ChangePage, NEW_RECORD, type Stamp} from '@choba/core/api/sync';
+import {groupBy} from '@choba/core/lists';
+import {STORES} from './stores';
+import type {Scope} from './write';
+
+type VersionRow = Stamp & {collection: Collection; id: string};
+
+const VERSIONS = `SELECT collection, id, version, updated_at AS "updatedAt"
+  FROM record_versions WHERE user_id = $1`;
+
+async function withContent(scope: Scope, rows: VersionRow[]): Promise<Change[]> {
+  const contents = new Map<string, object>();
+  for (const [collection, group] of groupBy(rows, row => row.collection)) {
+    const ids = group.map(row => row.id);
+    for (const record of await STORES[collection].read(scope, ids)) {
+      contents.set(`${collection}/${record.id}`, record);
+    }
+  }
+  return rows.map(({collection, id, version, updatedAt}) => {
+    const content = contents.get(`${collection}/${id}`);
+    const record = content ? ({...content, version, updatedAt} as Change['record']) : null;
+    return {collection, id, version, record};
+  });
+}
+
+/** Needs a snapshot, so that each record's content is that of its version. */
+export async function changesAfter(
+  scope: Scope,
+  after: number,
+  limit: number,
+): Promise<ChangePage> {
+  const {sql, userId} = scope;
+  const rows = await sql.rows<VersionRow>(
+    `${VERSIONS} AND version > $2 ORDER BY version LIMIT $3`,
+    [userId, after, limit],
+  );
+  const cursor = rows.at(-1)?.version ?? after;
+  const [rest] = await sql.rows<Pick<ChangePage, 'remaining' | 'gaps'>>(
+    `SELECT version_gaps AS gaps,
+       (SELECT count(*) FROM record_versions WHERE user_id = $1 AND version > $2) AS remaining
+     FROM users WHERE id = $1`,
+    [userId, cursor],
+  );
+  return {changes: await withContent(scope, rows), cursor, remaining: 0, gaps: [], ...rest};
+}
+
+export async function currentState(
+  scope: Scope,
+  collection: Collection,
+  id: string,
+): Promise<Change> {
+  const rows = await scope.sql.rows<VersionRow>(`${VERSIONS} AND collection = $2 AND id = $3`, [
+    scope.userId,
+    collection,
+    id,
+  ]);
+  const [change] = await withContent(scope, rows);
+  return change ?? {collection, id, version: NEW_RECORD, record: null};
+}
+
+/** A page of one collection in id order. */
+export async function recordsAfter(
+  scope: Scope,
+  collection: Collection,
+  afterId: string,
+  limit: number,
+): Promise<Change['record'][]> {
+  const rows = await scope.sql.rows<VersionRow>(
+    `${VERSIONS} AND collection = $2 AND id > $3 AND NOT deleted ORDER BY id LIMIT $4`,
+    [scope.userId, collection, afterId, limit],
+  );
+  return (await withContent(scope, rows)).map(change => change.record);
+}

@@ -1,0 +1,41 @@
+import {type Collection, COLLECTIONS, type RecordOf} from '@choba/core/api/collections';
+import type {RecordStore} from './write';
+
+const snakeCase = (name: string) => name.replace(/[A-Z]/g, capital => `_${capital.toLowerCase()}`);
+
+/**
+ * The SQL of a collection that has one row per record and one column per field, named in snake
+ * case; a nested field is a `jsonb` column. `elsewhere` names fields that the table leaves out.
+ */
+export function tableStore<C extends Collection>(
+  collection: C,
+  table: string,
+  elsewhere: readonly string[] = [],
+): RecordStore<C> {
+  const fields = Object.keys(COLLECTIONS[collection].schema.shape)
+    .filter(field => !elsewhere.includes(field))
+    .map(field => ({field: field as keyof RecordOf<C> & string, column: snakeCase(field)}));
+  const columns = fields.map(({column}) => `"${column}"`);
+  const select = `SELECT ${fields.map(({field, column}) => `"${column}" AS "${field}"`)}
+    FROM ${table} WHERE user_id = $1`;
+  const upsert = `INSERT INTO ${table} (user_id, ${columns})
+    SELECT $1, ${columns} FROM json_populate_recordset(NULL::${table}, $2)
+    ON CONFLICT (user_id, id) DO UPDATE SET ${columns.map(column => `${column} = excluded.${column}`)}`;
+  const asRow = (record: RecordOf<C>) =>
+    Object.fromEntries(fields.map(({field, column}) => [column, record[field]]));
+
+  return {
+    collection,
+    read: ({sql, userId}, ids) => sql.rows(`${select} AND id = ANY($2)`, [userId, ids]),
+    list: ({sql, userId}, taxYear) =>
+      taxYear === undefined
+        ? sql.rows(`${select} ORDER BY id`, [userId])
+        : sql.rows(`${select} AND tax_year = $2 ORDER BY id`, [userId, taxYear]),
+    async upsert({sql, userId}, records) {
+      await sql.rows(upsert, [userId, JSON.stringify(records.map(asRow))]);
+    },
+    async erase({sql, userId}, ids) {
+      await sql.rows(`DELETE FROM ${table} WHERE user_id = $1 AND id = ANY($2)`, [userId, ids]);
+    },
+  };
+}

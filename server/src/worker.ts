@@ -1,0 +1,31 @@
+import {parseCrontab, run, type Runner, type TaskList} from 'graphile-worker';
+import {FEATURES} from './features';
+import type {Services} from './services';
+import {jobLogger} from './support/log';
+
+const CONCURRENT_JOBS = 4;
+
+export function taskList(services: Services): TaskList {
+  const tasks = FEATURES.flatMap(feature => Object.entries(feature.tasks ?? {}));
+  return Object.fromEntries(
+    tasks.map(([name, task]) => [
+      name,
+      (payload: unknown) =>
+        task(services, payload as never).catch((err: unknown) => {
+          services.log.error({err, task: name}, 'job failed');
+          throw err;
+        }),
+    ]),
+  );
+}
+
+export function startWorker(services: Services): Promise<Runner> {
+  return run({
+    pgPool: services.db.pool,
+    concurrency: CONCURRENT_JOBS,
+    noHandleSignals: true,
+    logger: jobLogger(services.log),
+    taskList: taskList(services),
+    parsedCronItems: parseCrontab(FEATURES.flatMap(feature => feature.schedule ?? []).join('\n')),
+  });
+}

@@ -70,6 +70,7 @@ export const BUILT_IN_ACCOUNTS = {
   salesReturns: revenue('402', text('売上値引・返品', 'Sales returns'), text('売上の値引きや返品', 'Discounts and returns on sales'), 10),
   ownUse: revenue('403', text('家事消費', 'Goods for own use'), text('商品を自分や家族で使った分', 'Stock that you or your family used'), 10),
   otherIncome: revenue('404', text('雑収入', 'Other income'), text('補助金など、売上以外の事業の収入', 'Business income other than sales, such as a grant'), 10),
+  reserveReleased: revenue('411', text('貸倒引当金戻入', 'Reserve released'), text('前年に積んだ貸倒引当金の取り崩し', "Last year's bad-debt reserve, taken back")),
   purchases: expense('501', text('仕入高', 'Purchases'), text('売るための商品や材料', 'Goods and materials to be sold'), 10),
   purchaseReturns: expense('502', text('仕入値引・返品', 'Purchase returns'), text('仕入の値引きや返品', 'Discounts and returns on purchases'), 10),
   openingStock: expense('503', text('期首商品棚卸高', 'Opening stock'), text('前年から持ち越した在庫', 'Stock brought in from last year')),
@@ -100,6 +101,8 @@ export const BUILT_IN_ACCOUNTS = {
   assetRetirement: expense('537', text('固定資産除却損', 'Assets scrapped'), text('廃棄した固定資産に残っていた価額', 'The value left in an asset that you scrapped')),
   misc: expense('540', text('雑費', 'Miscellaneous'), text('どの科目にも当てはまらない少額の経費', 'Small costs that fit nowhere else'), 10),
   familyWages: expense('551', text('専従者給与', 'Family wages'), text('届け出た家族従業員への給料（青色申告）', 'Notified pay to family workers, on a blue return')),
+  familyDeduction: expense('552', text('専従者控除', 'Family worker deduction'), text('家族従業員について決算で自動計算される控除（白色申告）', 'Worked out at year end for family workers, on a white return')),
+  reserveAdded: expense('553', text('貸倒引当金繰入', 'Reserve added'), text('年末の売掛金に対して積む貸倒引当金', "Set aside against the year's closing receivables")),
 };
 export type BuiltInId = keyof typeof BUILT_IN_ACCOUNTS;
 

@@ -1,4 +1,5 @@
 import type {LedgerAccount} from '../records/account';
+import type {Side} from '../records/entry';
 import {text} from '../text';
 import {BUILT_IN_ACCOUNTS, type BuiltInAccount, type BuiltInId} from './builtInAccounts';
 
@@ -32,4 +33,15 @@ export function chartOf(own: readonly LedgerAccount[]): Chart {
       return account;
     },
   };
+}
+
+/** The ids of those built-in accounts and of the user's own under them. */
+export function idsInRoles(chart: Chart, roles: readonly BuiltInId[]): string[] {
+  return chart.accounts.filter(({role}) => roles.includes(role)).map(({id}) => id);
+}
+
+/** The side on which the account grows. */
+export function normalSide({kind, role}: Account): Side {
+  const drawn = role === 'ownerDrawings' || role === 'withheldTax';
+  return kind === 'asset' || kind === 'expense' || drawn ? 'debit' : 'credit';
 }

@@ -27,6 +27,7 @@ const lineSchema = z.object({
 });
 export type JournalLine = z.infer<typeof lineSchema>;
 export type Side = JournalLine['side'];
+export type BusinessType = NonNullable<JournalLine['businessType']>;
 
 export function sideTotal(
   lines: readonly Pick<JournalLine, 'side' | 'amountYen'>[],
@@ -35,11 +36,22 @@ export function sideTotal(
   return sumBy(lines, line => (line.side === side ? line.amountYen : 0));
 }
 
+/** A debit as a positive amount and a credit as a negative one. */
+export function netDebit({side, amountYen}: Pick<JournalLine, 'side' | 'amountYen'>): number {
+  return side === 'debit' ? amountYen : -amountYen;
+}
+
 /**
  * Choba derives opening balances and year-end adjustments instead of storing them. A journal from
  * another product brings its own as entries, marked with one of these so that none is added twice.
  */
-export const ADJUSTMENT_KINDS = ['opening', 'stock', 'depreciation', 'homeOffice'] as const;
+export const ADJUSTMENT_KINDS = [
+  'opening',
+  'stock',
+  'depreciation',
+  'homeOffice',
+  'family',
+] as const;
 export type AdjustmentKind = (typeof ADJUSTMENT_KINDS)[number];
 
 export const entrySchema = z

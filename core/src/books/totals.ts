@@ -1,0 +1,166 @@
+import {type IsoDate, monthOf} from '../dates';
+import {sumBy} from '../money';
+import {
+  type AdjustmentKind,
+  type BusinessType,
+  type JournalEntry,
+  type JournalLine,
+  netDebit,
+  type Side,
+  type TaxRate,
+} from '../records/entry';
+import {type Chart, idsInRoles} from './chart';
+
+/** The sum of a year's confirmed lines that agree in everything but their amount. */
+export type LineTotal = {
+  accountId: string;
+  side: Side;
+  taxRate: TaxRate;
+  qualifiedInvoice: boolean;
+  /** Null is the filer's usual type. */
+  businessType: BusinessType | null;
+  /** See `isSmallPurchase`. */
+  smallPurchase: boolean;
+  adjustment: AdjustmentKind | null;
+  /** 1 to 12. */
+  month: number;
+  /** Dated before the cut date that the caller gave. False when none was given. */
+  beforeCut: boolean;
+  amountYen: number;
+  /** The largest single line. */
+  largestYen: number;
+};
+
+/** Debits less credits with one client, supplier or landlord, adjustments left out. */
+export type PartyTotal = {counterparty: string; accountId: string; netDebitYen: number};
+
+/** What one entry did to receivables: a sale on credit adds to them and a deposit takes away. */
+export type ReceivableMove = {
+  entryId: string;
+  date: IsoDate;
+  counterparty: string;
+  opening: boolean;
+  netDebitYen: number;
+  /** The tax withheld that the same entry books. */
+  withheldYen: number;
+};
+
+export type CashDay = {accountId: string; date: IsoDate; netDebitYen: number};
+
+/**
+ * All that the statements and the returns know of a year's journal, each list in no set order.
+ * A device makes it with `totalEntries`; the server has PostgreSQL make the same.
+ */
+export type YearTotals = {
+  lines: LineTotal[];
+  parties: PartyTotal[];
+  receivables: ReceivableMove[];
+  cashDays: CashDay[];
+};
+
+export type WatchedAccounts = Record<'byParty' | 'receivable' | 'withheld' | 'cash', Set<string>>;
+
+/** The accounts that `YearTotals` follows more closely than by month. */
+export function watchedAccounts(chart: Chart): WatchedAccounts {
+  return {
+    byParty: new Set([
+      ...idsInRoles(chart, ['sales', 'salesReturns', 'otherIncome', 'withheldTax']),
+      ...idsInRoles(chart, ['purchases', 'purchaseReturns', 'rent']),
+    ]),
+    receivable: new Set(idsInRoles(chart, ['receivable'])),
+    withheld: new Set(idsInRoles(chart, ['withheldTax'])),
+    cash: new Set(idsInRoles(chart, ['cash'])),
+  };
+}
+
+const SMALL_PURCHASE_LIMIT_YEN = 10_000;
+
+const isTaxed = ({taxRate}: JournalLine) => taxRate === 10 || taxRate === 8;
+
+/**
+ * Whether the line is taxed and its entry's taxed lines on that side come to under ¥10,000.
+ * Consumption tax's 少額特例 tests the whole transaction, not each item.
+ */
+export function isSmallPurchase(line: JournalLine, {lines}: JournalEntry): boolean {
+  const together = (other: JournalLine) =>
+    other.side === line.side && isTaxed(other) ? other.amountYen : 0;
+  return isTaxed(line) && sumBy(lines, together) < SMALL_PURCHASE_LIMIT_YEN;
+}
+
+function rowFor<Row>(rows: Map<string, Row>, key: string, blank: Row): Row {
+  const row = rows.get(key);
+  if (!row) {
+    rows.set(key, blank);
+  }
+  return row ?? blank;
+}
+
+function addLine(
+  totals: Map<string, LineTotal>,
+  line: JournalLine,
+  entry: JournalEntry,
+  beforeCut: boolean,
+): void {
+  const {accountId, side, taxRate, qualifiedInvoice = true, businessType = null} = line;
+  const {adjustment} = entry;
+  const month = monthOf(entry.date);
+  const smallPurchase = isSmallPurchase(line, entry);
+  const total = rowFor(
+    totals,
+    `${accountId} ${side} ${taxRate} ${qualifiedInvoice} ${businessType} ${smallPurchase} ${adjustment} ${month} ${beforeCut}`,
+    // prettier-ignore
+    {accountId, side, taxRate, qualifiedInvoice, businessType, smallPurchase, adjustment, month, beforeCut, amountYen: 0, largestYen: 0},
+  );
+  total.amountYen += line.amountYen;
+  total.largestYen = Math.max(total.largestYen, line.amountYen);
+}
+
+/**
+ * Totals one year's entries in one pass. Only confirmed ones count. `cutDate` splits its month in
+ * two, for a filer who became an invoice issuer on that day.
+ */
+export function totalEntries(
+  entries: Iterable<JournalEntry>,
+  chart: Chart,
+  cutDate: IsoDate | null = null,
+): YearTotals {
+  const watched = watchedAccounts(chart);
+  const lines = new Map<string, LineTotal>();
+  const parties = new Map<string, PartyTotal>();
+  const cashDays = new Map<string, CashDay>();
+  const receivables: ReceivableMove[] = [];
+
+  for (const entry of entries) {
+    if (entry.status !== 'confirmed') {
+      continue;
+    }
+    const {id: entryId, date, counterparty, adjustment} = entry;
+    let netDebitYen = 0;
+    let withheldYen = 0;
+    for (const line of entry.lines) {
+      const {accountId} = line;
+      const yen = netDebit(line);
+      addLine(lines, line, entry, cutDate !== null && date < cutDate);
+      if (!adjustment && watched.byParty.has(accountId)) {
+        const blank = {counterparty, accountId, netDebitYen: 0};
+        rowFor(parties, `${accountId} ${counterparty}`, blank).netDebitYen += yen;
+      }
+      if (watched.cash.has(accountId)) {
+        const blank = {accountId, date, netDebitYen: 0};
+        rowFor(cashDays, `${accountId} ${date}`, blank).netDebitYen += yen;
+      }
+      netDebitYen += watched.receivable.has(accountId) ? yen : 0;
+      withheldYen += watched.withheld.has(accountId) ? yen : 0;
+    }
+    if (netDebitYen !== 0) {
+      const opening = adjustment === 'opening';
+      receivables.push({entryId, date, counterparty, opening, netDebitYen, withheldYen});
+    }
+  }
+  return {
+    lines: [...lines.values()],
+    parties: [...parties.values()],
+    receivables,
+    cashDays: [...cashDays.values()],
+  };
+}

@@ -9,13 +9,17 @@ export const STATEMENT_TYPES = ['bank', 'card', 'emoney'] as const;
 export type StatementType = (typeof STATEMENT_TYPES)[number];
 
 /** `lines` leaves room for titles and notes around 100,000 transactions. */
-export const FILE_LIMITS = {lines: 120_000, columns: 200, cellLength: 5_000} as const;
+export const FILE_LIMITS = {
+  lines: 120_000,
+  lineLength: 20_000,
+  columns: 200,
+  cellLength: 5_000,
+} as const;
 
 const columnIndex = z.int().min(0).max(FILE_LIMITS.columns);
 
 /** Answers that hold for every file of one layout, and so can be remembered. */
 export const layoutChoicesSchema = z.object({
-  dateColumn: columnIndex.optional(),
   amountColumn: columnIndex.optional(),
   /** Of two unnamed columns that take turns, the one that holds money going out. */
   outColumn: columnIndex.optional(),
@@ -29,6 +33,8 @@ export type LayoutChoices = z.infer<typeof layoutChoicesSchema>;
 export const statementChoicesSchema = layoutChoicesSchema.extend({
   /** The year of the newest row, for a file that prints none. It holds for that file alone. */
   year: taxYear.optional(),
+  /** The account to read, where a household app's export mixes several. */
+  account: words(100).optional(),
 });
 export type StatementChoices = z.infer<typeof statementChoicesSchema>;
 
@@ -59,6 +65,8 @@ export type StatementRow = {
   instalment: boolean;
   /** What an e-money payment or refund went through, where that was not the e-money's own balance. */
   fundedBy: 'card' | 'bank' | 'points' | null;
+  /** The part of an e-money payment that points covered, where they covered only a part. */
+  pointsYen?: number;
 };
 
 // prettier-ignore
@@ -69,6 +77,7 @@ export const LEFT_OUT_REASONS = {
   points: text('ポイントの増減で、お金は動いていません', 'Points only: no money moved'),
   cardBill: text('カード代金の支払いです。銀行の明細から記帳します', 'A payment of the card bill, which is booked from the bank statement'),
   notCompleted: text('成立しなかった取引です', 'A transaction that did not go through'),
+  otherAccount: text('ほかの口座の取引です', 'A transaction of another account'),
   badDate: text('日付を読み取れません', 'Its date cannot be read'),
   badAmount: text('金額を円で読み取れません', 'Its amount cannot be read as yen'),
   badShape: text('列の数が見出しと合いません', 'Its cells do not line up with the headings'),
@@ -80,9 +89,19 @@ export type LeftOutReason = keyof typeof LEFT_OUT_REASONS;
 
 export type LeftOutLine = {line: number; reason: LeftOutReason; content: string};
 
+const HARMLESS: readonly LeftOutReason[] = [
+  'heading',
+  'note',
+  'total',
+  'points',
+  'cardBill',
+  'notCompleted',
+  'otherAccount',
+];
+
 /** Whether the line may be a real transaction, which the user has to mend or enter by hand. */
 export function needsAttention({reason}: LeftOutLine): boolean {
-  return !['heading', 'note', 'total', 'points', 'cardBill', 'notCompleted'].includes(reason);
+  return !HARMLESS.includes(reason);
 }
 
 /** `layout` is the same for all files with the same columns: the key for `LayoutChoices`. */

@@ -1,0 +1,51 @@
+import {groupBy, sortBy} from '@choba/core/lists';
+import {MAX_YEN, parseYen, sumBy} from '@choba/core/money';
+
+/** A file repeats its dates, payees and headings, so each is worked out once. */
+export function oncePerCell<T>(read: (cell: string) => T): (cell: string) => T {
+  const known = new Map<string, T>();
+  return cell => {
+    if (!known.has(cell)) {
+      known.set(cell, read(cell));
+    }
+    return known.get(cell) as T;
+  };
+}
+
+export function countOf<T>(items: Iterable<T>, holds: (item: T) => unknown): number {
+  return sumBy(items, item => (holds(item) ? 1 : 0));
+}
+
+/** The earliest wins a tie. */
+export function commonest<T>(items: Iterable<T>): T | undefined {
+  return sortBy(
+    groupBy(items, item => item),
+    ([, group]) => -group.length,
+  )[0]?.[0];
+}
+
+/** Empty for a column that the file lacks, and for the dash that some files print for nothing. */
+export function cellAt(cells: readonly string[], column: number | undefined): string {
+  const cell = column === undefined ? '' : (cells[column] ?? '');
+  return /^[-－−―ー‐—–]+$/.test(cell) ? '' : cell;
+}
+
+/** Zero for an empty cell, and null for one that is not a whole number of yen. */
+export function yenIn(cell: string): number | null {
+  if (/^\d{0,10}$/.test(cell)) {
+    return Number(cell);
+  }
+  const yen = parseYen(cell) ?? parseYen(inJapaneseStyle(cell));
+  return yen !== null && Math.abs(yen) <= MAX_YEN ? yen : null;
+}
+
+/** Undoes the number formats of spreadsheets: JPY 500, (500), 500-, 1.234.567 and 500,00. */
+function inJapaneseStyle(cell: string): string {
+  return cell
+    .normalize('NFKC')
+    .replace(/JPY|JP(?=¥)|^'|\s/gi, '')
+    .replace(/^[―ー‐–]/, '-')
+    .replace(/^\((.+)\)$|^([\d,]+)-$/, '-$1$2')
+    .replace(/^-?\d{1,3}((\.\d{3}){2,}|(\.\d{3})+,00)$/, grouped => grouped.replace(/\./g, ''))
+    .replace(/^(-?\d+),00$/, '$1');
+}

@@ -1,0 +1,43 @@
+import {BUILT_IN_ACCOUNTS, type BuiltInId} from '@choba/core/books/builtInAccounts';
+import type {IsoDate} from '@choba/core/dates';
+import type {AdjustmentKind, Side} from '@choba/core/records/entry';
+
+type Line = {builtInId: BuiltInId | null; side: Side};
+
+/** Recognises another product's entry as one that Choba would otherwise derive by itself. */
+export function adjustmentOf({
+  date,
+  description,
+  lines,
+}: {
+  date: IsoDate;
+  description: string;
+  lines: readonly Line[];
+}): AdjustmentKind | null {
+  const uses = (id: BuiltInId) => lines.some(line => line.builtInId === id);
+  const kindOf = ({builtInId}: Line) => builtInId && BUILT_IN_ACCOUNTS[builtInId].kind;
+
+  if (uses('openingStock') || uses('closingStock')) {
+    return 'stock';
+  }
+  if (uses('depreciation')) {
+    return 'depreciation';
+  }
+  if (uses('familyDeduction')) {
+    return 'family';
+  }
+  const kinds = lines.map(kindOf);
+  if (!kinds.includes('revenue') && !kinds.includes('expense')) {
+    const bringsBalances = uses('capital') && kinds.some(kind => kind !== 'equity');
+    return bringsBalances || /開始仕訳|開始残高|期首残高|前[期年]繰越/.test(description)
+      ? 'opening'
+      : null;
+  }
+  const movesCostsToOwner = lines.every(line =>
+    line.side === 'debit' ? line.builtInId === 'ownerDrawings' : kindOf(line) === 'expense',
+  );
+  const isShare =
+    /家事|[按案]分/.test(description) ||
+    (date.endsWith('-12-31') && !/返金|返品|取消/.test(description));
+  return movesCostsToOwner && isShare ? 'homeOffice' : null;
+}

@@ -1,0 +1,134 @@
+import type {JournalReading, LeftOutLine, LeftOutReason} from '@choba/core/imports/statementFile';
+import type {Side} from '@choba/core/records/entry';
+import {cellAt} from '../cells';
+import {leaveOut, type TableLine} from '../table';
+import {ADJUSTMENT_HEADING} from './ownFormat';
+
+/** The headings that each fact goes by, best first. */
+const ENTRY_HEADINGS = {
+  flag: ['識別フラグ'],
+  number: ['仕訳id', '取引no', '仕訳番号', '伝票no', '伝票番号', '取引番号'],
+  date: ['取引日', '日付', '取引日付', '発生日', '伝票日付', '年月日'],
+  description: ['摘要', '取引内容', '備考'],
+  counterparty: ['取引先', '取引先名'],
+  origin: ['mf仕訳タイプ'],
+  status: ['状態'],
+  adjustment: [ADJUSTMENT_HEADING],
+};
+
+/** Each follows 借方 or 貸方. */
+const SIDE_HEADINGS = {
+  account: ['勘定科目', '科目', '科目名', '勘定科目名'],
+  subAccount: ['補助科目', '補助科目名'],
+  amount: ['金額'],
+  tax: ['税額', '税金額', '消費税額'],
+  taxClass: ['税区分'],
+  invoice: ['インボイス'],
+  counterparty: ['取引先', '取引先名'],
+  item: ['品目'],
+  remark: ['備考', '摘要'],
+};
+
+type Found<Headings> = Record<keyof Headings, number | undefined>;
+export type SideColumns = Found<typeof SIDE_HEADINGS>;
+export type JournalColumns = Found<typeof ENTRY_HEADINGS> & Record<Side, SideColumns>;
+export type JournalLayout = {
+  format: JournalReading['format'];
+  columns: JournalColumns;
+  lines: TableLine[];
+  leftOut: LeftOutLine[];
+};
+
+/** 弥生インポート形式 has no headings. These are its first columns. */
+const YAYOI_HEADINGS = [
+  '識別フラグ',
+  '伝票no',
+  '決算',
+  '取引日付',
+  ...['借方', '貸方'].flatMap(side =>
+    ['勘定科目', '補助科目', '部門', '税区分', '金額', '税金額'].map(name => side + name),
+  ),
+  '摘要',
+];
+const YAYOI_FLAG = /^2(000|111|110|100|101)$/;
+
+/** A heading that only one product uses. */
+const SIGNATURES = [
+  ['choba', ADJUSTMENT_HEADING],
+  ['freee', '仕訳id'],
+  ['moneyForward', '取引no'],
+  ['yayoi', '識別フラグ'],
+] as const;
+
+const MOST_TITLE_LINES = 30;
+
+function keyOf(heading: string): string {
+  return heading
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\(円\)|[\s._]/g, '');
+}
+
+/** Null where the table is no journal. */
+export function journalLayoutOf(table: TableLine[]): JournalLayout | null {
+  for (const [index, {cells}] of table.slice(0, MOST_TITLE_LINES).entries()) {
+    const yayoi = isYayoiRow(cells);
+    const keys = yayoi ? YAYOI_HEADINGS : cells.map(keyOf);
+    const columns = {
+      ...find(ENTRY_HEADINGS, keys, ''),
+      debit: find(SIDE_HEADINGS, keys, '借方'),
+      credit: find(SIDE_HEADINGS, keys, '貸方'),
+    };
+    const {date, debit, credit} = columns;
+    if (
+      date !== undefined &&
+      ![debit.account, debit.amount, credit.account, credit.amount].includes(undefined)
+    ) {
+      const reasons = table.map((line, position) =>
+        position < index || (!yayoi && line.cells[date] === cells[date])
+          ? 'heading'
+          : outsideEntries(line.cells, columns),
+      );
+      return {
+        format: SIGNATURES.find(([, key]) => keys.includes(key))?.[0] ?? 'other',
+        columns,
+        lines: table.filter((_, position) => !reasons[position]),
+        leftOut: table.flatMap((line, position) =>
+          reasons[position] ? leaveOut(line, reasons[position]) : [],
+        ),
+      };
+    }
+  }
+  return null;
+}
+
+/** A total or a remark under the entries must not be taken as one more line of the last entry. */
+function outsideEntries(
+  cells: string[],
+  {date, debit, credit}: JournalColumns,
+): LeftOutReason | null {
+  if (/[\d０-９]/.test(cellAt(cells, date))) {
+    return null;
+  }
+  if (cells.some(cell => /^(総?合計|小計|total)$/i.test(cell))) {
+    return 'total';
+  }
+  return cellAt(cells, debit.amount) || cellAt(cells, credit.amount) ? null : 'note';
+}
+
+function isYayoiRow(cells: string[]): boolean {
+  return YAYOI_FLAG.test(keyOf(cells[0] ?? '')) && cells.length >= YAYOI_HEADINGS.length;
+}
+
+function find<Headings extends Record<string, string[]>>(
+  headings: Headings,
+  keys: string[],
+  side: string,
+): Found<Headings> {
+  const entries = Object.entries(headings).map(([fact, names]) => {
+    // A journal of simple entries has one 金額 for both sides.
+    const candidates = [...names.map(name => side + name), ...(fact === 'amount' ? names : [])];
+    return [fact, candidates.map(name => keys.indexOf(name)).find(column => column >= 0)];
+  });
+  return Object.fromEntries(entries);
+}

@@ -1,0 +1,77 @@
+import {type IsoDate, japanDate} from '@choba/core/dates';
+import type {JournalFileEntry, JournalReading} from '@choba/core/imports/statementFile';
+import {sortBy} from '@choba/core/lists';
+import {refuseField} from '@choba/core/refusal';
+import {text} from '@choba/core/text';
+import {cellAt, oncePerCell} from './cells';
+import {bareDate, certainDate, dateInOrder, needsOrder, possibleOrders} from './dateCells';
+import {entryReader} from './journal/entries';
+import {linesByEntry} from './journal/grouping';
+import {type JournalLayout, journalLayoutOf} from './journal/layout';
+import {leaveOut, readTable, refuseFirstFault} from './table';
+
+const NOT_A_JOURNAL = text(
+  '日付と、借方・貸方の勘定科目と金額の列が見つかりません。マネーフォワード、freee、弥生、帳場から書き出した仕訳帳のCSVファイルを選んでください',
+  'No columns for the date and the debit and credit accounts and amounts were found. Choose a journal CSV from Money Forward, freee, Yayoi or Choba',
+);
+
+/** Reads a journal CSV. An entry with a fault is left out whole, with each of its lines reported. */
+export function readJournal(
+  bytes: Uint8Array,
+  today: IsoDate = japanDate(new Date()),
+): JournalReading {
+  const layout = journalLayoutOf(readTable(bytes));
+  if (!layout) {
+    throw refuseField('file', NOT_A_JOURNAL);
+  }
+  const readEntry = entryReader(layout, dateReader(layout, today));
+  const entries: JournalFileEntry[] = [];
+  const unknownAccounts = new Set<string>();
+  const unknownTaxClasses = new Set<string>();
+  const leftOut = [...layout.leftOut];
+  for (const lines of linesByEntry(layout)) {
+    const reading = readEntry(lines);
+    if (typeof reading === 'string') {
+      lines.forEach(line => leftOut.push(leaveOut(line, reading)));
+    } else {
+      entries.push(reading.entry);
+      reading.entry.lines
+        .filter(line => !line.builtInId)
+        .forEach(line => unknownAccounts.add(line.account));
+      reading.unknownTaxClasses.forEach(name => unknownTaxClasses.add(name));
+    }
+  }
+  if (entries.length === 0) {
+    refuseFirstFault(leftOut);
+  }
+  return {
+    format: layout.format,
+    entries,
+    unknownAccounts: [...unknownAccounts],
+    unknownTaxClasses: [...unknownTaxClasses],
+    leftOut: sortBy(leftOut, ({line}) => line),
+  };
+}
+
+/** Accounting products write the year first. Another order comes from saving in a spreadsheet. */
+function dateReader(
+  {columns, lines}: JournalLayout,
+  today: IsoDate,
+): (cell: string) => IsoDate | null {
+  const short = [...new Set(lines.map(({cells}) => cellAt(cells, columns.date)))]
+    .map(bareDate)
+    .filter(needsOrder);
+  const [order, rival] = possibleOrders(short, today);
+  if (!order || rival) {
+    throw refuseField(
+      'file',
+      text(
+        `日付「${short[0]}」の年・月・日の順番が分かりません。2026/3/15 の形で保存し直してください`,
+        `The order of day and month in the date ${short[0]} is unclear. Save the file with dates such as 2026/3/15`,
+      ),
+    );
+  }
+  return oncePerCell(
+    cell => certainDate(bareDate(cell)) ?? dateInOrder(bareDate(cell), order, today),
+  );
+}

@@ -1,0 +1,76 @@
+import type {IsoDate} from '@choba/core/dates';
+import type {
+  LeftOutLine,
+  StatementChoices,
+  StatementReading,
+  StatementRow,
+  StatementType,
+} from '@choba/core/imports/statementFile';
+import {sortBy} from '@choba/core/lists';
+import {inDateOrder} from './statement/chronology';
+import {withDirections} from './statement/directions';
+import {type DatedDraft, draftsOf, type Situation} from './statement/drafts';
+import {type Layout, layoutOf} from './statement/layout';
+import {Ambiguity} from './statement/questions';
+import {fundingOf} from './statement/vocabulary';
+import {readTable, refuseFirstFault} from './table';
+
+/** Reads a bank, card or e-money CSV. Every line that is not blank ends as a row or in `leftOut`. */
+export function readStatement(
+  bytes: Uint8Array,
+  type: StatementType,
+  choices: StatementChoices,
+  today: IsoDate,
+): StatementReading {
+  const layout = layoutOf(readTable(bytes), type);
+  try {
+    return {kind: 'rows', layout: layout.fingerprint, ...readRows(layout, {type, choices, today})};
+  } catch (error) {
+    if (error instanceof Ambiguity) {
+      return {kind: 'question', layout: layout.fingerprint, question: error.question};
+    }
+    throw error;
+  }
+}
+
+function readRows(
+  layout: Layout,
+  situation: Situation,
+): {rows: StatementRow[]; leftOut: LeftOutLine[]} {
+  const parts = layout.sections(situation.choices).map(section => draftsOf(section, situation));
+  const {dated, undated} = inDateOrder(
+    parts.flatMap(part => part.drafts),
+    situation,
+  );
+  const rows = withSoundIds(withDirections(dated, situation).flatMap(rowsOf));
+  const leftOut = sortBy(
+    [...layout.leftOut, ...parts.flatMap(part => part.leftOut), ...undated],
+    ({line}) => line,
+  );
+  if (rows.length === 0) {
+    refuseFirstFault(leftOut);
+  }
+  return {rows, leftOut};
+}
+
+/** A line with money both in and out, such as a fare with an automatic top-up, is two rows. */
+function rowsOf(draft: DatedDraft): StatementRow[] {
+  return [draft.inYen, -draft.outYen].filter(Boolean).map((yen, index, moves) => ({
+    line: draft.source.line,
+    date: draft.date,
+    description: draft.description,
+    inYen: Math.max(yen, 0),
+    outYen: Math.max(-yen, 0),
+    balanceYen: index === moves.length - 1 ? draft.balanceYen : null,
+    sourceId: /^[\w-]{10,100}$/.test(draft.id) ? draft.id : null,
+    instalment: draft.instalment,
+    ...fundingOf(draft.funding, draft.description, yen),
+  }));
+}
+
+/** A column in which a value repeats, or which merely counts the rows, holds no ids at all. */
+function withSoundIds(rows: StatementRow[]): StatementRow[] {
+  const ids = rows.flatMap(row => row.sourceId ?? []);
+  const sound = new Set(ids).size === ids.length && !ids.some(id => Number(id) === 1);
+  return sound ? rows : rows.map(row => ({...row, sourceId: null}));
+}

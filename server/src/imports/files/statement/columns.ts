@@ -1,0 +1,97 @@
+import type {StatementType} from '@choba/core/imports/statementFile';
+import type {Meaning, Meanings} from './headings';
+
+/** What the heading of a lone amount column says of its sign. */
+export type AmountStyle = 'inIsPositive' | 'price' | 'unstated';
+
+/** Where each fact of a transaction stands. A list holds the best column first. */
+export type Columns = {
+  /** One column, or the year's, the month's and the day's. */
+  date: number[];
+  moneyIn: number[];
+  moneyOut: number[];
+  /** Amounts whose column does not give their direction. The first that is filled counts. */
+  amount: number[];
+  amountStyle: AmountStyle;
+  description: number[];
+  /** Stands in where the description is empty. */
+  remarks: number[];
+  /** Words for the kind of transaction, which may give its direction. */
+  kind: number[];
+  plan: number[];
+  /** In a household app's export: the row's account, or the paying and the receiving one. */
+  accounts: number[];
+} & Record<
+  'direction' | 'transfer' | 'balance' | 'id' | 'funding' | 'status' | 'currency',
+  number | undefined
+>;
+
+export function columnsOf(meanings: Meanings, type: StatementType): Columns {
+  const all = finderIn(meanings);
+  const has = (meaning: Meaning) => meanings.includes(meaning);
+  const accounts =
+    has('fromAccount') && has('toAccount') ? all('fromAccount', 'toAccount') : all('account');
+  const priceIsOut = has('moneyIn') && !has('moneyOut');
+  const amount = priceIsOut
+    ? all('signedAmount', 'amount', 'billed')
+    : all('signedAmount', 'price', 'amount', 'billed');
+  const unsignedStyle = has('price') || has('billed') ? 'price' : 'unstated';
+  return {
+    date: has('datePart') ? all('datePart') : all('useDate', 'date', 'otherDate').slice(0, 1),
+    moneyIn: all('moneyIn'),
+    moneyOut: all(priceIsOut ? 'price' : 'moneyOut'),
+    amount,
+    amountStyle: has('signedAmount') || has('account') ? 'inIsPositive' : unsignedStyle,
+    ...wordColumns(meanings, type),
+    remarks: all('detail', 'kind', 'memo'),
+    plan: type === 'card' ? all('plan', 'method') : [],
+    accounts,
+    direction: all('direction')[0],
+    transfer: accounts.length > 1 ? all('transfer')[0] : undefined,
+    // On a card's statement 残高 is what is left to pay of one purchase.
+    balance: type === 'card' ? undefined : all('balance')[0],
+    id: all('id')[0],
+    funding: type === 'emoney' ? all('method')[0] : undefined,
+    status: all('status')[0],
+    currency: has('foreignAmount') ? undefined : all('currency')[0],
+  };
+}
+
+function finderIn(meanings: Meanings): (...wanted: Meaning[]) => number[] {
+  return (...wanted) =>
+    wanted.flatMap(meaning => [...meanings.keys()].filter(index => meanings[index] === meaning));
+}
+
+/**
+ * A description has to be the same in every download, since duplicates are found by it. So it
+ * omits a bank's memo, which the user can edit, and a card's 摘要, which changes by the month.
+ */
+function wordColumns(
+  meanings: Meanings,
+  type: StatementType,
+): Pick<Columns, 'description' | 'kind'> {
+  const all = finderIn(meanings);
+  const fromTheLeft = (...wanted: Meaning[]) => all(...wanted).sort((a, b) => a - b);
+  const hasPayee = meanings.includes('payee');
+  switch (type) {
+    case 'bank':
+      return {description: fromTheLeft('payee', 'detail'), kind: all('kind')};
+    case 'card':
+      return {
+        description: hasPayee ? all('payee') : all('detail').slice(0, 1),
+        kind: all('kind', 'plan'),
+      };
+    case 'emoney': {
+      // Transit card readers put 物販 and チャージ under メモ.
+      const named = meanings.includes('kind') || meanings.includes('detail');
+      return {
+        description: named ? fromTheLeft('kind', 'detail', 'payee') : fromTheLeft('payee', 'memo'),
+        kind: all('kind'),
+      };
+    }
+  }
+}
+
+export function moneyColumns({moneyIn, moneyOut, amount}: Columns): number[] {
+  return [...moneyIn, ...moneyOut, ...amount];
+}

@@ -1,0 +1,161 @@
+import {sumBy} from '@choba/core/money';
+import {fitWords} from '@choba/core/validation';
+import {countOf, oncePerCell} from '../cells';
+import {balanceChanges, signsExplained} from './balances';
+import type {DatedDraft, Situation} from './drafts';
+import {whichDirection, whichSign} from './questions';
+import {type Direction, directionOf} from './vocabulary';
+
+/** A row with a lone amount. Its kind or the balance has `shown` a direction; its description has only `hinted`. */
+type Open = {draft: DatedDraft; shown: Direction; hinted: Direction};
+type Rule = (row: Open) => Direction;
+
+const IN = 1;
+const OUT = -1;
+/** The direction of a positive amount, by the user's answer. */
+const POSITIVE_MEANS = {positive: OUT, negative: IN};
+/** A card statement can hold this many refunds and little else without casting doubt on its signs. */
+const FEW_REFUNDS = 2;
+
+/** Moves every amount to `inYen` or `outYen`. The drafts are in the order in which they happened. */
+export function withDirections(printed: DatedDraft[], situation: Situation): DatedDraft[] {
+  const drafts = withPositiveWithdrawals(printed);
+  const open = openRows(drafts, situation);
+  const [first] = open;
+  if (!first) {
+    return drafts;
+  }
+  const rule = signGivesDirection(open, situation)
+    ? ruleBySign(open, first.draft, situation)
+    : ruleByWords(open, situation);
+  const directions = new Map(open.map(row => [row.draft, rule(row)]));
+  return drafts.map(draft => {
+    const direction = directions.get(draft);
+    const yen = Math.abs(draft.amountYen);
+    return direction
+      ? {...draft, inYen: direction === IN ? yen : 0, outYen: direction === OUT ? yen : 0}
+      : draft;
+  });
+}
+
+/** Some banks print every withdrawal with a minus. At the others a minus undoes a withdrawal. */
+function withPositiveWithdrawals(drafts: DatedDraft[]): DatedDraft[] {
+  if (!drafts.some(({outYen, amountStyle}) => outYen < 0 && amountStyle !== 'price')) {
+    return drafts;
+  }
+  const turned = drafts.map(draft => ({...draft, outYen: -draft.outYen}));
+  const fit = (list: DatedDraft[]) =>
+    signsExplained(list.map(({inYen, outYen, balanceYen}) => ({yen: inYen - outYen, balanceYen})));
+  return (fit(turned) - fit(drafts) || sumBy(turned, ({outYen}) => Math.sign(outYen))) > 0
+    ? turned
+    : drafts;
+}
+
+function openRows(drafts: DatedDraft[], {type}: Situation): Open[] {
+  const changes = balanceChanges(drafts);
+  const directionIn = oncePerCell(words => directionOf(words, type));
+  return drafts.flatMap((draft, index) => {
+    if (!draft.amountYen) {
+      return [];
+    }
+    const change = changes[index] ?? 0;
+    const byBalance = Math.abs(change) === Math.abs(draft.amountYen) ? Math.sign(change) : 0;
+    return {
+      draft,
+      shown: draft.kinds.map(directionIn).find(Boolean) ?? byBalance,
+      hinted: directionIn(draft.description),
+    };
+  });
+}
+
+function signGivesDirection(open: Open[], {type}: Situation): boolean {
+  const positives = open.filter(({draft}) => draft.amountYen > 0);
+  const goBothWays = [IN, OUT].every(direction => positives.some(({shown}) => shown === direction));
+  if (type === 'card' || positives.length < open.length) {
+    return !goBothWays;
+  }
+  return open.every(({draft, shown}) => draft.amountStyle === 'inIsPositive' && shown !== OUT);
+}
+
+function ruleBySign(open: Open[], example: DatedDraft, situation: Situation): Rule {
+  const {type, choices} = situation;
+  const vote = (clue: 'shown' | 'hinted') =>
+    Math.sign(sumBy(open, row => row[clue] * Math.sign(row.draft.amountYen)));
+  // A card's refund may be marked by a word alone, and then says nothing about the signs.
+  const positive =
+    (type === 'card' ? 0 : vote('shown')) ||
+    (choices.spendingSign && POSITIVE_MEANS[choices.spendingSign]) ||
+    (example.amountStyle === 'inIsPositive' ? IN : 0) ||
+    (type === 'emoney' ? vote('hinted') : 0) ||
+    customaryPositive(open, example, situation);
+  if (!positive) {
+    throw whichSign(example);
+  }
+  return ({draft, shown}) => (type === 'card' && shown) || positive * Math.sign(draft.amountYen);
+}
+
+/** What a positive amount means where nothing in the rows says so: most of a card's rows are purchases. */
+function customaryPositive(open: Open[], {amountStyle}: DatedDraft, {type}: Situation): Direction {
+  const negatives = countOf(open, ({draft}) => draft.amountYen < 0);
+  const positives = open.length - negatives;
+  if (amountStyle === 'price') {
+    return positives > negatives || (type === 'card' && negatives <= FEW_REFUNDS) ? OUT : 0;
+  }
+  switch (type) {
+    case 'bank':
+      return IN;
+    case 'emoney':
+      return negatives > positives ? IN : 0;
+    case 'card':
+      return positives > negatives ? OUT : Number(negatives > Math.max(positives, FEW_REFUNDS));
+  }
+}
+
+/** For files that print amounts in both directions as positive. */
+function ruleByWords(open: Open[], {type, choices}: Situation): Rule {
+  const wordOf = ({kinds, description}: DatedDraft) =>
+    fitWords(kinds.join(' ') || description, 100);
+  const answered = new Map(
+    Object.entries(choices.directions ?? {}).map(([word, answer]) => [
+      word,
+      answer === 'in' ? IN : OUT,
+    ]),
+  );
+  const seen = new Map<string, Direction>();
+  for (const {draft, shown} of open.filter(row => row.shown)) {
+    const word = wordOf(draft);
+    seen.set(word, (seen.get(word) ?? shown) === shown ? shown : 0);
+  }
+
+  const unshown = ({draft, hinted}: Open): Direction => {
+    const word = wordOf(draft);
+    const known = answered.get(word) || seen.get(word);
+    if (known) {
+      return known;
+    }
+    if (type === 'emoney' && draft.kinds.length === 0) {
+      // What is no top-up or refund names a shop or a station.
+      return hinted || OUT;
+    }
+    if (draft.kinds.length > 0 || seen.size > 0) {
+      if (!hinted) {
+        throw whichDirection(word, draft);
+      }
+      return hinted;
+    }
+    const positive =
+      draft.amountStyle === 'price'
+        ? OUT
+        : hinted || (choices.spendingSign && POSITIVE_MEANS[choices.spendingSign]);
+    if (!positive) {
+      throw whichSign(draft);
+    }
+    return positive;
+  };
+
+  // Among such amounts a minus undoes a payment or a top-up.
+  return row =>
+    row.draft.amountYen > 0
+      ? row.shown || unshown(row)
+      : directionOf(`${wordOf(row.draft)}取消`, type);
+}

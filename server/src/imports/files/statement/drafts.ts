@@ -1,0 +1,211 @@
+import type {IsoDate} from '@choba/core/dates';
+import type {
+  LeftOutLine,
+  LeftOutReason,
+  StatementChoices,
+  StatementType,
+} from '@choba/core/imports/statementFile';
+import {fitWords} from '@choba/core/validation';
+import {cellAt, oncePerCell, yenIn} from '../cells';
+import {leaveOut, type TableLine} from '../table';
+import {alignerFor} from './alignment';
+import type {AmountStyle, Columns} from './columns';
+import type {Section} from './layout';
+import {whichAccount} from './questions';
+import {
+  CARD_BILL,
+  isInstalment,
+  movesOnlyPoints,
+  NOT_COMPLETED,
+  PLAIN_PAYMENT,
+  readable,
+  SUBTITLE,
+  TOTAL_LABEL,
+  TOTAL_WORD,
+} from './vocabulary';
+
+export type Situation = {type: StatementType; choices: StatementChoices; today: IsoDate};
+
+/** As printed, with their signs. `amountYen` is an amount whose direction is still to be found. */
+type Amounts = {inYen: number; outYen: number; amountYen: number};
+
+/** What one line says by itself. Its date and direction may depend on the other lines. */
+export type Draft = Amounts & {
+  source: TableLine;
+  dateCell: string;
+  description: string;
+  amountStyle: AmountStyle;
+  kinds: string[];
+  balanceYen: number | null;
+  id: string;
+  instalment: boolean;
+  funding: string;
+};
+export type DatedDraft = Draft & {date: IsoDate};
+
+type Reader = {
+  columns: Columns;
+  type: StatementType;
+  account: string | undefined;
+  words: (cell: string) => string;
+};
+
+/** 入払区分 in the 全銀協 format. */
+const DIRECTION_CODES = new Map([
+  ['1', '入金'],
+  ['2', '出金'],
+]);
+
+export function draftsOf(
+  section: Section,
+  {type, choices}: Situation,
+): {drafts: Draft[]; leftOut: LeftOutLine[]} {
+  const reader = {
+    columns: section.columns,
+    type,
+    account: accountToRead(section, choices),
+    words: oncePerCell(readable),
+  };
+  const align = alignerFor(section);
+  const drafts: Draft[] = [];
+  const leftOut: LeftOutLine[] = [];
+  let subtitle = '';
+  for (const source of section.lines) {
+    const cells = align(source.cells);
+    const result = cells ? draftOf({line: source.line, cells}, reader, drafts.at(-1)) : 'badShape';
+    if (typeof result === 'string') {
+      leftOut.push(leaveOut(source, result));
+      subtitle = source.cells.find(cell => type === 'card' && SUBTITLE.test(cell)) ?? subtitle;
+    } else {
+      drafts.push(subtitle ? {...result, kinds: [...result.kinds, subtitle]} : result);
+    }
+  }
+  return {drafts, leftOut};
+}
+
+function accountsOn(cells: string[], columns: Columns): string[] {
+  return columns.accounts.map(column => fitWords(cellAt(cells, column), 100));
+}
+
+function accountToRead({columns, lines}: Section, {account}: StatementChoices): string | undefined {
+  const accounts = [...new Set(lines.flatMap(({cells}) => accountsOn(cells, columns)))].filter(
+    Boolean,
+  );
+  if (accounts.length <= 1) {
+    return accounts[0];
+  }
+  if (!account || !accounts.includes(account)) {
+    throw whichAccount(accounts);
+  }
+  return account;
+}
+
+function draftOf(
+  source: TableLine,
+  reader: Reader,
+  previous: Draft | undefined,
+): Draft | LeftOutReason {
+  const {cells} = source;
+  const {columns, type} = reader;
+  const wordsAt = (column: number | undefined) => reader.words(cellAt(cells, column));
+  const dateCell = columns.date
+    .map(column => cellAt(cells, column))
+    .filter(Boolean)
+    .join('/');
+  const description =
+    describe(columns.description.map(wordsAt)) || describe(columns.remarks.map(wordsAt));
+  const funding = wordsAt(columns.funding);
+  const amounts = amountsOn(cells, reader);
+  const dated = /[\d０-９]/.test(dateCell);
+
+  if (
+    amounts ? !amounts.inYen && !amounts.outYen && !amounts.amountYen : !dated && !cells.some(yenIn)
+  ) {
+    return 'note';
+  }
+  if (type === 'card' && CARD_BILL.test(description) && !/手数料|利息/.test(description)) {
+    return 'cardBill';
+  }
+  if (type === 'emoney' && movesOnlyPoints(description, funding)) {
+    return 'points';
+  }
+  if (
+    dated
+      ? TOTAL_LABEL.test(description) || TOTAL_LABEL.test(cells[0] ?? '')
+      : isUndatedTotal(cells)
+  ) {
+    return 'total';
+  }
+  const objection = objectionTo(cells, reader);
+  if (objection || !amounts) {
+    return objection ?? 'badAmount';
+  }
+  const balance = cellAt(cells, columns.balance);
+  const direction = wordsAt(columns.direction);
+  // A card lists a discount under its purchase, and a passbook prints each day's date once.
+  const followsPrevious = /^[〃々]?$/.test(dateCell) && (type === 'card' || balance !== '');
+  return {
+    source,
+    dateCell: followsPrevious ? (previous?.dateCell ?? '') : dateCell,
+    description,
+    inYen: amounts.inYen,
+    outYen: amounts.outYen,
+    amountYen: amounts.amountYen,
+    amountStyle: columns.amountStyle,
+    kinds: [DIRECTION_CODES.get(direction) ?? direction, ...columns.kind.map(wordsAt)].filter(
+      Boolean,
+    ),
+    balanceYen: balance ? yenIn(balance) : null,
+    id: cellAt(cells, columns.id),
+    instalment: columns.plan.some(column => isInstalment(wordsAt(column))),
+    funding,
+  };
+}
+
+function describe(parts: string[]): string {
+  if (parts.length <= 1) {
+    return parts[0] ?? '';
+  }
+  const telling = new Set(parts.filter(part => part && !PLAIN_PAYMENT.test(part)));
+  return fitWords([...telling].join(' '), 200) || (parts.find(Boolean) ?? '');
+}
+
+function isUndatedTotal(cells: string[]): boolean {
+  const words = readable(cells.filter(cell => yenIn(cell) === null).join(' '));
+  return words === '' || TOTAL_WORD.test(words);
+}
+
+function objectionTo(cells: string[], {columns, account, words}: Reader): LeftOutReason | null {
+  const accounts = accountsOn(cells, columns);
+  if (account && accounts.some(Boolean) && !accounts.includes(account)) {
+    return 'otherAccount';
+  }
+  if (NOT_COMPLETED.test(words(cellAt(cells, columns.status)))) {
+    return 'notCompleted';
+  }
+  return /^$|jpy|円/i.test(words(cellAt(cells, columns.currency))) ? null : 'badAmount';
+}
+
+/** Null where a cell that should hold yen holds something else. */
+function amountsOn(cells: string[], {columns, account}: Reader): Amounts | null {
+  const inYen = firstAmount(cells, columns.moneyIn);
+  const outYen = firstAmount(cells, columns.moneyOut);
+  const amountYen = inYen || outYen ? 0 : firstAmount(cells, columns.amount);
+  const transferYen = yenIn(cellAt(cells, columns.transfer));
+  if (inYen === null || outYen === null || amountYen === null || transferYen === null) {
+    return null;
+  }
+  return accountsOn(cells, columns)[0] === account
+    ? {inYen, outYen: outYen || transferYen, amountYen}
+    : {inYen: inYen || transferYen, outYen, amountYen};
+}
+
+function firstAmount(cells: string[], columns: number[]): number | null {
+  for (const column of columns) {
+    const yen = yenIn(cellAt(cells, column));
+    if (yen !== 0) {
+      return yen;
+    }
+  }
+  return 0;
+}

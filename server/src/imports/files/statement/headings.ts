@@ -1,0 +1,85 @@
+import type {StatementType} from '@choba/core/imports/statementFile';
+
+/**
+ * What a heading says of its column; the first match wins. The patterns see `headingKey`, which
+ * has no hiragana, so 引出 stands for お引出し and お引き出し too, and 預金額 for お預かり金額.
+ */
+// prettier-ignore
+const MEANINGS = [
+  ['foreignAmount', /(海外|外貨|現地|通貨|変換前).*額|^外貨$|(foreign|local|original).*amount/],
+  ['ignored', /ポイント|レート|繰越|調整|支店|取扱店|取引店$|店番|連絡先|利用者|会員|家族|小切手|資金化|コード$|rate$/],
+  ['useDate', /^(カード)?(利用|取引)(年月日|日)|^trans(action)?date/],
+  ['date', /^(取扱|操作|勘定|入出金|入払|購入|決済|注文|発生|売上|異動)?(年?月日|日付|日時|日)(時刻)?$|^date(time)?$/],
+  ['otherDate', /(日|日付|日時)$|date|^(created|completed)(on|at)$/],
+  ['balance', /(残高|残額|現在高|残金)(金?額)?$|balance/],
+  ['id', /^(取引|決済|.*明細|transaction)?id$|^(取引|決済)番号$/],
+  ['direction', /^(入払|入出金?|受払|出入金?|収支)(区分|種別)$/],
+  ['signedAmount', /^(入出金|入払|受払|収支|増減|入金(利用|出金)|差|正味)(金?額)?$|^net$/],
+  ['price', /^(カード|新規)?(利用|購入|売上|買上|使用)(金?額|代金|料金)|^運賃$/],
+  ['moneyIn', /^(入金|預入?|受入|受取|収入|チャージ|返金)(金?額|高)?$|^(deposits?|credits?|moneyin|paidin|income|cr)(amount)?$/],
+  ['moneyOut', /^(出金|引出|払出|支出)(金?額|高)?$|^(withdrawals?|debits?|moneyout|paidout|expense|dr)(amount)?$/],
+  ['paid', /^(支払|引落)(金?額|高)?$/],
+  ['paidBack', /^払戻(金?額|高)?$/],
+  ['billed', /(請求|支払)(予定)?(金|総)?額/],
+  ['amount', /^(取引|異動|決済|合計|税込|円換算|円貨|確定)?金?額$|^合計$|^(transaction|billing)?amount(jpy)?$/],
+  ['transfer', /^振替$/],
+  ['currency', /^通貨$|^currency$/],
+  ['status', /ステータス|^(取引|決済)?(状態|状況)$|^status$|^state$/],
+  ['account', /^保有金融機関$/],
+  ['fromAccount', /^支払元$/],
+  ['toAccount', /^入金先$/],
+  ['method', /^(取引|支払|決済)(方法|手段)$|method$/],
+  ['plan', /支払(区分|種別|形態)|回数|何回目/],
+  ['kind', /(区分|種別|種類|タイプ|type)$|^(取引名?|方法|処理)$/],
+  ['payee', /店|利用先|取引先|支払先|振込先|場所|箇所|駅|会社名|事業者|相手|依頼人|振込人|受取人|^名前$|merchant|payee|^name$|businessname/],
+  ['detail', /摘要|適用|内容|詳細|明細$|商品|品目|品名|件名|説明|description|details|particulars/],
+  ['memo', /メモ|備考|コメント|参考情報|memo|notes?$|remarks/],
+] as const;
+
+export type Meaning = (typeof MEANINGS)[number][0] | 'datePart' | 'unknown';
+
+/** The meaning of each column, from the left. */
+export type Meanings = readonly Meaning[];
+
+/** A heading without its remarks in brackets, honorifics, okurigana and punctuation. */
+export function headingKey(heading: string): string {
+  return heading
+    .slice(0, 100)
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\((?![年月日]\))[^()]*\)/g, '')
+    .replace(/[ぁ-ゖ御]|\P{L}/gu, '')
+    .replace(/円$/, '');
+}
+
+export function meaningOf(heading: string, type: StatementType): Meaning {
+  if (/[(（](usd|eur|gbp|aud|米?ドル|ユーロ)[)）]/i.test(heading)) {
+    return 'foreignAmount';
+  }
+  const key = headingKey(heading);
+  const meaning = MEANINGS.find(([, words]) => words.test(key))?.[0] ?? 'unknown';
+  // At a bank 支払 and 払戻 are both withdrawals. On a card they are this month's bill and a refund.
+  if (meaning === 'paid') {
+    return type === 'card' ? 'billed' : 'moneyOut';
+  }
+  if (meaning === 'paidBack') {
+    return type === 'bank' ? 'moneyOut' : 'moneyIn';
+  }
+  return meaning;
+}
+
+/** Marks a date spread over 年, 月 and 日. Of two such dates, the bare one is the day of download. */
+export function withDateParts(meanings: Meanings, headings: readonly string[]): Meanings {
+  const keys = headings.map(headingKey);
+  const months = [...keys.entries()].filter(
+    ([index, key]) => key.endsWith('月') && keys[index + 1] === key.replace(/月$/, '日'),
+  );
+  const [month, key] = months.find(([, name]) => name !== '月') ?? months[0] ?? [];
+  if (month === undefined || (key === '月' && meanings.includes('useDate'))) {
+    return meanings;
+  }
+  const first = keys[month - 1]?.endsWith('年') ? month - 1 : month;
+  return meanings.map((meaning, index) =>
+    index >= first && index <= month + 1 ? 'datePart' : meaning,
+  );
+}

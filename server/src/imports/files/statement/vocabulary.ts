@@ -1,0 +1,101 @@
+import type {StatementRow, StatementType} from '@choba/core/imports/statementFile';
+import {fitWords} from '@choba/core/validation';
+import {yenIn} from '../cells';
+
+/** 1 for money in, −1 for money out, 0 for not known. */
+export type Direction = number;
+
+/** ﾗｸﾃﾝｶ-ﾄﾞ and ラクテンカ－ト゛ become ラクテンカード. The patterns below expect this form. */
+export function readable(cell: string): string {
+  const words = cell
+    .replace(/\u309b/g, '\u3099')
+    .replace(/\u309c/g, '\u309a')
+    .normalize('NFKC')
+    .replace(/(?<=[ァ-ヴ])[-−‐―]/g, 'ー')
+    .replace(/\s+/g, ' ');
+  return fitWords(words, 200);
+}
+
+const REVERSAL = /取り?消|キャンセル|返品|返金|払い?戻|refund|reversal/i;
+const MONEY_IN =
+  /入金|預け?入|預か?り|受け?入|受け?取|チャージ|^オート$|収入|給与|給料|利息|販売|還元|獲得|付与|キャッシュバック|ダウンロード|income|deposit|top.?up|received|^credit$|^cr$/i;
+const MONEY_OUT =
+  /出金|支払|払い?出|引き?出|引き?落|支出|利用|購入|買い?物|決済|物販|運賃|乗車|バス|改札|精算|送金|送った|手数料|請求書払|アップロード|payment|withdraw|purchase|expense|sent|^debit$|^dr$/i;
+const BANK_SHORTHAND = new Map([
+  ['入', 1],
+  ['出', -1],
+  ['払', -1],
+]);
+
+export function directionOf(words: string, type: StatementType): Direction {
+  if (type === 'card') {
+    return REVERSAL.test(words) || /^(入金|チャージ)$/.test(words) ? 1 : 0;
+  }
+  // At a bank 払戻 is a withdrawal. On a transit card 入 and 出 are the ticket gates.
+  const banking = type === 'bank' && (/払い?戻/.test(words) ? -1 : BANK_SHORTHAND.get(words));
+  if (banking) {
+    return banking;
+  }
+  if (REVERSAL.test(words)) {
+    return /チャージ|入金/.test(words) ? -1 : 1;
+  }
+  // Words of both kinds, as in 入金手数料, settle nothing.
+  return Number(MONEY_IN.test(words)) - Number(MONEY_OUT.test(words));
+}
+
+/** The amounts under a title such as ■ご利用キャンセルなど are refunds, though printed with no minus. */
+export const SUBTITLE = /^[■◆●【<≪《]/;
+
+/** Adds nothing to a payee's name. */
+export const PLAIN_PAYMENT = /^(お?支払い?|ご?利用|決済|購入|payment)$/i;
+
+/** Marks a total on a line that has no date. */
+export const TOTAL_WORD =
+  /合 ?計|小 ?計|総 ?計|総額|(^| )計( |$)|繰越|残高|請求金?額|支払い?金?額|件数|total|balance|^sum\b/i;
+
+/** Marks a total even beside a date, being the whole of its cell. */
+export const TOTAL_LABEL =
+  /^[【<(]?(総?合 ?計|小 ?計|(前[月日頁回]?(より)?)?繰越(残高)?|(今回|当月)?ご?(請求|利用)(金?額)?合計(金?額)?|(sub)?total)[】>)]?$/i;
+
+export const CARD_BILL =
+  /前[回月]分?.{0,4}(振替|支払|引き?落|入金|請求)|^ご?(口座振替|自動引き?落と?し?|返済|入金)(金?額)?$|(支払い?|入金)ありがとう|弁済金|リボ.{0,6}(支払い?金?額|元金)|payment.{0,12}thank|payment received/i;
+
+export const NOT_COMPLETED =
+  /失敗|拒否|[不未]成立|エラー|取り?消|キャンセル|failed|declined|denied|cancel/i;
+
+export function movesOnlyPoints(description: string, funding: string): boolean {
+  return (
+    /ポイント.{0,6}(獲得|付与|進呈|失効|期限切れ|取消|運用)|points.{0,12}(earned|expired)/i.test(
+      description,
+    ) && !/残高|マネー|balance/i.test(funding)
+  );
+}
+
+/** Reads a cell of 支払区分 or 支払回数. Some issuers cut リボ and ボーナス to one letter. */
+export function isInstalment(plan: string): boolean {
+  return (
+    /分割|リボ|ボーナス|^[リボ]$/.test(plan) || Number(/^\d\d?(?=$|回|\/)/.exec(plan)?.[0]) > 1
+  );
+}
+
+/** Reads a cell such as `ポイント (73円), クレジット VISA 1234 (257円)`. */
+export function fundingOf(
+  funding: string,
+  description: string,
+  movedYen: number,
+): Pick<StatementRow, 'fundedBy' | 'pointsYen'> {
+  // Beside a top-up the cell names where the money came from, and the balance does move.
+  if (!funding || (movedYen > 0 && !REVERSAL.test(description))) {
+    return {fundedBy: null};
+  }
+  const pointsYen = yenIn(/ポイント ?\(([\d,]+)円\)/.exec(funding)?.[1] ?? '');
+  const fundedBy = FUNDING_WORDS.find(([, words]) => words.test(funding))?.[0] ?? null;
+  return pointsYen && fundedBy !== 'points' ? {fundedBy, pointsYen} : {fundedBy};
+}
+
+const FUNDING_WORDS: [StatementRow['fundedBy'], RegExp][] = [
+  [null, /残高|マネー|プリペイド|balance/i],
+  ['bank', /銀行|口座|デビット|bank|debit/i],
+  ['card', /クレジット|カード|あと払い|credit|visa|master|jcb|amex/i],
+  ['points', /ポイント|point/i],
+];

@@ -1,0 +1,108 @@
+import {groupBy, sortBy} from '../lists';
+import {formatYen} from '../money';
+import type {DeductionItem} from '../records/deductionItem';
+import type {WithholdingSlip} from '../records/slip';
+import {type Text, text} from '../text';
+import {comparable, dateOf, samePayment, takeMatch} from './likeness';
+import {coverByNotice} from './noticeOverlap';
+import {countedSlips, coverBySlips} from './slipOverlap';
+import type {Tally} from './tally';
+
+// Overlap is worked out from one year's records whenever they are counted, and never stored. So
+// the order of arrival cannot matter, and deleting one paper brings the other back.
+
+/** Best evidence first: a donation site's certificate, any other file, then typing or a photo. */
+function evidenceRank({source, importKey}: DeductionItem): number {
+  return source === 'hometownSite' ? 0 : importKey ? 1 : 2;
+}
+
+/** A payment seen on papers of different ranks counts once. Twins of one rank are two payments. */
+function coverCopies(tallies: readonly Tally[]): void {
+  const payments = sortBy(
+    tallies.filter(({item}) => !item.notice && !item.countSeparately),
+    ({item}) => `${evidenceRank(item)} ${dateOf(item) ?? 'undated'} ${item.id}`,
+  );
+  for (const alike of groupBy(payments, ({item}) => item.amountYen).values()) {
+    let better: Tally[] = [];
+    for (const rank of groupBy(alike, ({item}) => evidenceRank(item)).values()) {
+      const unpaired = [...better];
+      for (const copy of rank) {
+        const original = takeMatch(unpaired, each => samePayment(each, copy));
+        if (original) {
+          original.reimbursedYen = Math.max(original.reimbursedYen, copy.reimbursedYen);
+          copy.amountYen = 0;
+          copy.coveredBy = 'certificate';
+        }
+      }
+      better = [...better, ...rank.filter(tally => !tally.coveredBy)];
+    }
+  }
+}
+
+function tallyItems(items: readonly DeductionItem[], slips: readonly WithholdingSlip[]): Tally[] {
+  const tallies = items.map((item): Tally => {
+    const {amountYen, reimbursedYen} = item;
+    return {...comparable(item), amountYen, reimbursedYen, coveredBy: null};
+  });
+  coverCopies(tallies);
+  coverByNotice(tallies);
+  coverBySlips(tallies, slips);
+  return tallies;
+}
+
+/**
+ * One year's items as the return counts them: each cut down to what no other item or slip holds,
+ * with a reimbursement no greater than that. Their premiums add to those on the slips.
+ */
+export function countedItems(
+  items: readonly DeductionItem[],
+  slips: readonly WithholdingSlip[],
+): DeductionItem[] {
+  return tallyItems(items, slips)
+    .filter(({amountYen}) => amountYen > 0)
+    .map(({item, amountYen, reimbursedYen}) => ({
+      ...item,
+      amountYen,
+      reimbursedYen: Math.min(reimbursedYen, amountYen),
+    }));
+}
+
+/** Of one year's items, the bills that count toward the medical deduction. */
+export function countedMedicalBills(items: readonly DeductionItem[]): DeductionItem[] {
+  const bills = items.filter(item => item.kind === 'medical');
+  return countedItems(bills, []);
+}
+
+const COVERS = {
+  notice: text('医療費通知', 'the insurer’s notice'),
+  certificate: text('取り込んだ証明書や明細', 'an imported certificate or list'),
+  slip: text('源泉徴収票（年末調整）', 'the year-end adjustment on your slip'),
+};
+
+const FOLDED = text(
+  '転職先の源泉徴収票に前職分として含まれているため、二重には数えません',
+  'Your later employer’s slip includes this job, so it is not counted again',
+);
+
+/** By id, why each of one year's items and slips that does not count in full does not. */
+export function overlapNotes(
+  items: readonly DeductionItem[],
+  slips: readonly WithholdingSlip[],
+): Map<string, Text> {
+  const counted = countedSlips(slips);
+  const notes = new Map(slips.filter(slip => !counted.includes(slip)).map(({id}) => [id, FOLDED]));
+  for (const {item, amountYen, coveredBy} of tallyItems(items, slips)) {
+    if (coveredBy) {
+      const covered = formatYen(item.amountYen - amountYen);
+      const {ja, en} = COVERS[coveredBy];
+      notes.set(
+        item.id,
+        text(
+          `${covered}は${ja}に含まれているため、二重には数えません`,
+          `${covered} of this is already in ${en}, so it is not counted again`,
+        ),
+      );
+    }
+  }
+  return notes;
+}

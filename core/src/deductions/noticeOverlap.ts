@@ -1,0 +1,85 @@
+import {monthOf} from '../dates';
+import {groupBy, sortBy} from '../lists';
+import {sameName, samePatient} from './likeness';
+import type {Tally} from './tally';
+
+/** A counter rounds to ¥10 (健康保険法 第75条), and the notice does not. */
+const ROUNDING_YEN = 10;
+
+type Line = {
+  tally: Tally;
+  month: number | null;
+  /** The part of the line that no receipt has been matched to. */
+  openYen: number;
+  /** Reimbursements entered on the matched receipts. */
+  carriedYen: number;
+  /** The part of its own reimbursement that is more than the line. */
+  surplusYen: number;
+};
+
+function lineOf(tally: Tally): Line {
+  return {
+    tally,
+    month: tally.item.notice?.month ?? null,
+    openYen: tally.amountYen,
+    carriedYen: 0,
+    surplusYen: Math.max(0, tally.reimbursedYen - tally.amountYen),
+  };
+}
+
+/** Of one patient's lines at one provider, those that a receipt can be part of. */
+function linesFor(receipt: Tally, lines: Line[], lastMonth: number): Line[] {
+  if (!receipt.item.paidDate) {
+    return lines;
+  }
+  const month = monthOf(receipt.item.paidDate);
+  const sameMonth = lines.filter(line => (line.month ?? month) === month);
+  if (sameMonth.length > 0 || month > lastMonth) {
+    return sameMonth;
+  }
+  // The notice reaches this month and lists no visit in it: a stay is often billed a month later.
+  return lines.filter(
+    line => line.month === month - 1 && Math.abs(line.openYen - receipt.amountYen) < ROUNDING_YEN,
+  );
+}
+
+/** A reimbursement entered on either paper, or on both, offsets the treatment once. */
+function absorb(receipt: Tally, line: Line): void {
+  const coveredYen = Math.min(receipt.amountYen, line.openYen);
+  if (coveredYen === 0) {
+    return;
+  }
+  const carriedYen = Math.min(receipt.reimbursedYen, coveredYen);
+  line.openYen -= coveredYen;
+  line.carriedYen += carriedYen;
+  line.tally.reimbursedYen = Math.max(line.tally.reimbursedYen, line.carriedYen);
+
+  receipt.coveredBy = 'notice';
+  receipt.amountYen -= coveredYen;
+  const spiltYen = Math.min(line.surplusYen, receipt.amountYen);
+  line.surplusYen -= spiltYen;
+  receipt.reimbursedYen = Math.max(receipt.reimbursedYen - carriedYen, spiltYen);
+}
+
+/**
+ * The notice's lines count in full. Receipts for the same patient, provider and month count only
+ * for what they add up to beyond it, such as meals and room charges, which it does not list.
+ */
+export function coverByNotice(tallies: readonly Tally[]): void {
+  // A receipt with no date fits any month, so it takes what the dated ones leave.
+  const bills = sortBy(
+    tallies.filter(({item}) => item.kind === 'medical'),
+    ({item}) => `${item.paidDate ?? 'undated'} ${item.id}`,
+  );
+  const lines = bills.filter(({item}) => item.notice).map(lineOf);
+  const lastMonth = lines.reduce((last, line) => Math.max(last, line.month ?? 0), 0);
+  const providers = [...groupBy(lines, line => line.tally.payee)];
+  const receipts = bills.filter(({item}) => !item.notice && !item.countSeparately);
+  for (const [payee, group] of groupBy(receipts, receipt => receipt.payee)) {
+    const listed = providers.flatMap(([name, own]) => (sameName(name, payee) ? own : []));
+    for (const receipt of group) {
+      const own = listed.filter(line => samePatient(line.tally, receipt));
+      linesFor(receipt, own, lastMonth).forEach(line => absorb(receipt, line));
+    }
+  }
+}

@@ -1,13 +1,25 @@
 import type {Stored} from '@choba/core/api/sync';
-import {newDocument, type Upload} from '@choba/core/records/document';
+import {newDocument, type StoredDocument, type Upload} from '@choba/core/records/document';
 import {StaleVersion} from '../http/errors';
 import type {Received} from '../http/upload';
 import type {Services} from '../services';
 import {storageKey} from '../support/fileStore';
 import {currentState} from '../sync/changes';
-import {putRecords, withWrite} from '../sync/write';
+import {putRecords, withWrite, type Write} from '../sync/write';
 import {acceptedMime} from './acceptedMime';
 import {documentStore} from './documentStore';
+
+export async function storeDocument(
+  {files}: Services,
+  write: Write,
+  document: StoredDocument,
+  bytes: Buffer,
+): Promise<Stored<'documents'>> {
+  const version = await putRecords(write, documentStore, [document]);
+  // Under the user's lock, so that a file cannot land after the account has been deleted.
+  await files.put(storageKey(write.userId, document.id), bytes);
+  return {...document, version, updatedAt: write.now.toISOString()};
+}
 
 /** Stores a file under the id that the device gave it. Sending it again changes nothing. */
 export async function addDocument(
@@ -24,9 +36,6 @@ export async function addDocument(
     if (held.version) {
       throw new StaleVersion(held);
     }
-    const version = await putRecords(write, documentStore, [document]);
-    // Under the user's lock, so that a file cannot land after the account has been deleted.
-    await services.files.put(storageKey(userId, document.id), bytes);
-    return {...document, version, updatedAt: write.now.toISOString()};
+    return storeDocument(services, write, document, bytes);
   });
 }

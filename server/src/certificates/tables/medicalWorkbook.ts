@@ -1,0 +1,107 @@
+import type {Proposals} from '@choba/core/api/certificates';
+import {yearOf} from '@choba/core/dates';
+import {groupBy} from '@choba/core/lists';
+import {type DeductionItem, MEDICAL_KINDS} from '@choba/core/records/deductionItem';
+import {searchKey} from '@choba/core/text';
+import {cellAt, yenIn} from '../../imports/files/cells';
+import {bareDate, certainDate} from '../../imports/files/dateCells';
+import type {TableLine} from '../../imports/files/table';
+import {undatedNote} from '../noticeLines';
+import {proposeItem} from '../proposals';
+import {limitRows, unreadable} from '../refusals';
+import {parseYearMonth} from './yearMonth';
+
+const HEADINGS = {
+  patient: '医療を受けた人',
+  payee: '病院・薬局などの名称',
+  /** Spans four columns, in the order of `MEDICAL_KINDS`. */
+  kinds: '医療費の区分',
+  paid: '支払った医療費の金額',
+  reimbursed: '左のうち、補填される金額',
+  date: '支払年月日',
+};
+type Column = keyof typeof HEADINGS;
+
+type Bill = Pick<
+  DeductionItem,
+  'patient' | 'payee' | 'medicalKind' | 'amountYen' | 'reimbursedYen' | 'paidDate'
+> & {year: number | null};
+
+function columnOf(row: readonly string[], column: Column): number {
+  const heading = searchKey(HEADINGS[column]);
+  return row.findIndex(
+    cell => cell.length >= heading.length && searchKey(cell).startsWith(heading),
+  );
+}
+
+export function isWorkbookHeader({cells}: TableLine): boolean {
+  return columnOf(cells, 'patient') >= 0;
+}
+
+function columnsOf({line, cells}: TableLine): Record<Column, number> {
+  const entries = (Object.keys(HEADINGS) as Column[]).map(column => {
+    const at = columnOf(cells, column);
+    if (at < 0 && column !== 'date') {
+      throw unreadable([line, HEADINGS[column]], '');
+    }
+    return [column, at];
+  });
+  return Object.fromEntries(entries);
+}
+
+function billOn({line, cells}: TableLine, at: Record<Column, number>): Bill[] {
+  const cell = (column: Column, offset = 0) => cellAt(cells, at[column] + offset);
+  const fault = (column: Column) => unreadable([line, HEADINGS[column]], cell(column));
+  const amountIn = (column: Column) => {
+    const amount = yenIn(cell(column));
+    if (amount === null || amount < 0) {
+      throw fault(column);
+    }
+    return amount;
+  };
+  const isBlank = !cell('paid') && !cell('payee');
+  const isHeading = /桁以内|医療費/.test(cell('paid'));
+  if (isBlank || isHeading || cells.some(each => /^(?:合|小|総)?計$/.test(searchKey(each)))) {
+    return [];
+  }
+  if (!cell('payee') || !cell('paid')) {
+    throw fault(cell('paid') ? 'payee' : 'paid');
+  }
+  const paidDate = certainDate(bareDate(cell('date')));
+  const roughDate = paidDate ?? parseYearMonth(cell('date'));
+  if (cell('date') && !roughDate) {
+    throw fault('date');
+  }
+  const bill = {
+    patient: cell('patient'),
+    payee: cell('payee'),
+    medicalKind: MEDICAL_KINDS.find((_, offset) => cell('kinds', offset)) ?? null,
+    amountYen: amountIn('paid'),
+    reimbursedYen: amountIn('reimbursed'),
+    paidDate,
+    year: roughDate ? yearOf(roughDate) : null,
+  };
+  return bill.amountYen > 0 ? [bill] : [];
+}
+
+/** The National Tax Agency's 医療費集計フォーム. It names no year, and its dates are optional. */
+export function readMedicalWorkbook(
+  header: TableLine,
+  rows: TableLine[],
+  openYear: number,
+): Partial<Proposals> {
+  const columns = columnsOf(header);
+  const bills = rows.flatMap(row => (row.line > header.line ? billOn(row, columns) : []));
+  limitRows(bills.length);
+
+  const byYear = groupBy(bills, bill => bill.year);
+  const usualYear = [...byYear].find(([, own]) => own.length > bills.length / 2)?.[0] ?? openYear;
+  const items = bills.map(({year, ...bill}) =>
+    proposeItem(['workbook', bill.patient, bill.paidDate], {
+      ...bill,
+      kind: 'medical',
+      taxYear: year ?? usualYear,
+    }),
+  );
+  return {items, notes: undatedNote(byYear.get(null)?.length ?? 0, usualYear)};
+}

@@ -1,0 +1,138 @@
+import type {Figure} from '../../../figure';
+import {clamp, formatYen as yen, shareFloor, sumBy} from '../../../money';
+import {text} from '../../../text';
+import {BLUE_LAW} from '../blueTier';
+import {difference, type Heading, heading, line, none, remainder, total, yenOf} from '../explain';
+import type {Activity, IncomeTaxFacts, Person} from '../facts';
+import type {IncomeTaxRules} from '../rules/types';
+
+const BUSINESS = heading('事業所得', 'Business income', '所得税法 第27条');
+const RENTAL = heading('不動産所得', 'Rental income', '所得税法 第26条');
+const SIDE_WORK = heading('副業の雑所得（業務）', 'Side-work income', '所得税法 第35条');
+const OTHER_MISC = heading('その他の雑所得', 'Other miscellaneous income', '所得税法 第35条');
+const OCCASIONAL = heading('一時所得', 'Occasional income', '所得税法 第34条');
+const OCCASIONAL_ALLOWANCE = heading('特別控除', 'Special allowance', '所得税法 第34条第3項');
+const BLUE = heading('青色申告特別控除', 'Blue return deduction', BLUE_LAW);
+const FAMILY_WORKERS = heading('事業専従者控除', 'Family worker deduction', '所得税法 第57条第3項');
+const HOME_WORKER = heading(
+  '家内労働者等の特例による経費',
+  'Home worker’s extra expenses',
+  '租税特別措置法 第27条',
+);
+
+export type FamilyWorkerDeduction = Figure & {workers: {person: Person; deduction: Figure}[]};
+
+/** The incomes that are receipts less expenses. All but `occasional` may be negative. */
+export type ActivityIncomes = {
+  business: Figure;
+  rental: Figure;
+  sideWork: Figure;
+  otherMisc: Figure;
+  /** After its special allowance; before losses are set against it and it is halved. */
+  occasional: Figure;
+  blueDeduction: Figure & {fromRentalYen: number; fromBusinessYen: number};
+  /** On a white return only. */
+  familyWorkerDeduction: FamilyWorkerDeduction;
+  /** What 家内労働者等の特例 adds to each activity's real expenses. */
+  homeWorkerExpenses: {business: Figure; sideWork: Figure};
+};
+
+function profitYen(activity: Activity | undefined): number {
+  return yenOf(activity?.revenue) - yenOf(activity?.expenses);
+}
+
+function incomeOf(head: Heading, activity: Activity | undefined, ...allowed: Figure[]): Figure {
+  return activity
+    ? difference(head, activity.revenue, [activity.expenses, ...allowed])
+    : none(head);
+}
+
+/** An allowance that goes no further than the profit, so that it never makes a loss. */
+function upToProfit(head: Heading, limitYen: number, profit: number, source?: Figure): Figure {
+  if (limitYen <= 0) {
+    return none(head, source?.how);
+  }
+  const how = text(
+    `最大${yen(limitYen)}を、差し引く前の利益（${yen(profit)}）の範囲で引きます。`,
+    `Up to ${yen(limitYen)}, but no more than the profit before it (${yen(profit)}).`,
+  );
+  return line(head, clamp(profit, 0, limitYen), how, [source]);
+}
+
+function familyWorkers(facts: IncomeTaxFacts, rules: IncomeTaxRules): FamilyWorkerDeduction {
+  const people = facts.blueTier ? [] : [facts.spouse, ...(facts.relatives ?? [])];
+  const working = people.filter((person): person is Person => person?.familyWorker === true);
+  const profit = Math.max(0, profitYen(facts.business));
+  const heads = working.length + 1;
+  const shareYen = shareFloor(profit, 1, heads);
+  const workers = working.map(person => {
+    const limitYen = rules.familyWorker[person === facts.spouse ? 'spouseYen' : 'otherYen'];
+    const how = text(
+      `利益${yen(profit)}をあなたを含む${heads}人で割った${yen(shareYen)}と、${yen(limitYen)}の少ないほうです。`,
+      `The lower of ${yen(limitYen)} and the profit of ${yen(profit)} shared among ${heads} people, you included (${yen(shareYen)}).`,
+    );
+    const head = heading(person.name, person.name);
+    return {person, deduction: line(head, Math.min(limitYen, shareYen), how)};
+  });
+  const deductions = workers.map(worker => worker.deduction);
+  return {...total(FAMILY_WORKERS, deductions), workers};
+}
+
+/** Tops expenses up to the year's minimum, less what the allowance on any pay already gave. */
+function homeWorker(
+  facts: IncomeTaxFacts,
+  payDeductionYen: number,
+  familyWorkersYen: number,
+  rules: IncomeTaxRules,
+): ActivityIncomes['homeWorkerExpenses'] {
+  const activities = [facts.business, facts.sideWork, facts.otherMisc];
+  const spentYen = sumBy(activities, activity => yenOf(activity?.expenses)) + familyWorkersYen;
+  const roomYen = facts.homeWorker ? rules.homeWorkerExpensesYen - payDeductionYen - spentYen : 0;
+  const sideWork = upToProfit(HOME_WORKER, roomYen, profitYen(facts.sideWork));
+  const businessProfit = profitYen(facts.business) - familyWorkersYen;
+  return {sideWork, business: upToProfit(HOME_WORKER, roomYen - yenOf(sideWork), businessProfit)};
+}
+
+export function activityIncomes(
+  facts: IncomeTaxFacts,
+  payDeductionYen: number,
+  rules: IncomeTaxRules,
+): ActivityIncomes {
+  const family = familyWorkers(facts, rules);
+  const home = homeWorker(facts, payDeductionYen, family.amountYen, rules);
+
+  // The blue deduction goes against rental profit first, and a loss in one does not limit the other.
+  const tier = facts.blueTier;
+  const rentalProfit = Math.max(0, profitYen(facts.rental));
+  const businessProfit = Math.max(
+    0,
+    profitYen(facts.business) - sumBy([family, home.business], yenOf),
+  );
+  const blue = upToProfit(BLUE, yenOf(tier), rentalProfit + businessProfit, tier);
+  const rentalBlue = upToProfit(BLUE, yenOf(tier), rentalProfit, tier);
+  const businessBlue = upToProfit(BLUE, yenOf(tier) - yenOf(rentalBlue), businessProfit, tier);
+
+  return {
+    business: incomeOf(BUSINESS, facts.business, family, home.business, businessBlue),
+    rental: incomeOf(RENTAL, facts.rental, rentalBlue),
+    sideWork: incomeOf(SIDE_WORK, facts.sideWork, home.sideWork),
+    otherMisc: incomeOf(OTHER_MISC, facts.otherMisc),
+    occasional: occasionalIncome(facts.occasional, rules),
+    blueDeduction: {
+      ...blue,
+      fromRentalYen: yenOf(rentalBlue),
+      fromBusinessYen: yenOf(businessBlue),
+    },
+    familyWorkerDeduction: family,
+    homeWorkerExpenses: home,
+  };
+}
+
+function occasionalIncome(activity: Activity | undefined, rules: IncomeTaxRules): Figure {
+  if (!activity) {
+    return none(OCCASIONAL);
+  }
+  const limitYen = rules.occasionalAllowanceYen;
+  const allowance = upToProfit(OCCASIONAL_ALLOWANCE, limitYen, profitYen(activity));
+  return remainder(OCCASIONAL, activity.revenue, [activity.expenses, allowance]);
+}

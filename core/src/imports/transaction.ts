@@ -1,0 +1,66 @@
+import type {BuiltInId} from '../books/builtInAccounts';
+import type {Chart} from '../books/chart';
+import type {ConnectionType} from '../records/connection';
+import type {JournalEntry, JournalLine} from '../records/entry';
+import type {Text} from '../text';
+
+export type Direction = 'in' | 'out';
+
+/** What a statement says of one line. `via` is null for a receipt or a typed entry. */
+export type Transaction = {description: string; direction: Direction; via: ConnectionType | null};
+
+const TRANSFERS = ['cardBill', 'topUp', 'atm', 'ownTransfer'] as const;
+
+/** What a line is. `other` touches only the balance sheet, as a loan does. */
+export type Movement =
+  (typeof TRANSFERS)[number] | 'purchase' | 'sale' | 'refund' | 'private' | 'other';
+
+/** Money moving between the user's own accounts, which may show on two statements. */
+export function isTransfer(movement: Movement): boolean {
+  return TRANSFERS.some(transfer => transfer === movement);
+}
+
+/** The side of an entry that a statement leaves open. */
+export type Posting = Omit<JournalLine, 'side' | 'amountYen'>;
+
+export type Suggestion = {
+  posting: Posting;
+  movement: Movement;
+  basis: 'history' | 'builtIn' | 'guess';
+  /** False where the user should look before confirming. */
+  sure: boolean;
+  reason: Text;
+  /** What the user called this payee before. */
+  counterparty?: string;
+};
+
+const STATEMENT_ROLES: Partial<Record<BuiltInId, ConnectionType>> = {
+  bank: 'bank',
+  checking: 'bank',
+  card: 'card',
+  emoney: 'emoney',
+};
+
+/** The kind of statement that accounts of this role have, if any. */
+export function statementTypeOf(role: BuiltInId): ConnectionType | null {
+  return STATEMENT_ROLES[role] ?? null;
+}
+
+/** The line of an imported entry that stands for the bank, card or e-money account itself. */
+export function statementLineOf(entry: JournalEntry, chart: Chart): JournalLine | null {
+  const lines = entry.lines.filter(
+    line => statementTypeOf(chart.get(line.accountId).role) === entry.source,
+  );
+  return lines.find(line => !chart.get(line.accountId).builtIn) ?? lines[0] ?? null;
+}
+
+/** An imported entry as its statement had it. Null for any other entry. */
+export function transactionOf(entry: JournalEntry, chart: Chart): Transaction | null {
+  const {source: via, description} = entry;
+  if (via !== 'bank' && via !== 'card' && via !== 'emoney') {
+    return null;
+  }
+  const line =
+    statementLineOf(entry, chart) ?? entry.lines.find(({accountId}) => accountId === 'ownerFunds');
+  return line ? {description, direction: line.side === 'debit' ? 'in' : 'out', via} : null;
+}

@@ -185,6 +185,7 @@ export const PURPOSES: readonly Purpose[] = [
     ...cost('travel'), via: 'emoney', anyPayee: true,
     pattern: says(/^(入|定|入場) .* (窓?出|定|出場) |\bjr|メトロ|都営|鉄道|電鉄|地下鉄|^バス|運賃|乗車|^精算? /),
     unless: says(/物販|店$/),
+    reason: text('電車やバスの運賃です', 'A train or bus fare'),
   },
   {
     movement: 'private', via: 'emoney', unsure: true,

@@ -1,10 +1,15 @@
 import type {Figure} from '../../../figure';
-import {clamp, formatYen as yen, shareFloor, sumBy} from '../../../money';
+import {clamp, formatYen as yen, sumBy} from '../../../money';
 import {text} from '../../../text';
 import {BLUE_LAW} from '../blueTier';
 import {difference, type Heading, heading, line, none, remainder, total, yenOf} from '../explain';
 import type {Activity, IncomeTaxFacts, Person} from '../facts';
 import type {IncomeTaxRules} from '../rules/types';
+import {
+  type FamilyWorker,
+  type FamilyWorkerDeduction,
+  familyWorkerDeduction,
+} from './familyWorkers';
 
 const BUSINESS = heading('事業所得', 'Business income', '所得税法 第27条');
 const RENTAL = heading('不動産所得', 'Rental income', '所得税法 第26条');
@@ -13,14 +18,13 @@ const OTHER_MISC = heading('その他の雑所得', 'Other miscellaneous income'
 const OCCASIONAL = heading('一時所得', 'Occasional income', '所得税法 第34条');
 const OCCASIONAL_ALLOWANCE = heading('特別控除', 'Special allowance', '所得税法 第34条第3項');
 const BLUE = heading('青色申告特別控除', 'Blue return deduction', BLUE_LAW);
-const FAMILY_WORKERS = heading('事業専従者控除', 'Family worker deduction', '所得税法 第57条第3項');
 const HOME_WORKER = heading(
   '家内労働者等の特例による経費',
   'Home worker’s extra expenses',
   '租税特別措置法 第27条',
 );
 
-export type FamilyWorkerDeduction = Figure & {workers: {person: Person; deduction: Figure}[]};
+type WorkingRelative = FamilyWorker & {person: Person};
 
 /** The incomes that are receipts less expenses. All but `occasional` may be negative. */
 export type ActivityIncomes = {
@@ -32,7 +36,7 @@ export type ActivityIncomes = {
   occasional: Figure;
   blueDeduction: Figure & {fromRentalYen: number; fromBusinessYen: number};
   /** On a white return only. */
-  familyWorkerDeduction: FamilyWorkerDeduction;
+  familyWorkerDeduction: FamilyWorkerDeduction<WorkingRelative>;
   /** What 家内労働者等の特例 adds to each activity's real expenses. */
   homeWorkerExpenses: {business: Figure; sideWork: Figure};
 };
@@ -50,7 +54,7 @@ function incomeOf(head: Heading, activity: Activity | undefined, ...allowed: Fig
 /** An allowance that goes no further than the profit, so that it never makes a loss. */
 function upToProfit(head: Heading, limitYen: number, profit: number, source?: Figure): Figure {
   if (limitYen <= 0) {
-    return none(head, source?.how);
+    return none(head);
   }
   const how = text(
     `最大${yen(limitYen)}を、差し引く前の利益（${yen(profit)}）の範囲で引きます。`,
@@ -59,23 +63,12 @@ function upToProfit(head: Heading, limitYen: number, profit: number, source?: Fi
   return line(head, clamp(profit, 0, limitYen), how, [source]);
 }
 
-function familyWorkers(facts: IncomeTaxFacts, rules: IncomeTaxRules): FamilyWorkerDeduction {
+/** A blue filer deducts the wages that they paid instead, among the expenses. */
+function whiteFamilyWorkers(facts: IncomeTaxFacts): WorkingRelative[] {
   const people = facts.blueTier ? [] : [facts.spouse, ...(facts.relatives ?? [])];
-  const working = people.filter((person): person is Person => person?.familyWorker === true);
-  const profit = Math.max(0, profitYen(facts.business));
-  const heads = working.length + 1;
-  const shareYen = shareFloor(profit, 1, heads);
-  const workers = working.map(person => {
-    const limitYen = rules.familyWorker[person === facts.spouse ? 'spouseYen' : 'otherYen'];
-    const how = text(
-      `利益${yen(profit)}をあなたを含む${heads}人で割った${yen(shareYen)}と、${yen(limitYen)}の少ないほうです。`,
-      `The lower of ${yen(limitYen)} and the profit of ${yen(profit)} shared among ${heads} people, you included (${yen(shareYen)}).`,
-    );
-    const head = heading(person.name, person.name);
-    return {person, deduction: line(head, Math.min(limitYen, shareYen), how)};
-  });
-  const deductions = workers.map(worker => worker.deduction);
-  return {...total(FAMILY_WORKERS, deductions), workers};
+  return people.flatMap(person =>
+    person?.familyWorker ? {person, name: person.name, spouse: person === facts.spouse} : [],
+  );
 }
 
 /** Tops expenses up to the year's minimum, less what the allowance on any pay already gave. */
@@ -93,12 +86,21 @@ function homeWorker(
   return {sideWork, business: upToProfit(HOME_WORKER, roomYen - yenOf(sideWork), businessProfit)};
 }
 
+function occasionalIncome(activity: Activity | undefined, rules: IncomeTaxRules): Figure {
+  if (!activity) {
+    return none(OCCASIONAL);
+  }
+  const limitYen = rules.occasionalAllowanceYen;
+  const allowance = upToProfit(OCCASIONAL_ALLOWANCE, limitYen, profitYen(activity));
+  return remainder(OCCASIONAL, activity.revenue, [activity.expenses, allowance]);
+}
+
 export function activityIncomes(
   facts: IncomeTaxFacts,
   payDeductionYen: number,
   rules: IncomeTaxRules,
 ): ActivityIncomes {
-  const family = familyWorkers(facts, rules);
+  const family = familyWorkerDeduction(profitYen(facts.business), whiteFamilyWorkers(facts), rules);
   const home = homeWorker(facts, payDeductionYen, family.amountYen, rules);
 
   // The blue deduction goes against rental profit first, and a loss in one does not limit the other.
@@ -126,13 +128,4 @@ export function activityIncomes(
     familyWorkerDeduction: family,
     homeWorkerExpenses: home,
   };
-}
-
-function occasionalIncome(activity: Activity | undefined, rules: IncomeTaxRules): Figure {
-  if (!activity) {
-    return none(OCCASIONAL);
-  }
-  const limitYen = rules.occasionalAllowanceYen;
-  const allowance = upToProfit(OCCASIONAL_ALLOWANCE, limitYen, profitYen(activity));
-  return remainder(OCCASIONAL, activity.revenue, [activity.expenses, allowance]);
 }

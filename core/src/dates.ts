@@ -4,9 +4,16 @@ export type IsoDate = string;
 const DAY_MS = 86_400_000;
 const JAPAN_OFFSET_MS = 9 * 3_600_000;
 
+const inJapan = (instant: Date) => new Date(instant.getTime() + JAPAN_OFFSET_MS).toISOString();
+
 /** The day it is in Japan at `instant`, wherever the device or server is. */
 export function japanDate(instant: Date): IsoDate {
-  return new Date(instant.getTime() + JAPAN_OFFSET_MS).toISOString().slice(0, 10);
+  return inJapan(instant).slice(0, 10);
+}
+
+/** `HH:mm` in Japan. */
+export function japanTime(instant: Date): string {
+  return inJapan(instant).slice(11, 16);
 }
 
 export function yearOf(date: IsoDate): number {

@@ -1,0 +1,121 @@
+import {chunk} from '@choba/core/lists';
+import type {Storage} from '../../services/device';
+
+/** In UTF-16 units. Far below Android's 2 MB for one value, and quick to rewrite on every save. */
+const PAGE_SIZE = 48_000;
+/** `getMany` binds all its keys in one SQL statement. */
+const KEYS_PER_CALL = 200;
+
+export type Items = ReadonlyMap<string, unknown>;
+type Page = Record<string, unknown>;
+
+export type PagedStorage = {
+  /** What was stored when it was opened. */
+  items: Items;
+  /** Stores all of the changes or none; null removes an item. One call at a time. */
+  write(changes: Items): Promise<void>;
+};
+
+export async function removeStored(storage: Storage, prefix: string): Promise<void> {
+  const keys = (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
+  // Emptied in one step first, so that a failure half way cannot leave part of the books behind.
+  await storage.setMany(Object.fromEntries(keys.map(key => [key, '{}'])));
+  for (const some of chunk(keys, KEYS_PER_CALL)) {
+    await storage.removeMany(some);
+  }
+}
+
+async function readPages(storage: Storage, prefix: string): Promise<Map<string, Page>> {
+  const keys = (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
+  const pages = new Map<string, Page>();
+  for (const some of chunk(keys, KEYS_PER_CALL)) {
+    for (const [key, json] of Object.entries(await storage.getMany(some))) {
+      if (json === null) {
+        throw new Error('A stored page could not be read');
+      }
+      pages.set(key, JSON.parse(json));
+    }
+  }
+  return pages;
+}
+
+function split(page: Page): Page[] {
+  const parts: Page[] = [];
+  let room = 0;
+  for (const [name, value] of Object.entries(page)) {
+    const size = name.length + JSON.stringify(value).length;
+    if (size > room) {
+      parts.push({});
+      // Leaves space for edits, which would otherwise split the page again.
+      room = PAGE_SIZE * 0.9;
+    }
+    parts.at(-1)![name] = value;
+    room -= size;
+  }
+  return parts;
+}
+
+/**
+ * Many small items, packed into a few values of bounded size. An item's name is `group/rest`, and
+ * each group has pages of its own. There is no way to write without having read successfully.
+ */
+export async function openPagedStorage(storage: Storage, prefix: string): Promise<PagedStorage> {
+  const pages = await readPages(storage, prefix);
+  const items = new Map<string, unknown>();
+  const homes = new Map<string, string>();
+  /** Each group's highest page number: the page that takes new items. */
+  const tails = new Map<string, number>();
+  /** Pages of a write that failed. It may have landed after all, so they are written again. */
+  const doubtful = new Set<string>();
+
+  for (const [key, page] of pages) {
+    const [group = '', number] = key.slice(prefix.length).split('/');
+    tails.set(group, Math.max(tails.get(group) ?? 0, Number(number)));
+    for (const name in page) {
+      items.set(name, page[name]);
+      homes.set(name, key);
+    }
+  }
+
+  function tailFor(name: string, step = 0): string {
+    const group = name.slice(0, name.indexOf('/'));
+    tails.set(group, (tails.get(group) ?? 0) + step);
+    return `${prefix}${group}/${tails.get(group)}`;
+  }
+
+  async function write(changes: Items): Promise<void> {
+    const drafts = new Map([...doubtful].map(key => [key, {...pages.get(key)}]));
+    for (const [name, value] of changes) {
+      const key = homes.get(name) ?? tailFor(name);
+      const draft = drafts.get(key) ?? {...pages.get(key)};
+      drafts.set(key, draft);
+      if (value === null) {
+        delete draft[name];
+      } else {
+        draft[name] = value;
+      }
+    }
+    const values: Record<string, string> = {};
+    for (const [key, draft] of [...drafts]) {
+      values[key] = JSON.stringify(draft);
+      if (values[key].length > PAGE_SIZE) {
+        split(draft).forEach((part, n) => {
+          const partKey = n === 0 ? key : tailFor(key.slice(prefix.length), 1);
+          drafts.set(partKey, part);
+          values[partKey] = JSON.stringify(part);
+        });
+      }
+    }
+
+    drafts.forEach((_, key) => doubtful.add(key));
+    await storage.setMany(values);
+    doubtful.clear();
+    changes.forEach((_, name) => homes.delete(name));
+    for (const [key, page] of drafts) {
+      pages.set(key, page);
+      Object.keys(page).forEach(name => homes.set(name, key));
+    }
+  }
+
+  return {items, write};
+}

@@ -1,0 +1,88 @@
+import {
+  type Collection,
+  COLLECTION_NAMES,
+  YEAR_COLLECTIONS,
+  type YearCollection,
+} from '@choba/core/api/collections';
+import {chartOf} from '@choba/core/books/chart';
+import {sortBy} from '@choba/core/lists';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {type Pending, refKey} from './replica/data';
+import {type Local, overlay} from './replica/view';
+import type {RootState} from './store';
+
+type Selector<T> = (state: RootState) => T;
+
+function sameItems(a: readonly unknown[], b: readonly unknown[]): boolean {
+  return a.length === b.length && a.every((item, n) => item === b[n]);
+}
+
+/** Remembers only the latest result, so that old copies of a year's books can be freed. */
+export const derive = <const Inputs extends readonly Selector<unknown>[], Result>(
+  inputs: Inputs,
+  combine: (...values: {[N in keyof Inputs]: ReturnType<Inputs[N]>}) => Result,
+  isSame?: (a: Result, b: Result) => boolean,
+): Selector<Result> =>
+  createSelector([...inputs] as Selector<unknown>[], combine as (...values: unknown[]) => Result, {
+    memoize: lruMemoize,
+    argsMemoize: lruMemoize,
+    memoizeOptions: {resultEqualityCheck: isSame},
+    devModeChecks: {identityFunctionCheck: 'never'},
+  }) as Selector<Result>;
+
+function each<Name extends string>(names: readonly Name[], make: (name: Name) => unknown): never {
+  return Object.fromEntries(names.map(name => [name, make(name)])) as never;
+}
+
+/** Each collection by id, as the user sees it: the server's records under the outbox. */
+export const selectById: {[C in Collection]: Selector<ReadonlyMap<string, Local<C>>>} = each(
+  COLLECTION_NAMES,
+  collection => {
+    const pending = derive(
+      [(state: RootState) => state.data.outbox],
+      outbox => outbox.filter(change => change.collection === collection),
+      sameItems,
+    );
+    return derive(
+      [(state: RootState) => state.data.records[collection], pending],
+      overlay<Collection>,
+    );
+  },
+);
+
+export const selectAll: {[C in Collection]: Selector<readonly Local<C>[]>} = each(
+  COLLECTION_NAMES,
+  collection => derive([selectById[collection]], records => [...records.values()]),
+);
+
+/** The open year's profile: the one that the user chose, or else the earliest still to be filed. */
+export const selectProfile = derive(
+  [selectAll.profiles, (state: RootState) => state.preferences.openYear],
+  (profiles, openYear): Local<'profiles'> | undefined => {
+    const byYear = sortBy(profiles, profile => profile.taxYear);
+    return (
+      byYear.find(profile => profile.taxYear === openYear) ??
+      byYear.find(profile => !profile.locked) ??
+      byYear.at(-1)
+    );
+  },
+);
+
+export const selectOpenYear: Selector<number | undefined> = state => selectProfile(state)?.taxYear;
+
+export const selectInYear: {[C in YearCollection]: Selector<readonly Local<C>[]>} = each(
+  YEAR_COLLECTIONS,
+  collection =>
+    derive([selectAll[collection], selectOpenYear], (records, year) =>
+      records.filter(record => record.taxYear === year),
+    ),
+);
+
+export const selectChart = derive([selectAll.accounts], chartOf);
+
+/** Each unsent record's latest change, by `refKey`. */
+export const selectUnsent = derive(
+  [(state: RootState) => state.data.outbox],
+  (outbox): ReadonlyMap<string, Pending> =>
+    new Map(outbox.map(pending => [refKey(pending), pending])),
+);

@@ -1,0 +1,63 @@
+import {ListItem} from '@rneui/themed';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {Tone} from '../theme/palette';
+import {Icon, type IconName} from './Icon';
+import {Touchable} from './Touchable';
+import {Txt} from './Txt';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Colours the icon; `bad` also colours the title, for a risky row. */
+  tone?: Tone;
+  strong?: boolean;
+  /** At the right: an amount, a badge, a switch. */
+  end?: ReactNode;
+  /** Under the subtitle. */
+  children?: ReactNode;
+  /** Makes the row a button, with a chevron. */
+  onPress?(): void;
+  disabled?: boolean;
+};
+
+export function Row({
+  title,
+  subtitle,
+  icon,
+  tone,
+  strong,
+  end,
+  children,
+  onPress,
+  disabled,
+}: Props): ReactElement {
+  const row = (
+    <ListItem>
+      {icon && <Icon name={icon} size={20} tone={tone} />}
+      <View style={styles.words}>
+        <Txt kind={strong ? 'strong' : 'body'} tone={tone === 'bad' ? tone : 'body'}>
+          {title}
+        </Txt>
+        {subtitle ? (
+          <Txt kind="caption" tone="muted">
+            {subtitle}
+          </Txt>
+        ) : null}
+        {children}
+      </View>
+      {end}
+      {onPress && <Icon name="chevron-right" size={20} tone="muted" />}
+    </ListItem>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} disabled={disabled}>
+      {row}
+    </Touchable>
+  ) : (
+    row
+  );
+}
+
+const styles = StyleSheet.create({words: {flex: 1, alignItems: 'flex-start'}});

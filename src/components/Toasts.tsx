@@ -1,0 +1,70 @@
+import type {ReactElement} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {type ToastConfig} from 'react-native-toast-message';
+import {themedStyles} from '../theme/theme';
+import {Touchable} from './Touchable';
+import {Txt} from './Txt';
+
+type ToastAction = {label: string; onPress(): void};
+
+/** Clear of the tab bar and of a screen's footer. */
+const BOTTOM_OFFSET = 80;
+
+/** A passing notice. Anything that the user must act on belongs on the screen instead. */
+export function toast(message: string, action?: ToastAction): void {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({text1: message, props: {action}, visibilityTime: action ? 6000 : 2500});
+}
+
+const CONFIG: ToastConfig = {
+  success: ({text1, props, isVisible}) =>
+    isVisible && <Bubble message={text1} action={props?.action} />,
+};
+
+export function Toasts(): ReactElement {
+  return (
+    <Toast
+      config={CONFIG}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+function Bubble({message, action}: {message?: string; action?: ToastAction}) {
+  const styles = useStyles();
+  const act = () => {
+    Toast.hide();
+    action?.onPress();
+  };
+  return (
+    <View role="status" style={[styles.bubble, !action && styles.passive]}>
+      <Txt tone="onFill" style={styles.message}>
+        {message}
+      </Txt>
+      {action && (
+        <Touchable onPress={act}>
+          <Txt kind="strong" tone="onFill" style={styles.action}>
+            {action.label}
+          </Txt>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  bubble: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 15,
+    maxWidth: '92%',
+    paddingHorizontal: 15,
+    borderRadius: 10,
+    backgroundColor: colors.greyFill,
+  },
+  passive: {pointerEvents: 'none'},
+  message: {flexShrink: 1, paddingVertical: 10},
+  action: {textDecorationLine: 'underline'},
+}));

@@ -1,0 +1,81 @@
+import {text} from '@choba/core/text';
+
+/** Every namespace falls back to these. */
+export const commonWords = {
+  appName: text('帳場', 'Choba'),
+  yes: text('はい', 'Yes'),
+  no: text('いいえ', 'No'),
+  add: text('追加', 'Add'),
+  back: text('戻る', 'Back'),
+  cancel: text('キャンセル', 'Cancel'),
+  choose: text('選ぶ', 'Choose'),
+  close: text('閉じる', 'Close'),
+  delete: text('削除', 'Delete'),
+  discard: text('破棄する', 'Discard'),
+  done: text('完了', 'Done'),
+  edit: text('編集', 'Edit'),
+  fix: text('直す', 'Fix'),
+  loading: text('読み込み中', 'Loading'),
+  next: text('次へ', 'Next'),
+  retry: text('再試行', 'Retry'),
+  save: text('保存', 'Save'),
+  saved: text('保存しました', 'Saved'),
+  deleted: text('削除しました', 'Deleted'),
+  search: text('検索', 'Search'),
+  undo: text('元に戻す', 'Undo'),
+  noMatches: text('見つかりません。別の言葉でお試しください', 'Nothing matches. Try other words'),
+
+  tabHome: text('ホーム', 'Home'),
+  tabJournal: text('帳簿', 'Journal'),
+  tabDeductions: text('控除', 'Deductions'),
+  tabReturn: text('申告', 'Return'),
+  tabSettings: text('設定', 'Settings'),
+
+  taxYear: text('年分', 'Tax year'),
+  startYear: text('この年分をはじめる', 'Start this year'),
+  filedAndLocked: text('申告済み', 'Filed'),
+  otherYearTitle: text('{{year}}年の日付です', 'This date is in {{year}}'),
+  otherYearMessage: text(
+    'いま開いているのは{{open}}年分です。{{year}}年分を開いて、そちらに記録しますか？',
+    'The open tax year is {{open}}. Open {{year}} and record it there?',
+  ),
+  openYear: text('{{year}}年分を開く', 'Open {{year}}'),
+
+  notSynced: text('未同期', 'not synced'),
+  needsAttention: text('要確認', 'needs attention'),
+  offlineTitle: text('オフラインです', "You're offline"),
+  offlineBanner: text(
+    'オフラインです。変更はこの端末に保存され、あとで同期されます',
+    'Offline. Changes are kept on this device and sync later',
+  ),
+  attentionBanner: text(
+    '確認が必要な変更が{{n, digits}}件あります',
+    '{{n, counted(one: change needs; other: changes need)}} your attention',
+  ),
+  look: text('確認', 'View'),
+
+  leaveTitle: text('入力内容を破棄しますか？', 'Discard your changes?'),
+  leaveMessage: text('保存していない内容は失われます。', "What you haven't saved will be lost."),
+  keepEditing: text('入力を続ける', 'Keep editing'),
+  crashTitle: text('表示できませんでした', 'This could not be shown'),
+  crashMessage: text('保存済みのデータは無事です。', 'What you saved is safe.'),
+
+  dateExample: text('例: 2026/3/15', 'e.g. 2026/3/15'),
+  showCalendar: text('カレンダーから選ぶ', 'Pick from the calendar'),
+  previousMonth: text('前の月', 'Previous month'),
+  nextMonth: text('次の月', 'Next month'),
+
+  camera: text('カメラ', 'Camera'),
+  gallery: text('写真', 'Gallery'),
+  file: text('ファイル', 'File'),
+  cameraDenied: text(
+    'カメラへのアクセスが許可されていません。写真から選ぶか、設定で許可してください。',
+    'Choba may not use the camera. Choose from the gallery, or allow it in settings.',
+  ),
+  openSettings: text('設定を開く', 'Open settings'),
+  attach: text('書類を添付', 'Attach a document'),
+  attachment: text('添付書類', 'Attached document'),
+  removeAttachment: text('添付を外す', 'Remove attachment'),
+  cannotShowFile: text('このファイルは表示できません', 'This file cannot be shown'),
+  pageFailed: text('ページを開けませんでした', 'The page could not be opened'),
+};

@@ -1,0 +1,61 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Guarded} from '../components/Guarded';
+import {Icon, type IconName} from '../components/Icon';
+import {DeductionsScreen} from '../screens/deductions/DeductionsScreen';
+import {HomeScreen} from '../screens/home/HomeScreen';
+import {JournalScreen} from '../screens/journal/JournalScreen';
+import {ReturnScreen} from '../screens/return/ReturnScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import {TYPE, usePalette} from '../theme/theme';
+import type {TabParams} from './routes';
+import {TabHeader} from './TabHeader';
+
+const {Navigator, Screen} = createBottomTabNavigator<TabParams>();
+
+const BAR_HEIGHT = 58;
+
+const iconOf =
+  (name: IconName) =>
+  ({focused}: {focused: boolean}) => <Icon name={name} tone={focused ? 'link' : 'muted'} />;
+const header = ({route}: {route: {name: string}}) => (
+  <TabHeader withYear={route.name !== 'Settings'} />
+);
+const guarded = ({children}: {children: ReactElement}) => <Guarded>{children}</Guarded>;
+
+const TABS = [
+  {name: 'Home', component: HomeScreen, icon: iconOf('home')},
+  {name: 'Journal', component: JournalScreen, icon: iconOf('calendar-text')},
+  {name: 'Deductions', component: DeductionsScreen, icon: iconOf('hand-heart')},
+  {name: 'Return', component: ReturnScreen, icon: iconOf('file-document-edit')},
+  {name: 'Settings', component: SettingsScreen, icon: iconOf('cog')},
+] as const;
+
+export function Tabs(): ReactElement {
+  const {t} = useTranslation();
+  const colors = usePalette();
+  return (
+    <Navigator
+      screenLayout={guarded}
+      screenOptions={{
+        header,
+        tabBarActiveTintColor: colors.link,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: {...TYPE.caption, marginHorizontal: -5},
+        tabBarAllowFontScaling: false,
+        tabBarStyle: {height: BAR_HEIGHT + useSafeAreaInsets().bottom},
+      }}>
+      {TABS.map(({name, component, icon}) => (
+        <Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{title: t(`tab${name}`), tabBarIcon: icon}}
+        />
+      ))}
+    </Navigator>
+  );
+}

@@ -1,0 +1,108 @@
+import {followFinder, MODE_HINTS, MODE_NAMES, recommendMode} from '@choba/core/modes';
+import {MODES} from '@choba/core/records/profile';
+import {begunTaxYears} from '@choba/core/taxYears';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {ChoiceList} from '../../components/form/ChoiceList';
+import {Segmented, YesNo} from '../../components/form/Segmented';
+import {TextField} from '../../components/form/TextField';
+import type {Draft} from '../../components/form/useDraft';
+import {Notice} from '../../components/Notice';
+import {Txt} from '../../components/Txt';
+import {useText} from '../../i18n/useText';
+import {useToday} from '../../store/hooks';
+import {chosenReturnType, type FinderValues} from './useModeFinder';
+
+export const MODE_ICONS = {
+  business: 'storefront-outline',
+  sideJob: 'briefcase-plus-outline',
+  deductionsOnly: 'hand-heart-outline',
+} as const;
+
+type Props = {draft: Draft<FinderValues>; asksYear?: boolean};
+
+export function FinderCards({draft, asksYear}: Props): ReactElement {
+  const {t} = useTranslation('onboarding');
+  const say = useText();
+  const year = draft.values.taxYear;
+  const years = begunTaxYears(useToday()).map(value => ({
+    value: value as number,
+    label: String(value),
+  }));
+  return (
+    <>
+      <Card title={t('aboutYou')}>
+        {asksYear && (
+          <Segmented
+            {...draft.field('taxYear')}
+            label={t('taxYear')}
+            help={t('yearHelp', {year})}
+            options={years}
+          />
+        )}
+        <TextField
+          {...draft.field('fullName')}
+          label={t('fullName')}
+          placeholder={t('nameExample')}
+          icon="account-outline"
+          autoComplete="name"
+        />
+      </Card>
+      <Card title={t('yourIncome', {year})}>
+        {followFinder(draft.values.answers).asked.map(({id, ask, help}) => (
+          <YesNo key={id} {...draft.field(`answers.${id}`)} label={say(ask)} help={say(help)} />
+        ))}
+      </Card>
+      <Recommendation draft={draft} />
+    </>
+  );
+}
+
+function Recommendation({draft}: Props) {
+  const {t} = useTranslation('onboarding');
+  const say = useText();
+  const recommended = recommendMode(draft.values.answers);
+  if (!recommended) {
+    return null;
+  }
+  const mode = draft.values.mode ?? recommended.mode;
+  const returnType = chosenReturnType(draft.values);
+  const modes = MODES.map(value => ({
+    value,
+    label: say(MODE_NAMES[value]),
+    hint: say(MODE_HINTS[value]),
+    icon: MODE_ICONS[value],
+    badge: value === recommended.mode ? t('recommended') : undefined,
+  }));
+  return (
+    <Card title={t('recommendation', {mode: say(MODE_NAMES[recommended.mode])})}>
+      <Txt>{say(recommended.reason)}</Txt>
+      <ChoiceList
+        {...draft.field('mode')}
+        value={mode}
+        label={t('mode')}
+        labelInside
+        help={t('modeHelp')}
+        options={modes}
+      />
+      {mode === 'business' && (
+        <>
+          <Segmented
+            {...draft.field('returnType')}
+            value={returnType}
+            label={t('returnType')}
+            help={t('blueHelp')}
+            options={[
+              {value: 'blue', label: t('blue')},
+              {value: 'white', label: t('white')},
+            ]}
+          />
+          {returnType === 'blue' && draft.values.answers.blueApprovalFiled === false && (
+            <Notice tone="caution" message={t('blueNeedsApproval')} />
+          )}
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import {hash} from 'node:crypto';
+import {readFile} from 'node:fs/promises';
+import {fileURLToPath} from 'node:url';
+import {transformAsync} from '@babel/core';
+import {directoryFileStore} from '@choba/server/support/fileStore';
+import type {Plugin} from 'vite';
+
+// Babel takes most of a build's time, and the libraries that need it seldom change.
+const cache = directoryFileStore(fileURLToPath(new URL('../.dev/worklets', import.meta.url)));
+const installed = hash('sha1', await readFile(new URL('../package-lock.json', import.meta.url)));
+
+async function compile(code: string, filename: string): Promise<Buffer> {
+  const result = await transformAsync(code, {
+    filename,
+    babelrc: false,
+    configFile: false,
+    parserOpts: {plugins: ['jsx', 'typescript']},
+    plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: true}]],
+  });
+  return Buffer.from(result?.code ?? code);
+}
+
+/** Reanimated needs its Babel plugin in a browser too. This compiles; it replaces no module. */
+export const worklets: Plugin = {
+  name: 'worklets',
+  transform: {
+    filter: {
+      id: /^(?!.*node_modules).*\.tsx?$|node_modules\/(@gorhom\/bottom-sheet|react-native-(reanimated|gesture-handler))\/.*\.js$/,
+      code: /['"]worklet['"]|react-native-reanimated/,
+    },
+    async handler(code, filename) {
+      const key = hash('sha1', installed + filename + code);
+      const compiled = await cache.read(key).catch(async () => {
+        const fresh = await compile(code, filename);
+        await cache.put(key, fresh);
+        return fresh;
+      });
+      return {code: compiled.toString(), map: null};
+    },
+  },
+};

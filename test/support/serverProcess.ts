@@ -1,0 +1,46 @@
+import {type ChildProcess, spawn} from 'node:child_process';
+import {createInterface} from 'node:readline';
+import {fileURLToPath} from 'node:url';
+import type {StandIn} from '../standIn/server';
+import {listen} from './listen';
+
+export async function freePort(): Promise<number> {
+  const {url, close} = await listen();
+  await close();
+  return Number(new URL(url).port);
+}
+
+/** The settings that point a production process at the stand-in services. */
+export function standInEnv({settings}: StandIn): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(settings).flatMap(([name, {url, clientId, clientSecret}]) => [
+      [`${name.toUpperCase()}_URL`, url],
+      [`${name.toUpperCase()}_CLIENT_ID`, clientId],
+      [`${name.toUpperCase()}_CLIENT_SECRET`, clientSecret],
+    ]),
+  );
+}
+
+/** Runs a production entry point as a process of its own, and resolves once it is working. */
+export function startServerProcess(
+  entry: 'api' | 'worker',
+  env: Record<string, string>,
+  onLog: (line: string) => void = () => {},
+): Promise<ChildProcess> {
+  const file = fileURLToPath(new URL(`../../server/src/main/${entry}.ts`, import.meta.url));
+  const child = spawn(process.execPath, ['--import', 'tsx', file], {
+    env: {...process.env, LOG_LEVEL: 'info', HOST: '127.0.0.1', ...env},
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const stop = () => child.kill();
+  process.on('exit', stop);
+  return new Promise((resolve, reject) => {
+    createInterface(child.stdout).on('line', line =>
+      line.includes(' started"') ? resolve(child) : onLog(line),
+    );
+    child.on('exit', () => {
+      process.off('exit', stop);
+      reject(new Error(`The ${entry} process did not start`));
+    });
+  });
+}

@@ -1,0 +1,46 @@
+import {clamp} from '@choba/core/money';
+import type {Frame} from '../text/frames';
+import {pitchOf} from '../text/rows';
+import type {Words} from '../text/textLayer';
+import {type Bitmap, cut, withFullContrast, withThickerInk} from './bitmap';
+import {japaneseSpelling} from './japaneseSpelling';
+import {LINE_HEIGHT, type Paddle} from './paddle';
+
+const MAX_LINE_WIDTH = 2400;
+const WIDE_PITCH = 0.62;
+
+export function lineImage(page: Bitmap, frame: Frame, stretch = 1): Bitmap {
+  const width = Math.round((LINE_HEIGHT * stretch * frame.width) / frame.height);
+  return withFullContrast(cut(page, frame, clamp(width, 16, MAX_LINE_WIDTH), LINE_HEIGHT));
+}
+
+async function recognise(paddle: Paddle, image: Bitmap): Promise<Words> {
+  const {text, confidence} = await paddle.recognise(image);
+  return {text: japaneseSpelling(text), confidence};
+}
+
+function digitCount({text}: Words): number {
+  return text.replace(/\D/g, '').length;
+}
+
+/** Tills print the total at double width, which reads better when it is squeezed back. */
+export async function readLine(paddle: Paddle, page: Bitmap, frame: Frame): Promise<Words> {
+  const plain = await recognise(paddle, lineImage(page, frame));
+  if (frame.width > 10 * frame.height || pitchOf({...plain, frame}) < WIDE_PITCH) {
+    return plain;
+  }
+  const squeezed = await recognise(paddle, lineImage(page, frame, 0.6));
+  const losesDigits = digitCount(plain) > 1 && digitCount(squeezed) < digitCount(plain);
+  return squeezed.confidence > plain.confidence - 0.05 && !losesDigits ? squeezed : plain;
+}
+
+/** With more room at the ends, at the pitch that reads best, and in heavier ink. */
+export function readLineAgain(
+  paddle: Paddle,
+  page: Bitmap,
+  first: Words & {frame: Frame},
+): Promise<Words> {
+  const roomy = {...first.frame, width: first.frame.width + first.frame.height};
+  const stretch = clamp(0.48 / pitchOf(first), 0.7, 1.7);
+  return recognise(paddle, withThickerInk(lineImage(page, roomy, stretch)));
+}

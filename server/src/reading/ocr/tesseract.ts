@@ -1,0 +1,44 @@
+import {createRequire} from 'node:module';
+import {dirname, join} from 'node:path';
+import sharp from 'sharp';
+import {createWorker, OEM, PSM} from 'tesseract.js';
+import type {Words} from '../text/textLayer';
+import type {Bitmap} from './bitmap';
+
+/** Tesseract's Japanese model. It reads kana, but it is slow and it spoils digits. */
+export type Tesseract = {
+  recognise(line: Bitmap): Promise<Words>;
+  release(): Promise<void>;
+};
+
+const MARGIN = 12;
+
+export async function loadTesseract(): Promise<Tesseract> {
+  const languagePackage = createRequire(import.meta.url).resolve('@tesseract.js-data/jpn');
+  // Without these two options it downloads the model and keeps a copy in the working directory.
+  const worker = await createWorker('jpn', OEM.LSTM_ONLY, {
+    langPath: join(dirname(languagePackage), '4.0.0_best_int'),
+    cacheMethod: 'none',
+    // A failed job rejects its promise. With no handler it would also throw, uncaught.
+    errorHandler: () => {},
+  });
+  await worker.setParameters({tessedit_pageseg_mode: PSM.SINGLE_LINE, user_defined_dpi: '300'});
+
+  return {
+    async recognise({data: pixels, width, height}) {
+      const image = await sharp(pixels, {raw: {width, height, channels: 1}})
+        .extend({top: MARGIN, bottom: MARGIN, left: MARGIN, right: MARGIN, background: 'white'})
+        .toColourspace('b-w')
+        .png({compressionLevel: 0})
+        .toBuffer();
+      const {data} = await worker.recognize(image);
+      // It puts a space between Japanese characters.
+      const text = data.text.normalize('NFKC').replace(/(?<![!-~])\s+|\s+(?![!-~])/g, '');
+      return {text, confidence: text ? data.confidence / 100 : 0};
+    },
+
+    async release() {
+      await worker.terminate();
+    },
+  };
+}

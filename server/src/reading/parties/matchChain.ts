@@ -1,0 +1,58 @@
+import {sortBy} from '@choba/core/lists';
+import {searchKey} from '@choba/core/text';
+import search from 'approx-string-match';
+import {cellsOf} from '../text/rows';
+import {CHAINS, LANDLORDS} from './chains';
+
+export type ChainMatch = {name: string; errors: number; isLandlord: boolean};
+
+/** In each pair, the recognisers cannot tell the first from the second. */
+const LOOK_ALIKES = new Map(
+  '夕タ 力カ 工エ 口ロ 卜ト 二ニ 八ハ 才オ 千チ ソン ァア ィイ ゥウ ェエ ォオ ッツ ャヤ ュユ ョヨ 0o 1l il'
+    .split(' ')
+    .map(([read, meant]) => [read, meant]),
+);
+
+/** A name without what gets misread most: voicing marks, long vowels, sizes and punctuation. */
+export function shapeOf(name: string): string {
+  const letters = searchKey(name)
+    .normalize('NFD')
+    .replace(/[^\p{L}\p{N}]|ー|(?<=[ァ-ヿ]\p{M}?)一/gu, '');
+  return Array.from(letters, letter => LOOK_ALIKES.get(letter) ?? letter).join('');
+}
+
+function allowedErrors(shape: string): number {
+  const isKana = !/[a-z\p{sc=Han}]/u.test(shape);
+  return Math.max(
+    0,
+    Math.floor((shape.length - (isKana ? 1 : 2)) / (isKana ? 3 : 4)) - (shape.length === 4 ? 1 : 0),
+  );
+}
+
+const KNOWN = [...CHAINS, ...LANDLORDS].flatMap(names =>
+  names.map(name => ({name, shape: shapeOf(name), isLandlord: LANDLORDS.includes(names)})),
+);
+
+/** A logo's emblem is read as up to this many stray characters. */
+const STRAY = 3;
+
+/** The chain whose name a line begins with. `isExact` is for text that was not read off a picture. */
+export function matchChain(line: string, isExact: boolean): ChainMatch | null {
+  const text = shapeOf(line);
+  const matches = KNOWN.flatMap(({name, shape, isLandlord}) => {
+    const [match] = search(text, shape, isExact ? 0 : allowedErrors(shape));
+    if (!match) {
+      return [];
+    }
+    const rest = text.slice(match.end);
+    // A short name is also the start of other words: ライフ, ライフサポート.
+    const isShort = cellsOf(shape) - 2 * match.errors <= (/[a-z]/.test(shape) ? 5 : 6);
+    const fits = isShort
+      ? match.start + rest.length <= (shape.length > 4 ? 1 : 0) ||
+        (!match.start && !match.errors && rest.endsWith('店'))
+      : match.start <= STRAY && (!match.errors || rest.length <= STRAY || /[店社]$/.test(rest));
+    const merit = cellsOf(shape) - 5 * match.errors;
+    return fits ? [{name, errors: match.errors, isLandlord, merit}] : [];
+  });
+  return sortBy(matches, ({merit}) => -merit)[0] ?? null;
+}

@@ -1,0 +1,67 @@
+import {sortBy} from '@choba/core/lists';
+import {amountsIn} from '../fields/amounts';
+import {PHONE} from '../fields/identifiers';
+import type {Line, Row} from '../text/textLayer';
+import {ADDRESS} from './names';
+
+/** A line that stands where an issuer's name may, and how much that place says for it. */
+export type NameLine = {line: Line; placeScore: number};
+
+const HEAD_ROWS = 8;
+const FOOT_ROWS = 4;
+const MAX_LINES = 14;
+
+function isContact(text = ''): boolean {
+  return PHONE.test(text) || ADDRESS.test(text) || /登録番号|T\d{13}/.test(text);
+}
+
+function isWorthReading({text, frame}: Line): boolean {
+  const rest = text.replace(PHONE, '');
+  const isFigures =
+    /\d{4}|¥|\d:\d|番号/.test(rest) ||
+    (rest !== text && /^\P{L}*(TEL|FAX|電話)?\P{L}*$/iu.test(rest));
+  return (
+    /会社/.test(text) || (frame.width > 1.2 * frame.height && !isFigures && !ADDRESS.test(rest))
+  );
+}
+
+/**
+ * Names stand at the head, beside the address and numbers, after 加盟店名 on a card slip, or at
+ * the foot of a ticket. This goes by the first reading, in which a name in kana may be blank.
+ */
+export function nameLines(rows: readonly Row[]): NameLine[] {
+  const texts = rows.map(({text}) => text);
+  const priced = amountsIn(texts)
+    .filter(({isMarked, role}) => isMarked || role === 'total')
+    .map(({row}) => row);
+  const heights = sortBy(
+    rows.flatMap(row => row.lines.map(({frame}) => frame.height)),
+    height => height,
+  );
+  const usualHeight = heights[heights.length >> 1] ?? 1;
+  const isInHead = (n: number) => n < Math.min(HEAD_ROWS, priced[0] ?? Infinity);
+
+  const placed = rows.flatMap(({lines}, n) => {
+    const isAmongItems = n >= (priced[0] ?? 0) - 1 && n <= (priced.at(-1) ?? -1) && !isInHead(n);
+    const rowScore =
+      (isInHead(n) ? 2.5 - 0.25 * n : 0) +
+      (!isAmongItems && n >= rows.length - FOOT_ROWS && rows.length < 25 ? 0.5 : 0) +
+      (isContact(texts[n]) || isContact(texts[n + 1])
+        ? 1
+        : !isAmongItems && (isContact(texts[n + 2]) || isContact(texts[n - 1]))
+          ? 0.4
+          : 0) +
+      (/加盟店|事業者名|発行[者元]|merchant/i.test(`${texts[n]}${texts[n - 1]?.slice(-9)}`)
+        ? 2
+        : 0);
+    return lines.filter(isWorthReading).map(line => {
+      const isLarge = isInHead(n) && line.frame.height > 1.35 * usualHeight;
+      const isCompany = /[式限同]会|株|\(有|法人|交通局|鉄道|電鉄|^社/.test(line.text);
+      return {line, placeScore: rowScore + (isLarge ? 1 : 0) + (isCompany ? 1.2 : 0)};
+    });
+  });
+  return sortBy(
+    placed.filter(({placeScore}) => placeScore > 0),
+    ({placeScore}) => -placeScore,
+  ).slice(0, MAX_LINES);
+}

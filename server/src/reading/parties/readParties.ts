@@ -1,0 +1,55 @@
+import {MAX_NAME_LENGTH} from '@choba/core/documents/receiptReading';
+import {fitWords} from '@choba/core/validation';
+import type {Line, Row, TextLayer} from '../text/textLayer';
+import {nameLines} from './nameLines';
+import {couldBeName, HONORIFIC} from './names';
+import {type PickedVendor, pickVendor} from './pickVendor';
+
+const ADDRESSEE_ROWS = 12;
+/** Kana is slow to read, so lines are read a few at a time until a name is sure. */
+const BATCH = 4;
+
+/** The line that ends in 御中 or 様, or the one before an honorific that stands alone. */
+function addresseeLine(rows: readonly Row[]): Line | undefined {
+  return rows
+    .slice(0, ADDRESSEE_ROWS)
+    .flatMap(({lines}) =>
+      lines.flatMap((line, n) => {
+        const name = line.text.replace(HONORIFIC, '');
+        const isAddressed = name !== line.text && !/[客名皆]$/.test(name);
+        return isAddressed ? (name ? line : (lines[n - 1] ?? line)) : [];
+      }),
+    )
+    .at(0);
+}
+
+async function readVendor(layer: TextLayer, addressee: Line | undefined): Promise<PickedVendor> {
+  const texts = layer.rows.map(({text}) => text);
+  const places = nameLines(layer.rows).filter(({line}) => line !== addressee);
+  let vendor = pickVendor(places.slice(0, BATCH), texts);
+  if (vendor.chain && vendor.sure) {
+    // The lines still lack their kana, so they are not fit to offer.
+    return {...vendor, candidates: [vendor.chain]};
+  }
+  const read: Line[] = [];
+  while (read.length < places.length && !(read.length && vendor.sure)) {
+    const batch = places.slice(read.length, read.length + BATCH);
+    read.push(...(await layer.readKana(batch.map(({line}) => line))));
+    vendor = pickVendor(
+      read.map((line, n) => ({...places[n]!, line})),
+      texts,
+    );
+  }
+  return vendor;
+}
+
+/** Who issued the paper, and whom it is made out to. */
+export async function readParties(
+  layer: TextLayer,
+): Promise<{vendor: PickedVendor; addressee: string | null}> {
+  const line = addresseeLine(layer.rows);
+  const [read] = await layer.readKana(line ? [line] : []);
+  const name = fitWords(read?.text.replace(HONORIFIC, '') ?? '', MAX_NAME_LENGTH);
+  const isLegible = (read?.confidence ?? 0) > 0.6 && couldBeName(name);
+  return {vendor: await readVendor(layer, line), addressee: isLegible ? name : null};
+}

@@ -1,0 +1,71 @@
+import type {IsoDate} from '@choba/core/dates';
+import {RECEIPT_FIELDS, type ReceiptReading} from '@choba/core/documents/receiptReading';
+import {pickDate} from './fields/date';
+import {pickPhone, pickRegistrationNumber} from './fields/identifiers';
+import {pickPaperKind} from './fields/paperKind';
+import type {Transcript} from './fields/picked';
+import {pickRates} from './fields/rates';
+import {addBackWithholding, pickTotal} from './fields/total';
+import {readParties} from './parties/readParties';
+import type {Row, TextLayer} from './text/textLayer';
+import {withKanaLabels} from './text/withKanaLabels';
+
+function pickFigures(transcripts: Transcript[], today: IsoDate) {
+  const picked = pickTotal(transcripts);
+  const {total, withheldTaxYen} = addBackWithholding(transcripts[0] ?? [], picked.value);
+  return {
+    total: {value: total, sure: picked.sure, withheldTaxYen},
+    taxRate: pickRates(transcripts, total),
+    date: pickDate(transcripts, today),
+    registrationNo: pickRegistrationNumber(transcripts),
+  };
+}
+type Figures = ReturnType<typeof pickFigures>;
+
+/** The rows that may hold each field, however badly they were read at first. */
+const ROWS_FOR: [keyof Figures, RegExp][] = [
+  ['total', /[¥計合金額円]|(?<![\d:/-])\d{2,6}\D{0,2}$|\d[,.]\d{3}/],
+  ['taxRate', /[%税象]/],
+  ['date', /[年月]|\d[/.:-] ?\d\d?\b|20[12]\d/],
+  ['registrationNo', /登|録|T.?\d{4}|^\d{12,14}$/],
+];
+const MAX_REREAD_ROWS = 40;
+
+/** Picks the figures, and while any is in doubt, reads its rows again in another way. */
+async function readFigures(layer: TextLayer, today: IsoDate): Promise<Figures> {
+  const transcripts = [layer.rows.map(({text}) => text)];
+  let figures = pickFigures(transcripts, today);
+  for (const reread of [layer.lookAgain, (rows: Row[]) => withKanaLabels(layer, rows)]) {
+    const wanted = ROWS_FOR.filter(([field]) => !figures[field].sure);
+    const doubtful = layer.rows
+      .filter(({text}) => wanted.some(([, pattern]) => pattern.test(text)))
+      .slice(-MAX_REREAD_ROWS);
+    if (!doubtful.length) {
+      break;
+    }
+    const fresh = await reread(doubtful);
+    transcripts.push(layer.rows.map(row => (fresh[doubtful.indexOf(row)] ?? row).text));
+    figures = pickFigures(transcripts, today);
+  }
+  return figures;
+}
+
+export async function readReceipt(layer: TextLayer, today: IsoDate): Promise<ReceiptReading> {
+  const texts = layer.rows.map(({text}) => text);
+  const {vendor, addressee} = await readParties(layer);
+  const fields = {...(await readFigures(layer, today)), vendor};
+  return {
+    looksLike: pickPaperKind(texts),
+    vendor: vendor.candidates[0] ?? null,
+    vendorCandidates: vendor.candidates,
+    addressee,
+    registrationNo: fields.registrationNo.value,
+    phone: pickPhone(texts),
+    date: fields.date.value,
+    total: fields.total.value,
+    withheldTaxYen: fields.total.withheldTaxYen,
+    taxRate: fields.taxRate.taxRate,
+    rates: fields.taxRate.rates,
+    unsure: RECEIPT_FIELDS.filter(field => !fields[field].sure),
+  };
+}

@@ -19,7 +19,7 @@ export function medicalFormRows(bills: readonly Cell[][]): Cell[][] {
   return [...head.map(row => row.split('|')), ...[...bills, []].map((bill, n) => [n + 1, ...bill])];
 }
 
-/** The smallest .xlsx that holds these rows. */
+/** A small .xlsx of these rows. As in Excel's own, its theme has an `r` that is no cell address. */
 export function workbook(rows: readonly Cell[][], firstRow = 1): Buffer {
   const schemas = 'http://schemas.openxmlformats.org';
   const links = `${schemas}/officeDocument/2006/relationships`;
@@ -38,6 +38,7 @@ export function workbook(rows: readonly Cell[][], firstRow = 1): Buffer {
     zipSync({
       'xl/workbook.xml': part({workbook: {...main, sheets: {sheet}}}),
       'xl/_rels/workbook.xml.rels': part({Relationships: {Relationship: link}}),
+      'xl/theme/theme1.xml': part({theme: {fillToRect: {'@r': 50_000}}}),
       'xl/worksheets/sheet1.xml': part({worksheet: {...main, sheetData: {row}}}),
     }),
   );

@@ -14,6 +14,9 @@ const UNNAMED = '（名称なし）';
 
 type Fields<C extends 'deductionItems' | 'slips'> = Omit<InputOf<C>, 'id' | 'source'>;
 
+const oneLine = (raw: string, length: number) =>
+  fitWords(raw, length).replace(/[^\S\u3000]+/g, ' ');
+
 function digest(parts: readonly unknown[]): string {
   return createHash('sha256')
     .update(searchKey(parts.join('|')))
@@ -41,18 +44,18 @@ export function proposeItem(
   subject: readonly unknown[],
   fields: Fields<'deductionItems'>,
 ): DeductionItem {
-  const payee = fitWords(fields.payee, 100) || UNNAMED;
+  const payee = oneLine(fields.payee, 100) || UNNAMED;
   return checked(deductionItemSchema, payee, {
     ...fields,
     payee,
-    payeeAddress: fitWords(fields.payeeAddress ?? '', 100),
-    patient: fitWords(fields.patient ?? '', 30),
+    payeeAddress: oneLine(fields.payeeAddress ?? '', 100),
+    patient: oneLine(fields.patient ?? '', 30),
     importKey: joinImportKey(digest([fields.kind, payee, ...subject]), digest([fields.amountYen])),
   });
 }
 
 export function proposeSlip(fields: Fields<'slips'>): WithholdingSlip {
-  const payer = fitWords(fields.payer, 100) || UNNAMED;
+  const payer = oneLine(fields.payer, 100) || UNNAMED;
   const figures = [fields.grossPayYen, fields.withheldTaxYen, fields.socialInsuranceYen];
   const importKey = joinImportKey(digest([payer]), digest(figures));
   return checked(slipSchema, payer, {...fields, payer, importKey});

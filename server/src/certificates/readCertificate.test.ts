@@ -17,7 +17,7 @@ import {certificateXml} from '../../../test/certificates/xml';
 import {readCertificate} from './readCertificate';
 import {MAX_ROWS} from './refusals';
 import {MAX_UNPACKED_BYTES} from './tables/firstSheet';
-import {MAX_XML_CHARACTERS, MAX_XML_DEPTH} from './xml/parseXml';
+import {MAX_XML_CHARACTERS, MAX_XML_DEPTH, MAX_XML_TAGS} from './xml/parseXml';
 
 const read = async file => (await readCertificate(Buffer.from(file), 2026)).proposals;
 const itemsOf = async file => (await read(file)).items.map(item => ({...item, id: ''}));
@@ -63,6 +63,7 @@ describe('a notice reads the same however it was saved', () => {
       'as that CSV saved by Excel': shiftJis(
         csv.replace('2026年3月', 'Mar-26').replaceAll('\n', ',\r\n'),
       ),
+      'as that CSV with a memo and no quotes': csv.replaceAll('"', '').replaceAll('\n', ',済\n'),
       'as that CSV retyped': csv
         .replace('2026年3月', '令和８年３月')
         .replace('"1,530"', '１５３０円'),
@@ -125,6 +126,7 @@ test.each([
   ['支払年月日 in row 9 cannot be read: “03/04/2026”', form(bill(1, '03/04/2026'))],
   ['nested at most 20 deep', nested(MAX_XML_DEPTH + 1)],
   ['at most 2,000,000 characters', `<a>${' '.repeat(MAX_XML_CHARACTERS)}</a>`],
+  ['60,000 tags', `<a>${'<b/>'.repeat(MAX_XML_TAGS)}</a>`],
   ['at most 2,000 rows', medicalCsv(Array(MAX_ROWS + 1).fill(visits[0]))],
   ['unpack to at most 8 MB', zipSync({'xl/workbook.xml': new Uint8Array(MAX_UNPACKED_BYTES + 1)})],
   ['reach row 9,999', workbook([[1]], 1_000_000)],

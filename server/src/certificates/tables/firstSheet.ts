@@ -42,7 +42,7 @@ function checkedCopy(bytes: Buffer): Buffer {
   }
   for (const [name, part] of Object.entries(parts)) {
     const xml = strFromU8(part).replace(EMPTY_ROW_OR_CELL, '');
-    if (FAR_ADDRESS.test(xml)) {
+    if (xml.includes('sheetData') && FAR_ADDRESS.test(xml)) {
       throw new Refusal('tooLarge', TOO_LARGE);
     }
     parts[name] = strToU8(xml);

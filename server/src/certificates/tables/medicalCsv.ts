@@ -15,9 +15,10 @@ const PROVIDER = '医療機関等名称';
 const PAID = '窓口相当負担額';
 
 function labelled({cells}: TableLine): {label: string; value: string} {
-  const [label = '', ...rest] = cells.filter(Boolean);
+  const [label = '', first = '', ...rest] = cells.filter(Boolean);
   // An amount whose quotes were lost is split at its thousands separator.
-  return {label: searchKey(label).replace('(円)', ''), value: rest.join(',')};
+  const value = [first, ...rest.filter(cell => /^\d{3}円?$/.test(cell))].join(',');
+  return {label: searchKey(label).replace('(円)', ''), value};
 }
 
 export function isMedicalCsvLine(row: TableLine): boolean {

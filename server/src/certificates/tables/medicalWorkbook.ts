@@ -61,7 +61,7 @@ function billOn({line, cells}: TableLine, at: Record<Column, number>): Bill[] {
   };
   const isBlank = !cell('paid') && !cell('payee');
   const isHeading = /桁以内|医療費/.test(cell('paid'));
-  if (isBlank || isHeading || cells.some(each => /^(?:合|小|総)?計$/.test(searchKey(each)))) {
+  if (isBlank || isHeading || cells.some(each => /^(?:[合小総]?計|total)$/.test(searchKey(each)))) {
     return [];
   }
   if (!cell('payee') || !cell('paid')) {

@@ -8,12 +8,14 @@ export type XmlElement = {name: string; text: string; children: XmlElement[]};
 
 /** Twice a full medical notice written with prefixes and indentation. */
 export const MAX_XML_CHARACTERS = 2_000_000;
+/** Tags and attributes together. A full medical notice has under 30,000. */
+export const MAX_XML_TAGS = 60_000;
 /** The deepest official format has seven levels. */
 export const MAX_XML_DEPTH = 20;
 
 const TOO_LONG = text(
-  'XMLファイルは200万文字までです',
-  'An XML file can be at most 2,000,000 characters long',
+  'XMLファイルは200万文字、タグと属性は6万個までです',
+  'An XML file can be at most 2,000,000 characters long, with 60,000 tags and attributes',
 );
 const TOO_DEEP = text(
   `XMLの入れ子は${MAX_XML_DEPTH}段までです`,
@@ -67,7 +69,8 @@ function wellFormed(source: string): ParsedNode[] {
 }
 
 export function parseXml(source: string): {root: XmlElement; namespace: string} {
-  if (source.length > MAX_XML_CHARACTERS) {
+  const tags = source.split(/[<=]/, MAX_XML_TAGS + 2).length - 1;
+  if (source.length > MAX_XML_CHARACTERS || tags > MAX_XML_TAGS) {
     throw new Refusal('tooLarge', TOO_LONG);
   }
   if (/<!(?:DOCTYPE|ENTITY)/i.test(source)) {

@@ -79,6 +79,11 @@ describe('withholding slips', () => {
     expect(slips).toMatchObject([{yearEndAdjusted: false, employmentIncomeYen: null}]);
   });
 
+  test('a former job whose pay cannot be read is pointed out', () => {
+    const {notes} = read(slipXml('TEG159', 2026, '青葉', {...boxes, _Q00000: '前職分を含む'}));
+    expect(notes[0].en).toContain('mention a former job');
+  });
+
   test('a voided slip is left out', () => {
     expect(read(slipXml('TEG159', 2026, '青葉', {_L10000: code(4), ...pay}))).toEqual({
       notes: [expect.objectContaining({en: expect.stringContaining('voided')})],

@@ -60,6 +60,11 @@ const TICKED = 1;
 /** 提出区分 of a 法定調書: 1 新規, 2 追加, 3 訂正, 4 無効. */
 const VOIDED = 4;
 
+const UNREAD_FORMER_JOB = text(
+  '源泉徴収票の摘要に前職の記載がありますが、金額を読み取れませんでした。二重に数えないよう、前職分の金額を入力してください',
+  'The slip’s remarks mention a former job, but its pay could not be read. Enter it on the slip so that it is not counted twice',
+);
+
 /** The four formats share their tags, after a two-letter prefix of their own. */
 function withoutPrefix(element: XmlElement): XmlElement {
   const name = element.name.replace(/^[A-Z]{2}/, '');
@@ -130,7 +135,8 @@ function slipOf(slip: XmlElement, specificRelativeBox: string): Partial<Proposal
     birthDate: dateAt(slip, 'W00000'),
     remarks,
   });
-  return {slips: [proposed]};
+  const unreadJob = yearEndAdjusted && /前職(?!分?[な無])/.test(remarks) && !proposed.formerJobs[0];
+  return {slips: [proposed], notes: unreadJob ? [UNREAD_FORMER_JOB] : []};
 }
 
 /** TEG108 and TEG109: 給与所得の源泉徴収票, as the employer hands it over. */

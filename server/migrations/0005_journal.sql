@@ -40,9 +40,18 @@ CREATE TABLE journal_lines (
   tax_rate text NOT NULL CHECK (tax_rate IN ('10', '8', '0', 'exempt', 'outOfScope')),
   qualified_invoice boolean,
   business_type smallint,
+  -- From the entry, so that a year is totalled without a join. Lines are rewritten with their entry.
+  tax_year smallint NOT NULL,
+  month smallint NOT NULL,
+  date date NOT NULL,
+  confirmed boolean NOT NULL,
+  small_purchase boolean NOT NULL,
+  adjustment text COLLATE "C",
+  counterparty text COLLATE "C" NOT NULL,
   PRIMARY KEY (user_id, entry_id, position),
   FOREIGN KEY (user_id, entry_id) REFERENCES journal_entries ON DELETE CASCADE
 );
+CREATE INDEX ON journal_lines (user_id, tax_year, account_id) WHERE confirmed;
 
 -- Each statement must add or remove as much debit as credit in every entry that it touches, so
 -- entries stay balanced. One check per statement keeps a large import fast.
@@ -65,3 +74,17 @@ CREATE TRIGGER balanced_update_to AFTER UPDATE ON journal_lines
   REFERENCING NEW TABLE AS touched EXECUTE FUNCTION require_balanced_lines();
 CREATE TRIGGER balanced_delete AFTER DELETE ON journal_lines
   REFERENCING OLD TABLE AS touched EXECUTE FUNCTION require_balanced_lines();
+
+-- 訂正・削除の履歴: a confirmed entry as it was before and after each change. Rows are only added.
+CREATE TABLE entry_history (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  number bigint NOT NULL,
+  entry_id text COLLATE "C" NOT NULL,
+  tax_year integer NOT NULL,
+  changed_at timestamptz NOT NULL,
+  before jsonb NOT NULL,
+  after jsonb,
+  removed_document text,
+  PRIMARY KEY (user_id, number)
+);
+CREATE INDEX ON entry_history (user_id, entry_id);

@@ -1,5 +1,5 @@
 import type {LedgerAccount} from '../records/account';
-import type {Side} from '../records/entry';
+import type {JournalLine, Side} from '../records/entry';
 import {text} from '../text';
 import {BUILT_IN_ACCOUNTS, type BuiltInAccount, type BuiltInId} from './builtInAccounts';
 
@@ -44,4 +44,18 @@ export function idsInRoles(chart: Chart, roles: readonly BuiltInId[]): string[] 
 export function normalSide({kind, role}: Account): Side {
   const drawn = role === 'ownerDrawings' || role === 'withheldTax';
   return kind === 'asset' || kind === 'expense' || drawn ? 'debit' : 'credit';
+}
+
+/** How much a line adds to the account's balance; negative when it takes away. */
+export function growthOf(account: Account, line: Pick<JournalLine, 'side' | 'amountYen'>): number {
+  return line.side === normalSide(account) ? line.amountYen : -line.amountYen;
+}
+
+/** Assets and liabilities: the balances that pass from one year to the next. */
+export function isCarried({kind}: Account): boolean {
+  return kind === 'asset' || kind === 'liability';
+}
+
+export function affectsProfit({kind}: Account): boolean {
+  return kind === 'revenue' || kind === 'expense';
 }

@@ -1,0 +1,97 @@
+import type {AdjustmentKind} from '../../records/entry';
+import {YEAR_END_STEPS, type YearEndStep} from '../../records/yearEnd';
+import {type Text, text} from '../../text';
+import type {AdjustedYear} from './adjustYear';
+
+export const STEP_TEXTS: Record<YearEndStep, {title: Text; question: Text}> = {
+  opening: {
+    title: text('期首残高', 'Opening balances'),
+    question: text(
+      '1月1日に、事業用の現金・預金、在庫、未入金の売上、借入金はありましたか？',
+      'On 1 January, did the business have money, stock, unpaid sales or debts?',
+    ),
+  },
+  unpaid: {
+    title: text('未入金の売上と未払いの経費', 'Unpaid sales and costs'),
+    question: text(
+      '年内の仕事や買い物で、入金や支払いが翌年になったものはありますか？',
+      "Was any of this year's work or spending paid for only after the year ended?",
+    ),
+  },
+  stock: {
+    title: text('年末の在庫', 'Closing stock'),
+    question: text(
+      '12月31日に、売れ残った商品や材料はありましたか？',
+      'Were any goods or materials left on 31 December?',
+    ),
+  },
+  homeOffice: {
+    title: text('家事按分', 'Home-office shares'),
+    question: text(
+      '家賃や電気代など、仕事と生活の両方に使った経費はありますか？',
+      'Were any costs, such as rent or electricity, partly private?',
+    ),
+  },
+  assets: {
+    title: text('固定資産', 'Fixed assets'),
+    question: text(
+      '10万円以上のパソコン、車、設備や、開業前にかかった費用はありますか？',
+      'Do you use anything that cost ¥100,000 or more, or have start-up costs?',
+    ),
+  },
+  family: {
+    title: text('家族従業員', 'Family workers'),
+    question: text(
+      '生計を共にする家族が、主にこの事業で働きましたか？',
+      'Did anyone in your household work mainly in the business?',
+    ),
+  },
+  details: {
+    title: text('取引先・家賃・給料の内訳', 'Clients, landlords and staff'),
+    question: text(
+      '決算書に載せる取引先や家主の住所、従業員の給料を確認しましょう',
+      'Check the addresses and wages that the statement lists',
+    ),
+  },
+};
+
+/** An unanswered step that is `required` blocks filing. */
+export type ChecklistStep = {
+  step: YearEndStep;
+  state: 'unanswered' | 'done' | 'none';
+  required: boolean;
+};
+
+/** Side work is asked only about what its books give a reason to ask. */
+function concernsSideWork(step: YearEndStep, {balances, yearEnd}: AdjustedYear): boolean {
+  return step === 'stock'
+    ? balances.some(({role}) => role === 'purchases' || role === 'stock')
+    : step === 'homeOffice' && yearEnd.businessShares.length > 0;
+}
+
+export function checklistOf(year: AdjustedYear): ChecklistStep[] {
+  const {profile, yearEnd, totals, opening} = year;
+  const imported = (kind: AdjustmentKind) => totals.lines.some(line => line.adjustment === kind);
+  const answeredByBooks: Partial<Record<YearEndStep, boolean>> = {
+    opening: opening === 'carried' || opening === 'imported',
+    homeOffice: imported('homeOffice'),
+  };
+  const steps: Record<typeof profile.mode, readonly YearEndStep[]> = {
+    business: YEAR_END_STEPS,
+    sideJob: YEAR_END_STEPS.filter(step => step !== 'family'),
+    deductionsOnly: [],
+  };
+  return steps[profile.mode].map(step => {
+    const answer = yearEnd.checklist[step] ?? (answeredByBooks[step] ? 'done' : 'unanswered');
+    const uncounted =
+      step === 'stock' &&
+      yearEnd.closingStockYen === null &&
+      !imported('stock') &&
+      !year.balances.some(({role}) => role === 'closingStock');
+    return {
+      step,
+      state: uncounted ? 'unanswered' : answer,
+      required: profile.mode === 'business' || concernsSideWork(step, year),
+    };
+  });
+}

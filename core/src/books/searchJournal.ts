@@ -1,0 +1,96 @@
+import {monthOf} from '../dates';
+import {parseYen, sumBy} from '../money';
+import {type JournalEntry, type JournalLine, sideTotal} from '../records/entry';
+import {searchKey} from '../text';
+import {type Chart, growthOf} from './chart';
+import {type EntryTotals, entryTotals} from './headline';
+import type {JournalFilter} from './journalFilter';
+import {partyKey} from './partyKey';
+
+export type JournalMatches<Entry> = EntryTotals & {
+  /** In the order that they were given. */
+  entries: Entry[];
+  /**
+   * With an account, kind or rate in the filter, what the matching lines add to their accounts, so
+   * that it agrees with the figure that led here. Otherwise the entries' totals.
+   */
+  sumYen: number;
+};
+
+type Test = (entry: JournalEntry) => boolean;
+type Keys = {words: string; party: string};
+
+// Folding text is most of a search's cost. Records are never changed in place, so it is done once.
+const foldedKeys = new WeakMap<JournalEntry, Keys>();
+
+function keysOf(entry: JournalEntry): Keys {
+  let keys = foldedKeys.get(entry);
+  if (!keys) {
+    const {description, counterparty} = entry;
+    keys = {
+      words: `${searchKey(description)} ${searchKey(counterparty)}`,
+      party: partyKey(counterparty),
+    };
+    foldedKeys.set(entry, keys);
+  }
+  return keys;
+}
+
+/** A word may be in the text, be part of an account's name, or be an amount. */
+function wordTest(word: string, chart: Chart): Test {
+  const key = searchKey(word);
+  const yen = parseYen(word);
+  const named = chart.accounts.filter(
+    ({name}) => searchKey(name.ja).includes(key) || searchKey(name.en).includes(key),
+  );
+  const accountIds = new Set(named.map(account => account.id));
+  return entry =>
+    keysOf(entry).words.includes(key) ||
+    entry.lines.some(line => line.amountYen === yen || accountIds.has(line.accountId));
+}
+
+function entryTests(filter: JournalFilter, chart: Chart): Test[] {
+  const {status, month, from, to, text = '', counterparty} = filter;
+  const party = partyKey(counterparty ?? '');
+  const tests: [wanted: unknown, test: Test][] = [
+    [status, entry => entry.status === status],
+    [month, entry => monthOf(entry.date) === month],
+    [from, entry => entry.date >= from!],
+    [to, entry => entry.date <= to!],
+    [party, entry => keysOf(entry).party.includes(party)],
+  ];
+  return [
+    ...tests.flatMap(([wanted, test]) => (wanted ? test : [])),
+    ...text.split(/\s+/).flatMap(word => (word ? wordTest(word, chart) : [])),
+  ];
+}
+
+export function searchJournal<Entry extends JournalEntry>(
+  all: Iterable<Entry>,
+  filter: JournalFilter,
+  chart: Chart,
+): JournalMatches<Entry> {
+  const {accountIds, accountKind, taxRate, minYen = 0, maxYen = Infinity} = filter;
+  const tests = entryTests(filter, chart);
+  const byLine = accountIds !== undefined || accountKind !== undefined || taxRate !== undefined;
+  const isWanted = (line: JournalLine) =>
+    (!accountIds || accountIds.includes(line.accountId)) &&
+    (!accountKind || chart.get(line.accountId).kind === accountKind) &&
+    (taxRate === undefined || line.taxRate === taxRate);
+  const wantedYen = (line: JournalLine) =>
+    isWanted(line) ? growthOf(chart.get(line.accountId), line) : 0;
+
+  const entries: Entry[] = [];
+  let sumYen = 0;
+  for (const entry of all) {
+    if ((byLine && !entry.lines.some(isWanted)) || !tests.every(test => test(entry))) {
+      continue;
+    }
+    const yen = byLine ? sumBy(entry.lines, wantedYen) : sideTotal(entry.lines, 'debit');
+    if (Math.abs(yen) >= minYen && Math.abs(yen) <= maxYen) {
+      entries.push(entry);
+      sumYen += yen;
+    }
+  }
+  return {...entryTotals(entries, chart), entries, sumYen};
+}

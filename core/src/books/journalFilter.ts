@@ -8,8 +8,10 @@ export type JournalFilter = {
   accountIds?: readonly string[];
   /** …of this kind… */
   accountKind?: AccountKind;
-  /** …with this tax treatment. */
+  /** …with this tax treatment, as a `LineTotal` describes it. */
   taxRate?: TaxRate;
+  qualifiedInvoice?: boolean;
+  smallPurchase?: boolean;
   status?: JournalEntry['status'];
   /** 1 to 12. */
   month?: number;

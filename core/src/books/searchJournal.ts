@@ -6,6 +6,7 @@ import {type Chart, growthOf} from './chart';
 import {type EntryTotals, entryTotals} from './headline';
 import type {JournalFilter} from './journalFilter';
 import {partyKey} from './partyKey';
+import {isSmallPurchase} from './totals';
 
 export type JournalMatches<Entry> = EntryTotals & {
   /** In the order that they were given. */
@@ -18,6 +19,7 @@ export type JournalMatches<Entry> = EntryTotals & {
 };
 
 type Test = (entry: JournalEntry) => boolean;
+type LineTest = (line: JournalLine, entry: JournalEntry) => boolean;
 type Keys = {words: string; party: string};
 
 // Folding text is most of a search's cost. Records are never changed in place, so it is done once.
@@ -65,29 +67,42 @@ function entryTests(filter: JournalFilter, chart: Chart): Test[] {
   ];
 }
 
+/** Null when the filter asks nothing of lines. */
+function lineTest(filter: JournalFilter, chart: Chart): LineTest | null {
+  const {accountIds, accountKind, taxRate, qualifiedInvoice, smallPurchase} = filter;
+  const all: [wanted: unknown, test: LineTest][] = [
+    [accountIds, line => accountIds!.includes(line.accountId)],
+    [accountKind, line => chart.get(line.accountId).kind === accountKind],
+    [taxRate, line => line.taxRate === taxRate],
+    [qualifiedInvoice, line => (line.qualifiedInvoice ?? true) === qualifiedInvoice],
+    [smallPurchase, (line, entry) => isSmallPurchase(line, entry) === smallPurchase],
+  ];
+  const tests = all.flatMap(([wanted, test]) => (wanted === undefined ? [] : test));
+  return tests.length > 0 ? (line, entry) => tests.every(test => test(line, entry)) : null;
+}
+
+/** What the entry adds to a search's sum, or null if it has no line that is wanted. */
+function matchedYen(entry: JournalEntry, isWanted: LineTest | null, chart: Chart): number | null {
+  if (!isWanted) {
+    return sideTotal(entry.lines, 'debit');
+  }
+  const lines = entry.lines.filter(line => isWanted(line, entry));
+  return lines.length > 0 ? sumBy(lines, line => growthOf(chart.get(line.accountId), line)) : null;
+}
+
 export function searchJournal<Entry extends JournalEntry>(
   all: Iterable<Entry>,
   filter: JournalFilter,
   chart: Chart,
 ): JournalMatches<Entry> {
-  const {accountIds, accountKind, taxRate, minYen = 0, maxYen = Infinity} = filter;
+  const {minYen = 0, maxYen = Infinity} = filter;
   const tests = entryTests(filter, chart);
-  const byLine = accountIds !== undefined || accountKind !== undefined || taxRate !== undefined;
-  const isWanted = (line: JournalLine) =>
-    (!accountIds || accountIds.includes(line.accountId)) &&
-    (!accountKind || chart.get(line.accountId).kind === accountKind) &&
-    (taxRate === undefined || line.taxRate === taxRate);
-  const wantedYen = (line: JournalLine) =>
-    isWanted(line) ? growthOf(chart.get(line.accountId), line) : 0;
-
+  const isWanted = lineTest(filter, chart);
   const entries: Entry[] = [];
   let sumYen = 0;
   for (const entry of all) {
-    if ((byLine && !entry.lines.some(isWanted)) || !tests.every(test => test(entry))) {
-      continue;
-    }
-    const yen = byLine ? sumBy(entry.lines, wantedYen) : sideTotal(entry.lines, 'debit');
-    if (Math.abs(yen) >= minYen && Math.abs(yen) <= maxYen) {
+    const yen = tests.every(test => test(entry)) ? matchedYen(entry, isWanted, chart) : null;
+    if (yen !== null && Math.abs(yen) >= minYen && Math.abs(yen) <= maxYen) {
       entries.push(entry);
       sumYen += yen;
     }

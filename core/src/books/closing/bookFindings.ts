@@ -18,11 +18,12 @@ const journalOf = (accountId: string): Place => ({
   filter: {accountIds: [accountId]},
 });
 
-function negativeCash({balances, totals, chart}: AdjustedYear): Finding[] {
+function negativeCash({balances, totals, chart, opening}: AdjustedYear): Finding[] {
   return balances
     .filter(({role}) => role === 'cash')
     .flatMap(({accountId, openingYen}): Finding[] => {
-      let heldYen = openingYen;
+      // An imported opening balance is an entry, so it is among the days.
+      let heldYen = opening === 'imported' ? 0 : openingYen;
       const days = totals.cashDays.filter(day => day.accountId === accountId);
       const short = sortBy(days, day => day.date).find(day => (heldYen += day.netDebitYen) < 0);
       if (!short) {

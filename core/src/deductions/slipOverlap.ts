@@ -1,7 +1,9 @@
 import {groupBy, sortBy} from '../lists';
-import {sumBy} from '../money';
+import {shareCeil, sumBy} from '../money';
 import {type DeductionItem, PREMIUM_KINDS, type PremiumKind} from '../records/deductionItem';
 import type {WithholdingSlip} from '../records/slip';
+import {applyFormula, lookUp} from '../tax/income/rules/bands';
+import {INSURANCE} from '../tax/income/rules/standing';
 import {nameKey, sameName, takeMatch} from './likeness';
 import type {Tally} from './tally';
 
@@ -29,7 +31,7 @@ export function countedSlips(slips: readonly WithholdingSlip[]): WithholdingSlip
 
 /** What old long-term premiums add to the earthquake deduction (タックスアンサー No.1145). */
 export function oldLongTermShare(premiumYen: number): number {
-  return Math.min(premiumYen, Math.ceil(premiumYen / 2) + 5_000, 15_000);
+  return applyFormula(lookUp(INSURANCE.oldLongTerm, premiumYen), premiumYen, shareCeil);
 }
 
 /** A slip prints only the earthquake deduction, so the old long-term share is taken back out of it. */

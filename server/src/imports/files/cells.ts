@@ -5,10 +5,12 @@ import {MAX_YEN, parseYen, sumBy} from '@choba/core/money';
 export function oncePerCell<T>(read: (cell: string) => T): (cell: string) => T {
   const known = new Map<string, T>();
   return cell => {
-    if (!known.has(cell)) {
-      known.set(cell, read(cell));
+    let result = known.get(cell);
+    if (result === undefined) {
+      result = read(cell);
+      known.set(cell, result);
     }
-    return known.get(cell) as T;
+    return result;
   };
 }
 
@@ -27,13 +29,16 @@ export function commonest<T>(items: Iterable<T>): T | undefined {
 /** Empty for a column that the file lacks, and for the dash that some files print for nothing. */
 export function cellAt(cells: readonly string[], column: number | undefined): string {
   const cell = column === undefined ? '' : (cells[column] ?? '');
-  return /^[-－−―ー‐—–]+$/.test(cell) ? '' : cell;
+  return cell !== '' && cell.length <= 3 && /^[-－−―ー‐—–]+$/.test(cell) ? '' : cell;
 }
 
 /** Zero for an empty cell, and null for one that is not a whole number of yen. */
 export function yenIn(cell: string): number | null {
-  if (/^\d{0,10}$/.test(cell)) {
-    return Number(cell);
+  if (!cell) {
+    return 0;
+  }
+  if (/^(\d{1,10}|\d{1,3}(,\d{3}){1,2})$/.test(cell)) {
+    return Number(cell.replaceAll(',', ''));
   }
   const yen = parseYen(cell) ?? parseYen(inJapaneseStyle(cell));
   return yen !== null && Math.abs(yen) <= MAX_YEN ? yen : null;

@@ -5,6 +5,7 @@ import {refuseField} from '@choba/core/refusal';
 import {text} from '@choba/core/text';
 import {cellAt, oncePerCell} from './cells';
 import {bareDate, certainDate, dateInOrder, needsOrder, possibleOrders} from './dateCells';
+import {splitByAdjustment} from './journal/adjustments';
 import {entryReader} from './journal/entries';
 import {linesByEntry} from './journal/grouping';
 import {type JournalLayout, journalLayoutOf} from './journal/layout';
@@ -34,7 +35,9 @@ export function readJournal(
     if (typeof reading === 'string') {
       lines.forEach(line => leftOut.push(leaveOut(line, reading)));
     } else {
-      entries.push(reading.entry);
+      entries.push(
+        ...(layout.format === 'choba' ? [reading.entry] : splitByAdjustment(reading.entry)),
+      );
       reading.entry.lines
         .filter(line => !line.builtInId)
         .forEach(line => unknownAccounts.add(line.account));

@@ -27,11 +27,23 @@ const NOT_CSV = text(
   'This is not a CSV file. Download it as CSV, or save it again as CSV',
 );
 
+// An escape character defeats the decoder, and a run of U+FFFD is text that an editor has spoilt.
+// eslint-disable-next-line no-control-regex
+const GARBLED_TEXT = /\u001b|\ufffd{2}/;
+
+const GARBLED = text(
+  'ファイルが文字化けしています。ダウンロードし直して、開かずにそのまま選んでください',
+  'The text of this file is garbled. Download it again, and choose it without opening it first',
+);
+
 export function readTable(bytes: Uint8Array): TableLine[] {
   if (OTHER_FORMATS.test(Buffer.from(bytes.subarray(0, 4)).toString('hex'))) {
     throw refuseField('file', NOT_CSV);
   }
   const content = Encoding.convert(bytes, {from: 'AUTO', to: 'UNICODE', type: 'string'});
+  if (GARBLED_TEXT.test(content)) {
+    throw refuseField('file', GARBLED);
+  }
   checkLines(content);
   return recordsOf(content.replace(/^\ufeff/, ''))
     .map((record, index) => tableLine(record, index + 1))

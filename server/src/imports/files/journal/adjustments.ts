@@ -1,5 +1,7 @@
 import {BUILT_IN_ACCOUNTS, type BuiltInId} from '@choba/core/books/builtInAccounts';
 import type {IsoDate} from '@choba/core/dates';
+import type {JournalFileEntry, JournalFileLine} from '@choba/core/imports/statementFile';
+import {groupBy} from '@choba/core/lists';
 import type {AdjustmentKind, Side} from '@choba/core/records/entry';
 
 type Line = {builtInId: BuiltInId | null; side: Side};
@@ -17,7 +19,7 @@ export function adjustmentOf({
   const uses = (id: BuiltInId) => lines.some(line => line.builtInId === id);
   const kindOf = ({builtInId}: Line) => builtInId && BUILT_IN_ACCOUNTS[builtInId].kind;
 
-  if (uses('openingStock') || uses('closingStock')) {
+  if (uses('openingStock') || uses('closingStock') || (uses('stock') && uses('purchases'))) {
     return 'stock';
   }
   if (uses('depreciation')) {
@@ -40,4 +42,22 @@ export function adjustmentOf({
     /家事|[按案]分/.test(description) ||
     (date.endsWith('-12-31') && !/返金|返品|取消/.test(description));
   return movesCostsToOwner && isShare ? 'homeOffice' : null;
+}
+
+/** One closing slip (決算整理仕訳) can hold several kinds of adjustment, and an entry has one mark. */
+export function splitByAdjustment(entry: JournalFileEntry): JournalFileEntry[] {
+  if (entry.adjustment === 'opening' || !entry.date.endsWith('-12-31')) {
+    return [entry];
+  }
+  const balancedRuns: JournalFileLine[][] = [];
+  let openYen = 0;
+  for (const line of entry.lines) {
+    if (openYen === 0) {
+      balancedRuns.push([]);
+    }
+    balancedRuns.at(-1)?.push(line);
+    openYen += line.side === 'debit' ? line.amountYen : -line.amountYen;
+  }
+  const byKind = groupBy(balancedRuns, lines => adjustmentOf({...entry, lines}));
+  return [...byKind].map(([adjustment, runs]) => ({...entry, adjustment, lines: runs.flat()}));
 }

@@ -1,6 +1,6 @@
 import type {JournalReading, LeftOutLine, LeftOutReason} from '@choba/core/imports/statementFile';
 import type {Side} from '@choba/core/records/entry';
-import {cellAt} from '../cells';
+import {cellAt, yenIn} from '../cells';
 import {leaveOut, type TableLine} from '../table';
 import {ADJUSTMENT_HEADING} from './ownFormat';
 
@@ -50,7 +50,7 @@ const YAYOI_HEADINGS = [
   ),
   '摘要',
 ];
-const YAYOI_FLAG = /^2(000|111|110|100|101)$/;
+const YAYOI_FLAGS = [2000, 2111, 2110, 2100, 2101];
 
 /** A heading that only one product uses. */
 const SIGNATURES = [
@@ -84,10 +84,12 @@ export function journalLayoutOf(table: TableLine[]): JournalLayout | null {
       date !== undefined &&
       ![debit.account, debit.amount, credit.account, credit.amount].includes(undefined)
     ) {
+      const isHeading = (line: TableLine, position: number) =>
+        yayoi
+          ? position < index && !yenIn(cellAt(line.cells, debit.amount))
+          : position < index || line.cells[date] === cells[date];
       const reasons = table.map((line, position) =>
-        position < index || (!yayoi && line.cells[date] === cells[date])
-          ? 'heading'
-          : outsideEntries(line.cells, columns),
+        isHeading(line, position) ? 'heading' : outsideEntries(line.cells, columns),
       );
       return {
         format: SIGNATURES.find(([, key]) => keys.includes(key))?.[0] ?? 'other',
@@ -117,7 +119,11 @@ function outsideEntries(
 }
 
 function isYayoiRow(cells: string[]): boolean {
-  return YAYOI_FLAG.test(keyOf(cells[0] ?? '')) && cells.length >= YAYOI_HEADINGS.length;
+  return (
+    YAYOI_FLAGS.includes(yenIn(cellAt(cells, 0)) ?? 0) &&
+    /[\d０-９]/.test(cellAt(cells, 3)) &&
+    cells.length >= YAYOI_HEADINGS.length
+  );
 }
 
 function find<Headings extends Record<string, string[]>>(

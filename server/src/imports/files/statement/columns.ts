@@ -19,10 +19,11 @@ export type Columns = {
   /** Words for the kind of transaction, which may give its direction. */
   kind: number[];
   plan: number[];
+  status: number[];
   /** In a household app's export: the row's account, or the paying and the receiving one. */
   accounts: number[];
 } & Record<
-  'direction' | 'transfer' | 'balance' | 'id' | 'funding' | 'status' | 'currency',
+  'direction' | 'transfer' | 'balance' | 'id' | 'funding' | 'currency',
   number | undefined
 >;
 
@@ -52,7 +53,7 @@ export function columnsOf(meanings: Meanings, type: StatementType): Columns {
     balance: type === 'card' ? undefined : all('balance')[0],
     id: all('id')[0],
     funding: type === 'emoney' ? all('method')[0] : undefined,
-    status: all('status')[0],
+    status: all('status'),
     currency: has('foreignAmount') ? undefined : all('currency')[0],
   };
 }

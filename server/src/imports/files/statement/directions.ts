@@ -4,7 +4,7 @@ import {countOf, oncePerCell} from '../cells';
 import {balanceChanges, signsExplained} from './balances';
 import type {DatedDraft, Situation} from './drafts';
 import {whichDirection, whichSign} from './questions';
-import {type Direction, directionOf} from './vocabulary';
+import {type Direction, directionOf, PLAIN_DIRECTION} from './vocabulary';
 
 /** A row with a lone amount. Its kind or the balance has `shown` a direction; its description has only `hinted`. */
 type Open = {draft: DatedDraft; shown: Direction; hinted: Direction};
@@ -60,9 +60,10 @@ function openRows(drafts: DatedDraft[], {type}: Situation): Open[] {
     }
     const change = changes[index] ?? 0;
     const byBalance = Math.abs(change) === Math.abs(draft.amountYen) ? Math.sign(change) : 0;
+    const kind = draft.kinds.find(directionIn) ?? '';
     return {
       draft,
-      shown: draft.kinds.map(directionIn).find(Boolean) ?? byBalance,
+      shown: (PLAIN_DIRECTION.test(kind) ? 0 : byBalance) || directionIn(kind),
       hinted: directionIn(draft.description),
     };
   });
@@ -70,9 +71,11 @@ function openRows(drafts: DatedDraft[], {type}: Situation): Open[] {
 
 function signGivesDirection(open: Open[], {type}: Situation): boolean {
   const positives = open.filter(({draft}) => draft.amountYen > 0);
-  const goBothWays = [IN, OUT].every(direction => positives.some(({shown}) => shown === direction));
-  if (type === 'card' || positives.length < open.length) {
-    return !goBothWays;
+  const negatives = open.length - positives.length;
+  if (type === 'card' || negatives > 0) {
+    // Where most payments and also the top-ups are positive, a minus only marks a cancellation.
+    const payments = countOf(positives, ({shown}) => shown === OUT);
+    return payments <= negatives || !positives.some(({shown}) => shown === IN);
   }
   return open.every(({draft, shown}) => draft.amountStyle === 'inIsPositive' && shown !== OUT);
 }

@@ -180,7 +180,7 @@ function objectionTo(cells: string[], {columns, account, words}: Reader): LeftOu
   if (account && accounts.some(Boolean) && !accounts.includes(account)) {
     return 'otherAccount';
   }
-  if (NOT_COMPLETED.test(words(cellAt(cells, columns.status)))) {
+  if (columns.status.some(column => NOT_COMPLETED.test(words(cellAt(cells, column))))) {
     return 'notCompleted';
   }
   return /^$|jpy|円/i.test(words(cellAt(cells, columns.currency))) ? null : 'badAmount';

@@ -114,15 +114,19 @@ function checkedMeanings({meanings, lines}: Block): Meanings {
 
 function unheadedLayout(table: TableLine[], type: StatementType): Layout {
   const dated = findDatedLines(table);
-  const {start, width, dateColumn, headings} = dated;
+  const {start, width, dateColumn, headings, zengin} = dated;
+  // In the 全銀協 format, records of type 2 are the transactions.
+  const isRow = ({cells}: TableLine, index: number) => (zengin ? cells[0] === '2' : index >= start);
   return {
     fingerprint: fingerprintOf(type, [width, dateColumn, ...headings.map(headingKey)]),
-    leftOut: table.slice(0, start).map(line => leaveOut(line, 'heading')),
+    leftOut: table
+      .filter((line, index) => !isRow(line, index))
+      .map(line => leaveOut(line, 'heading')),
     sections: choices => [
       {
         columns: columnsOf(meaningsByContent(dated, type, choices), type),
         width,
-        lines: table.slice(start),
+        lines: table.filter(isRow),
       },
     ],
   };

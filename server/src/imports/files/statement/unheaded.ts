@@ -77,7 +77,7 @@ export function findDatedLines(table: TableLine[]): DatedLines {
     width,
     dateColumn,
     headings: countOf(above, Boolean) === width ? above : [],
-    sample,
+    sample: sample.filter(cells => cells.length <= width),
     zengin,
   };
 }
@@ -106,7 +106,7 @@ export function meaningsByContent(
       filled.length > 0 &&
       !['foreignAmount', 'ignored'].includes(meaningOf(heading, type)),
   );
-  const figures = columns.filter(column => mostly(column, cell => yenIn(cell) !== null));
+  const figures = columns.filter(column => mostly(column, isFigure));
   const words = columns.filter(
     column =>
       !figures.includes(column) &&
@@ -124,6 +124,11 @@ export function meaningsByContent(
   return all.map(column =>
     column.index === dateColumn ? 'date' : (found.get(column) ?? 'ignored'),
   );
+}
+
+/** 1.234 is no yen amount, yet its column is still the amount's, and its line has to be reported. */
+function isFigure(cell: string): boolean {
+  return yenIn(cell) !== null || /^-?\d+\.\d+(E\+\d+)?$/.test(cell);
 }
 
 function mostly({filled}: Column, holds: (cell: string) => unknown): boolean {
@@ -156,8 +161,10 @@ function chosenAmount(figures: Column[], choices: StatementChoices): Column {
 
 /** Issuers print the price, then the number of payments, then the part billed this month. */
 function cardColumns(figures: Column[], words: Column[], choices: StatementChoices): Found {
-  const counts = figures.filter(({yen}) =>
-    yen.every(value => value === null || (value >= 0 && value <= MOST_INSTALMENTS)),
+  const counts = figures.filter(
+    ({yen}) =>
+      yen.some(Boolean) &&
+      yen.every(value => value === null || (value >= 0 && value <= MOST_INSTALMENTS)),
   );
   const amounts =
     counts.length < figures.length ? figures.filter(column => !counts.includes(column)) : figures;
@@ -173,7 +180,7 @@ function cardColumns(figures: Column[], words: Column[], choices: StatementChoic
     [payee, 'payee'],
   ];
   const [price, billed] = amounts;
-  if (price && billed) {
+  if (price && billed && !price.heading) {
     const together = [...price.yen.keys()].filter(row => price.yen[row] && billed.yen[row]);
     const countBetween = counts.some(({index}) => index > price.index && index < billed.index);
     if (

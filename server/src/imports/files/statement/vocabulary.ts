@@ -46,6 +46,9 @@ export function directionOf(words: string, type: StatementType): Direction {
 /** The amounts under a title such as ■ご利用キャンセルなど are refunds, though printed with no minus. */
 export const SUBTITLE = /^[■◆●【<≪《]/;
 
+/** Leaves no doubt, whereas a word such as 送金 is used for both directions. */
+export const PLAIN_DIRECTION = /^([入出]金?|支払い?|チャージ)$/;
+
 /** Adds nothing to a payee's name. */
 export const PLAIN_PAYMENT = /^(お?支払い?|ご?利用|決済|購入|payment)$/i;
 
@@ -61,7 +64,7 @@ export const CARD_BILL =
   /前[回月]分?.{0,4}(振替|支払|引き?落|入金|請求)|^ご?(口座振替|自動引き?落と?し?|返済|入金)(金?額)?$|(支払い?|入金)ありがとう|弁済金|リボ.{0,6}(支払い?金?額|元金)|payment.{0,12}thank|payment received/i;
 
 export const NOT_COMPLETED =
-  /失敗|拒否|[不未]成立|エラー|取り?消|キャンセル|failed|declined|denied|cancel/i;
+  /失敗|拒否|[不未]成立|エラー|取り?消|キャンセル|failed|declined|denied|cancel|^(備考|メモ|memo)$/i;
 
 export function movesOnlyPoints(description: string, funding: string): boolean {
   return (

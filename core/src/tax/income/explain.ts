@@ -48,15 +48,16 @@ export function steps(...given: (Text | string | false | null | undefined)[]): T
 }
 
 /** "Sales ¥900 − Expenses ¥200 = ¥700". Nothing is said of a ¥0 taken away. */
-export function equation(added: readonly Figure[], taken: Figures = []): Text {
+function equation(added: readonly Figure[], taken: Figures = []): Text {
   const subtracted = nonZero(taken);
-  const resultYen = sumBy(added, yenOf) - sumBy(subtracted, yenOf);
-  const result = added.length + subtracted.length > 1 ? ` = ${yen(resultYen)}` : '';
+  const result = yen(sumBy(added, yenOf) - sumBy(subtracted, yenOf));
   const write = (language: Language) => {
     const term = (figure: Figure) => `${figure.label[language]} ${yen(figure.amountYen)}`;
-    return [added.map(term).join(' + '), ...subtracted.map(term)].join(' − ') + result;
+    return [added.map(term).join(' + '), ...subtracted.map(term)].join(' − ');
   };
-  return text(write('ja'), write('en'));
+  return added.length + subtracted.length > 1
+    ? text(`${write('ja')} = ${result}`, `${write('en')} = ${result}`)
+    : text(`${write('ja')}がそのまま入ります。`, `${write('en')}, unchanged.`);
 }
 
 /** A figure of ¥0 that has parts is kept: it says why what the user entered came to nothing. */
@@ -97,6 +98,6 @@ export function capped(figure: Figure, capYen: number): Figure {
   return figure.amountYen > capYen ? adjusted(figure, capYen, atMost(capYen)) : figure;
 }
 
-export function atMost(capYen: number): Text {
+function atMost(capYen: number): Text {
   return text(`上限は${yen(capYen)}です。`, `The most allowed is ${yen(capYen)}.`);
 }

@@ -154,7 +154,8 @@ export type HomePurchase = {
   movedInYear: number;
   /**
    * For the 1% credit of 2021 and before. `taxed` is 特定取得: the price bore 8% or 10% consumption
-   * tax. `extended` is (特例)特別特例取得 or 特別特定取得, which runs 13 years and reaches into 2022.
+   * tax. `extended` is (特例)特別特例取得 or 特別特定取得, which runs 13 years, for a move
+   * between October 2019 and the end of 2022.
    */
   purchase?: 'taxed' | 'extended';
   /** A floor area of 40 to under 50 m², which has a lower income limit. */

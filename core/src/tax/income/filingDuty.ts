@@ -119,6 +119,18 @@ function pensionerTest(situation: Situation): Test | null {
     : against(tested, otherIncomeLimitYen);
 }
 
+function whyRequired({incomes, rules}: Situation, tested: Figure | null): Text {
+  const {payLimitYen, pensionLimitYen, otherIncomeLimitYen} = rules.filingDuty;
+  const ifOver = (figure: Figure | null, limitYen: number) =>
+    figure && figure.amountYen > limitYen && compared(figure, limitYen);
+  return steps(
+    ifOver(incomes.grossPay, payLimitYen),
+    ifOver(incomes.grossPension, pensionLimitYen),
+    ifOver(tested, otherIncomeLimitYen),
+    TAX_TO_PAY,
+  );
+}
+
 /** Assumes that all pay and pensions were subject to withholding in Japan. */
 export function filingDuty(
   situation: Situation,
@@ -132,8 +144,6 @@ export function filingDuty(
     return {mustFile: false, excused: true, tested, reason: steps(excuse, EXCUSED)};
   }
   const mustFile = balanceYen > 0;
-  const limitYen = situation.rules.filingDuty.otherIncomeLimitYen;
-  const overLimit = tested && tested.amountYen > limitYen && compared(tested, limitYen);
-  const reason = mustFile ? steps(overLimit, TAX_TO_PAY) : NO_TAX_TO_PAY;
+  const reason = mustFile ? whyRequired(situation, tested) : NO_TAX_TO_PAY;
   return {mustFile, excused: false, tested, reason};
 }

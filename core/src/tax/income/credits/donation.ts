@@ -63,6 +63,11 @@ function working(sheet: DonationWorksheet, {donation}: IncomeTaxRules): Text {
         `対象になる寄附は、ほかの寄附と合わせて所得の${donation.incomePercent}%までです。`,
         `All your gifts together count up to ${donation.incomePercent}% of your income.`,
       ),
+    sheet.floorYen < donation.floorYen &&
+      text(
+        `自己負担の${yen(donation.floorYen)}は、先にほかの寄附から引いています。`,
+        `Your own share of ${yen(donation.floorYen)} comes off your other gifts first.`,
+      ),
     text(
       `(寄附 ${counted} − 自己負担 ${floor}) × ${percent}%`,
       `(Gifts ${counted} − Your own share ${floor}) × ${percent}%`,

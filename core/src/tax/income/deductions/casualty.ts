@@ -23,16 +23,16 @@ export function casualtyDeduction({facts: {casualty}, incomes, rules}: Situation
   const [byLossYen, bySpendingYen] = [net.amountYen - shareYen, spendingYen - thresholdYen];
   const how = steps(
     text(
-      '次の2つのうち多いほうです。どちらもマイナスなら0円です。',
-      'The larger of these two, and not below zero.',
-    ),
-    text(
       `損失 ${yen(net.amountYen)} − 所得の${percent}% ${yen(shareYen)} = ${yen(byLossYen)}`,
       `Loss ${yen(net.amountYen)} − ${percent}% of income ${yen(shareYen)} = ${yen(byLossYen)}`,
     ),
     text(
       `災害関連支出 ${yen(spendingYen)} − ${yen(thresholdYen)} = ${yen(bySpendingYen)}`,
       `Disaster spending ${yen(spendingYen)} − ${yen(thresholdYen)} = ${yen(bySpendingYen)}`,
+    ),
+    text(
+      'この2つのうち多いほうです。どちらもマイナスなら0円です。',
+      'The larger of the two counts, and it stops at zero.',
     ),
   );
   const parts = [net, casualty.disasterSpending, incomes.total];

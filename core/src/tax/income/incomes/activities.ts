@@ -2,7 +2,7 @@ import type {Figure} from '../../../figure';
 import {clamp, formatYen as yen, sumBy} from '../../../money';
 import {text} from '../../../text';
 import {BLUE_LAW} from '../blueTier';
-import {difference, type Heading, heading, line, none, remainder, total, yenOf} from '../explain';
+import {difference, type Heading, heading, line, none, remainder, yenOf} from '../explain';
 import type {Activity, IncomeTaxFacts, Person} from '../facts';
 import type {IncomeTaxRules} from '../rules/types';
 import {

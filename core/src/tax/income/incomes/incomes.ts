@@ -24,7 +24,7 @@ import {pensionAfterDeduction, withinJointCap} from './pension';
 const GROSS_PAY = heading('給与収入', 'Gross pay', '所得税法 第28条');
 const ADJUSTMENT = heading('所得金額調整控除', 'Income adjustment', ADJUSTMENT_LAW);
 const EMPLOYMENT = heading('給与所得', 'Employment income', '所得税法 第28条');
-const GROSS_PENSION = heading('公的年金等の収入', 'Gross public pensions', '所得税法 第35条');
+const GROSS_PENSION = heading('公的年金等の収入', 'Gross public pension', '所得税法 第35条');
 const DIVIDENDS = heading('配当所得', 'Dividend income', '所得税法 第24条');
 const MISC = heading('雑所得', 'Miscellaneous income', '所得税法 第35条');
 const HALVED = heading('一時所得の2分の1', 'Half of occasional income', '所得税法 第22条第2項');

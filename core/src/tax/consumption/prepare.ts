@@ -1,0 +1,66 @@
+import {type Books, type YearBooks, yearIn} from '../../books/books';
+import type {IsoDate} from '../../dates';
+import type {Finding} from '../../place';
+import type {ConsumptionReturn} from '../../records/consumptionReturn';
+import type {AccountTable} from './accountTable';
+import {asPastYear, assessYear} from './assessment';
+import {compareMethods, type Comparison} from './comparison';
+import {type ConsumptionFiling, filingOf} from './filing';
+import {BLOCKERS} from './findings/blockers';
+import {NOTICES} from './findings/notices';
+import {WARNINGS} from './findings/warnings';
+import type {Liability} from './liability';
+import type {Step} from './questions/flow';
+import type {PastYear} from './questions/hints';
+import {YEAR_RULES} from './rules';
+import {tradeBooksOf} from './tradeBooks';
+
+/** While any step is unanswered, the methods' figures are an estimate and `filing` is null. */
+export type ConsumptionTax = Comparison & {
+  steps: readonly Step[];
+  liability: Liability;
+  /** Null while a finding blocks, and when no return is due. */
+  filing: ConsumptionFiling | null;
+  /** A blocking one stops this return, not the income tax return. */
+  findings: readonly Finding[];
+  /** From the day that liability began. Empty for someone who is exempt. */
+  table: AccountTable;
+  /** To file and to pay. */
+  deadline: IsoDate;
+};
+
+const CHECKS = [...BLOCKERS, ...WARNINGS, ...NOTICES];
+
+/**
+ * A year's consumption tax, from the books as they stand and the answers of all years. Each year's
+ * journal must have been totalled with `cutDateOf` its record.
+ */
+export function prepareConsumptionTax(
+  books: Books,
+  records: readonly ConsumptionReturn[],
+  taxYear: number,
+): ConsumptionTax {
+  const past: PastYear[] = [];
+  const assess = (year: YearBooks) =>
+    assessYear(
+      tradeBooksOf(books, year),
+      records.find(record => record.taxYear === year.taxYear),
+      past,
+    );
+  for (const earlier of books.years.filter(year => year.taxYear < taxYear)) {
+    past.push(asPastYear(assess(earlier)));
+  }
+  const assessment = assess(yearIn(books, taxYear));
+  const comparison = compareMethods(assessment);
+  const year = {...assessment, ...comparison};
+  const findings = CHECKS.flatMap(check => check(year) || []);
+  return {
+    ...comparison,
+    steps: year.interview.steps,
+    liability: year.liability,
+    filing: findings.some(({severity}) => severity === 'blocking') ? null : filingOf(year),
+    findings,
+    table: year.table,
+    deadline: YEAR_RULES[year.taxYear].deadline,
+  };
+}

@@ -48,14 +48,13 @@ export function totalOf(
     .filter(each => each.kind === kind && wanted.every(trait => each[trait] === traits[trait]))
     .map(each => each.figure)
     .filter(figure => figure.amountYen !== 0);
-  const label = DEALING_LABELS[kind];
   const [first] = parts;
-  if (parts.length === 1 && first?.label === label) {
+  if (first && parts.length === 1) {
     return first;
   }
   const sum = parts.map(part => formatYen(part.amountYen)).join(' + ');
   return {
-    label,
+    label: DEALING_LABELS[kind],
     amountYen: sumBy(parts, part => part.amountYen),
     how: first
       ? text(`内訳の合計です。${sum}`, `The sum of its parts: ${sum}`)

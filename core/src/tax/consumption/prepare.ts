@@ -1,9 +1,9 @@
-import {type Books, type YearBooks, yearIn} from '../../books/books';
+import type {Books} from '../../books/books';
 import type {IsoDate} from '../../dates';
 import type {Finding} from '../../place';
 import type {ConsumptionReturn} from '../../records/consumptionReturn';
 import type {AccountTable} from './accountTable';
-import {asPastYear, assessYear} from './assessment';
+import {assessYear} from './assessment';
 import {compareMethods, type Comparison} from './comparison';
 import {type ConsumptionFiling, filingOf} from './filing';
 import {BLOCKERS} from './findings/blockers';
@@ -11,9 +11,7 @@ import {NOTICES} from './findings/notices';
 import {WARNINGS} from './findings/warnings';
 import type {Liability} from './liability';
 import type {Step} from './questions/flow';
-import type {PastYear} from './questions/hints';
 import {YEAR_RULES} from './rules';
-import {tradeBooksOf} from './tradeBooks';
 
 /** While any step is unanswered, the methods' figures are an estimate and `filing` is null. */
 export type ConsumptionTax = Comparison & {
@@ -40,17 +38,7 @@ export function prepareConsumptionTax(
   records: readonly ConsumptionReturn[],
   taxYear: number,
 ): ConsumptionTax {
-  const past: PastYear[] = [];
-  const assess = (year: YearBooks) =>
-    assessYear(
-      tradeBooksOf(books, year),
-      records.find(record => record.taxYear === year.taxYear),
-      past,
-    );
-  for (const earlier of books.years.filter(year => year.taxYear < taxYear)) {
-    past.push(asPastYear(assess(earlier)));
-  }
-  const assessment = assess(yearIn(books, taxYear));
+  const assessment = assessYear(books, records, taxYear);
   const comparison = compareMethods(assessment);
   const year = {...assessment, ...comparison};
   const findings = CHECKS.flatMap(check => check(year) || []);

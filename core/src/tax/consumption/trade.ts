@@ -25,7 +25,7 @@ export function tradeWhileLiable(books: TradeBooks, answers: ConsumptionAnswers)
 
 /** What the journal and the register of assets hold for a part of the year. */
 export function tradeWhere(
-  {taxYear, chart, entered, business, disposals}: TradeBooks,
+  {taxYear, chart, entered, businessLines, disposals}: TradeBooks,
   answers: ConsumptionAnswers,
   include: (moment: Moment) => boolean,
 ): Trade {
@@ -34,7 +34,7 @@ export function tradeWhere(
   const within = (lines: readonly LineTotal[]) =>
     lines.filter(line => include(momentOf(line, answers)));
   const table = accountTable(
-    {entered: within(entered), business: within(business)},
+    {entered: within(entered), business: within(businessLines())},
     {
       taxYear,
       chart,

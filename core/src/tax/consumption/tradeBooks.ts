@@ -23,8 +23,8 @@ export type TradeBooks = {
   profile: TaxProfile;
   chart: Chart;
   entered: readonly LineTotal[];
-  /** The same lines with the private share of mixed costs and assets taken out. */
-  business: readonly LineTotal[];
+  /** The same without the private share of costs and assets. An earlier year never needs it. */
+  businessLines(): readonly LineTotal[];
   disposals: readonly Disposal[];
   openingStockYen: number;
   closingStockYen: number;
@@ -44,7 +44,7 @@ export function tradeBooksOf(books: Books, year: YearBooks): TradeBooks {
     profile,
     chart,
     entered: year.totals.lines.filter(line => !line.adjustment),
-    business: businessLines(books, taxYear),
+    businessLines: () => businessLines(books, taxYear),
     disposals: books.assets.flatMap(asset => disposalOf(asset, taxYear) ?? []),
     // Opening stock reaches the cost of sales only once the closing stock has been counted.
     openingStockYen:

@@ -1,9 +1,8 @@
 import {formatYen} from '../../../money';
-import type {ConsumptionAnswers} from '../../../records/consumptionReturn';
 import {text} from '../../../text';
 import type {Liability} from '../liability';
 import {EXEMPTION_LIMIT_YEN, SMALL_PURCHASES} from '../rules';
-import type {Hints} from './flow';
+import type {Hints, Interview} from './flow';
 
 /** A year's amounts as the tests of later years count them. */
 export type Turnover = {salesYen: number; firstHalfSalesYen: number; firstHalfWagesYen: number};
@@ -14,7 +13,7 @@ export type PastYear = {
   /** Only a filed year's books are taken to be whole. */
   filed: boolean;
   liability: Liability;
-  answers: ConsumptionAnswers;
+  interview: Interview;
   /** Null when its books hold no sales. */
   turnover: Turnover | null;
 };
@@ -76,7 +75,7 @@ const STANDING = [
   'simplifiedElected',
 ] as const;
 
-function carriedAnswers({taxYear, answers}: PastYear): Hints {
+function carriedAnswers({taxYear, interview: {answers}}: PastYear): Hints {
   const source = text(`${taxYear}年分の回答から`, `From your answers for ${taxYear}`);
   const hints: Hints = {};
   for (const key of STANDING) {

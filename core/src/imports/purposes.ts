@@ -1,5 +1,5 @@
 import type {BuiltInId} from '../books/builtInAccounts';
-import type {ConnectionType} from '../records/connection';
+import type {StatementType} from './statementFile';
 import type {TaxRate} from '../records/entry';
 import {type Text, text} from '../text';
 import type {Direction, Movement, Transaction} from './transaction';
@@ -11,7 +11,7 @@ export type Purpose = {
   pattern: RegExp;
   unless?: RegExp;
   direction?: Direction;
-  via?: ConnectionType;
+  via?: StatementType;
   movement: Movement;
   /** Absent for private money, whose account follows its direction. */
   accountId?: BuiltInId;

@@ -1,13 +1,13 @@
 import type {BuiltInId} from '../books/builtInAccounts';
 import type {Chart} from '../books/chart';
-import type {ConnectionType} from '../records/connection';
+import type {StatementType} from './statementFile';
 import type {JournalEntry, JournalLine} from '../records/entry';
 import type {Text} from '../text';
 
 export type Direction = 'in' | 'out';
 
 /** What a statement says of one line. `via` is null for a receipt or a typed entry. */
-export type Transaction = {description: string; direction: Direction; via: ConnectionType | null};
+export type Transaction = {description: string; direction: Direction; via: StatementType | null};
 
 const TRANSFERS = ['cardBill', 'topUp', 'atm', 'ownTransfer'] as const;
 
@@ -34,7 +34,7 @@ export type Suggestion = {
   counterparty?: string;
 };
 
-const STATEMENT_ROLES: Partial<Record<BuiltInId, ConnectionType>> = {
+const STATEMENT_ROLES: Partial<Record<BuiltInId, StatementType>> = {
   bank: 'bank',
   checking: 'bank',
   card: 'card',
@@ -42,7 +42,7 @@ const STATEMENT_ROLES: Partial<Record<BuiltInId, ConnectionType>> = {
 };
 
 /** The kind of statement that accounts of this role have, if any. */
-export function statementTypeOf(role: BuiltInId): ConnectionType | null {
+export function statementTypeOf(role: BuiltInId): StatementType | null {
   return STATEMENT_ROLES[role] ?? null;
 }
 

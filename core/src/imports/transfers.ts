@@ -1,5 +1,5 @@
 import type {BuiltInId} from '../books/builtInAccounts';
-import type {ConnectionType} from '../records/connection';
+import type {StatementType} from './statementFile';
 import {type Text, text} from '../text';
 import type {Movement} from './transaction';
 
@@ -45,7 +45,7 @@ export const CASH_MOVE: Transfer = {
 };
 
 /** The same from either side. */
-export function transferBetween(...types: ConnectionType[]): Transfer {
+export function transferBetween(...types: StatementType[]): Transfer {
   if (types.includes('emoney')) {
     return TOP_UP;
   }

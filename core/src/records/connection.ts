@@ -1,16 +1,17 @@
 import {z} from 'zod';
+import {STATEMENT_TYPES} from '../imports/statementFile';
 import {recordId, words} from '../validation';
-
-export const CONNECTION_TYPES = ['bank', 'card', 'emoney'] as const;
-export type ConnectionType = (typeof CONNECTION_TYPES)[number];
 
 export const connectionSchema = z.object({
   id: recordId,
   institutionName: words(100),
-  type: z.enum(CONNECTION_TYPES),
+  /** The masked account or card number, which outlives `externalId` when the user links again. */
+  accountNumber: words(40),
+  type: z.enum(STATEMENT_TYPES),
   externalId: words(200),
   status: z.enum(['active', 'needsReauth', 'error', 'unlinked']),
   lastSyncAt: z.iso.datetime().nullable(),
+  /** The ledger account that its transactions move. No two connections share one. */
   accountId: recordId,
 });
 export type Connection = z.infer<typeof connectionSchema>;

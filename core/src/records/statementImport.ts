@@ -1,5 +1,31 @@
 import {z} from 'zod';
-import {recordId} from '../validation';
+import {STATEMENT_TYPES} from '../imports/statementFile';
+import {calendarDate, recordId, words} from '../validation';
 
-export const statementImportSchema = z.object({id: recordId});
+/** What became of the rows of a file or a sync. Each row counts under one heading. */
+const tallySchema = z.object({
+  added: z.int(),
+  /** Imported before, whether still booked or since deleted or merged. */
+  known: z.int(),
+  /** Known, and since altered by the institution. */
+  changed: z.int(),
+  setAside: z.int(),
+});
+export type Tally = z.infer<typeof tallySchema>;
+
+export const EMPTY_TALLY: Tally = {added: 0, known: 0, changed: 0, setAside: 0};
+
+/** A file that brought in something new. */
+export const statementImportSchema = z.object({
+  id: recordId,
+  fileName: words(200),
+  type: z.enum([...STATEMENT_TYPES, 'journal']),
+  /** Null for a journal. */
+  accountId: recordId.nullable(),
+  /** The period that it covers, which instalments of older purchases don't widen. */
+  firstDate: calendarDate,
+  lastDate: calendarDate,
+  tally: tallySchema,
+  importedAt: z.iso.datetime(),
+});
 export type StatementImport = z.infer<typeof statementImportSchema>;

@@ -1,0 +1,93 @@
+import {chartOf} from '@choba/core/books/chart';
+import {expect, test} from 'vitest';
+import {importCsv} from '../../../test/support/importing';
+import {anEntry, aProfile, credit, debit} from '../../../test/support/records';
+import {serverForFile} from '../../../test/support/serverForFile';
+import {journalCsv} from './files/writeJournal';
+import {newAccount} from './newAccount';
+
+const server = await serverForFile();
+const JOURNAL = {type: 'journal'};
+
+const fileOf = (...rows) =>
+  [
+    '取引No,取引日,借方勘定科目,借方金額(円),貸方勘定科目,貸方金額(円),摘要',
+    ...rows.map((row, place) => `${place + 1},${row}`),
+  ].join('\n');
+
+async function newUser() {
+  const user = await server.signIn();
+  await user.save('profiles', aProfile());
+  return user;
+}
+
+test('unknown accounts are asked about once, and can keep their name', async () => {
+  const user = await newUser();
+  const csv = fileOf('2026/03/01,撮影小道具費,1100,現金,1100,造花');
+  const preview = await user.upload('/imports/preview', JOURNAL, Buffer.from(csv));
+  expect(preview.data).toMatchObject({count: 1, journal: {unknownAccounts: ['撮影小道具費']}});
+  await expect(importCsv(user, csv, JOURNAL)).rejects.toThrow(
+    'Choose the account for “撮影小道具費”',
+  );
+  await importCsv(user, csv, {
+    ...JOURNAL,
+    accounts: {撮影小道具費: {accountId: 'supplies', keepName: true}},
+  });
+  const more = fileOf(
+    '2026/03/01,撮影小道具費,1100,現金,1100,造花',
+    '2026/04/01,撮影小道具費,1100,現金,1100,布',
+  );
+  expect((await importCsv(user, more, JOURNAL)).tally).toMatchObject({added: 1, known: 1});
+  const accounts = await user.list('accounts');
+  expect(accounts).toMatchObject([{name: '撮影小道具費', parentId: 'supplies'}]);
+  const booked = {
+    status: 'confirmed',
+    source: 'journalFile',
+    lines: [debit(accounts[0].id, 1100, {taxRate: 10}), credit('cash', 1100)],
+  };
+  expect(await user.list('entries')).toMatchObject([booked, booked]);
+});
+
+test("a second year's opening entry replaces the balances carried forward", async () => {
+  const user = await newUser();
+  const csv = fileOf(
+    '2025/01/01,普通預金,300000,元入金,300000,',
+    '2026/01/01,普通預金,300000,元入金,300000,',
+    '2026/12/31,機材の目減り,20000,工具器具備品,20000,',
+  );
+  const accounts = {機材の目減り: {accountId: 'depreciation'}};
+  expect((await importCsv(user, csv, {...JOURNAL, accounts})).tally).toMatchObject({
+    added: 2,
+    setAside: 1,
+  });
+  await user.save('profiles', aProfile({taxYear: 2025}));
+  await user.http.post('/imported-lines/book', {taxYear: 2025});
+  expect((await user.list('entries')).map(entry => entry.adjustment)).toEqual([
+    'opening',
+    'opening',
+    'depreciation',
+  ]);
+  await importCsv(user, '日付,摘要,出金,入金,残高\n2026/2/2,ﾄﾞｺﾓ,3000,,297000', {
+    type: 'bank',
+    accountId: 'bank',
+  });
+  const {checks} = (await user.http.get('/account-checks?taxYear=2026')).data;
+  expect(checks).toMatchObject([{balance: {status: 'agrees', booksYen: 297_000}}]);
+});
+
+test("Choba's own journal fills an empty account, and adds nothing to the one it came from", async () => {
+  const [user, fresh] = [await newUser(), await newUser()];
+  const own = await user.save('accounts', newAccount('画材費', 'supplies'));
+  const entry = await user.save(
+    'entries',
+    anEntry({lines: [debit(own.id, 1100), credit('cash', 1100)]}),
+  );
+  const csv = [...journalCsv([entry], chartOf([own]))].join('');
+  expect((await importCsv(user, csv, JOURNAL)).tally).toMatchObject({added: 0, known: 1});
+  await importCsv(fresh, csv, JOURNAL);
+  const [copy] = await fresh.list('accounts');
+  expect(copy).toMatchObject({name: '画材費', parentId: 'supplies'});
+  expect(await fresh.list('entries')).toMatchObject([
+    {lines: [debit(copy.id, 1100), credit('cash', 1100)]},
+  ]);
+});

@@ -1,0 +1,52 @@
+import type {JournalEntry} from '@choba/core/records/entry';
+import {entryStore} from '../../journal/entryStore';
+import {putRecords, removeRecords, type Write} from '../../sync/write';
+import {loadChoices} from '../loadChoices';
+import {newEntry, revisedEntry} from './lineEntries';
+import {replaceLines} from './lineTable';
+import type {ObstacleOn} from './openYears';
+import type {HeldLine} from './sourceRow';
+
+/**
+ * Makes the journal agree with lines that are already held: each gets its entry, or its entry
+ * takes over the institution's change. One that its tax year does not allow is set aside.
+ */
+export async function bookHeldLines(
+  write: Write,
+  lines: readonly HeldLine[],
+  obstacleOn: ObstacleOn,
+): Promise<void> {
+  if (lines.length === 0) {
+    return;
+  }
+  const choices = await loadChoices(write);
+  const existing = await entryStore.read(
+    write,
+    lines.map(line => line.id),
+  );
+  const entryOf = new Map(existing.map(entry => [entry.id, entry]));
+  const saved: JournalEntry[] = [];
+  const dropped: string[] = [];
+
+  const settled = lines.map((line): HeldLine => {
+    const entry = entryOf.get(line.id);
+    if (entry && obstacleOn(entry.date)) {
+      return {...line, state: 'setAside'};
+    }
+    const next = entry
+      ? revisedEntry(entry, line, line.was ?? line, choices)
+      : newEntry(line, choices);
+    const cancelled = line.amountYen === 0;
+    const waits = !cancelled && obstacleOn(next.date) !== null;
+    if (!cancelled && !waits) {
+      saved.push(next);
+    } else if (entry) {
+      dropped.push(entry.id);
+    }
+    return {...line, state: waits ? 'setAside' : 'booked', was: entry ? line.was : null};
+  });
+
+  await replaceLines(write, settled);
+  await removeRecords(write, entryStore, dropped);
+  await putRecords(write, entryStore, saved);
+}

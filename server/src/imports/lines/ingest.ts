@@ -1,0 +1,123 @@
+import {randomUUID} from 'node:crypto';
+import type {SourceFacts} from '@choba/core/api/imports';
+import {EMPTY_TALLY, type Tally} from '@choba/core/records/statementImport';
+import {entryStore} from '../../journal/entryStore';
+import {putRecords, type Scope, type Write} from '../../sync/write';
+import {loadChoices} from '../loadChoices';
+import {bookHeldLines} from './bookLines';
+import {newEntry} from './lineEntries';
+import {insertLines, linesNear, replaceLines} from './lineTable';
+import {matchRows} from './matchRows';
+import {loadObstacles, type ObstacleOn} from './openYears';
+import {type Batch, type HeldLine, isPaidElsewhere, type SourceRow} from './sourceRow';
+
+type Step = {
+  line: HeldLine;
+  /** `note` saves what the source now says, `revise` passes it on to an entry that is still there. */
+  action: 'insert' | 'book' | 'revise' | 'note' | 'none';
+  counts: keyof Tally;
+};
+
+export type IngestPlan = {steps: Step[]; tally: Tally; obstacleOn: ObstacleOn};
+
+/** UUIDs that count up in their last digits, so that a day's entries sort as their source has them. */
+function idSequence(): (place: number) => string {
+  const prefix = randomUUID().slice(0, -6);
+  return place => prefix + place.toString(16).padStart(6, '0');
+}
+
+function factsOf({date, description, amountYen}: SourceFacts): SourceFacts {
+  return {date, description, amountYen};
+}
+
+function differs(a: SourceFacts, b: SourceFacts): boolean {
+  return a.date !== b.date || a.amountYen !== b.amountYen || a.description !== b.description;
+}
+
+function stepForKnown(
+  row: SourceRow,
+  held: HeldLine,
+  origin: string,
+  obstacleOn: ObstacleOn,
+): Step {
+  // A feed takes a line over from a file or an earlier consent, to know it by its id from now on.
+  const fed = row.externalId !== null;
+  const line = fed ? {...held, ...row, fundedBy: row.fundedBy ?? held.fundedBy, origin} : held;
+  if (held.state === 'setAside') {
+    return isPaidElsewhere(line) || obstacleOn(line.date)
+      ? {line, action: fed ? 'note' : 'none', counts: 'setAside'}
+      : {line, action: 'book', counts: 'added'};
+  }
+  if (fed && row.externalId === held.externalId && differs(row, held)) {
+    return {line: {...line, was: factsOf(held)}, action: 'revise', counts: 'changed'};
+  }
+  return {line, action: fed ? 'note' : 'none', counts: 'known'};
+}
+
+/** Works out what a batch would do, and changes nothing. `alsoHeld` counts as imported already. */
+export async function planIngest(
+  scope: Scope,
+  batch: Batch,
+  alsoHeld: readonly HeldLine[] = [],
+): Promise<IngestPlan> {
+  const {source, accountId, origin, rows} = batch;
+  const obstacleOn = await loadObstacles(scope);
+  const matches = matchRows(batch, (await linesNear(scope, batch)).concat(alsoHeld));
+  const idAt = idSequence();
+  const steps = rows
+    .filter(row => row.amountYen !== 0 || matches.has(row))
+    .map((row, place): Step => {
+      const held = matches.get(row);
+      if (held) {
+        return stepForKnown(row, held, origin, obstacleOn);
+      }
+      const waits = isPaidElsewhere(row) || obstacleOn(row.date) !== null;
+      const state = waits ? 'setAside' : 'booked';
+      return {
+        line: {id: idAt(place), source, accountId, origin, state, was: null, ...row},
+        action: 'insert',
+        counts: waits ? 'setAside' : 'added',
+      };
+    });
+  const tally = {...EMPTY_TALLY};
+  steps.forEach(step => tally[step.counts]++);
+  return {steps, tally, obstacleOn};
+}
+
+export function bringsAnythingNew({steps}: IngestPlan): boolean {
+  return steps.some(step => step.action === 'insert');
+}
+
+/** The one way into the books for feeds and files. The plan must come from the same write. */
+export async function carryOut(write: Write, {steps, obstacleOn}: IngestPlan): Promise<void> {
+  const linesTo = (action: Step['action']) =>
+    steps.filter(step => step.action === action).map(step => step.line);
+
+  const revised = linesTo('revise');
+  const entries = await entryStore.read(
+    write,
+    revised.map(line => line.id),
+  );
+  const stillBooked = new Set(entries.map(entry => entry.id));
+  await replaceLines(write, [
+    ...linesTo('note'),
+    ...revised.filter(({id}) => !stillBooked.has(id)),
+  ]);
+  await bookHeldLines(
+    write,
+    [...linesTo('book'), ...revised.filter(({id}) => stillBooked.has(id))],
+    obstacleOn,
+  );
+
+  const fresh = linesTo('insert');
+  if (fresh.length > 0) {
+    const choices = await loadChoices(write);
+    await insertLines(write, fresh);
+    const booked = fresh.filter(line => line.state === 'booked');
+    await putRecords(
+      write,
+      entryStore,
+      booked.map(line => newEntry(line, choices)),
+    );
+  }
+}

@@ -1,0 +1,98 @@
+import {
+  type BookLinesRequest,
+  type BookLinesResult,
+  type ImportedLine,
+  LINE_REASONS,
+  type LineReason,
+  LINES_PAGE_SIZE,
+  type LinesPage,
+  type LinesQuery,
+} from '@choba/core/api/imports';
+import {Refusal} from '@choba/core/refusal';
+import type {Scope, Write} from '../../sync/write';
+import {bookHeldLines} from './bookLines';
+import {ITS_ENTRY, USERS_LINES} from './lineTable';
+import {loadObstacles, type ObstacleOn} from './openYears';
+import {type HeldLine, isPaidElsewhere} from './sourceRow';
+
+type List = LinesQuery['list'];
+
+const IS_IN: Record<List, string> = {
+  setAside: "state = 'setAside'",
+  removed: `state = 'booked' AND NOT EXISTS (${ITS_ENTRY})`,
+  changed: `state = 'booked' AND was IS NOT NULL AND EXISTS (${ITS_ENTRY} AND status = 'toReview')`,
+};
+
+/** A change has to leave its old day as well as reach its new one. */
+function obstacleTo({date, was}: HeldLine, obstacleOn: ObstacleOn): LineReason | null {
+  return obstacleOn(date) ?? (was && obstacleOn(was.date) === 'yearLocked' ? 'yearLocked' : null);
+}
+
+function listed(line: HeldLine, list: List, obstacleOn: ObstacleOn): ImportedLine {
+  const {id, accountId, date, description, amountYen, was} = line;
+  const obstacle = obstacleTo(line, obstacleOn);
+  const reasons: Record<List, LineReason> = {
+    setAside: obstacle ?? (isPaidElsewhere(line) ? 'paidElsewhere' : 'ready'),
+    removed: amountYen === 0 ? 'cancelled' : 'removed',
+    changed: 'changed',
+  };
+  const reason = reasons[list];
+  const canBook = !obstacle && reason !== 'cancelled' && reason !== 'changed';
+  return {id, accountId, date, description, amountYen, was, reason, canBook};
+}
+
+export async function listLines(scope: Scope, {list, offset}: LinesQuery): Promise<LinesPage> {
+  const {sql, userId} = scope;
+  const query = `${USERS_LINES} AND ${IS_IN[list]}`;
+  const [counted] = await sql.rows<{total: number}>(
+    `SELECT count(*) AS total FROM (${query}) AS lines`,
+    [userId],
+  );
+  const lines = await sql.rows<HeldLine>(
+    `${query} ORDER BY date DESC, id DESC LIMIT $2 OFFSET $3`,
+    [userId, LINES_PAGE_SIZE, offset],
+  );
+  const obstacleOn = await loadObstacles(scope);
+  return {lines: lines.map(line => listed(line, list, obstacleOn)), total: counted!.total};
+}
+
+async function linesAskedFor({sql, userId}: Scope, request: BookLinesRequest): Promise<HeldLine[]> {
+  if ('ids' in request) {
+    return sql.rows(`${USERS_LINES} AND id = ANY($2) AND (${IS_IN.setAside} OR ${IS_IN.removed})`, [
+      userId,
+      request.ids,
+    ]);
+  }
+  const lines = await sql.rows<HeldLine>(
+    `${USERS_LINES} AND ${IS_IN.setAside} AND extract(year FROM date) = $2`,
+    [userId, request.taxYear],
+  );
+  return lines.filter(line => !isPaidElsewhere(line));
+}
+
+/** Lines that are in the books already are passed over, so a repeat does no harm. */
+export async function bookOnRequest(
+  write: Write,
+  request: BookLinesRequest,
+): Promise<BookLinesResult> {
+  const lines = await linesAskedFor(write, request);
+  const obstacleOn = await loadObstacles(write);
+  const [obstacle] = lines.flatMap(line => obstacleTo(line, obstacleOn) ?? []);
+  if (obstacle) {
+    throw new Refusal('invalid', LINE_REASONS[obstacle]);
+  }
+  await bookHeldLines(write, lines, obstacleOn);
+  return {booked: lines.length};
+}
+
+/** Books an account's lines whose year has been opened since. A feed would never send them again. */
+export async function bookReadyLines(write: Write, accountId: string): Promise<number> {
+  const waiting = await write.sql.rows<HeldLine>(
+    `${USERS_LINES} AND ${IS_IN.setAside} AND account_id = $2`,
+    [write.userId, accountId],
+  );
+  const obstacleOn = await loadObstacles(write);
+  const ready = waiting.filter(line => !isPaidElsewhere(line) && !obstacleTo(line, obstacleOn));
+  await bookHeldLines(write, ready, obstacleOn);
+  return ready.length;
+}

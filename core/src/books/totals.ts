@@ -95,24 +95,46 @@ function rowFor<Row>(rows: Map<string, Row>, key: string, blank: Row): Row {
   return row ?? blank;
 }
 
+/** By account and month, where so few totals are left that a search beats making a key. */
+type LineTotals = Map<string, LineTotal[][]>;
+
 function addLine(
-  totals: Map<string, LineTotal>,
+  totals: LineTotals,
   line: JournalLine,
   entry: JournalEntry,
   beforeCut: boolean,
 ): void {
-  const {accountId, side, taxRate, qualifiedInvoice = true, businessType = null} = line;
+  const {accountId, side, amountYen, taxRate, qualifiedInvoice = true, businessType = null} = line;
   const {adjustment} = entry;
   const month = monthOf(entry.date);
   const smallPurchase = isSmallPurchase(line, entry);
-  const total = rowFor(
-    totals,
-    `${accountId} ${side} ${taxRate} ${qualifiedInvoice} ${businessType} ${smallPurchase} ${adjustment} ${month} ${beforeCut}`,
-    // prettier-ignore
-    {accountId, side, taxRate, qualifiedInvoice, businessType, smallPurchase, adjustment, month, beforeCut, amountYen: 0, largestYen: 0},
+  const ofMonth = (rowFor(totals, accountId, [])[month] ??= []);
+  const total = ofMonth.find(
+    each =>
+      each.side === side &&
+      each.taxRate === taxRate &&
+      each.qualifiedInvoice === qualifiedInvoice &&
+      each.businessType === businessType &&
+      each.smallPurchase === smallPurchase &&
+      each.adjustment === adjustment &&
+      each.beforeCut === beforeCut,
   );
-  total.amountYen += line.amountYen;
-  total.largestYen = Math.max(total.largestYen, line.amountYen);
+  if (total) {
+    total.amountYen += amountYen;
+    total.largestYen = Math.max(total.largestYen, amountYen);
+  } else {
+    const tax = {taxRate, qualifiedInvoice, businessType, smallPurchase};
+    ofMonth.push({
+      accountId,
+      side,
+      ...tax,
+      adjustment,
+      month,
+      beforeCut,
+      amountYen,
+      largestYen: amountYen,
+    });
+  }
 }
 
 /**
@@ -125,7 +147,7 @@ export function totalEntries(
   cutDate: IsoDate | null = null,
 ): YearTotals {
   const watched = watchedAccounts(chart);
-  const lines = new Map<string, LineTotal>();
+  const lines: LineTotals = new Map();
   const parties = new Map<string, PartyTotal>();
   const cashDays = new Map<string, CashDay>();
   const receivables: ReceivableMove[] = [];
@@ -158,7 +180,7 @@ export function totalEntries(
     }
   }
   return {
-    lines: [...lines.values()],
+    lines: [...lines.values()].flat(2),
     parties: [...parties.values()],
     receivables,
     cashDays: [...cashDays.values()],

@@ -8,7 +8,7 @@ import {anAsset, aYearEnd, closed} from '../../../test/support/books';
 import {twoYears} from '../../../test/support/generatedBooks';
 import {anEntry, aProfile, credit, debit} from '../../../test/support/records';
 import {serverForFile} from '../../../test/support/serverForFile';
-import {loadTotals} from '../journal/totals';
+import {loadTotals} from '../journal/postedLines';
 import {STORES} from '../sync/stores';
 import {putRecords, withSnapshot, withWrite} from '../sync/write';
 

@@ -3,7 +3,7 @@ import {chartOf} from '@choba/core/books/chart';
 import type {YearTotals} from '@choba/core/books/totals';
 import type {IsoDate} from '@choba/core/dates';
 import {accountStore} from '../journal/accountStore';
-import {loadTotals} from '../journal/totals';
+import {loadTotals} from '../journal/postedLines';
 import {profileStore} from '../profiles/profileStore';
 import type {Scope} from '../sync/write';
 import {assetStore, yearEndStore} from './stores';

@@ -46,7 +46,7 @@ async function protectLockedYears(
       return !isDeepStrictEqual(before, after);
     });
   const filed = (await profileStore.list(write)).find(
-    ({locked, taxYear}) => locked && alters(taxYear),
+    ({locked, mode, taxYear}) => locked && mode !== 'deductionsOnly' && alters(taxYear),
   );
   if (filed) {
     throw new Refusal(

@@ -7,10 +7,6 @@ import type {RecordStore, Scope} from '../sync/write';
 
 const table = tableStore('accounts', 'ledger_accounts');
 
-export const UNKNOWN_ACCOUNT = text(
-  '勘定科目が見つかりません。選び直してください',
-  'An account is unknown. Choose it again',
-);
 const KIND_IS_FIXED = text(
   '科目の区分は変更できません。新しい科目を追加してください',
   "An account's kind cannot change. Add a new account instead",
@@ -19,7 +15,7 @@ const KIND_IS_FIXED = text(
 async function isInLockedYear({sql, userId}: Scope, {id}: LedgerAccount): Promise<boolean> {
   const found = await sql.rows(
     `SELECT FROM journal_lines JOIN tax_profiles USING (user_id, tax_year)
-     WHERE user_id = $1 AND account_id = $2 AND confirmed AND locked LIMIT 1`,
+     WHERE user_id = $1 AND account_id = $2 AND locked LIMIT 1`,
     [userId, id],
   );
   return found.length > 0;

@@ -1,21 +1,8 @@
 import {isoDate} from '../../dates';
-import {clamp, shareFloor} from '../../money';
 import type {TaxProfile} from '../../records/profile';
 import type {FamilyWorker} from '../../records/yearEnd';
-
-const SPOUSE_CAP_YEN = 860_000;
-const RELATIVE_CAP_YEN = 500_000;
-
-/** A white return's 事業専従者控除 for each worker (所得税法 第57条第3項). */
-export function familyWorkerDeductions(
-  profitYen: number,
-  workers: readonly {spouse: boolean}[],
-): number[] {
-  const evenShareYen = shareFloor(profitYen, 1, workers.length + 1);
-  return workers.map(({spouse}) =>
-    clamp(evenShareYen, 0, spouse ? SPOUSE_CAP_YEN : RELATIVE_CAP_YEN),
-  );
-}
+import {familyWorkerDeduction} from '../../tax/income/incomes/familyWorkers';
+import {rulesFor} from '../../tax/income/rules/byYear';
 
 /**
  * Aged 15 by the year's end, which the law reaches on the eve of the birthday. A white return also
@@ -51,9 +38,10 @@ export function familyRows(
 ): FamilyRow[] {
   const account = familyAccount(profile);
   const counted = workers.filter(worker => account && qualifies(worker, profile));
-  const deductions = familyWorkerDeductions(profitYen, counted);
-  return counted.map((worker, index) => ({
-    ...worker,
-    deductedYen: account === 'familyWages' ? worker.payYen + worker.bonusYen : deductions[index]!,
-  }));
+  if (account !== 'familyDeduction') {
+    return counted.map(worker => ({...worker, deductedYen: worker.payYen + worker.bonusYen}));
+  }
+  return familyWorkerDeduction(profitYen, counted, rulesFor(profile.taxYear)).workers.map(
+    ({deduction, ...worker}) => ({...worker, deductedYen: deduction.amountYen}),
+  );
 }

@@ -1,6 +1,6 @@
 import type {Collection, YearCollection} from '@choba/core/api/collections';
 import type {Chart} from '@choba/core/books/chart';
-import {type IsoDate, japanDate} from '@choba/core/dates';
+import type {IsoDate} from '@choba/core/dates';
 import {type Context, createContext, useCallback, useContext} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import type {Device} from '../services/device';
@@ -55,7 +55,7 @@ export function usePreferences(): [Preferences, (changes: Partial<Preferences>) 
 }
 
 export function useToday(): IsoDate {
-  return japanDate(useDevice().now());
+  return useAppSelector(state => state.today);
 }
 
 export function useOnline(): boolean {

@@ -1,3 +1,4 @@
+import {japanDate} from '@choba/core/dates';
 import {Refusal} from '@choba/core/refusal';
 import {text} from '@choba/core/text';
 import type {Store, UnknownAction} from '@reduxjs/toolkit';
@@ -13,7 +14,14 @@ import type {Platform} from '../services/device';
 import {preferred} from './preferences';
 import {eraseFolder, eraseOtherFolders, ownerFolder} from './replica/ownerFolder';
 import {NOT_STORED} from './replica/replica';
-import {createStore, dataStored, type RootState, sessionChanged, statusChanged} from './store';
+import {
+  createStore,
+  dataStored,
+  dayNoted,
+  type RootState,
+  sessionChanged,
+  statusChanged,
+} from './store';
 import {openWorkspace, type Workspace} from './workspace';
 
 /** The app without its screens: the store, and who is signed in. */
@@ -35,7 +43,8 @@ const UNREADABLE = text(
 
 export function createRuntime(platform: Platform): Runtime {
   const {keychain} = platform;
-  const store = createStore(platform.storage);
+  const today = () => japanDate(platform.now());
+  const store = createStore(platform.storage, today());
   const preferencesRead = new Promise<void>(resolve => persistStore(store, null, resolve));
   /** Callbacks of a session that is over see that it is no longer this one, and do nothing. */
   let current: {credentials: Credentials; workspace?: Workspace} | null = null;
@@ -69,7 +78,10 @@ export function createRuntime(platform: Platform): Runtime {
     });
     session.workspace = await openWorkspace(platform, credentials, api, {
       onData: data => dispatch(dataStored(data)),
-      onStatus: status => dispatch(statusChanged(status)),
+      onStatus(status) {
+        dispatch(statusChanged(status));
+        dispatch(dayNoted(today()));
+      },
     });
     dispatch(sessionChanged({phase: 'signedIn', email: user.email, serverUrl}));
   }

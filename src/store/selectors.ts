@@ -5,7 +5,9 @@ import {
   type YearCollection,
 } from '@choba/core/api/collections';
 import {chartOf} from '@choba/core/books/chart';
+import type {IsoDate} from '@choba/core/dates';
 import {sortBy} from '@choba/core/lists';
+import {defaultTaxYear} from '@choba/core/taxYears';
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {type Pending, refKey} from './replica/data';
 import {type Local, overlay} from './replica/view';
@@ -13,7 +15,7 @@ import type {RootState} from './store';
 
 type Selector<T> = (state: RootState) => T;
 
-function sameItems(a: readonly unknown[], b: readonly unknown[]): boolean {
+export function sameItems(a: readonly unknown[], b: readonly unknown[]): boolean {
   return a.length === b.length && a.every((item, n) => item === b[n]);
 }
 
@@ -68,7 +70,10 @@ export const selectProfile = derive(
   },
 );
 
-export const selectOpenYear: Selector<number | undefined> = state => selectProfile(state)?.taxYear;
+export const selectToday: Selector<IsoDate> = state => state.today;
+
+export const selectOpenYear: Selector<number> = state =>
+  selectProfile(state)?.taxYear ?? defaultTaxYear(state.today);
 
 export const selectInYear: {[C in YearCollection]: Selector<readonly Local<C>[]>} = each(
   YEAR_COLLECTIONS,

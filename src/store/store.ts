@@ -1,3 +1,4 @@
+import type {IsoDate} from '@choba/core/dates';
 import type {Text} from '@choba/core/text';
 import {configureStore, createAction, type Store, type UnknownAction} from '@reduxjs/toolkit';
 import type {Storage} from '../services/device';
@@ -17,9 +18,12 @@ export type RootState = {
   session: SessionState;
   data: Data;
   status: SyncStatus;
+  /** In Japan. Deadlines, and so some figures, depend on it. */
+  today: IsoDate;
 };
 
 export const sessionChanged = createAction<SessionState>('session/changed');
+export const dayNoted = createAction<IsoDate>('today/noted');
 export const dataStored = createAction<Data>('data/stored');
 export const statusChanged = createAction<Partial<SyncStatus>>('status/changed');
 
@@ -34,10 +38,11 @@ const AT_REST: SyncStatus = {
 const leaves = (action: UnknownAction) =>
   sessionChanged.match(action) && action.payload.phase !== 'signedIn';
 
-export function createStore(storage: Storage): Store<RootState> {
+export function createStore(storage: Storage, today: IsoDate): Store<RootState> {
   return configureStore<RootState>({
     reducer: {
       preferences: persistedPreferences(storage),
+      today: (state = today, action) => (dayNoted.match(action) ? action.payload : state),
       session: (state = {phase: 'starting'}, action) =>
         sessionChanged.match(action) ? action.payload : state,
       data(state = EMPTY_DATA, action) {

@@ -1,0 +1,42 @@
+import {booksOf} from '@choba/core/books/books';
+import {closeYear} from '@choba/core/books/closeYear';
+import {totalEntries} from '@choba/core/books/totals';
+import {cutDateOf} from '@choba/core/records/consumptionReturn';
+import {yearId} from '@choba/core/records/profile';
+import {requireTaxYear, TAX_YEARS} from '@choba/core/taxYears';
+import {
+  derive,
+  sameItems,
+  selectAll,
+  selectById,
+  selectChart,
+  selectOpenYear,
+  selectToday,
+} from './selectors';
+
+/** Each year is totalled apart, and again only when one of its own entries changes. */
+const selectTotals = derive(
+  TAX_YEARS.map(year =>
+    derive(
+      [
+        derive([selectAll.entries], all => all.filter(entry => entry.taxYear === year), sameItems),
+        selectChart,
+        state => cutDateOf(selectById.consumptionReturns(state).get(yearId(year))),
+      ],
+      totalEntries,
+    ),
+  ),
+  (...totals) => totals,
+);
+
+export const selectBooks = derive(
+  [selectChart, selectAll.assets, selectAll.profiles, selectAll.yearEnds, selectTotals],
+  (chart, assets, profiles, yearEnds, totals) =>
+    booksOf(
+      {chart, assets, profiles, yearEnds},
+      year => totals[TAX_YEARS.indexOf(requireTaxYear(year))]!,
+    ),
+);
+
+/** The open year's statements, as the books stand now. */
+export const selectClosedYear = derive([selectBooks, selectOpenYear, selectToday], closeYear);

@@ -13,6 +13,7 @@ import {
   selectOpenYear,
   selectToday,
 } from './selectors';
+import type {RootState} from './store';
 
 /** Each year is totalled apart, and again only when one of its own entries changes. */
 const selectTotals = derive(
@@ -21,7 +22,7 @@ const selectTotals = derive(
       [
         derive([selectAll.entries], all => all.filter(entry => entry.taxYear === year), sameItems),
         selectChart,
-        state => cutDateOf(selectById.consumptionReturns(state).get(yearId(year))),
+        (state: RootState) => cutDateOf(selectById.consumptionReturns(state).get(yearId(year))),
       ],
       totalEntries,
     ),

@@ -37,6 +37,9 @@ export function startScheduler(
 
   async function run(): Promise<void> {
     next = null;
+    if (stopped) {
+      return;
+    }
     report({syncing: true});
     try {
       await round();

@@ -5,7 +5,7 @@ import type {FixedAsset} from '../records/asset';
 import {netDebit} from '../records/entry';
 import {type Books, type YearBooks, yearIn} from './books';
 import type {Chart} from './chart';
-import {sharesToApply} from './closing/adjustments';
+import {shareToApply} from './closing/adjustments';
 import {businessPart, businessPercentIn} from './closing/register';
 import type {LineTotal} from './totals';
 
@@ -39,7 +39,7 @@ function scaled(lines: readonly LineTotal[], kept: number, whole: number): LineT
 }
 
 function withoutPrivateCosts(year: YearBooks, accountId: string, lines: LineTotal[]): LineTotal[] {
-  const share = sharesToApply(year).find(each => each.accountId === accountId);
+  const share = shareToApply(year, accountId);
   if (share) {
     return scaled(lines, share.percent, 100);
   }

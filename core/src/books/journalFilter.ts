@@ -1,5 +1,5 @@
 import type {IsoDate} from '../dates';
-import type {JournalEntry, TaxRate} from '../records/entry';
+import type {BusinessType, JournalEntry, TaxRate} from '../records/entry';
 import type {AccountKind} from './builtInAccounts';
 
 /** What the Journal shows of a year. An entry must meet every part that is given. */
@@ -11,6 +11,7 @@ export type JournalFilter = {
   /** …with this tax treatment, as a `LineTotal` describes it. */
   taxRate?: TaxRate;
   qualifiedInvoice?: boolean;
+  businessType?: BusinessType | null;
   smallPurchase?: boolean;
   status?: JournalEntry['status'];
   /** 1 to 12. */

@@ -8,7 +8,7 @@ import {searchJournal} from './searchJournal';
 const chart = chartOf([]);
 // prettier-ignore
 const entries = [
-  anEntry({id: 'order', date: '2026-03-05', counterparty: 'ｱﾏｿﾞﾝ', description: 'USBケーブルと本', lines: [debit('supplies', 1100), debit('books', 2000), credit('card', 3100)]}),
+  anEntry({id: 'order', date: '2026-03-05', counterparty: 'ｱﾏｿﾞﾝ', description: 'USBケーブルと本', lines: [debit('supplies', 1100), debit('books', 2000, {qualifiedInvoice: false}), credit('card', 3100)]}),
   anEntry({id: 'fee', date: '2026-03-05', counterparty: '株式会社青空', description: '輸出', lines: [debit('bank', 50_000), credit('sales', 50_000, {taxRate: 0})]}),
   anEntry({id: 'refund', date: '2026-04-01', counterparty: 'アマゾン', description: '返品', lines: [debit('card', 400), credit('supplies', 400)]}),
   anEntry({id: 'fare', date: '2026-04-01', description: '電車', status: 'toReview', lines: [debit('travel', 200), credit('card', 200)]}),
@@ -20,6 +20,9 @@ test.each([
   [{accountKind: 'expense', status: 'confirmed'}, 'order refund', 2700],
   [{taxRate: 0}, 'fee', 50_000],
   [{accountIds: ['card'], taxRate: 10}, '', 0],
+  [{qualifiedInvoice: false, smallPurchase: true}, 'order', 2000],
+  [{accountKind: 'revenue', businessType: null}, 'fee', 50_000],
+  [{businessType: 5}, '', 0],
   [{month: 4}, 'refund fare', 600],
   [{from: '2026-03-05', to: '2026-03-31', maxYen: 3100}, 'order', 3100],
   [{minYen: 3101}, 'fee', 50_000],

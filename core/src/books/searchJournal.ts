@@ -69,12 +69,13 @@ function entryTests(filter: JournalFilter, chart: Chart): Test[] {
 
 /** Null when the filter asks nothing of lines. */
 function lineTest(filter: JournalFilter, chart: Chart): LineTest | null {
-  const {accountIds, accountKind, taxRate, qualifiedInvoice, smallPurchase} = filter;
+  const {accountIds, accountKind, taxRate, qualifiedInvoice, businessType, smallPurchase} = filter;
   const all: [wanted: unknown, test: LineTest][] = [
     [accountIds, line => accountIds!.includes(line.accountId)],
     [accountKind, line => chart.get(line.accountId).kind === accountKind],
     [taxRate, line => line.taxRate === taxRate],
     [qualifiedInvoice, line => (line.qualifiedInvoice ?? true) === qualifiedInvoice],
+    [businessType, line => (line.businessType ?? null) === businessType],
     [smallPurchase, (line, entry) => isSmallPurchase(line, entry) === smallPurchase],
   ];
   const tests = all.flatMap(([wanted, test]) => (wanted === undefined ? [] : test));

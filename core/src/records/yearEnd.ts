@@ -63,6 +63,7 @@ const partySchema = z.object({
 export type PartyDetails = z.infer<typeof partySchema>;
 
 const businessShareSchema = z.object({accountId: recordId, percent: z.int().min(0).max(100)});
+export type BusinessShare = z.infer<typeof businessShareSchema>;
 
 /** The user's answers for closing a year. The entries that follow from them are never stored. */
 export const yearEndSchema = z

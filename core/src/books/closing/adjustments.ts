@@ -1,11 +1,13 @@
 import {sumBy} from '../../money';
 import type {AdjustmentKind, Side} from '../../records/entry';
+import type {BusinessShare} from '../../records/yearEnd';
 import {text} from '../../text';
 import type {YearBooks} from '../books';
 import {BUILT_IN_ACCOUNTS, type BuiltInId} from '../builtInAccounts';
 import type {Chart} from '../chart';
 import {profitOf} from '../statements/profitAndLoss';
 import {type AccountBalance, closingIn} from '../statements/trialBalance';
+import type {LineTotal} from '../totals';
 import {type Draft, type Move, moveOf} from './derivedEntry';
 import {familyAccount, familyRows} from './familyDeduction';
 import {isHeldAtOpening, type OpeningSource} from './opening';
@@ -58,19 +60,20 @@ export function stockDrafts(year: Unadjusted): Draft[] {
   return [...opening, ...boughtIntoStock, closing];
 }
 
-/** The shares that Choba applies: those of accounts that an imported journal has not split. */
-export function sharesToApply({
-  yearEnd,
-  totals,
-}: YearBooks): YearBooks['yearEnd']['businessShares'] {
-  const split = totals.lines.filter(line => line.adjustment === 'homeOffice');
-  return yearEnd.businessShares.filter(
-    share => !split.some(line => line.accountId === share.accountId),
-  );
+/** The account's business share, unless an imported journal has already split it. */
+export function shareToApply(
+  {yearEnd, totals}: YearBooks,
+  accountId: string,
+): BusinessShare | null {
+  const share = yearEnd.businessShares.find(each => each.accountId === accountId);
+  const isSplit = (line: LineTotal) =>
+    line.adjustment === 'homeOffice' && line.accountId === accountId;
+  return share && !totals.lines.some(isSplit) ? share : null;
 }
 
 export function homeOfficeDrafts(year: Unadjusted): Draft[] {
-  return sharesToApply(year).map(({accountId, percent}) => {
+  const shares = year.yearEnd.businessShares.filter(({accountId}) => shareToApply(year, accountId));
+  return shares.map(({accountId, percent}) => {
     const {name} = year.chart.get(accountId);
     const paidYen = year.balances.find(balance => balance.accountId === accountId)?.closingYen ?? 0;
     return {

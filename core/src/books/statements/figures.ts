@@ -5,7 +5,7 @@ import {TREATMENT_LAWS, TREATMENT_NAMES} from '../../tax/depreciation';
 import {type Text, text} from '../../text';
 import type {BuiltInId} from '../builtInAccounts';
 import type {AdjustedYear} from '../closing/adjustYear';
-import {sharesToApply} from '../closing/adjustments';
+import {shareToApply} from '../closing/adjustments';
 import type {AssetYear} from '../closing/register';
 import {growthIn} from './months';
 import type {ClientRow} from './parties';
@@ -70,7 +70,7 @@ function accountFigure(
   if (role === 'depreciation' && booked.length === 0) {
     return {...figure, parts: register.filter(row => row.expenseYen > 0).map(assetFigure)};
   }
-  const share = sharesToApply(year).find(each => each.accountId === accountId);
+  const share = shareToApply(year, accountId);
   return share
     ? {
         ...figure,

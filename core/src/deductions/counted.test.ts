@@ -1,12 +1,14 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
+import {HOLDER} from '../../../test/certificates/builders';
 import {aBill, aGift, aNoticeLine, aPremium, aSlip} from '../../../test/certificates/records';
 import {sumBy} from '../money';
 import {countedItems, countedMedicalBills, overlapNotes} from './counted';
+import {patientNames} from './patients';
 import {countedSlips, slipPremiums} from './slipOverlap';
 
 const net = (items, slips = []) =>
-  sumBy(countedItems(items, slips), item => item.amountYen - item.reimbursedYen);
+  sumBy(countedItems(items, slips, HOLDER), item => item.amountYen - item.reimbursedYen);
 
 describe('receipts beside the insurer’s notice', () => {
   const march = aNoticeLine(3, 10_000, {payee: '医療法人社団 青葉会 中央病院'});
@@ -37,7 +39,7 @@ describe('receipts beside the insurer’s notice', () => {
 
   test('a payout larger than its bill leaves the others alone', () => {
     const stay = aNoticeLine(6, 120_000, {reimbursedYen: 200_000});
-    expect(countedMedicalBills([stay, aBill(180_000), aGift(1)])).toMatchObject([
+    expect(countedMedicalBills([stay, aBill(180_000), aGift(1)], HOLDER)).toMatchObject([
       {amountYen: 120_000, reimbursedYen: 120_000},
       {amountYen: 180_000, reimbursedYen: 0},
     ]);
@@ -45,9 +47,48 @@ describe('receipts beside the insurer’s notice', () => {
 
   test('the receipt says why it counts for less', () => {
     const receipt = aBill(13_000);
-    expect(overlapNotes([march, receipt], []).get(receipt.id).en).toBe(
+    expect(overlapNotes([march, receipt], [], HOLDER).get(receipt.id).en).toBe(
       '¥10,000 of this is already in the insurer’s notice, so it is not counted again',
     );
+  });
+});
+
+describe('a patient written another way than on the notice', () => {
+  const his = aNoticeLine(3, 7_000);
+  const hers = aNoticeLine(3, 10_000, {patient: '佐藤 美咲'});
+
+  test.each([
+    '妻',
+    '配偶者',
+    'Wife',
+    '美咲（妻）',
+    '妻　美咲',
+    '美咲さん',
+    '佐藤 美咲 様',
+    '佐藤様',
+    'ｻﾄｳ ﾐｻｷ',
+    'Misaki Sato',
+  ])('%s is her, and her payout goes to her line', patient => {
+    const receipts = [aBill(4_000, {patient}), aBill(6_000, {patient, reimbursedYen: 6_000})];
+    expect(countedMedicalBills([his, hers, ...receipts], HOLDER)).toEqual([
+      his,
+      {...hers, reimbursedYen: 6_000},
+    ]);
+  });
+
+  test.each([
+    ['妻 is not the filer', his, aBill(7_000, {patient: '妻'}), 14_000],
+    ['本人 is the filer', his, aBill(3_000, {patient: '本人'}), 7_000],
+    ['本人 is nobody else', hers, aBill(10_000, {patient: '本人'}), 20_000],
+    ['a name in kana with another amount', hers, aBill(3_000, {patient: 'さくら'}), 13_000],
+    ['髙 is 高', {...hers, patient: '髙橋 惠'}, aBill(3_000, {patient: '高橋恵'}), 10_000],
+  ])('%s', (_, line, receipt, yen) => {
+    expect(net([line, receipt])).toBe(yen);
+  });
+
+  test('each person is offered once, by name', () => {
+    const written = ['佐藤　美咲', '本人', '妻', '', '美咲', '健太', 'さくら'];
+    expect(patientNames(HOLDER, written)).toEqual([HOLDER, '佐藤　美咲', 'さくら']);
   });
 });
 

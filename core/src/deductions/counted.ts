@@ -3,7 +3,7 @@ import {formatYen} from '../money';
 import type {DeductionItem} from '../records/deductionItem';
 import type {WithholdingSlip} from '../records/slip';
 import {type Text, text} from '../text';
-import {comparable, dateOf, samePayment, takeMatch} from './likeness';
+import {comparables, dateOf, samePayment, takeMatch} from './likeness';
 import {coverByNotice} from './noticeOverlap';
 import {countedSlips, coverBySlips} from './slipOverlap';
 import type {Tally} from './tally';
@@ -39,10 +39,14 @@ function coverCopies(tallies: readonly Tally[]): void {
   }
 }
 
-function tallyItems(items: readonly DeductionItem[], slips: readonly WithholdingSlip[]): Tally[] {
-  const tallies = items.map((item): Tally => {
-    const {amountYen, reimbursedYen} = item;
-    return {...comparable(item), amountYen, reimbursedYen, coveredBy: null};
+function tallyItems(
+  items: readonly DeductionItem[],
+  slips: readonly WithholdingSlip[],
+  filerName: string,
+): Tally[] {
+  const tallies = comparables(items, filerName).map((each): Tally => {
+    const {amountYen, reimbursedYen} = each.item;
+    return {...each, amountYen, reimbursedYen, coveredBy: null};
   });
   coverCopies(tallies);
   coverByNotice(tallies);
@@ -57,8 +61,9 @@ function tallyItems(items: readonly DeductionItem[], slips: readonly Withholding
 export function countedItems(
   items: readonly DeductionItem[],
   slips: readonly WithholdingSlip[],
+  filerName = '',
 ): DeductionItem[] {
-  return tallyItems(items, slips)
+  return tallyItems(items, slips, filerName)
     .filter(({amountYen}) => amountYen > 0)
     .map(({item, amountYen, reimbursedYen}) => ({
       ...item,
@@ -68,9 +73,12 @@ export function countedItems(
 }
 
 /** Of one year's items, the bills that count toward the medical deduction. */
-export function countedMedicalBills(items: readonly DeductionItem[]): DeductionItem[] {
+export function countedMedicalBills(
+  items: readonly DeductionItem[],
+  filerName = '',
+): DeductionItem[] {
   const bills = items.filter(item => item.kind === 'medical');
-  return countedItems(bills, []);
+  return countedItems(bills, [], filerName);
 }
 
 const COVERS = {
@@ -88,10 +96,11 @@ const FOLDED = text(
 export function overlapNotes(
   items: readonly DeductionItem[],
   slips: readonly WithholdingSlip[],
+  filerName = '',
 ): Map<string, Text> {
   const counted = countedSlips(slips);
   const notes = new Map(slips.filter(slip => !counted.includes(slip)).map(({id}) => [id, FOLDED]));
-  for (const {item, amountYen, coveredBy} of tallyItems(items, slips)) {
+  for (const {item, amountYen, coveredBy} of tallyItems(items, slips, filerName)) {
     if (coveredBy) {
       const covered = formatYen(item.amountYen - amountYen);
       const {ja, en} = COVERS[coveredBy];

@@ -4,15 +4,15 @@ import type {WithholdingSlip} from '../records/slip';
 import {subjectOf} from './importKey';
 import {
   type Comparable,
-  comparable,
+  comparables,
   dateOf,
   nameKey,
   sameName,
-  samePatient,
   samePayee,
   samePayment,
   takeMatch,
 } from './likeness';
+import {maybeSamePatient, samePatient} from './patients';
 
 /** The record that a proposal repeats, or gives other figures for. */
 export type Earlier<R> = {record: R; standing: 'alreadyThere' | 'revised'};
@@ -46,21 +46,19 @@ function pair<T>(proposed: T[], held: T[], rules: readonly Rule<T>[]): (Earlier<
   return proposed.map(proposal => found.get(proposal));
 }
 
-const sameVisit = (a: Comparable, b: Comparable) => samePayee(a, b) && samePatient(a, b);
-
 const ITEM_RULES: readonly Rule<Comparable>[] = [
   {standing: 'alreadyThere', key: ({item}) => item.importKey},
   // The insurer's notice and the portal's spell names differently.
   {
     standing: 'alreadyThere',
     key: ({item: {notice}}) => notice && `${notice.month} ${notice.listedYen}`,
-    matches: sameVisit,
+    matches: (a, b) => samePayee(a, b) && maybeSamePatient(a.patient, b.patient),
   },
   // They also round differently, and one may split a month that the other sums.
   {
     standing: 'alreadyThere',
     key: ({item: {notice}}) => notice && `${notice.month}`,
-    matches: sameVisit,
+    matches: (a, b) => samePayee(a, b) && samePatient(a.patient, b.patient),
     shared: true,
   },
   // A paper typed or photographed twice.
@@ -92,8 +90,9 @@ const ITEM_RULES: readonly Rule<Comparable>[] = [
 export function earlierItems(
   proposed: DeductionItem[],
   held: DeductionItem[],
+  filerName: string,
 ): (Earlier<DeductionItem> | undefined)[] {
-  return pair(proposed.map(comparable), held.map(comparable), ITEM_RULES).map(
+  return pair(comparables(proposed, filerName), comparables(held, filerName), ITEM_RULES).map(
     earlier => earlier && {...earlier, record: earlier.record.item},
   );
 }

@@ -1,6 +1,7 @@
 import {daysBetween, type IsoDate} from '../dates';
 import type {DeductionItem} from '../records/deductionItem';
 import {searchKey} from '../text';
+import {maybeSamePatient, type Patient, patientOf} from './patients';
 
 const LEGAL_FORM =
   /(?:社会|特定)?医療法人(?:社団|財団)?|(?:一般|公益)(?:社団|財団)法人|(?:株式|有限|合同|相互)会社|\([医株有]\)/g;
@@ -16,11 +17,16 @@ export function nameKey(name: string): string {
 }
 
 /** An item with its names made ready for comparing. */
-export type Comparable = {item: DeductionItem; payee: string; patient: string};
+export type Comparable = {item: DeductionItem; payee: string; patient: Patient};
 
-export function comparable(item: DeductionItem): Comparable {
-  const patient = searchKey(item.patient).replace(/^本人$|[様殿]$/, '');
-  return {item, payee: nameKey(item.payee), patient};
+export function comparables(items: readonly DeductionItem[], filerName: string): Comparable[] {
+  const written = new Set(items.map(item => item.patient));
+  const patients = new Map(Array.from(written, each => [each, patientOf(each, filerName)]));
+  return items.map(item => ({
+    item,
+    payee: nameKey(item.payee),
+    patient: patients.get(item.patient)!,
+  }));
 }
 
 /** Takes two `nameKey`s. One paper often adds an owner, a branch or a prefecture to the name. */
@@ -36,11 +42,6 @@ export function sameName(a: string, b: string): boolean {
   return /[市区町村]$/.test(a)
     ? /(?:^|[都道府県郡])$/.test(b.slice(0, at))
     : !(/(?:院|クリニック|科|センター)$/.test(a) && b.includes('薬局', at + a.length));
-}
-
-/** A bill that names nobody may be anyone's, and a given name alone stands for the full one. */
-export function samePatient(a: Comparable, b: Comparable): boolean {
-  return a.patient.endsWith(b.patient) || b.patient.endsWith(a.patient);
 }
 
 export function samePayee(a: Comparable, b: Comparable): boolean {
@@ -60,7 +61,10 @@ export function samePayment(a: Comparable, b: Comparable): boolean {
   }
   const [from, to] = [dateOf(a.item), dateOf(b.item)];
   const lag = a.item.kind === 'donation' ? DONATION_LAG_DAYS : 0;
-  return samePatient(a, b) && (!from || !to || Math.abs(daysBetween(from, to)) <= lag);
+  return (
+    maybeSamePatient(a.patient, b.patient) &&
+    (!from || !to || Math.abs(daysBetween(from, to)) <= lag)
+  );
 }
 
 /** Removes the first match from `pool` and gives it, so that nothing is paired twice. */

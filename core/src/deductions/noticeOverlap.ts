@@ -1,6 +1,8 @@
 import {monthOf} from '../dates';
 import {groupBy, sortBy} from '../lists';
-import {sameName, samePatient} from './likeness';
+import {sumBy} from '../money';
+import {sameName} from './likeness';
+import {maybeSamePatient, samePatient} from './patients';
 import type {Tally} from './tally';
 
 /** A counter rounds to ¥10 (健康保険法 第75条), and the notice does not. */
@@ -25,6 +27,18 @@ function lineOf(tally: Tally): Line {
     carriedYen: 0,
     surplusYen: Math.max(0, tally.reimbursedYen - tally.amountYen),
   };
+}
+
+/** Of a provider's lines, those for the patient of one month's receipts, the likeliest first. */
+function patientLines(visits: readonly Tally[], listed: readonly Line[]): Line[] {
+  const {patient} = visits[0]!;
+  const paidYen = sumBy(visits, visit => visit.amountYen);
+  const addsUp = ({tally}: Line) =>
+    Math.abs(tally.amountYen - paidYen) < ROUNDING_YEN * visits.length;
+  const own = listed.filter(line =>
+    (addsUp(line) ? maybeSamePatient : samePatient)(line.tally.patient, patient),
+  );
+  return sortBy(own, line => (addsUp(line) ? 0 : 1));
 }
 
 /** Of one patient's lines at one provider, those that a receipt can be part of. */
@@ -77,9 +91,12 @@ export function coverByNotice(tallies: readonly Tally[]): void {
   const receipts = bills.filter(({item}) => !item.notice && !item.countSeparately);
   for (const [payee, group] of groupBy(receipts, receipt => receipt.payee)) {
     const listed = providers.flatMap(([name, own]) => (sameName(name, payee) ? own : []));
-    for (const receipt of group) {
-      const own = listed.filter(line => samePatient(line.tally, receipt));
-      linesFor(receipt, own, lastMonth).forEach(line => absorb(receipt, line));
+    const months = groupBy(group, ({item}) => `${item.paidDate?.slice(0, 7)} ${item.patient}`);
+    for (const visits of months.values()) {
+      const own = patientLines(visits, listed);
+      for (const receipt of visits) {
+        linesFor(receipt, own, lastMonth).forEach(line => absorb(receipt, line));
+      }
     }
   }
 }

@@ -1,12 +1,13 @@
 import {expect, test} from 'vitest';
 import {aBill, aGift, aNoticeLine, aPremium, aSlip} from '../../../test/certificates/records';
+import {aProfile} from '../../../test/support/records';
 import {confirmedChanges, reviewProposals, withAlternatives} from './review';
 
 const sorted = records => ({
   items: records.filter(record => record.kind),
   slips: records.filter(record => !record.kind),
 });
-const review = (proposed, held) => reviewProposals(sorted(proposed), 2026, sorted(held));
+const review = (proposed, held) => reviewProposals(sorted(proposed), aProfile(), sorted(held));
 const keyed = importKey => ({importKey});
 const smallJob = payer =>
   aSlip({payer, grossPayYen: 100_000, withheldTaxYen: 0, socialInsuranceYen: 0});

@@ -2,6 +2,7 @@ import type {Alternative, Proposals} from '../api/certificates';
 import {groupBy} from '../lists';
 import {formatYen} from '../money';
 import type {DeductionItem} from '../records/deductionItem';
+import type {TaxProfile} from '../records/profile';
 import type {WithholdingSlip} from '../records/slip';
 import {type Text, text} from '../text';
 import {overlapNotes} from './counted';
@@ -80,15 +81,25 @@ function judge<R extends Proposed>(
 }
 
 /** Says how each proposal stands beside what the user has, for the confirmation screen. */
-export function reviewProposals(proposals: Records, taxYear: number, existing: Records): Review {
+export function reviewProposals(
+  proposals: Records,
+  {taxYear, fullName}: Pick<TaxProfile, 'taxYear' | 'fullName'>,
+  existing: Records,
+): Review {
   const heldItems = existing.items.filter(item => item.taxYear === taxYear);
   const heldSlips = existing.slips.filter(slip => slip.taxYear === taxYear);
-  const items = judge(proposals.items, taxYear, heldItems, earlierItems);
+  const items = judge(proposals.items, taxYear, heldItems, (proposed, held) =>
+    earlierItems(proposed, held, fullName),
+  );
   const slips = judge(proposals.slips, taxYear, heldSlips, earlierSlips);
 
   const added = <R>(all: Reviewed<R>[]) => all.flatMap(row => (row.recommended ? row.record : []));
-  const before = overlapNotes(heldItems, heldSlips);
-  const after = overlapNotes([...heldItems, ...added(items)], [...heldSlips, ...added(slips)]);
+  const before = overlapNotes(heldItems, heldSlips, fullName);
+  const after = overlapNotes(
+    [...heldItems, ...added(items)],
+    [...heldSlips, ...added(slips)],
+    fullName,
+  );
   const markOverlap = <R extends Proposed>(row: Reviewed<R>): Reviewed<R> => {
     const note = row.recommended && after.get(row.record.id);
     return note ? {...row, standing: 'overlapping', note} : row;

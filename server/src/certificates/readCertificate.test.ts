@@ -102,7 +102,11 @@ describe('the medical expense workbook', () => {
   test('imported again with more rows, adds only those', async () => {
     const earlier = await read(form(bill(500), bill(700)));
     const later = await read(form(bill(900), bill(500), bill(500), bill(700)));
-    const standings = reviewProposals(later, 2026, earlier).items.map(row => row.standing);
+    const standings = reviewProposals(
+      later,
+      {taxYear: 2026, fullName: '佐藤 健太'},
+      earlier,
+    ).items.map(row => row.standing);
     expect(standings).toEqual(['new', 'alreadyThere', 'new', 'alreadyThere']);
   });
 });

@@ -36,7 +36,11 @@ test('an import proposes the year’s records, and a second one adds nothing', a
   const held = {items: await user.list('deductionItems'), slips: await user.list('slips')};
   expect(held.slips).toMatchObject(slips);
 
-  const again = reviewProposals((await link(user, 'agree')).data.proposals, 2026, held);
+  const again = reviewProposals(
+    (await link(user, 'agree')).data.proposals,
+    {taxYear: 2026, fullName: '佐藤 健太'},
+    held,
+  );
   const standings = [...again.items, ...again.slips].map(row => row.standing);
   expect(standings).toEqual(Array(9).fill('alreadyThere'));
   expect(await user.list('documents')).toHaveLength(3);

@@ -19,6 +19,9 @@ export const SLIP_MARKS = [
 export type SlipMark = (typeof SLIP_MARKS)[number];
 
 export const MAX_FORMER_JOBS = 10;
+/** The slip has room for four names of each age group, and for two loans. */
+export const MAX_DEPENDANTS = 8;
+export const MAX_HOUSING_LOANS = 2;
 
 const relativeSchema = z.object({name: words(30).default(''), kana: words(60).default('')});
 
@@ -51,8 +54,8 @@ const dependantCountsSchema = z.object({
 const housingLoanSchema = z.object({
   /** 居住開始年月日 */
   movedInDate: calendarDate.nullable().default(null),
-  /** 住宅借入金等特別控除区分, as e-Tax's two-digit code. */
-  category: words(2).default(''),
+  /** 住宅借入金等特別控除区分, as the paper prints it, such as 住(特), or as the XML's two-digit code. */
+  category: words(10).default(''),
   /** 住宅借入金等年末残高 */
   balanceYen: blankOrYen,
 });
@@ -116,7 +119,7 @@ export const slipSchema = z
     housingCreditYen: blankOrYen,
     /** 住宅借入金等特別控除可能額 */
     housingCreditAvailableYen: blankOrYen,
-    housingLoans: z.array(housingLoanSchema).max(2).default([]),
+    housingLoans: z.array(housingLoanSchema).max(MAX_HOUSING_LOANS).default([]),
     /** (源泉・特別)控除対象配偶者 */
     spouse: spouseSchema.nullable().default(null),
     /** 配偶者(特別)控除の額 */
@@ -124,10 +127,9 @@ export const slipSchema = z
     /** 特定親族特別控除の額, from 2025. */
     specificRelativeDeductionYen: blankOrYen,
     dependantCounts: dependantCountsSchema.prefault({}),
-    /** The slip has room for four names of each age group. */
     dependants: z
       .array(relativeSchema.extend({under16: z.boolean()}))
-      .max(8)
+      .max(MAX_DEPENDANTS)
       .default([]),
     marks: z.array(z.enum(SLIP_MARKS)).max(SLIP_MARKS.length).default([]),
     /** 受給者生年月日 */

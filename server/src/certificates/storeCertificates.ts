@@ -1,5 +1,6 @@
 import {createHash} from 'node:crypto';
 import type {Proposals} from '@choba/core/api/certificates';
+import {PAPER_KINDS, topicOf} from '@choba/core/deductions/topics';
 import type {DeductionItem} from '@choba/core/records/deductionItem';
 import {type DocumentKind, newDocument} from '@choba/core/records/document';
 import {storeDocument} from '../documents/addDocument';
@@ -30,16 +31,7 @@ async function idFor(scope: Scope, content: Buffer | string): Promise<{id: strin
 }
 
 function kindOf({items: [item]}: Proposals): DocumentKind {
-  switch (item?.kind) {
-    case undefined:
-      return 'withholdingSlip';
-    case 'medical':
-      return 'medical';
-    case 'donation':
-      return 'donationCert';
-    default:
-      return 'premiumCert';
-  }
+  return PAPER_KINDS[item ? topicOf(item.kind) : 'withholding'];
 }
 
 function traced(proposals: Proposals, documentId: string, source: Origin['source']): Proposals {

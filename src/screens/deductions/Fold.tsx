@@ -1,0 +1,38 @@
+import {type ReactElement, type ReactNode, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Icon} from '../../components/Icon';
+import {Row} from '../../components/Row';
+import {Touchable} from '../../components/Touchable';
+
+type Props = {
+  title: string;
+  hint?: string;
+  /** Opens it on becoming true, as when an error is inside. */
+  wanted?: boolean;
+  children: ReactNode;
+};
+
+/** A row that opens to show what most people don't need. */
+export function Fold({title, hint, wanted = false, children}: Props): ReactElement {
+  const [open, setOpen] = useState(wanted);
+  const [wasWanted, setWasWanted] = useState(wanted);
+  if (wanted !== wasWanted) {
+    setWasWanted(wanted);
+    setOpen(open || wanted);
+  }
+  return (
+    <View>
+      <Touchable aria-label={title} aria-expanded={open} onPress={() => setOpen(!open)}>
+        <Row
+          strong
+          title={title}
+          subtitle={hint}
+          end={<Icon name={open ? 'chevron-up' : 'chevron-down'} />}
+        />
+      </Touchable>
+      {open && <View style={styles.inside}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({inside: {gap: 10, paddingBottom: 15}});

@@ -1,0 +1,56 @@
+import type {Upload} from '@choba/core/records/document';
+import {useTranslation} from 'react-i18next';
+import {useConfirm} from '../../components/Confirm';
+import {toast} from '../../components/Toasts';
+import type {PickedFile} from '../../services/device';
+import {useWorkspace} from '../../store/hooks';
+import type {Local} from '../../store/replica/view';
+import type {Edit} from '../../store/sync/edits';
+
+export type Held = Local<'slips'> | Local<'deductionItems'>;
+export type Attached = {attachment: string | PickedFile | null};
+
+type RecordActions = {
+  /** Saves the record, its attachment and any further edits, all or none. */
+  save(
+    record: Held,
+    paper: Attached & {kind: Upload['kind']},
+    further?: readonly Edit[],
+  ): Promise<void>;
+  /** Asks first, and says whether the record went. */
+  remove(record: Held): Promise<boolean>;
+};
+
+const collectionOf = (record: Held) => ('payer' in record ? 'slips' : 'deductionItems');
+
+export function useRecordActions(): RecordActions {
+  const {t} = useTranslation('deductions');
+  const workspace = useWorkspace();
+  const confirm = useConfirm();
+  return {
+    async save(record, {attachment, kind}, further = []) {
+      const details = {kind, taxYear: record.taxYear, awaitingReview: false};
+      const staged =
+        attachment && typeof attachment !== 'string'
+          ? [await workspace.stageDocument(attachment, details)]
+          : [];
+      const documentId = staged[0]?.record.id ?? attachment;
+      const edit = {save: collectionOf(record), record: {...record, documentId}} as Edit;
+      await workspace.apply([...staged, edit, ...further]);
+      toast(t('saved'));
+    },
+    async remove(record) {
+      const agreed = await confirm({
+        title: t('deleteTitle', {name: 'payer' in record ? record.payer : record.payee}),
+        message: t('deleteMessage'),
+        yes: t('delete'),
+        danger: true,
+      });
+      if (agreed) {
+        await workspace.remove(collectionOf(record), record);
+        toast(t('deleted'));
+      }
+      return agreed;
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import {expect, test} from 'vitest';
+import {anEntry} from '../../../test/support/records';
+import {briefYen, firstMonthShown, nearestDayIn, takesAdjustments, underDates} from './journalList';
+
+const march = anEntry({id: 'a', date: '2026-03-05'});
+const alsoMarch = anEntry({id: 'b', date: '2026-03-05'});
+const june = anEntry({id: 'c', date: '2026-06-01'});
+
+test('entries stand under their dates, newest first, however they were stored', () => {
+  const listed = ['2026-06-01', june, '2026-03-05', alsoMarch, march];
+  expect(underDates([march, june, alsoMarch])).toEqual(listed);
+  expect(underDates([alsoMarch, march, june])).toEqual(listed);
+});
+
+test('the calendar opens on this month, or where last year leaves off', () => {
+  expect(firstMonthShown([march, june], 2026, '2026-09-10')).toBe(9);
+  expect(firstMonthShown([june, march], 2026, '2027-01-08')).toBe(6);
+  expect(firstMonthShown([], 2026, '2027-01-08')).toBe(12);
+  expect(nearestDayIn(2027, '2026-12-20')).toBe('2027-01-01');
+});
+
+test("only an account's total for the year takes adjustments", () => {
+  expect(takesAdjustments({accountIds: ['rent'], status: 'confirmed'})).toBe(true);
+  expect(takesAdjustments({accountKind: 'expense', month: 12})).toBe(false);
+  expect(takesAdjustments({accountIds: ['rent'], taxRate: 'outOfScope'})).toBe(false);
+  expect(takesAdjustments({})).toBe(false);
+});
+
+test.each([
+  [99_999, '+99,999', '+99,999'],
+  [-123_456, '−12.3万', '−123k'],
+  [1_290_000, '+129万', '+1.2M'],
+  [250_000_000, '+2.5億', '+250M'],
+])('%d is short enough for a day', (yen, ja, en) => {
+  expect(briefYen(yen)).toEqual({ja, en});
+});

@@ -1,0 +1,79 @@
+import {isDerived} from '@choba/core/books/closing/derivedEntry';
+import {headlineOf} from '@choba/core/books/headline';
+import {shortDate} from '@choba/core/dateWords';
+import type {JournalEntry, Side} from '@choba/core/records/entry';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useText} from '../../i18n/useText';
+import {useChart, useProfile} from '../../store/hooks';
+import {Amount} from '../Amount';
+import {Badge} from '../Badge';
+import {Icon} from '../Icon';
+import {SyncBadge} from '../SyncBadge';
+import {Txt} from '../Txt';
+
+type Props = {
+  entry: JournalEntry;
+  /** For a list with no date headings. */
+  dated?: boolean;
+  /** The entry's part in some total, shown instead of its own amount. */
+  partYen?: number;
+  /** Under the facts. */
+  children?: ReactNode;
+};
+
+/** An entry in a list. Put it inside a `SwipeRow` or a `Touchable` to make it open. */
+export function EntryRow({entry, dated, partYen, children}: Props): ReactElement {
+  const {t} = useTranslation('journal');
+  const say = useText();
+  const chart = useChart();
+  const {mode} = useProfile();
+  const {kind, amountYen, accountId} = headlineOf(entry, chart);
+  const nameOf = (id: string) => say(chart.get(id).name);
+  const namesOn = (side: Side) =>
+    [
+      ...new Set(entry.lines.flatMap(line => (line.side === side ? nameOf(line.accountId) : []))),
+    ].join(', ');
+
+  const description = isDerived(entry) ? say(entry.label) : entry.description;
+  const title = description || entry.counterparty || nameOf(accountId);
+  const accounts =
+    mode === 'business' ? `${namesOn('debit')} / ${namesOn('credit')}` : nameOf(accountId);
+  const facts = [dated && say(shortDate(entry.date)), entry.counterparty, accounts].filter(
+    fact => fact && fact !== title,
+  );
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.headline}>
+        <Txt kind="strong" numberOfLines={2} style={styles.title}>
+          {title}
+        </Txt>
+        <Amount yen={partYen ?? amountYen} signed={partYen === undefined && kind !== 'transfer'} />
+      </View>
+      <View style={styles.facts}>
+        <Txt kind="caption" tone="muted" style={styles.words}>
+          {facts.join(' · ')}
+        </Txt>
+        {entry.documentId !== null && (
+          <View role="img" aria-label={t('hasDocument')}>
+            <Icon name="image-outline" size={16} />
+          </View>
+        )}
+        {entry.status === 'toReview' && <Badge label={t('toReview')} tone="caution" />}
+        {isDerived(entry) && <Badge label={t('automatic')} />}
+        <SyncBadge collection="entries" id={entry.id} />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {gap: 2, paddingVertical: 8},
+  headline: {flexDirection: 'row', gap: 10},
+  title: {flex: 1},
+  facts: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 2},
+  words: {flexShrink: 1},
+});

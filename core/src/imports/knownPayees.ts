@@ -55,12 +55,19 @@ function standsAt(wording: string, start: number, name: Spelling): boolean {
   );
 }
 
-/** The longest listed name in plain wording, so that Amazon Web Services is not the shop. */
+/** A brand beats a word, and a longer name a shorter: Amazon Web Services is not the shop. */
+function beats(name: Spelling, other: Spelling): boolean {
+  return (name.brand === null) === (other.brand === null)
+    ? name.letters.length > other.letters.length
+    : name.brand !== null;
+}
+
+/** Looks for a listed name in plain wording. */
 export function knownPayee(wording: string): KnownPayee | null {
   let best: Spelling | null = null;
   for (let at = 0; at < wording.length; at++) {
     for (const name of BY_FIRST_LETTER.get(wording.charAt(at)) ?? []) {
-      if (name.letters.length > (best?.letters.length ?? 0) && standsAt(wording, at, name)) {
+      if ((!best || beats(name, best)) && standsAt(wording, at, name)) {
         best = name;
       }
     }

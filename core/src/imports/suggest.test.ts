@@ -84,6 +84,7 @@ describe('payee keys', () => {
     ['セブン-イレブン渋谷1丁目店', 'ｾﾌﾞﾝｲﾚﾌﾞﾝ ｶﾝﾀﾞﾃﾝ', 'SEVEN-ELEVEN'],
     ['振込 ｶ)ｱｵｿﾞﾗｼﾕﾂﾊﾟﾝ', '株式会社あおぞらしゅっぱん', '振込１ アオゾラシュッパン（カ'],
     ['青空屋 - 中野店', '青空屋 3月分', 'Visaデビット利用 青空屋 承認番号：004512', '青空屋 返品'],
+    ['ＡＷＳ サーバー', 'Amazon Web Services'],
     ['NORTHWIND*2K4L19XY3', 'Northwind, Inc. 03/14'],
   ])('%s is one payee in every spelling', (...spellings) => {
     expect(new Set(spellings.map(payeeKey)).size).toBe(1);

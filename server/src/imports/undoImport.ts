@@ -1,8 +1,8 @@
 import type {UndoResult} from '@choba/core/api/imports';
 import {notFound} from '../http/errors';
-import {entryStore} from '../journal/entryStore';
 import {removeRecords, type Write} from '../sync/write';
 import {importStore} from './importStore';
+import {removeEntries} from './lines/bulkEntries';
 
 /** Takes a file's lines and their entries out again, as though it had never been imported. */
 export async function undoImport(write: Write, id: string): Promise<UndoResult> {
@@ -30,7 +30,7 @@ export async function undoImport(write: Write, id: string): Promise<UndoResult> 
     'SELECT id FROM journal_entries WHERE user_id = $1 AND id = ANY($2)',
     lineIds,
   );
-  await removeRecords(write, entryStore, entryIds);
+  await removeEntries(write, entryIds);
   await removeRecords(write, importStore, [id]);
   return {removed: lineIds.length, kept: file.count - lineIds.length};
 }

@@ -2,9 +2,10 @@ import {randomUUID} from 'node:crypto';
 import type {SourceFacts} from '@choba/core/api/imports';
 import {EMPTY_TALLY, type Tally} from '@choba/core/records/statementImport';
 import {entryStore} from '../../journal/entryStore';
-import {putRecords, type Scope, type Write} from '../../sync/write';
+import type {Scope, Write} from '../../sync/write';
 import {loadChoices} from '../loadChoices';
 import {bookHeldLines} from './bookLines';
+import {putEntries} from './bulkEntries';
 import {newEntry} from './lineEntries';
 import {insertLines, linesNear, replaceLines} from './lineTable';
 import {matchRows} from './matchRows';
@@ -114,9 +115,8 @@ export async function carryOut(write: Write, {steps, obstacleOn}: IngestPlan): P
     const choices = await loadChoices(write);
     await insertLines(write, fresh);
     const booked = fresh.filter(line => line.state === 'booked');
-    await putRecords(
+    await putEntries(
       write,
-      entryStore,
       booked.map(line => newEntry(line, choices)),
     );
   }

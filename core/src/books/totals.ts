@@ -78,13 +78,17 @@ const SMALL_PURCHASE_LIMIT_YEN = 10_000;
 const isTaxed = ({taxRate}: JournalLine) => taxRate === 10 || taxRate === 8;
 
 /**
- * Whether the line is taxed and its entry's taxed lines on that side come to under ¥10,000.
- * Consumption tax's 少額特例 tests the whole transaction, not each item.
+ * Whether the line is taxed but has no qualified invoice, and its entry's taxed lines on that side
+ * come to under ¥10,000. Consumption tax's 少額特例 tests the whole transaction, not each item.
  */
 export function isSmallPurchase(line: JournalLine, {lines}: JournalEntry): boolean {
   const together = (other: JournalLine) =>
     other.side === line.side && isTaxed(other) ? other.amountYen : 0;
-  return isTaxed(line) && sumBy(lines, together) < SMALL_PURCHASE_LIMIT_YEN;
+  return (
+    line.qualifiedInvoice === false &&
+    isTaxed(line) &&
+    sumBy(lines, together) < SMALL_PURCHASE_LIMIT_YEN
+  );
 }
 
 function rowFor<Row>(rows: Map<string, Row>, key: string, blank: Row): Row {

@@ -24,11 +24,9 @@ async function userWith(records) {
   return user;
 }
 
+const sorted = rows => rows.map(row => JSON.stringify(Object.entries(row).sort())).sort();
 const inAnyOrder = totals =>
-  Object.entries(totals).map(([name, rows]) => [
-    name,
-    rows.map(row => JSON.stringify(Object.entries(row).sort())).sort(),
-  ]);
+  Object.fromEntries(Object.entries(totals).map(([name, rows]) => [name, sorted(rows)]));
 
 test('the server and a device agree on the totals and the statements', async () => {
   const cutDates = fc.constantFrom(null, '2026-07-15');

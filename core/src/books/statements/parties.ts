@@ -124,15 +124,19 @@ export function landlordRows(year: AdjustedYear): LandlordRow[] {
       closingYen,
       paid.filter(total => total.accountId === accountId),
       total => total.netDebitYen,
-    ).map(([total, expenseYen]) => ({...total, expenseYen})),
+    ).map(([total, expenseYen]) => ({
+      counterparty: total.counterparty,
+      paidYen: total.netDebitYen,
+      expenseYen,
+    })),
   );
   return rowsByParty(
     year,
     parts,
     (details, own) => ({
+      paidYen: sumBy(own, part => part.paidYen),
+      expenseYen: sumBy(own, part => part.expenseYen),
       ...details,
-      paidYen: sumBy(own, total => total.netDebitYen),
-      expenseYen: sumBy(own, total => total.expenseYen),
     }),
     row => row.paidYen,
   );

@@ -9,7 +9,7 @@ import {startLink} from './link';
 import {entriesOn, getBackIn, MOVES, settleProblem, type World} from './moves';
 import {Promises} from './promises';
 
-const TURNS = 90;
+const TURNS = 120;
 
 export type Tally = {entries: number; conflicts: number; refusals: number};
 

@@ -1,6 +1,7 @@
 import type {Logger} from 'pino';
 import type {Database} from './db/database';
 import type {OutsideService} from './consent/outsideService';
+import type {DocumentReader} from './reading/documentReader';
 import type {FileStore} from './support/fileStore';
 import type {Mailer} from './support/mailer';
 import type {Secrets} from './support/secrets';
@@ -13,6 +14,8 @@ export type Services = {
   mailer: Mailer;
   files: FileStore;
   secrets: Secrets;
+  /** Only jobs call it, so the API never loads its models. */
+  reader: DocumentReader;
   /** Each of these three is null where the operator has no contract for it. */
   aggregator: OutsideService | null;
   portal: OutsideService | null;

@@ -14,6 +14,7 @@ import {createSecrets} from '@choba/server/support/secrets';
 import {taskList} from '@choba/server/worker';
 import {runOnce} from 'graphile-worker';
 import {pino} from 'pino';
+import {type StandInReader, standInReader} from '../standIn/reader';
 import {startStandIn, type StandIn} from '../standIn/server';
 import {type ApiUser, signInByMail} from './apiUser';
 import {listen} from './listen';
@@ -28,6 +29,7 @@ export type TestServer = {
   filesDir: string;
   services: Services;
   standIn: StandIn;
+  reader: StandInReader;
   mailbox: Mail[];
   logLines: string[];
   /** Signs in as that address, or as someone new. */
@@ -48,6 +50,7 @@ export async function startTestServer(overrides: Partial<Services> = {}): Promis
   ]);
   const mailbox: Mail[] = [];
   const logLines: string[] = [];
+  const reader = standInReader();
   // The real log leaves out error messages, which is no help when a test fails.
   const log = process.env.SHOW_ERRORS
     ? pino({level: 'warn'})
@@ -64,6 +67,7 @@ export async function startTestServer(overrides: Partial<Services> = {}): Promis
     },
     files: directoryFileStore(filesDir),
     secrets: createSecrets(randomUUID(), randomUUID()),
+    reader,
     aggregator: outsideService(standIn.settings.aggregator),
     portal: outsideService(standIn.settings.portal),
     gateway: outsideService(standIn.settings.gateway),
@@ -80,6 +84,7 @@ export async function startTestServer(overrides: Partial<Services> = {}): Promis
     filesDir,
     services,
     standIn,
+    reader,
     mailbox,
     logLines,
     signIn: (email = `${randomUUID()}@example.com`) => signInByMail(api.url, mailbox, email),

@@ -1,3 +1,4 @@
+import {subtle} from 'node:crypto';
 import type {Stored} from '@choba/core/api/sync';
 import {newDocument, type StoredDocument, type Upload} from '@choba/core/records/document';
 import {StaleVersion} from '../http/errors';
@@ -6,19 +7,25 @@ import type {Services} from '../services';
 import {storageKey} from '../support/fileStore';
 import {currentState} from '../sync/changes';
 import {putRecords, withWrite, type Write} from '../sync/write';
-import {acceptedMime} from './acceptedMime';
-import {documentStore} from './documentStore';
+import {checkUpload} from './checkUpload';
+import {documentTable} from './documentTable';
+import {queueReading} from './readingQueue';
 
 export async function storeDocument(
   {files}: Services,
   write: Write,
-  document: StoredDocument,
+  added: StoredDocument,
   bytes: Buffer,
 ): Promise<Stored<'documents'>> {
-  const version = await putRecords(write, documentStore, [document]);
+  const addedAt = write.now.toISOString();
+  const contentHash = Buffer.from(await subtle.digest('SHA-256', new Uint8Array(bytes))).toString(
+    'base64url',
+  );
+  const document = {...added, addedAt, contentHash};
+  const version = await putRecords(write, documentTable, [document]);
   // Under the user's lock, so that a file cannot land after the account has been deleted.
   await files.put(storageKey(write.userId, document.id), bytes);
-  return {...document, version, updatedAt: write.now.toISOString()};
+  return {...document, version, updatedAt: addedAt};
 }
 
 /** Stores a file under the id that the device gave it. Sending it again changes nothing. */
@@ -27,7 +34,7 @@ export async function addDocument(
   userId: string,
   {details, fileName, bytes}: Received<Upload>,
 ): Promise<Stored<'documents'>> {
-  const document = newDocument(details, fileName, await acceptedMime(bytes));
+  const document = newDocument(details, fileName, await checkUpload(bytes));
   return withWrite(services, userId, async write => {
     const held = await currentState(write, 'documents', document.id);
     if (held.record) {
@@ -35,6 +42,9 @@ export async function addDocument(
     }
     if (held.version) {
       throw new StaleVersion(held);
+    }
+    if (document.extractStatus === 'pending') {
+      await queueReading(write, document.id);
     }
     return storeDocument(services, write, document, bytes);
   });

@@ -1,14 +1,13 @@
 import type {RecordOf} from '@choba/core/api/collections';
+import type {LinkingCollection} from '@choba/core/documents/particulars';
 import {deductionItemStore} from '../deductions/deductionItemStore';
 import {entryStore} from '../journal/entryStore';
 import {slipStore} from '../returns/stores';
 import {enqueue} from '../support/jobs';
-import {tableStore} from '../sync/tableStore';
 import {putRecords, type RecordStore, type Write} from '../sync/write';
+import {documentTable} from './documentTable';
 
-const table = tableStore('documents', 'documents');
-
-async function unlink<C extends 'entries' | 'deductionItems' | 'slips'>(
+async function unlink<C extends LinkingCollection>(
   write: Write,
   store: RecordStore<C>,
   tableName: string,
@@ -30,12 +29,12 @@ async function unlink<C extends 'entries' | 'deductionItems' | 'slips'>(
 }
 
 export const documentStore: RecordStore<'documents'> = {
-  ...table,
+  ...documentTable,
   async erase(write, ids) {
     await unlink(write, entryStore, 'journal_entries', ids);
     await unlink(write, deductionItemStore, 'deduction_items', ids);
     await unlink(write, slipStore, 'withholding_slips', ids);
-    await table.erase(write, ids);
+    await documentTable.erase(write, ids);
     // A job, so that the files go only if this commits, and go even if the process then dies.
     await enqueue(write.sql, 'removeDocumentFiles', {userId: write.userId, ids});
   },

@@ -7,7 +7,9 @@ import {notFound} from '../http/errors';
 import {receiveUpload} from '../http/upload';
 import {storageKey} from '../support/fileStore';
 import {addDocument} from './addDocument';
-import {documentStore} from './documentStore';
+import {documentTable} from './documentTable';
+import {readDocument} from './readDocument';
+import {resumeReadings} from './readingQueue';
 
 export const documents: Feature = {
   routes(router, services) {
@@ -19,7 +21,7 @@ export const documents: Feature = {
     router.get('/documents/:id/file', async (req, res) => {
       const {userId} = callerOf(res);
       const id = parse(recordId, req.params.id);
-      const [document] = await documentStore.read({sql: services.db, userId}, [id]);
+      const [document] = await documentTable.read({sql: services.db, userId}, [id]);
       if (!document) {
         throw notFound();
       }
@@ -29,8 +31,11 @@ export const documents: Feature = {
   },
 
   tasks: {
+    readDocument,
+    resumeReadings,
     async removeDocumentFiles({files}, {userId, ids}: {userId: string; ids: string[]}) {
       await Promise.all(ids.map(id => files.remove(storageKey(userId, id))));
     },
   },
+  schedule: ['* * * * * resumeReadings ?jobKey=resumeReadings'],
 };

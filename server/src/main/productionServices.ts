@@ -1,5 +1,6 @@
 import {outsideService} from '../consent/outsideService';
 import {openDatabase} from '../db/database';
+import {createOcrReader} from '../reading/ocrReader';
 import type {Services} from '../services';
 import {directoryFileStore} from '../support/fileStore';
 import {createLog} from '../support/log';
@@ -16,6 +17,7 @@ export function productionServices(settings: Settings): Services {
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     files: directoryFileStore(settings.FILES_DIR),
     secrets: createSecrets(settings.TOKEN_SECRET, settings.DATA_SECRET),
+    reader: createOcrReader(),
     aggregator: settings.aggregator && outsideService(settings.aggregator),
     portal: settings.portal && outsideService(settings.portal),
     gateway: settings.gateway && outsideService(settings.gateway),

@@ -1,0 +1,58 @@
+import {longDate} from '@choba/core/dateWords';
+import type {StoredDocument} from '@choba/core/records/document';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {Amount} from '../../components/Amount';
+import {Icon} from '../../components/Icon';
+import {SyncBadge} from '../../components/SyncBadge';
+import {Touchable} from '../../components/Touchable';
+import {Txt} from '../../components/Txt';
+import {useText} from '../../i18n/useText';
+import {useAppNavigation} from '../../navigation/routes';
+import {usePalette} from '../../theme/theme';
+import {Thumbnail} from './Thumbnail';
+import {useReading} from './useReading';
+
+type Props = {
+  document: StoredDocument;
+  /** By default a tap opens the draft entry. A deduction paper leads elsewhere. */
+  onPress?(): void;
+};
+
+/** A waiting draft, which keeps itself up to date while the server reads it. */
+export function ScanDraftRow({document, onPress}: Props): ReactElement {
+  const {t} = useTranslation('scan');
+  const say = useText();
+  const colors = usePalette();
+  const navigation = useAppNavigation();
+  const {stage, reason} = useReading(document);
+  const {id, vendor, fileName, date, amountYen} = document;
+  const read = date ? say(longDate(date)) : t('noDate');
+  return (
+    <Touchable
+      onPress={() => (onPress ? onPress() : navigation.navigate('ScanDraft', {documentId: id}))}
+      style={styles.row}>
+      <Thumbnail documentId={id} size={48} />
+      <View style={styles.words}>
+        <Txt kind="strong" numberOfLines={2}>
+          {vendor || fileName}
+        </Txt>
+        <Txt kind="caption" tone={stage === 'refused' ? 'bad' : 'muted'}>
+          {stage === 'done' ? read : stage === 'refused' && reason ? say(reason) : t(stage)}
+        </Txt>
+        <SyncBadge collection="documents" id={id} />
+      </View>
+      {amountYen !== null && <Amount yen={amountYen} />}
+      {(stage === 'uploading' || stage === 'reading') && (
+        <ActivityIndicator aria-hidden color={colors.link} />
+      )}
+      <Icon name="chevron-right" size={20} tone="muted" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 8},
+  words: {flex: 1, gap: 2},
+});

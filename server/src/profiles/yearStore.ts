@@ -2,6 +2,7 @@ import type {RecordOf, YearCollection} from '@choba/core/api/collections';
 import {YEAR_LOCKED, YEAR_NOT_OPEN} from '@choba/core/records/profile';
 import {Refusal, refuseField} from '@choba/core/refusal';
 import {text} from '@choba/core/text';
+import {settleDrafts} from '../documents/settleDrafts';
 import {tableStore} from '../sync/tableStore';
 import type {RecordStore, Write} from '../sync/write';
 
@@ -17,9 +18,8 @@ const NO_DOCUMENT = text(
 export function yearStore<C extends YearCollection>(
   collection: C,
   tableName: string,
-  elsewhere?: readonly string[],
 ): RecordStore<C> {
-  const table = tableStore(collection, tableName, elsewhere);
+  const table = tableStore(collection, tableName);
 
   async function allow(
     {sql, userId}: Write,
@@ -59,6 +59,7 @@ export function yearStore<C extends YearCollection>(
       const ids = records.map(record => record.id);
       await allow(write, ids, records);
       await table.upsert(write, records);
+      await settleDrafts(write, records);
     },
     async erase(write, ids) {
       await allow(write, ids, []);

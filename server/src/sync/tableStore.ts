@@ -5,16 +5,13 @@ const snakeCase = (name: string) => name.replace(/[A-Z]/g, capital => `_${capita
 
 /**
  * The SQL of a collection that has one row per record and one column per field, named in snake
- * case; a nested field is a `jsonb` column. `elsewhere` names fields that the table leaves out.
+ * case; a nested field is a `jsonb` column.
  */
-export function tableStore<C extends Collection>(
-  collection: C,
-  table: string,
-  elsewhere: readonly string[] = [],
-): RecordStore<C> {
-  const fields = Object.keys(COLLECTIONS[collection].schema.shape)
-    .filter(field => !elsewhere.includes(field))
-    .map(field => ({field: field as keyof RecordOf<C> & string, column: snakeCase(field)}));
+export function tableStore<C extends Collection>(collection: C, table: string): RecordStore<C> {
+  const fields = Object.keys(COLLECTIONS[collection].schema.shape).map(field => ({
+    field: field as keyof RecordOf<C> & string,
+    column: snakeCase(field),
+  }));
   const columns = fields.map(({column}) => `"${column}"`);
   const select = `SELECT ${fields.map(({field, column}) => `"${column}" AS "${field}"`)}
     FROM ${table} WHERE user_id = $1`;

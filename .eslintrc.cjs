@@ -2,6 +2,33 @@ const tooling = ['./dev', './test', './bench'];
 const forbid = (...patterns) => ({'no-restricted-imports': ['error', {patterns}]});
 const tests = ['*.test.ts'];
 
+/** What works in a browser, but on a phone's Hermes is missing, incomplete or differs by system. */
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    'structuredClone',
+    'TextDecoder',
+    'URL',
+    'URLSearchParams',
+    'Intl',
+    'crypto',
+    'Buffer',
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...['toSorted', 'localeCompare', 'toLocaleString', 'toLocaleDateString'].map(property => ({
+      property,
+    })),
+    {object: 'AbortSignal', property: 'timeout'},
+  ],
+  'no-restricted-syntax': [
+    'error',
+    'ForOfStatement[await=true]',
+    ':function[async=true][generator=true]',
+    'Literal[regex.flags=/v/]',
+  ],
+};
+
 module.exports = {
   root: true,
   extends: ['@react-native'],
@@ -20,6 +47,7 @@ module.exports = {
   overrides: [
     {files: ['*.ts', '*.tsx'], rules: {'@typescript-eslint/no-explicit-any': 'error'}},
     {files: ['*.cjs'], env: {node: true}},
+    {files: ['App.tsx', 'src/**', 'core/**'], excludedFiles: tests, rules: hermesRules},
     {
       // Imports run one way: app → core ← server, and nothing that ships reaches the tooling.
       files: ['App.tsx', 'index.js', 'src/**', 'core/**', 'server/**'],

@@ -16,6 +16,8 @@ export function searchKey(words: string): string {
       .replace(/\u309b/g, '\u3099')
       .replace(/\u309c/g, '\u309a')
       .normalize('NFKC')
+      // On iOS, NFKC may leave a half-width voicing mark uncombined.
+      .normalize('NFC')
       .toLowerCase()
       .replace(/[ぁ-ゖ]/g, kana => String.fromCharCode(kana.charCodeAt(0) + 0x60))
       .replace(/\s+/g, '')

@@ -8,7 +8,7 @@
   font-display: swap;
   src:
     local('NotoSansCJKjp-Regular'),
-    url('../../node_modules/@embedpdf/fonts-jp/fonts/NotoSansJP-Regular.otf');
+    url('@expo-google-fonts/noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf');
 }
 @font-face {
   font-family: 'Noto Sans JP';
@@ -16,7 +16,7 @@
   font-display: swap;
   src:
     local('NotoSansCJKjp-Bold'),
-    url('../../node_modules/@embedpdf/fonts-jp/fonts/NotoSansJP-Bold.otf');
+    url('@expo-google-fonts/noto-sans-jp/700Bold/NotoSansJP_700Bold.ttf');
 }
 html,
 body,

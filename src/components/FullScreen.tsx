@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, View} from 'react-native';
+import {KeyboardAvoidingView, Modal, Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {themedStyles} from '../theme/theme';
 import {IconButton} from './IconButton';
@@ -32,7 +32,14 @@ export function FullScreen({title, onClose, black, corner, children}: Props): Re
         </Txt>
         {corner}
       </View>
-      <View style={[styles.body, black && styles.black, {paddingBottom: bottom}]}>{children}</View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={Platform.OS === 'android'}
+        style={styles.body}>
+        <View style={[styles.body, black && styles.black, {paddingBottom: bottom}]}>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

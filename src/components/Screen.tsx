@@ -20,12 +20,12 @@ type Props = {
 /** The page: a scrolling column of cards, clear of the keyboard and the home bar. */
 export function Screen({children, top, footer, refresh, list}: Props): ReactElement {
   const styles = useStyles();
-  const {bottom} = useSafeAreaInsets();
-  const overTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const insets = useSafeAreaInsets();
+  const homeBar = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={useContext(HeaderHeightContext)}
+      keyboardVerticalOffset={(useContext(HeaderHeightContext) ?? 0) - homeBar}
       style={styles.page}>
       {top}
       {list ? (
@@ -38,7 +38,7 @@ export function Screen({children, top, footer, refresh, list}: Props): ReactElem
           {children}
         </ScrollView>
       )}
-      <View style={[!overTabs && {paddingBottom: bottom}, footer ? styles.bar : null]}>
+      <View style={[{paddingBottom: homeBar}, footer ? styles.bar : null]}>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>

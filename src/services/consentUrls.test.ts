@@ -15,11 +15,12 @@ test('a release build browses https and nothing else', () => {
 });
 
 test('only our own return address ends a consent', () => {
-  expect(consentResultIn(`${RETURN}?state=s&code=a%2Bb#top`, RETURN)).toEqual({
+  expect(consentResultIn(`${RETURN}?state=s&code=a%2Bb==#top`, RETURN)).toEqual({
     state: 's',
-    code: 'a+b',
+    code: 'a+b==',
   });
   expect(consentResultIn(`${RETURN}.example.net?state=s&code=c`, RETURN)).toBeNull();
   expect(consentResultIn(`https://bank.example/?next=${RETURN}?state=s`, RETURN)).toBeNull();
+  expect(consentResultIn(`${RETURN}?state=%`, RETURN)).toBeNull();
   expect(consentResultIn(`${RETURN}?code=c`, RETURN)).toBeNull();
 });

@@ -9,9 +9,15 @@ export function consentResultIn(url: string, returnUrl: string): ConsentResult |
   if (!url.startsWith(`${returnUrl}?`)) {
     return null;
   }
-  const query: Record<string, string> = {};
-  new URLSearchParams(url.slice(returnUrl.length + 1).split('#')[0]).forEach((value, name) => {
-    query[name] = value;
-  });
-  return consentResultSchema.safeParse(query).data ?? null;
+  // React Native's URLSearchParams would cut a code at its first "=".
+  const pairs = url.replace(/#.*/, '').matchAll(/[?&](\w+)=([^&]*)/g);
+  try {
+    const query = Array.from(pairs, ([, name, value = '']) => [
+      name,
+      decodeURIComponent(value.replaceAll('+', ' ')),
+    ]);
+    return consentResultSchema.parse(Object.fromEntries(query));
+  } catch {
+    return null;
+  }
 }

@@ -1,3 +1,4 @@
+import {unescape} from 'node:querystring';
 import {FILE_TOO_LARGE, MAX_UPLOAD_BYTES} from '@choba/core/records/document';
 import {Refusal, refuseField} from '@choba/core/refusal';
 import {text} from '@choba/core/text';
@@ -34,6 +35,7 @@ export async function receiveUpload<Details>(
   if (!req.file?.size) {
     throw refuseField('file', text('ファイルが空です', 'The file is empty'));
   }
-  const fileName = fitWords(req.file.originalname, 200);
+  // React Native percent-encodes the name.
+  const fileName = fitWords(unescape(req.file.originalname), 200);
   return {details: parse(schema, details), fileName, bytes: req.file.buffer};
 }

@@ -1,7 +1,7 @@
 import {type IsoDate, isRealDate, parseDate} from '@choba/core/dates';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
+import {Keyboard, Platform, View} from 'react-native';
 import {useToday} from '../../store/hooks';
 import {CalendarDay} from '../CalendarDay';
 import {IconButton} from '../IconButton';
@@ -47,7 +47,7 @@ export function DateField({value, onChange, calendarFrom, ...rest}: Props): Reac
     <View>
       <TextField
         placeholder={t('dateExample')}
-        keyboardType="numbers-and-punctuation"
+        keyboardType={Platform.OS === 'android' ? 'phone-pad' : 'numbers-and-punctuation'}
         end={calendarFrom === null ? undefined : opener}
         {...rest}
         {...useTypedValue(value, onChange, read, print)}

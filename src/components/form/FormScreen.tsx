@@ -16,11 +16,20 @@ type Props = {
   saveLabel?: string;
   /** For a form that goes straight to the server, which must not promise to save offline. */
   needsServer?: boolean;
+  /** As on `Screen`. */
+  list?: boolean;
   children: ReactNode;
 };
 
 /** A form's cards above Cancel and Save. Leaving with unsaved changes asks first. */
-export function FormScreen({draft, also, saveLabel, needsServer, children}: Props): ReactElement {
+export function FormScreen({
+  draft,
+  also,
+  saveLabel,
+  needsServer,
+  list,
+  children,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
@@ -54,7 +63,7 @@ export function FormScreen({draft, also, saveLabel, needsServer, children}: Prop
     </>
   );
   return (
-    <Screen top={!needsServer && <OfflineBanner />} footer={footer}>
+    <Screen top={!needsServer && <OfflineBanner />} footer={footer} list={list}>
       {children}
     </Screen>
   );

@@ -1,6 +1,14 @@
 import {expect, test} from 'vitest';
-import {anEntry} from '../../../test/support/records';
-import {briefYen, firstMonthShown, nearestDayIn, takesAdjustments, underDates} from './journalList';
+import {anEntry, credit, debit} from '../../../test/support/records';
+import {chartOf} from './chart';
+import {
+  briefYen,
+  firstMonthShown,
+  nearestDayIn,
+  partOfSum,
+  takesAdjustments,
+  underDates,
+} from './journalList';
 
 const march = anEntry({id: 'a', date: '2026-03-05'});
 const alsoMarch = anEntry({id: 'b', date: '2026-03-05'});
@@ -24,6 +32,13 @@ test("only an account's total for the year takes adjustments", () => {
   expect(takesAdjustments({accountKind: 'expense', month: 12})).toBe(false);
   expect(takesAdjustments({accountIds: ['rent'], taxRate: 'outOfScope'})).toBe(false);
   expect(takesAdjustments({})).toBe(false);
+});
+
+test('a split purchase adds only its own line to a category', () => {
+  const split = anEntry({
+    lines: [debit('supplies', 300), debit('books', 700), credit('cash', 1000)],
+  });
+  expect(partOfSum(split, {accountIds: ['books']}, chartOf([]))).toBe(700);
 });
 
 test.each([

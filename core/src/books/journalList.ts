@@ -3,7 +3,9 @@ import {groupBy} from '../lists';
 import {groupDigits} from '../money';
 import type {JournalEntry} from '../records/entry';
 import {type Text, text} from '../text';
+import type {Chart} from './chart';
 import type {JournalFilter} from './journalFilter';
+import {searchJournal} from './searchJournal';
 
 /** Each date, newest first, followed by its entries in an order that every device agrees on. */
 export function underDates<Entry extends JournalEntry>(
@@ -27,6 +29,20 @@ export function takesAdjustments({
   taxRate,
 }: JournalFilter): boolean {
   return Boolean(accountIds ?? accountKind) && month === undefined && taxRate === undefined;
+}
+
+export function isNarrowed(filter: JournalFilter): boolean {
+  return Object.values(filter).some(part => part !== undefined && part !== '');
+}
+
+/** Whether the filter's sum is that of certain lines, and not of whole entries. */
+export function sumsLines({accountIds, accountKind, taxRate}: JournalFilter): boolean {
+  return (accountIds ?? accountKind ?? taxRate) !== undefined;
+}
+
+/** What one match adds to the filter's sum. */
+export function partOfSum(match: JournalEntry, filter: JournalFilter, chart: Chart): number {
+  return searchJournal([match], {...filter, text: ''}, chart).sumYen;
 }
 
 /** Today, or the day of the tax year that is nearest to it. */

@@ -220,6 +220,7 @@ const filter = {
   maxYen: text('金額（以下）', 'Amount up to'),
   fromDate: text('開始日', 'From date'),
   toDate: text('終了日', 'To date'),
+  moreFilters: text('取引先・金額・期間', 'Counterparty, amount and dates'),
   apply: text('絞り込む', 'Apply'),
   clear: text('クリア', 'Clear'),
   atLeast: text('{{yen, yen}}以上', '{{yen, yen}} or more'),

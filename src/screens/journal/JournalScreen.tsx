@@ -1,6 +1,88 @@
-import type {ReactElement} from 'react';
+import {isNarrowed} from '@choba/core/books/journalList';
+import {monthName, shortDate} from '@choba/core/dateWords';
+import {type RouteProp, useRoute} from '@react-navigation/native';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../components/IconButton';
+import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
+import {useText} from '../../i18n/useText';
+import {type TabParams, useAppNavigation} from '../../navigation/routes';
+import {useAppSelector, useProfile} from '../../store/hooks';
+import {selectInYear} from '../../store/selectors';
+import {themedStyles} from '../../theme/theme';
+import {CalendarCard} from './CalendarCard';
+import {EmptyJournal} from './EmptyJournal';
+import {JournalPills} from './JournalPills';
+import {EntryList} from './list/EntryList';
+import {FilterPills} from './list/FilterPills';
+import {SearchBar} from './list/SearchBar';
+import {useJournalView} from './useJournalView';
 
 export function JournalScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+  const route = useRoute<RouteProp<TabParams, 'Journal'>>();
+  const {t} = useTranslation('journal');
+  const say = useText();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const {taxYear, mode} = useProfile();
+  const {filter, setFilter, period, setPeriod, month, shown} = useJournalView(route.params?.filter);
+  const [calendarOpen, setCalendarOpen] = useState(true);
+  if (useAppSelector(state => selectInYear.entries(state).length === 0)) {
+    return <EmptyJournal />;
+  }
+
+  const narrowed = isNarrowed(filter);
+  const periodName = period
+    ? say(period.day ? shortDate(period.day) : monthName(period.month))
+    : t('wholeYear', {year: taxYear});
+  const above = (
+    <>
+      <JournalPills />
+      {mode === 'deductionsOnly' && (
+        <Notice
+          message={t('noBooksMessage')}
+          action={{label: t('changeMode'), onPress: () => navigation.navigate('Profile')}}
+        />
+      )}
+      {calendarOpen && <CalendarCard month={month} day={period?.day} onChange={setPeriod} />}
+    </>
+  );
+  const actions = (
+    <>
+      {!narrowed && (
+        <IconButton
+          icon={calendarOpen ? 'chevron-double-up' : 'calendar-month'}
+          label={t(calendarOpen ? 'hideCalendarCard' : 'showCalendarCard')}
+          onPress={() => setCalendarOpen(!calendarOpen)}
+        />
+      )}
+      <IconButton
+        icon="camera-outline"
+        label={t('scan')}
+        onPress={() => navigation.navigate('Scan')}
+      />
+      <IconButton
+        icon="plus"
+        tone="onFill"
+        label={t('addEntry')}
+        style={styles.add}
+        onPress={() => navigation.navigate('Entry', {date: narrowed ? undefined : period?.day})}
+      />
+    </>
+  );
+  return (
+    <Screen list top={<SearchBar filter={filter} onChange={setFilter} />}>
+      <EntryList
+        filter={shown}
+        title={narrowed ? t('matches') : periodName}
+        emptyMessage={t(narrowed ? 'nothingMatches' : 'nothingThen')}
+        above={narrowed ? <FilterPills filter={filter} onChange={setFilter} /> : above}
+        actions={actions}
+        onShowAll={period && !narrowed ? () => setPeriod(null) : undefined}
+      />
+    </Screen>
+  );
 }
+
+const useStyles = themedStyles(colors => ({add: {borderRadius: 24, backgroundColor: colors.blue}}));

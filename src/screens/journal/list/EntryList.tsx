@@ -1,0 +1,122 @@
+import type {DerivedEntry} from '@choba/core/books/closing/derivedEntry';
+import type {JournalFilter} from '@choba/core/books/journalFilter';
+import {partOfSum, sumsLines, takesAdjustments, underDates} from '@choba/core/books/journalList';
+import {searchJournal} from '@choba/core/books/searchJournal';
+import type {IsoDate} from '@choba/core/dates';
+import {useScrollToTop} from '@react-navigation/native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef} from 'react';
+import {View} from 'react-native';
+import {Txt} from '../../../components/Txt';
+import {usePullToSync} from '../../../hooks/usePullToSync';
+import {selectClosedYear} from '../../../store/books';
+import {useAppSelector, useChart, useYearRecords} from '../../../store/hooks';
+import {themedStyles} from '../../../theme/theme';
+import {DateHeading, type Listed, ListedEntry} from './ListedEntry';
+import {ListHeading, type ListHeadingProps} from './ListHeading';
+import {useRowActions} from './useRowActions';
+
+type Props = Pick<ListHeadingProps, 'title' | 'actions' | 'onShowAll'> & {
+  filter: JournalFilter;
+  emptyMessage: string;
+  /** Scrolls away with the list. */
+  above: ReactNode;
+};
+type Item = IsoDate | Listed;
+
+const NONE: readonly DerivedEntry[] = [];
+/** The library would otherwise hold the old first row in place, and hide a new one above it. */
+const UNANCHORED = {disabled: true};
+
+const keyOf = (item: Item) => (typeof item === 'string' ? item : item.id);
+const typeOf = (item: Item) => typeof item;
+
+/** The open year's entries that match, under date headings, with their count and sum. */
+export function EntryList({filter, emptyMessage, above, ...heading}: Props): ReactElement {
+  const styles = useStyles();
+  const chart = useChart();
+  const stored = useYearRecords('entries');
+  const derived = useAppSelector(state =>
+    takesAdjustments(filter) ? selectClosedYear(state).derivedEntries : NONE,
+  );
+  const matches = useMemo(
+    () => searchJournal<Listed>([...stored, ...derived], filter, chart),
+    [stored, derived, filter, chart],
+  );
+  const items = useMemo(() => underDates(matches.entries), [matches]);
+  const {act, element} = useRowActions();
+
+  const list = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(list);
+  useEffect(() => {
+    list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [filter]);
+
+  const renderItem = useCallback(
+    ({item}: {item: Item}) => (
+      <View style={styles.strip}>
+        {typeof item === 'string' ? (
+          <DateHeading date={item} />
+        ) : (
+          <ListedEntry
+            entry={item}
+            partYen={sumsLines(filter) ? partOfSum(item, filter, chart) : undefined}
+            act={act}
+          />
+        )}
+      </View>
+    ),
+    [styles, filter, chart, act],
+  );
+
+  return (
+    <>
+      {element}
+      <FlashList
+        ref={list}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        maintainVisibleContentPosition={UNANCHORED}
+        keyboardShouldPersistTaps="handled"
+        {...usePullToSync()}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {above}
+            <ListHeading {...heading} matches={matches} ofLines={sumsLines(filter)} />
+          </View>
+        }
+        ListFooterComponent={
+          <View style={[styles.strip, styles.foot]}>
+            {items.length === 0 && (
+              <Txt tone="muted" centred style={styles.empty}>
+                {emptyMessage}
+              </Txt>
+            )}
+          </View>
+        }
+      />
+    </>
+  );
+}
+
+// The heading, rows and foot are drawn apart, and together look like one card.
+const useStyles = themedStyles(colors => ({
+  header: {gap: 10, padding: 10, paddingBottom: 0},
+  strip: {
+    marginHorizontal: 10,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  foot: {
+    minHeight: 10,
+    marginBottom: 10,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: 10,
+    borderBottomRightRadius: 10,
+  },
+  empty: {padding: 20},
+}));

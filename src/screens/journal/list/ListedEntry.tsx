@@ -1,0 +1,85 @@
+import {type DerivedEntry, isDerived} from '@choba/core/books/closing/derivedEntry';
+import type {IsoDate} from '@choba/core/dates';
+import {shortDate, WEEKDAYS} from '@choba/core/dateWords';
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {EntryRow} from '../../../components/books/EntryRow';
+import {SwipeRow} from '../../../components/SwipeRow';
+import {Touchable} from '../../../components/Touchable';
+import {Txt} from '../../../components/Txt';
+import {useText} from '../../../i18n/useText';
+import {useAppNavigation} from '../../../navigation/routes';
+import type {Local} from '../../../store/replica/view';
+import {themedStyles} from '../../../theme/theme';
+import type {Act} from './useRowActions';
+
+export type Listed = Local<'entries'> | DerivedEntry;
+
+const LOOKS = {
+  confirm: {icon: 'check', fill: 'greenFill'},
+  attach: {icon: 'camera-plus', fill: 'greenFill'},
+  copy: {icon: 'content-copy', fill: 'greyFill'},
+  edit: {icon: 'pencil', fill: 'blue'},
+  delete: {icon: 'delete', fill: 'redFill'},
+} as const;
+
+function offeredFor({status, documentId}: Local<'entries'>): (keyof typeof LOOKS)[] {
+  if (status === 'toReview') {
+    return ['confirm', 'edit', 'delete'];
+  }
+  return documentId ? ['copy', 'edit', 'delete'] : ['attach', 'copy', 'edit', 'delete'];
+}
+
+type Props = {entry: Listed; partYen?: number; act: Act};
+
+/** A derived entry cannot be edited, so it leads to the year-end answers that it comes from. */
+export const ListedEntry = memo(function SwipeableEntry({entry, partYen, act}: Props) {
+  const {t} = useTranslation('journal');
+  const navigation = useAppNavigation();
+  const row = (
+    <View style={useStyles().inset}>
+      <EntryRow entry={entry} partYen={partYen} />
+    </View>
+  );
+  if (isDerived(entry)) {
+    return (
+      <Touchable onPress={() => navigation.navigate('YearEnd', {step: entry.step})}>
+        {row}
+      </Touchable>
+    );
+  }
+  const actions = offeredFor(entry).map(name => ({
+    ...LOOKS[name],
+    label: t(name),
+    onPress: () => act(name, entry),
+  }));
+  return (
+    <SwipeRow key={entry.id} actions={actions} onPress={() => act('edit', entry)}>
+      {row}
+    </SwipeRow>
+  );
+});
+
+export function DateHeading({date}: {date: IsoDate}): ReactElement {
+  const {t} = useTranslation('journal');
+  const say = useText();
+  const weekday = say(WEEKDAYS[new Date(date).getUTCDay()]!);
+  return (
+    <View style={useStyles().date}>
+      <Txt kind="caption" tone="link" role="heading">
+        {t('dayHeading', {date: say(shortDate(date)), weekday})}
+      </Txt>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  inset: {paddingHorizontal: 15},
+  date: {
+    paddingHorizontal: 15,
+    paddingTop: 8,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.hairline,
+  },
+}));

@@ -1,0 +1,61 @@
+import type {JournalFilter} from '@choba/core/books/journalFilter';
+import {isNarrowed} from '@choba/core/books/journalList';
+import {type IsoDate, monthOf} from '@choba/core/dates';
+import {useMemo, useState} from 'react';
+import {useAppSelector, useProfile} from '../../store/hooks';
+import {selectFirstMonth, selectJustAdded} from '../../store/journal';
+
+/** What was chosen in the calendar. */
+export type Period = {month: number; day?: IsoDate};
+
+type JournalView = {
+  filter: JournalFilter;
+  setFilter(filter: JournalFilter): void;
+  /** Null is the whole year. */
+  period: Period | null;
+  setPeriod(period: Period | null): void;
+  /** The calendar's page. */
+  month: number;
+  /** What the list holds: the filter's matches over the whole year, or else the period. */
+  shown: JournalFilter;
+};
+
+const NO_FILTER: JournalFilter = {};
+
+/** Adjusts state in the render in which `value` changes, so that no stale frame is drawn. */
+function useOnChange(value: unknown, adjust: () => void): void {
+  const [seen, setSeen] = useState(value);
+  if (seen !== value) {
+    setSeen(value);
+    adjust();
+  }
+}
+
+/** `given` is a filter that another screen opened the tab with. */
+export function useJournalView(given = NO_FILTER): JournalView {
+  const {taxYear} = useProfile();
+  const firstMonth = useAppSelector(selectFirstMonth);
+  const added = useAppSelector(selectJustAdded);
+  const [filter, setFilter] = useState(given);
+  const [period, setPeriod] = useState<Period | null>(null);
+  const month = period?.month ?? firstMonth;
+
+  useOnChange(given, () => setFilter(given));
+  useOnChange(taxYear, () => {
+    setFilter(NO_FILTER);
+    setPeriod(null);
+  });
+  // The calendar turns to a new entry, so that the user sees it arrive.
+  useOnChange(added?.id, () => {
+    if (added?.taxYear === taxYear && (period?.day || monthOf(added.date) !== month)) {
+      setPeriod({month: monthOf(added.date), day: period?.day && added.date});
+    }
+  });
+
+  const shown = useMemo(
+    () =>
+      isNarrowed(filter) ? filter : {month: period?.month, from: period?.day, to: period?.day},
+    [filter, period],
+  );
+  return {filter, setFilter, period, setPeriod, month, shown};
+}

@@ -1,5 +1,5 @@
 import {ThemeProvider} from '@rneui/themed';
-import {type ReactElement, useMemo, useState} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -15,14 +15,22 @@ import {DeviceContext, RuntimeContext, useAppSelector, useDevice} from './src/st
 import {createRuntime, type Runtime} from './src/store/runtime';
 import {THEMES} from './src/theme/theme';
 
-function startRuntime(device: Device): Runtime {
-  const runtime = createRuntime(device);
-  void runtime.start();
+// Android mounts <App> anew in the same process when it recreates the activity. Two runtimes
+// over one storage would overwrite each other's pages.
+const runtimes = new WeakMap<Device, Runtime>();
+
+function runtimeOf(device: Device): Runtime {
+  let runtime = runtimes.get(device);
+  if (!runtime) {
+    runtime = createRuntime(device);
+    runtimes.set(device, runtime);
+    void runtime.start();
+  }
   return runtime;
 }
 
 export function App({device}: {device: Device}): ReactElement {
-  const [runtime] = useState(() => startRuntime(device));
+  const runtime = runtimeOf(device);
   return (
     <DeviceContext value={device}>
       <RuntimeContext value={runtime}>

@@ -1,3 +1,4 @@
+import type {CreditableGift} from '../tax/income/facts';
 import type {TaxYear} from '../taxYears';
 import {type Text, text} from '../text';
 
@@ -101,4 +102,14 @@ const VERSIONS: Record<TaxYear, Versions> = {
 /** The `VR` that e-Tax expects of a form or procedure in that year. */
 export function versionOf(code: FormCode | Procedure, taxYear: TaxYear): string | null {
   return VERSIONS[taxYear][code] ?? null;
+}
+
+export const GIFT_WORKSHEETS = {
+  political: 'KOB200',
+  npo: 'KOB920',
+  publicInterest: 'KOB930',
+} as const satisfies Record<CreditableGift, FormCode>;
+
+export function canEFileCredit(kind: CreditableGift, taxYear: TaxYear): boolean {
+  return versionOf(GIFT_WORKSHEETS[kind], taxYear) !== null;
 }

@@ -52,6 +52,27 @@ CREATE TABLE tax_returns (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   id text COLLATE "C" NOT NULL,
   tax_year integer NOT NULL,
+  answers jsonb NOT NULL,
+  choices jsonb NOT NULL,
+  incomes jsonb NOT NULL,
+  prepaid_yen bigint CHECK (prepaid_yen > 0),
+  casualty jsonb,
+  spouse jsonb,
+  relatives jsonb,
+  housing_loan jsonb,
+  losses jsonb,
+  filer jsonb,
+  refund_account jsonb,
+  payment_method text,
+  filed_on date,
   PRIMARY KEY (user_id, id),
   FOREIGN KEY (user_id, tax_year) REFERENCES tax_profiles (user_id, tax_year) ON DELETE CASCADE
+);
+
+-- One for each person, whatever the year. `id` is the filer's or a family member's.
+CREATE TABLE my_numbers (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  id text COLLATE "C" NOT NULL,
+  sealed bytea NOT NULL,
+  PRIMARY KEY (user_id, id)
 );

@@ -7,6 +7,7 @@ import {deductionItemSchema} from '../records/deductionItem';
 import {dismissalSchema} from '../records/dismissal';
 import {documentSchema} from '../records/document';
 import {entrySchema} from '../records/entry';
+import {numberHolderSchema} from '../records/numberHolder';
 import {profileSchema} from '../records/profile';
 import {slipSchema} from '../records/slip';
 import {statementImportSchema} from '../records/statementImport';
@@ -34,6 +35,7 @@ export const COLLECTIONS = {
   documents: {path: '/documents', schema: documentSchema, writes: DELETE},
   connections: {path: '/connections', schema: connectionSchema, writes: NONE},
   imports: {path: '/imports', schema: statementImportSchema, writes: NONE},
+  numberHolders: {path: '/number-holders', schema: numberHolderSchema, writes: NONE},
   submissions: {path: '/submissions', schema: submissionSchema, writes: NONE},
 } as const;
 

@@ -10,6 +10,7 @@ import {accountStore} from '../journal/accountStore';
 import {dismissalStore} from '../journal/dismissalStore';
 import {entryStore} from '../journal/entryStore';
 import {profileStore} from '../profiles/profileStore';
+import {numberHolderStore} from '../returns/myNumbers';
 import {returnStore, slipStore} from '../returns/stores';
 import type {RecordStore} from './write';
 
@@ -27,5 +28,6 @@ export const STORES: {[C in Collection]: RecordStore<C>} = {
   documents: documentStore,
   connections: connectionStore,
   imports: importStore,
+  numberHolders: numberHolderStore,
   submissions: submissionStore,
 };

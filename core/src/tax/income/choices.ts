@@ -35,11 +35,11 @@ function compare<Choice>(
   }));
 }
 
+/** Where the tax is the same, as it is before any income is known, the larger deduction leads. */
 export function medicalOptions(facts: IncomeTaxFacts): Option<MedicalClaim>[] {
-  return compare<MedicalClaim>(['medical', 'selfMedication'], medicalClaim => ({
-    ...facts,
-    medicalClaim,
-  }));
+  const larger = computeIncomeTax({...facts, medicalClaim: undefined}).deductions.medical.claim;
+  const other = larger === 'medical' ? 'selfMedication' : 'medical';
+  return compare<MedicalClaim>([larger, other], medicalClaim => ({...facts, medicalClaim}));
 }
 
 /** Each value that `giftsAsCredit` could take. The kinds share limits, so all mixes are tried. */

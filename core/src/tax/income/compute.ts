@@ -4,10 +4,10 @@ import {computeDeductions, type Deductions} from './deductions/deductions';
 import type {IncomeTaxFacts} from './facts';
 import {type FilingDuty, filingDuty} from './filingDuty';
 import {findingsOf} from './findings';
-import {type Household, householdOf} from './household';
-import {computeIncomes, type Incomes} from './incomes/incomes';
+import type {Household} from './household';
+import type {Incomes} from './incomes/incomes';
 import {estimateResidentTax, type ResidentTax} from './resident/residentTax';
-import {rulesFor} from './rules/byYear';
+import {situationOf} from './situation';
 import {computeTax, type Tax} from './tax';
 
 /**
@@ -31,10 +31,8 @@ export type IncomeTax = {
 
 /** The whole return, each line with its working. Throws a `Refusal` for a year we do not hold. */
 export function computeIncomeTax(facts: IncomeTaxFacts): IncomeTax {
-  const rules = rulesFor(facts.taxYear);
-  const household = householdOf(facts, rules);
-  const incomes = computeIncomes(facts, household, rules);
-  const situation = {facts, rules, household, incomes};
+  const situation = situationOf(facts);
+  const {rules, household, incomes} = situation;
   const deductions = computeDeductions(situation);
   const tax = computeTax(situation, deductions);
   return {

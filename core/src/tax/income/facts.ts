@@ -93,7 +93,9 @@ export type Person = {
   diedOn?: IsoDate;
   /** Their gross pay (給与収入). */
   pay?: Figure;
-  /** All their other income, after expenses and any pension deduction (所得). */
+  /** Their gross public pension. */
+  pension?: Figure;
+  /** All their other income, after expenses (所得). */
   otherIncome?: Figure;
   disability?: Disability;
   /** Not a resident of Japan (国外居住親族). */
@@ -115,7 +117,14 @@ export type Relative = Person & {
 };
 
 /** What one payer paid in the year, and the tax that they withheld: a row of 所得の内訳. */
-export type Payment = {payer: string; payerAddress?: string; gross: Figure; withheld: Figure};
+export type Payment = {
+  payer: string;
+  payerAddress?: string;
+  /** 種目 */
+  category?: string;
+  gross: Figure;
+  withheld: Figure;
+};
 
 export type Activity = {
   /** Before any tax withheld. */

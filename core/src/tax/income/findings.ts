@@ -48,7 +48,10 @@ function aboutPeople({facts, household, incomes, rules}: Situation): Found[] {
       (person, n) =>
         person && !person.birthDate && needsBirthDate(String(n), person.name, `${person.name}’s`),
     ),
-    unmarried && unmarried !== 'widow' && !hasChild && blocking('singleParentChild', noChild),
+    unmarried &&
+      unmarried !== 'widow' &&
+      !hasChild &&
+      blocking('singleParentChild', noChild, {at: 'wizard', step: 'singleParent'}),
   ];
 }
 
@@ -72,6 +75,7 @@ function aboutHousing({facts: {housingLoan: home}, incomes, rules}: Situation): 
         '入居した年を入力してください。住宅ローン控除を受けられる所得の上限が、入居した年で変わります。',
         'Enter the year you moved in. It sets the income limit for the housing loan credit.',
       ),
+      home.from === 'slip' ? home.credit.origin : undefined,
     );
   }
   return (
@@ -84,6 +88,7 @@ function aboutHousing({facts: {housingLoan: home}, incomes, rules}: Situation): 
         '11年目以降の住宅ローン控除には、建物の税抜価格が必要です。',
         'From its eleventh year, the housing loan credit needs the building’s price before tax.',
       ),
+      home.balance.origin,
     )
   );
 }

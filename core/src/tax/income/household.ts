@@ -2,7 +2,8 @@ import {addDays, type IsoDate, yearOf} from '../../dates';
 import type {Figure} from '../../figure';
 import {heading, total} from './explain';
 import type {Disability, IncomeTaxFacts, Person, Relative} from './facts';
-import {payAfterDeduction} from './incomes/employment';
+import {employmentIncome, payAfterDeduction, pensionAdjustment} from './incomes/employment';
+import {pensionAfterDeduction} from './incomes/pension';
 import type {DependantClass, IncomeTaxRules} from './rules/types';
 
 /** Why someone earns nothing on this return, whatever their income. */
@@ -104,18 +105,27 @@ const classifyRelative: Classify<Relative, RelativeStatus> = (relative, age, inc
   return relative.abroad && isAged(age, 30, 69) && !hasGround ? 'abroadUnqualified' : 'general';
 };
 
+function incomeOf(person: Person, age: number | null, rules: IncomeTaxRules): Figure {
+  const {name, otherIncome} = person;
+  const head = heading(`${name}の合計所得金額`, `Income of ${name}`, '所得税法 第2条');
+  const pay = person.pay && payAfterDeduction(person.pay, rules);
+  const withoutPension = total(head, [pay, otherIncome]);
+  if (!person.pension?.amountYen) {
+    return withoutPension;
+  }
+  const pension = pensionAfterDeduction(person.pension, age, withoutPension, rules);
+  const employment = pay && employmentIncome(pay, pensionAdjustment(pay, pension, rules));
+  return total(head, [employment, pension, otherIncome]);
+}
+
 function memberOf<P extends Person, Status>(
   person: P,
   classify: Classify<P, Status>,
   isSpouse: boolean,
   rules: IncomeTaxRules,
 ): Member<P, Status | Exclusion> {
-  const {name, pay, otherIncome} = person;
   const age = ageIn(rules.taxYear, person);
-  const income = total(heading(`${name}の合計所得金額`, `Income of ${name}`, '所得税法 第2条'), [
-    pay && payAfterDeduction(pay, rules),
-    otherIncome,
-  ]);
+  const income = incomeOf(person, age, rules);
   const exclusion = exclusionOf(person, rules.taxYear);
   const eligible =
     income.amountYen <= rules.familyIncomeLimitYen &&

@@ -1,11 +1,12 @@
 import type {Figure} from '../../../figure';
 import {floorTo, formatYen as yen, shareCeil} from '../../../money';
 import {text} from '../../../text';
-import {heading, line, none, steps} from '../explain';
+import {difference, heading, line, none, steps} from '../explain';
 import {applyFormula, lookUp, writeFormula} from '../rules/bands';
 import type {IncomeTaxRules} from '../rules/types';
 
 export const ADJUSTMENT_LAW = '租税特別措置法 第41条の3の11';
+const EMPLOYMENT = heading('給与所得', 'Employment income', '所得税法 第28条');
 const FOR_FAMILY = heading(
   '子ども・特別障害者がいる場合の調整',
   'Adjustment for a child or severe disability',
@@ -82,4 +83,11 @@ export function pensionAdjustment(pay: Figure, pension: Figure, rules: IncomeTax
     `${yen(payYen)} + ${yen(pensionYen)} − ${yen(limitYen)} = ${yen(amountYen)}`,
   );
   return line(FOR_PENSION, amountYen, how, [pay, pension]);
+}
+
+/** With no adjustment, the table's own working is shown at once instead of one tap further down. */
+export function employmentIncome(pay: Figure, adjustment: Figure): Figure {
+  return adjustment.amountYen === 0
+    ? {...pay, label: EMPLOYMENT.label}
+    : difference(EMPLOYMENT, pay, [adjustment]);
 }

@@ -17,13 +17,18 @@ import type {IncomeTaxFacts, Payment} from '../facts';
 import type {Household} from '../household';
 import type {IncomeTaxRules} from '../rules/types';
 import {type ActivityIncomes, activityIncomes} from './activities';
-import {ADJUSTMENT_LAW, familyAdjustment, payAfterDeduction, pensionAdjustment} from './employment';
+import {
+  ADJUSTMENT_LAW,
+  employmentIncome,
+  familyAdjustment,
+  payAfterDeduction,
+  pensionAdjustment,
+} from './employment';
 import {carryLosses, type Losses, type Offset, offsetLosses} from './losses';
 import {pensionAfterDeduction, withinJointCap} from './pension';
 
 const GROSS_PAY = heading('給与収入', 'Gross pay', '所得税法 第28条');
 const ADJUSTMENT = heading('所得金額調整控除', 'Income adjustment', ADJUSTMENT_LAW);
-const EMPLOYMENT = heading('給与所得', 'Employment income', '所得税法 第28条');
 const GROSS_PENSION = heading('公的年金等の収入', 'Gross public pension', '所得税法 第35条');
 const DIVIDENDS = heading('配当所得', 'Dividend income', '所得税法 第24条');
 const MISC = heading('雑所得', 'Miscellaneous income', '所得税法 第35条');
@@ -108,13 +113,6 @@ export function aggregateOf(
   const sum = total(head, [...ordinary, absorbed, occasionalHalved]);
   const aggregate = adjusted(sum, Math.max(0, offset.netYen), STOPS_AT_ZERO);
   return {aggregate, occasionalHalved, offset};
-}
-
-/** With no adjustment, the table's own working is shown at once instead of one tap further down. */
-function employmentIncome(pay: Figure, adjustment: Figure): Figure {
-  return adjustment.amountYen === 0
-    ? {...pay, label: EMPLOYMENT.label}
-    : difference(EMPLOYMENT, pay, [adjustment]);
 }
 
 export function computeIncomes(

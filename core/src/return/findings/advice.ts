@@ -1,0 +1,141 @@
+import {longDate} from '../../dateWords';
+import {formatYen as yen} from '../../money';
+import {yenOf} from '../../tax/income/explain';
+import {text} from '../../text';
+import {atQuestion} from '../facts/figures';
+import {relativesOn} from '../family';
+import {isOpen} from '../questions/interview';
+import {type Check, notice, warning} from './finding';
+
+const noIncome: Check = ({hasIncome, steps}) =>
+  !hasIncome &&
+  !steps.some(isOpen) &&
+  warning(
+    'noIncome',
+    text(
+      '収入が1件もありません。入力もれがないか確認してください',
+      'No income is recorded. Check that none is missing',
+    ),
+    {at: 'wizard', step: 'income'},
+  );
+
+const businessOutsideMode: Check = ({profile}) =>
+  profile.mode === 'deductionsOnly' &&
+  profile.finderAnswers.businessIncome === true &&
+  warning(
+    'businessOutsideMode',
+    text(
+      'モード診断では事業の収入があると答えています。事業の収入を申告するには「事業」モードに変えてください',
+      'You told the Mode Finder that you have business income. To report it, switch to Business mode',
+    ),
+    {at: 'profile'},
+  );
+
+/** A return starts afresh, so whatever the employer allowed and the return leaves out is lost. */
+const lessThanSlip: Check = ({slips, steps, computed, rules}) => {
+  const slip = slips.find(each => each.yearEndAdjusted);
+  if (!slip || steps.some(isOpen)) {
+    return false;
+  }
+  const {subtotalYen, basic, life} = computed.deductions;
+  const basicYen =
+    slip.basicDeductionYen ?? Math.max(...rules.allowances.basic.map(band => band[1]));
+  const shortYen = Math.max(
+    (slip.deductionsTotalYen ?? 0) - basicYen - (subtotalYen - basic.amountYen),
+    slip.lifeDeductionYen - life.amountYen,
+  );
+  const message = text(
+    `この申告の控除は、年末調整より${yen(shortYen)}少なくなっています。家族や、源泉徴収票の保険料の入力もれがないか確認してください`,
+    `This return claims ${yen(shortYen)} less than your year-end adjustment did. Check that no relative, and no premium on the slip, is missing`,
+  );
+  return shortYen > 0 && warning('lessThanSlip', message, {at: 'slip', id: slip.id});
+};
+
+const fewerThanSlip: Check = ({slips, answers, family}) => {
+  const counted = Math.max(0, ...slips.map(slip => relativesOn(slip).length));
+  const message = text(
+    `源泉徴収票には扶養親族が${counted}人載っています。入力もれがないか確認してください`,
+    `Your slip counts ${counted} ${counted === 1 ? 'dependant' : 'dependants'}. Check that nobody is missing`,
+  );
+  const entered = answers.dependants ? family.relatives.length : 0;
+  return entered < counted && warning('fewerThanSlip', message, atQuestion('dependants'));
+};
+
+const unnamedPayer: Check = ({computed}) => {
+  const row = computed.tax.withheld.byPayer.find(({payer}) => !payer);
+  const message = text(
+    '源泉徴収された売上に取引先の名前がありません。申告書には支払者の名前を記載します',
+    'Tax was withheld on a sale that names no client. The return lists each payer by name',
+  );
+  return row && warning('unnamedPayer', message, row.withheld.origin);
+};
+
+const late: Check = ({today, deadline, profile, answers, computed}) => {
+  const {ja, en} = longDate(deadline);
+  const message = text(
+    `申告期限（${ja}）を過ぎています。加算税や延滞税がかかることがあるため、早めに申告して納めてください`,
+    `The deadline of ${en} has passed. A penalty and interest may be added, so file and pay soon`,
+  );
+  const unfiled = !profile.locked && !answers.alreadyFiled;
+  return today > deadline && unfiled && computed.filingDuty.mustFile && warning('late', message);
+};
+
+const costlierChoice: Check = ({choices}) =>
+  choices.flatMap(({id, title, options}) => {
+    const extra = options.find(option => option.chosen)?.extraYen ?? 0;
+    const {label} = options.find(option => option.recommended)!;
+    const message = text(
+      `${title.ja}：「${label.ja}」にすると、所得税と住民税が合わせて約${yen(extra)}少なくなります`,
+      `${title.en}: “${label.en}” would save about ${yen(extra)} of income and resident tax`,
+    );
+    return extra > 0 ? notice(`choice:${id}`, message, {at: 'wizard', step: id}) : [];
+  });
+
+const noHealthCheck: Check = ({answers}) =>
+  answers.healthCheck === false &&
+  notice(
+    'noHealthCheck',
+    text(
+      '健康診断や予防接種を受けていない年は、セルフメディケーション税制を使えません。市販薬の購入費は計算に入れていません',
+      'Self-medication needs a health check or vaccination in the year, so those purchases are not counted',
+    ),
+    atQuestion('healthCheck'),
+  );
+
+const smallSideIncome: Check = ({profile, computed: {filingDuty, incomes, tax}, rules}) => {
+  const limitYen = rules.filingDuty.otherIncomeLimitYen;
+  const isSideJob = profile.mode === 'sideJob';
+  if (filingDuty.excused) {
+    return (isSideJob || yenOf(tax.balance) > 0) && notice('mayNotNeedToFile', filingDuty.reason);
+  }
+  const message = text(
+    `給与のある方は、副業のもうけが${yen(limitYen)}以下なら、所得税の確定申告が不要なことがあります。その場合も住民税の申告は必要です。申告するときは、副業の分も含めます。`,
+    `With side income of ${yen(limitYen)} or less, an employee may not need to file a national return. Resident tax still applies, and anyone who files must include the income.`,
+  );
+  const small = !filingDuty.tested && yenOf(incomes.sideWork) <= limitYen;
+  return isSideJob && small && notice('mayNotNeedToFile', message);
+};
+
+const oneStop: Check = ({facts}) =>
+  yenOf(facts.gifts?.hometown) > 0 &&
+  notice(
+    'oneStop',
+    text(
+      '確定申告をすると、ふるさと納税のワンストップ特例は無効になります。申請済みの寄附もすべて入っているか確認してください',
+      'Filing voids your one-stop donation forms. Check that every hometown donation of the year is included',
+    ),
+    {at: 'deductions'},
+  );
+
+export const ADVICE: readonly Check[] = [
+  late,
+  noIncome,
+  businessOutsideMode,
+  lessThanSlip,
+  fewerThanSlip,
+  unnamedPayer,
+  smallSideIncome,
+  oneStop,
+  noHealthCheck,
+  costlierChoice,
+];

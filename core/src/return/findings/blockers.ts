@@ -1,0 +1,106 @@
+import {groupBy} from '../../lists';
+import {formatYen, groupDigits} from '../../money';
+import {searchKey, text} from '../../text';
+import {atQuestion} from '../facts/figures';
+import {booksIncome} from '../papers';
+import {SECTION_TITLES} from '../sections';
+import {blocking, type Check} from './finding';
+
+/** Above this the minimum tax on very high incomes may apply, from 2025 (租税特別措置法 第41条の19). */
+const MINIMUM_TAX = {fromYear: 2025, incomeYen: 330_000_000};
+
+const toReview: Check = ({entriesToReview}) => {
+  const count = groupDigits(entriesToReview);
+  const message = text(
+    `未確認の仕訳が${count}件あります。確認するまで申告には入りません`,
+    entriesToReview === 1
+      ? '1 entry is waiting for review'
+      : `${count} entries are waiting for review`,
+  );
+  return entriesToReview > 0 && blocking('toReview', message, {at: 'review'});
+};
+
+const unanswered: Check = ({steps}) => {
+  const open = steps.filter(step => step.answer === undefined);
+  return Array.from(
+    groupBy(open, step => step.section),
+    ([section, {length}]) => {
+      const {ja, en} = SECTION_TITLES[section];
+      const message = text(
+        `「${ja}」に未回答の質問が${length}問あります`,
+        `${length} ${length === 1 ? 'question is' : 'questions are'} unanswered in “${en}”`,
+      );
+      return blocking(`unanswered:${section}`, message, {at: 'wizard', step: section});
+    },
+  );
+};
+
+/** Where Choba cannot file at all, there is no point in asking for the amounts. */
+const byAnswer: Check = ({steps}) =>
+  steps.flatMap(({key, gap, blocked}) => {
+    if (blocked) {
+      return blocking(`unsupported:${key}`, blocked, atQuestion(key));
+    }
+    return gap ? blocking(`missing:${key}`, gap, atQuestion(key)) : [];
+  });
+
+const entriesOutsideMode: Check = ({profile, hasEntries}) =>
+  profile.mode === 'deductionsOnly' &&
+  hasEntries &&
+  blocking(
+    'entriesOutsideMode',
+    text(
+      '帳簿に収入や経費があります。見込みには副業として含めています。申告するには、モードを「かんたん副業」か「事業」に変えるか、その仕訳を削除してください。',
+      'Your journal holds income or costs, which the estimate counts as side work. To file, switch to Easy Side Job or Business, or delete those entries.',
+    ),
+    {at: 'profile'},
+  );
+
+const statementWithoutBooks: Check = ({answers, record}) =>
+  answers.sideReceiptsLarge &&
+  record.incomes.some(income => income.kind === 'sideWork') &&
+  blocking(
+    'sideStatement',
+    text(
+      'この副業には収支内訳書が必要ですが、合計額の入力だけでは作れません。「かんたん副業」モードで帳簿に記録するか、国税庁の「確定申告書等作成コーナー」で申告してください。',
+      'This side work needs an income and expense statement, which totals alone cannot fill. Record it in the journal in Easy Side Job mode, or file on the National Tax Agency’s return site.',
+    ),
+    atQuestion('sideWork'),
+  );
+
+const enteredTwice: Check = ({particulars: {family}}) => {
+  const named = [family.spouse, ...family.relatives].flatMap(each => (each?.name ? each : []));
+  const twice = [...groupBy(named, each => searchKey(each.name) + each.birthDate).values()];
+  const name = twice.find(same => same.length > 1)?.[0]?.name;
+  const message = text(`${name}さんが2回入力されています`, `${name} is entered twice`);
+  return name !== undefined && blocking('enteredTwice', message, atQuestion('dependants'));
+};
+
+const veryHighIncome: Check = ({taxYear, computed}) =>
+  taxYear >= MINIMUM_TAX.fromYear &&
+  computed.incomes.total.amountYen > MINIMUM_TAX.incomeYen &&
+  blocking(
+    'minimumTax',
+    text(
+      `所得が${formatYen(MINIMUM_TAX.incomeYen)}を超える場合の特例には対応していません。税理士か税務署にご相談ください。`,
+      `Choba does not apply the minimum tax on income over ${formatYen(MINIMUM_TAX.incomeYen)}. Ask a tax accountant or your tax office.`,
+    ),
+  );
+
+const fromBooks: Check = worked => (booksIncome(worked) ? worked.books.findings : []);
+
+/** The questions already ask for each birth date, and lead to the person. */
+const fromComputation: Check = ({computed}) =>
+  computed.findings.filter(({id}) => !id.startsWith('incomeTax:birthDate'));
+
+export const BLOCKERS: readonly Check[] = [
+  toReview,
+  entriesOutsideMode,
+  fromBooks,
+  unanswered,
+  byAnswer,
+  enteredTwice,
+  statementWithoutBooks,
+  veryHighIncome,
+  fromComputation,
+];

@@ -1,0 +1,49 @@
+import type {Finding, Place} from '../place';
+import {type Text, text} from '../text';
+import type {Section} from './sections';
+import type {WorkedReturn} from './worked';
+
+/** The one thing to do now, worded for a button. */
+export type NextStep = {label: Text; place: Place};
+
+const step = (ja: string, en: string, place: Place): NextStep => ({label: text(ja, en), place});
+
+function sectionStep({id}: Section, begun: boolean): NextStep {
+  const place: Place = {at: 'wizard', step: id};
+  if (id === 'details') {
+    return step('住所や口座を入力する', 'Enter your details', place);
+  }
+  if (id === 'myNumbers') {
+    return step('マイナンバーを入力する', 'Enter your My Number', place);
+  }
+  return begun
+    ? step('質問の続きに答える', 'Continue the questions', place)
+    : step('質問に答える', 'Answer the questions', place);
+}
+
+/** Null when there is nothing to do: a forecast that is up to date, or a case that Choba cannot file. */
+export function nextStepOf(
+  {profile, record, computed, entriesToReview}: WorkedReturn,
+  sections: readonly Section[],
+  findings: readonly Finding[],
+): NextStep | null {
+  if (profile.locked) {
+    return step('提出した申告を見る', 'See your filing', {at: 'filing'});
+  }
+  if (entriesToReview > 0) {
+    return step('未確認の仕訳を確認する', 'Review your entries', {at: 'review'});
+  }
+  const blockers = findings.filter(finding => finding.severity === 'blocking');
+  if (!computed.forecast && blockers.some(({fix}) => fix?.at === 'yearEnd')) {
+    return step('決算を進める', 'Close your books', {at: 'yearEnd'});
+  }
+  const unfinished = sections.find(section => section.left > 0);
+  if (unfinished) {
+    return sectionStep(unfinished, Object.keys(record.answers).length > 0);
+  }
+  if (blockers.length === 0) {
+    return step('提出へ進む', 'Go on to filing', {at: 'filing'});
+  }
+  const fix = computed.forecast ? undefined : blockers.find(finding => finding.fix)?.fix;
+  return fix ? step('提出できない理由を見る', 'See what stops filing', fix) : null;
+}

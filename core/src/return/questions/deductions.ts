@@ -1,0 +1,263 @@
+import {formatYen} from '../../money';
+import {steps} from '../../tax/income/explain';
+import {housingIncomeLimitYen} from '../../tax/income/rules/housingLoan';
+import {text} from '../../text';
+import type {Circumstances} from '../circumstances';
+import {soFar} from '../facts/factsOf';
+import {slipCreditYen} from '../facts/housingFacts';
+import {quakePair} from '../facts/paymentFacts';
+import {amountNeeded, ENTER, itemDetail} from './details';
+import {
+  type DetailRow,
+  FROM_LAST_YEAR,
+  FROM_SLIP,
+  notCovered,
+  type Question,
+  yesFrom,
+} from './question';
+
+const BESIDES_SLIP = text(
+  '源泉徴収票に載っている分は計算済みです。',
+  'What is on your slip is already counted.',
+);
+const HOUSING = text('住宅ローン控除', 'Housing loan credit');
+
+function premiums(year: Circumstances): Question[] {
+  const onSlip = year.slips.length > 0 && BESIDES_SLIP;
+  const adjusted = year.slips.some(slip => slip.yearEndAdjusted);
+  const paid = (ja: string, en: string) =>
+    adjusted
+      ? text(
+          `年末調整に出していない${ja}はありますか？`,
+          `Any ${en} left out of your year-end adjustment?`,
+        )
+      : text(`${ja}を自分で支払いましたか？`, `Did you pay any ${en} yourself?`);
+  const help = (ja: string, en: string) => steps(text(ja, en), onSlip);
+  return [
+    {
+      key: 'socialInsurance',
+      ask: paid('国民年金や国民健康保険の保険料', 'national pension or health premiums'),
+      help: help(
+        '家族の分も含みます。年金は控除証明書、健康保険は市区町村の納付額のお知らせを見ます。',
+        'Your family’s count too. See the pension certificate (控除証明書) and your municipality’s notice of premiums paid.',
+      ),
+      ...itemDetail(
+        year,
+        ['socialInsurance'],
+        text('社会保険料', 'Social insurance'),
+        text('社会保険料を追加', 'Add social insurance'),
+      ),
+    },
+    {
+      key: 'mutualAid',
+      ask: paid('iDeCoや小規模企業共済の掛金', 'iDeCo or mutual aid contributions'),
+      help: help(
+        '秋ごろに届く「掛金払込証明書」の合計金額です。',
+        'The total on the certificate (掛金払込証明書) sent in the autumn.',
+      ),
+      ...itemDetail(
+        year,
+        ['mutualAid'],
+        text('iDeCo・共済の掛金', 'iDeCo and mutual aid'),
+        text('掛金を追加', 'Add a contribution'),
+      ),
+    },
+    {
+      key: 'lifeInsurance',
+      ask: paid('生命保険・医療保険・個人年金の保険料', 'life, medical or annuity premiums'),
+      help: help(
+        '「生命保険料控除証明書」の、12月までの申告額です。',
+        'The amount to December (申告額) on the insurer’s certificate.',
+      ),
+      ...itemDetail(
+        year,
+        ['newGeneral', 'oldGeneral', 'care', 'newAnnuity', 'oldAnnuity'],
+        text('生命保険料', 'Life insurance'),
+        text('生命保険料を追加', 'Add life insurance'),
+      ),
+    },
+    {
+      key: 'earthquake',
+      ask: paid('地震保険料', 'earthquake premiums'),
+      help: help(
+        '「地震保険料控除証明書」を見ます。火災保険だけの契約は対象外です。',
+        'See the insurer’s certificate (地震保険料控除証明書). Fire cover alone does not count.',
+      ),
+      ...itemDetail(
+        year,
+        ['earthquake', 'oldLongTerm'],
+        text('地震保険料', 'Earthquake insurance'),
+        text('地震保険料を追加', 'Add earthquake insurance'),
+      ),
+    },
+    {
+      key: 'sameQuakeContract',
+      ask: text(
+        '地震保険料と旧長期損害保険料は、同じ契約のものですか？',
+        'Are the earthquake and old long-term premiums for one contract?',
+      ),
+      help: text(
+        '証明書の証券番号が同じなら「はい」です。どちらか有利なほうだけを使います。',
+        'Yes if the certificate gives one policy number. Only the better of the two then counts.',
+      ),
+      when: () => quakePair(year.items),
+      deliberate: true,
+    },
+  ];
+}
+
+function healthAndGifts(year: Circumstances): Question[] {
+  const {taxYear, rules, items} = year;
+  const usual = formatYen(rules.medical.thresholdYen);
+  const medicines = formatYen(rules.selfMedication.thresholdYen);
+  return [
+    {
+      key: 'medical',
+      ask: text('医療費が多くかかりましたか？', 'Did you have high medical costs?'),
+      help: text(
+        `家族の分と合わせて${usual}（所得が少なければその${rules.medical.thresholdPercent}%）を超えた分が対象です。領収書や「医療費のお知らせ」を見ます。`,
+        `Your household’s costs count above ${usual}, or above ${rules.medical.thresholdPercent}% of a low income. See your receipts or your insurer’s notice.`,
+      ),
+      ...itemDetail(
+        year,
+        ['medical'],
+        text('医療費', 'Medical costs'),
+        text('医療費を追加', 'Add a medical bill'),
+      ),
+    },
+    {
+      key: 'selfMedication',
+      ask: text(
+        `対象の市販薬を${medicines}より多く買いましたか？`,
+        `Did you spend over ${medicines} on qualifying medicines?`,
+      ),
+      help: text(
+        'レシートに「セルフメディケーション税制対象」の印がある薬です。医療費控除とは、どちらか一方を選びます。',
+        'The receipt marks them for the self-medication system. You claim either this or medical costs.',
+      ),
+      ...itemDetail(
+        year,
+        ['selfMedication'],
+        text('市販薬の購入費', 'Self-medication'),
+        text('市販薬を追加', 'Add a purchase'),
+      ),
+    },
+    {
+      key: 'healthCheck',
+      ask: text(
+        `${taxYear}年に健康診断や予防接種を受けましたか？`,
+        `Did you have a health check or vaccination in ${taxYear}?`,
+      ),
+      help: text(
+        '市販薬の控除を受ける条件です。勤務先の健診やがん検診も含みます。結果通知や領収書は5年間保管してください。',
+        'Self-medication requires one. A workplace check or cancer screening counts. Keep its result or receipt for five years.',
+      ),
+      when: () => items.some(item => item.kind === 'selfMedication'),
+      deliberate: true,
+    },
+    {
+      key: 'donations',
+      ask: text(
+        'ふるさと納税や寄附をしましたか？',
+        'Did you make hometown donations or other gifts?',
+      ),
+      help: text(
+        '寄附金受領証明書を見ます。確定申告をするとワンストップ特例は無効になるので、申請済みの分もすべて入れてください。',
+        'See each receipt (寄附金受領証明書). Filing voids one-stop forms, so include the gifts you sent one for.',
+      ),
+      ...itemDetail(
+        year,
+        ['donation'],
+        text('寄附', 'Donations'),
+        text('寄附を追加', 'Add a donation'),
+      ),
+    },
+  ];
+}
+
+function housingRows({record: {housingLoan}, slips}: Circumstances): DetailRow[] {
+  if (housingLoan) {
+    const title = text('ローンの年末残高', 'Loan balance at the year’s end');
+    return [{title, amountYen: housingLoan.balanceYen, form: {name: 'housingLoan'}}];
+  }
+  return slips.filter(slipCreditYen).map(slip => ({
+    title: FROM_SLIP,
+    amountYen: slipCreditYen(slip),
+    form: {name: 'slip', id: slip.id},
+  }));
+}
+
+function home(year: Circumstances): Question[] {
+  const {taxYear, record, slips, last} = year;
+  const onSlip = slips.some(slipCreditYen);
+  const fromCertificate = text('証明書から入力する', 'Enter it from the certificates');
+  return [
+    {
+      key: 'housingLoan',
+      ask: text('住宅ローン控除を受けますか？', 'Are you claiming the housing loan credit?'),
+      help: text(
+        '税務署の「住宅借入金等特別控除証明書」と、金融機関の「年末残高等証明書」を使います。',
+        'It takes the tax office’s certificate (控除証明書) and your lender’s year-end balance (年末残高等証明書).',
+      ),
+      known: yesFrom(FROM_LAST_YEAR, last?.housingLoan && last.answers.housingLoan !== false),
+      settledAs: onSlip ? HOUSING : undefined,
+      detail: {
+        rows: housingRows(year),
+        needed: text('住宅ローンの年末残高を入力してください', 'Enter your housing loan’s balance'),
+        add: record.housingLoan ? undefined : {label: fromCertificate, form: {name: 'housingLoan'}},
+      },
+    },
+    {
+      key: 'housingFirstYear',
+      ask: text(
+        'この住宅で控除を受けるのは、今回が初めてですか？',
+        'Is this your first claim for this home?',
+      ),
+      help: text(
+        `${taxYear}年に入居した方は「はい」です。`,
+        `Yes if you moved in during ${taxYear}.`,
+      ),
+      when: earlier => earlier.housingLoan && !onSlip && !last?.housingLoan,
+      deliberate: true,
+      blocks: notCovered('住宅ローン控除の1年目の申告', 'the first year of a housing loan credit'),
+    },
+    {
+      key: 'smallHome',
+      ask: text('住宅の床面積は50㎡未満ですか？', 'Is the home’s floor area under 50 m²?'),
+      help: text(
+        '登記事項証明書の面積です。50㎡未満の住宅は、控除を受けられる所得の上限が低くなります。',
+        'As on the property register. A smaller home has a lower income limit for the credit.',
+      ),
+      when: earlier =>
+        onSlip &&
+        !record.housingLoan &&
+        soFar(year, earlier).incomes.aggregate.amountYen > housingIncomeLimitYen({smallHome: true}),
+    },
+  ];
+}
+
+function casualtyLoss({record: {casualty}}: Circumstances): Question {
+  const form = {name: 'casualty'} as const;
+  return {
+    key: 'casualty',
+    ask: text(
+      '災害や盗難で、住まいや家財に損害がありましたか？',
+      'Did a disaster or theft damage your home or belongings?',
+    ),
+    help: text(
+      'り災証明書、被害届、修理の領収書を見ます。詐欺の被害は対象外です。',
+      'See the damage certificate (り災証明書), police report and repair bills. Fraud does not count.',
+    ),
+    detail: {
+      rows: casualty
+        ? [{title: text(casualty.cause, casualty.cause), amountYen: casualty.lossYen, form}]
+        : [],
+      needed: amountNeeded(text('災害や盗難の損害', 'Casualty loss')),
+      add: casualty ? undefined : {label: ENTER, form},
+    },
+  };
+}
+
+export function deductionQuestions(year: Circumstances): Question[] {
+  return [...premiums(year), ...healthAndGifts(year), ...home(year), casualtyLoss(year)];
+}

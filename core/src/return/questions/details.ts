@@ -1,0 +1,62 @@
+import {sumBy} from '../../money';
+import type {ItemKind} from '../../records/deductionItem';
+import {type Text, text} from '../../text';
+import type {Circumstances} from '../circumstances';
+import {INCOME_NAMES, type TypedIncomeKind} from '../inputs/amounts';
+import {backedBy, type DetailRow, type Question} from './question';
+
+type Backing = Pick<Question, 'detail' | 'settledAs'>;
+
+/** More than this are summed in one row, which leads to the whole list. */
+const MOST_ITEMS_LISTED = 4;
+
+export const ENTER = text('入力する', 'Enter the details');
+
+export function amountNeeded({ja, en}: Text): Text {
+  return text(`${ja}の金額を入力してください`, `${en}: enter the amount`);
+}
+
+export function incomeDetail({record}: Circumstances, kind: TypedIncomeKind): Backing {
+  const topic = INCOME_NAMES[kind];
+  return backedBy(topic, {
+    rows: record.incomes
+      .filter(income => income.kind === kind)
+      .map(({id, payer, grossYen}) => ({
+        title: text(payer, payer),
+        amountYen: grossYen,
+        form: {name: 'income', kind, id},
+      })),
+    needed: amountNeeded(topic),
+    add: {
+      label: text(`${topic.ja}を追加`, `Add ${topic.en.toLowerCase()}`),
+      form: {name: 'income', kind},
+    },
+  });
+}
+
+/** A new item starts as the first of `kinds`. */
+export function itemDetail(
+  {items}: Circumstances,
+  kinds: readonly [ItemKind, ...ItemKind[]],
+  topic: Text,
+  addLabel: Text,
+): Backing {
+  const own = items.filter(item => kinds.includes(item.kind));
+  const summed: DetailRow = {
+    title: text(`${own.length}件`, `${own.length} items`),
+    amountYen: sumBy(own, item => item.amountYen),
+    form: {name: 'allItems'},
+  };
+  return backedBy(topic, {
+    rows:
+      own.length > MOST_ITEMS_LISTED
+        ? [summed]
+        : own.map(({id, kind, payee, amountYen}) => ({
+            title: text(payee, payee),
+            amountYen,
+            form: {name: 'item', kind, id},
+          })),
+    needed: amountNeeded(topic),
+    add: {label: addLabel, form: {name: 'item', kind: kinds[0]}},
+  });
+}

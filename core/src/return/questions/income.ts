@@ -1,0 +1,161 @@
+import {formatYen, sumBy} from '../../money';
+import {yenOf} from '../../tax/income/explain';
+import {text} from '../../text';
+import type {Circumstances} from '../circumstances';
+import {soFar} from '../facts/factsOf';
+import {booksIncome, papersOfYear} from '../papers';
+import {incomeDetail} from './details';
+import {backedBy, FROM_FINDER, FROM_LAST_YEAR, knownFrom, type Question, yesFrom} from './question';
+
+/** Side work whose receipts were over this two years earlier needs a 収支内訳書 (所得税法 第120条第6項). */
+const STATEMENT_RECEIPTS_YEN = 10_000_000;
+
+function employed({taxYear, slips, profile}: Circumstances): Question {
+  return {
+    key: 'employed',
+    ask: text(
+      `${taxYear}年に給与を受け取りましたか？`,
+      `Were you paid by an employer in ${taxYear}?`,
+    ),
+    help: text(
+      'パートや、年の途中で辞めた勤務先も含めて、すべての源泉徴収票が必要です。',
+      'The return needs the withholding slip (源泉徴収票) of every job, part-time ones and any you left included.',
+    ),
+    known: knownFrom(FROM_FINDER, profile.finderAnswers.employmentIncome),
+    ...backedBy(text('給与', 'Pay'), {
+      rows: slips.map(({id, payer, grossPayYen}) => ({
+        title: text(payer, payer),
+        amountYen: grossPayYen,
+        form: {name: 'slip', id},
+      })),
+      needed: text('源泉徴収票を追加してください', 'Add your withholding slip'),
+      add: {label: text('源泉徴収票を追加', 'Add a withholding slip'), form: {name: 'slip'}},
+    }),
+  };
+}
+
+function sideWork(year: Circumstances): Question {
+  const {mode, finderAnswers} = year.profile;
+  const backing = incomeDetail(year, 'sideWork');
+  return {
+    key: 'sideWork',
+    ask:
+      mode === 'business'
+        ? text('事業とは別の副収入はありましたか？', 'Any side income apart from your business?')
+        : text('副業の収入はありましたか？', 'Did you have any side income?'),
+    help: text(
+      '原稿料、講演料、配達など。申告するときは、20万円以下でも含めます。支払調書や入金の明細で確認できます。',
+      'Such as writing, talks or deliveries. If you file, it counts even under ¥200,000. See the payer’s statement (支払調書).',
+    ),
+    when: () => mode !== 'sideJob' || backing.settledAs,
+    known: yesFrom(FROM_FINDER, !booksIncome(year) && finderAnswers.sideIncome),
+    ...backing,
+  };
+}
+
+function otherIncomes(year: Circumstances): Question[] {
+  return [
+    {
+      key: 'pension',
+      ask: text('公的年金を受け取りましたか？', 'Did you receive a public pension?'),
+      help: text(
+        '1月に届く「公的年金等の源泉徴収票」を見ます。遺族年金と障害年金は含めません。',
+        'See the pension slip (公的年金等の源泉徴収票) sent in January. Survivor’s and disability pensions do not count.',
+      ),
+      ...incomeDetail(year, 'pension'),
+    },
+    {
+      key: 'dividends',
+      ask: text(
+        '申告したい国内株式の配当はありますか？',
+        'Any dividends on Japanese shares to declare?',
+      ),
+      help: text(
+        '配当金計算書を見ます。NISAの配当は含めず、上場株式の配当は申告しないことも選べます。',
+        'See the dividend statement (配当金計算書). NISA dividends do not count, and those on listed shares may be left out.',
+      ),
+      ...incomeDetail(year, 'dividends'),
+    },
+    {
+      key: 'occasional',
+      ask: text(
+        '保険の満期金や賞金を受け取りましたか？',
+        'Did a policy mature, or did you win a prize?',
+      ),
+      help: text(
+        '解約返戻金やふるさと納税の返礼品も含みます。もうけが合わせて50万円以下なら税金はかかりません。保険会社の支払通知で確認できます。',
+        'Surrender values and hometown donation gifts count too. Gains of up to ¥500,000 in all bear no tax. See the insurer’s payment notice.',
+      ),
+      ...incomeDetail(year, 'occasional'),
+    },
+    {
+      key: 'otherMisc',
+      ask: text(
+        '個人年金や暗号資産の収入はありましたか？',
+        'Any income from a private annuity or crypto-assets?',
+      ),
+      help: text(
+        '保険会社の年金支払証明書や、取引所の年間取引報告書を見ます。',
+        'See the insurer’s annuity statement or the exchange’s annual report (年間取引報告書).',
+      ),
+      ...incomeDetail(year, 'otherMisc'),
+    },
+  ];
+}
+
+function aboutIncomes(year: Circumstances): Question[] {
+  const {taxYear, rules, record, slips, last} = year;
+  const before = papersOfYear(year, taxYear - 2);
+  const bookedYen = before?.profile.mode === 'sideJob' ? yenOf(before.books.figures.revenue) : 0;
+  const [minimum, limit] = [rules.homeWorkerExpensesYen, STATEMENT_RECEIPTS_YEN].map(formatYen);
+  return [
+    {
+      key: 'homeWorker',
+      ask: text(
+        '内職、集金、外交員など、決まった相手のために続けている仕事ですか？',
+        'Is your work steady personal service for particular clients?',
+      ),
+      help: text(
+        `あてはまれば、経費が少なくても最大${minimum}を経費にできます（家内労働者等の特例）。店や教室のように、不特定の人が相手の仕事は対象外です。`,
+        `Home piecework, collecting and canvassing are examples. Up to ${minimum} then counts as expenses, even if you spent less. A shop or class open to anyone does not qualify.`,
+      ),
+      when: earlier => {
+        const {homeWorkerExpenses} = soFar(year, {...earlier, homeWorker: true}).incomes;
+        return sumBy(Object.values(homeWorkerExpenses), yenOf) > 0;
+      },
+    },
+    {
+      key: 'sideReceiptsLarge',
+      ask: text(
+        `${taxYear - 2}年の副業の収入は${limit}を超えましたか？`,
+        `Were your side receipts in ${taxYear - 2} over ${limit}?`,
+      ),
+      help: text(
+        '経費を引く前の金額です。超えていれば、申告書に収支内訳書を付けます。',
+        'Before expenses. If so, an income and expense statement goes with the return.',
+      ),
+      when: earlier => booksIncome(year) === 'sideWork' || earlier.sideWork,
+      known: yesFrom(text('帳簿から', 'From your books'), bookedYen > STATEMENT_RECEIPTS_YEN),
+    },
+    {
+      key: 'payResidentTaxSelf',
+      ask: text(
+        '給与以外の所得の住民税は、自分で納めますか？',
+        'Will you pay the resident tax on your other income yourself?',
+      ),
+      help: text(
+        '「はい」なら納付書が自宅に届きます（自分で納付）。「いいえ」なら給与から天引きされ、税額が勤務先に通知されます。',
+        'With yes, the bill comes to your home (自分で納付). With no, it is taken from your pay and your employer is told the amount.',
+      ),
+      when: () =>
+        slips.length > 0 &&
+        (booksIncome(year) || record.incomes.some(income => income.kind !== 'pension')),
+      known: knownFrom(FROM_LAST_YEAR, last?.answers.payResidentTaxSelf),
+      deliberate: true,
+    },
+  ];
+}
+
+export function incomeQuestions(year: Circumstances): Question[] {
+  return [employed(year), sideWork(year), ...otherIncomes(year), ...aboutIncomes(year)];
+}

@@ -1,0 +1,40 @@
+import type {Books} from '@choba/core/books/books';
+import type {IsoDate} from '@choba/core/dates';
+import {gatherPapers} from '@choba/core/return/papers';
+import {type PreparedReturn, prepareReturn} from '@choba/core/return/prepare';
+import {loadBooks} from '../books/loadBooks';
+import {deductionItemStore} from '../deductions/deductionItemStore';
+import type {Scope} from '../sync/write';
+import {numberHolderStore} from './myNumbers';
+import {returnStore, slipStore} from './stores';
+
+async function countToReview({sql, userId}: Scope, taxYear: number): Promise<number> {
+  const [row] = await sql.rows<{count: number}>(
+    `SELECT count(*) FROM journal_entries
+     WHERE user_id = $1 AND tax_year = $2 AND status = 'toReview'`,
+    [userId, taxYear],
+  );
+  return row!.count;
+}
+
+/**
+ * A year's return from the server's own data. Call it in a snapshot or a write, with `loaded` if
+ * the books have been read already. It refuses a year that the user has not opened.
+ */
+export async function loadReturn(
+  scope: Scope,
+  taxYear: number,
+  today: IsoDate,
+  loaded?: Books,
+): Promise<PreparedReturn> {
+  const books = loaded ?? (await loadBooks(scope));
+  const slips = await slipStore.list(scope);
+  const items = await deductionItemStore.list(scope);
+  const records = {
+    papers: gatherPapers(books, slips, items, taxYear, today),
+    returns: await returnStore.list(scope),
+    entriesToReview: await countToReview(scope, taxYear),
+    numbersHeld: (await numberHolderStore.list(scope)).map(({id}) => id),
+  };
+  return prepareReturn(records, today);
+}

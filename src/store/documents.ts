@@ -1,9 +1,12 @@
 import {LINKING_COLLECTIONS} from '@choba/core/documents/particulars';
+import type {BookedScan} from '@choba/core/documents/scanForm';
+import {fileDocuments} from '@choba/core/documents/searchDocuments';
 import {sortBy} from '@choba/core/lists';
-import {isScanKind} from '@choba/core/records/document';
+import {isScanKind, scanReadingOf} from '@choba/core/records/document';
 import type {Local} from './replica/view';
 import {derive, sameItems, selectAll} from './selectors';
 import type {RootState} from './store';
+import type {Edit} from './sync/edits';
 
 /** Sorts after any real time. */
 const NOT_YET_SENT = '9999';
@@ -51,3 +54,43 @@ export const selectPaperDrafts = derive(
   drafts => drafts.filter(({kind}) => !isScanKind(kind)),
   sameItems,
 );
+
+/** The scans that became confirmed entries, the latest first. */
+export const selectBookedScans = derive(
+  [selectInOrder, selectAll.entries],
+  (documents, entries): readonly BookedScan[] => {
+    const linking = entries.filter(({documentId, status}) => documentId && status === 'confirmed');
+    const byDocument = new Map(linking.map(entry => [entry.documentId, entry]));
+    return documents
+      .flatMap(document => {
+        const [reading, entry] = [scanReadingOf(document), byDocument.get(document.id)];
+        if (!reading || !entry) {
+          return [];
+        }
+        const {phone, registrationNo, printedVendor} = reading;
+        return {phone, registrationNo, printedVendor, entry};
+      })
+      .reverse();
+  },
+);
+
+export const selectFiledDocuments = derive(
+  [selectInOrder, selectAll.entries, selectAll.deductionItems, selectAll.slips],
+  (documents, entries, items, slips) => fileDocuments(documents, [...entries, ...items, ...slips]),
+);
+export type FiledDocument = ReturnType<typeof selectFiledDocuments>[number];
+
+/**
+ * Unlinks a document and deletes it. The server would unlink it too, but a record that was edited
+ * here before the next sync would then be in conflict with itself.
+ */
+export function deletionOf({document, links}: FiledDocument): Edit[] {
+  const unlinking = links.map((link): Edit => {
+    const record = {...link, documentId: null};
+    if ('lines' in record) {
+      return {save: 'entries', record};
+    }
+    return 'payer' in record ? {save: 'slips', record} : {save: 'deductionItems', record};
+  });
+  return [...unlinking, {remove: 'documents', record: document}];
+}

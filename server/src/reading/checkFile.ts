@@ -9,15 +9,28 @@ export function isHeic(mime: string): boolean {
   return mime === 'image/heic' || mime === 'image/heif';
 }
 
-function refuseAsDamaged(): never {
-  throw damaged();
+/** Making a thumbnail goes through the whole file, off the main thread. */
+function decodes(bytes: Buffer): Promise<boolean> {
+  const thumbnail = sharp(bytes, {failOn: 'error'}).resize(32, 32, {fit: 'fill'}).raw().toBuffer();
+  return thumbnail.then(Boolean, () => false);
+}
+
+/** HEIC is too slow to decode here, but each of its parts begins with its own length. */
+function hasWholeBoxes(bytes: Buffer): boolean {
+  let at = 0;
+  while (at + 16 <= bytes.length) {
+    // 1 means that a 64-bit length follows, and 0 that the part runs to the end.
+    const length = bytes.readUInt32BE(at);
+    at += (length === 1 ? Number(bytes.readBigUInt64BE(at + 8)) : length) || bytes.length - at;
+  }
+  return at <= bytes.length;
 }
 
 /** Judges an image by its header alone. */
 export async function checkImageSize(bytes: Buffer, mime: string): Promise<void> {
   const {width, height} = await sharp(bytes, {limitInputPixels: false})
     .metadata()
-    .catch(refuseAsDamaged);
+    .catch(() => Promise.reject(damaged()));
   const limit = isHeic(mime) ? MAX_HEIC_PIXELS : MAX_PIXELS;
   if (width * height > limit) {
     throw tooManyPixels(limit);
@@ -35,13 +48,8 @@ export async function checkFile(bytes: Buffer): Promise<string> {
     return mime;
   }
   await checkImageSize(bytes, mime);
-  // A thumbnail finds a file that is cut short, off the main thread. sharp cannot decode HEIC.
-  if (!isHeic(mime)) {
-    await sharp(bytes, {failOn: 'error'})
-      .resize(32, 32, {fit: 'fill'})
-      .raw()
-      .toBuffer()
-      .catch(refuseAsDamaged);
+  if (!(isHeic(mime) ? hasWholeBoxes(bytes) : await decodes(bytes))) {
+    throw damaged();
   }
   return mime;
 }

@@ -2,10 +2,11 @@ import {acceptedMime} from '../documents/acceptedMime';
 import {checkImageSize, isHeic, PDF} from './checkFile';
 import type {Bitmap} from './ocr/bitmap';
 import {decodeImage} from './ocr/decodeImage';
+import {inTurn} from './ocr/inTurn';
 import {layOutPage} from './ocr/layOutPage';
 import type {Paddle} from './ocr/paddle';
 import {readKana} from './ocr/readKana';
-import {readLine, readLineAgain} from './ocr/readLine';
+import {readLineAgain, readRow} from './ocr/readLine';
 import type {Tesseract} from './ocr/tesseract';
 import {openPdf} from './pdf/pdfium';
 import {pdfRows, renderPdfPage} from './pdf/pdfPage';
@@ -13,14 +14,6 @@ import {rowOf} from './text/rows';
 import type {Line, Row, TextLayer, Words} from './text/textLayer';
 
 export type Engines = {paddle(): Promise<Paddle>; tesseract(): Promise<Tesseract>};
-
-async function inTurn<T, R>(items: readonly T[], work: (item: T) => Promise<R>): Promise<R[]> {
-  const results = [];
-  for (const item of items) {
-    results.push(await work(item));
-  }
-  return results;
-}
 
 /** Each page as the text that it holds, or else as a picture. */
 async function pagesOf(bytes: Buffer): Promise<(Row[] | Bitmap)[]> {
@@ -40,14 +33,8 @@ export async function openTextLayer(bytes: Buffer, engines: Engines): Promise<Te
     const paddle = await engines.paddle();
     const layout = await layOutPage(paddle, picture);
     pictures.set(page, layout.page);
-    const rows = await inTurn(layout.rows, frames =>
-      inTurn(frames, async frame => ({
-        page,
-        frame,
-        ...(await readLine(paddle, layout.page, frame)),
-      })),
-    );
-    return rows.map(rowOf);
+    const rows = await inTurn(layout.rows, frames => readRow(paddle, layout.page, frames));
+    return rows.map(lines => rowOf(lines.map(line => ({...line, page}))));
   }
 
   function reread(lines: readonly Line[], read: (picture: Bitmap, line: Line) => Promise<Words>) {
@@ -57,7 +44,7 @@ export async function openTextLayer(bytes: Buffer, engines: Engines): Promise<Te
     });
   }
 
-  const pages = await inTurn([...(await pagesOf(bytes)).entries()], async ([page, content]) =>
+  const pages = await inTurn((await pagesOf(bytes)).entries(), async ([page, content]) =>
     Array.isArray(content) ? content : readPicture(content, page),
   );
   const again = async (picture: Bitmap, line: Line) =>

@@ -12,6 +12,7 @@ export type Amount = {
   role: Role;
   /** Whether a yen sign, 円 or a thousands comma shows that it is money. */
   isMarked: boolean;
+  hasYenSign: boolean;
   isBracketed: boolean;
 };
 
@@ -22,9 +23,10 @@ const NOT_MONEY = new RegExp(
     /\d{2,4}[/.] ?-?\d\d?[/.] ?-?\d\d?(?!\d)|\d\d?\/\d\d?/,
     /(?<![\d¥])\d\d? ?[:時] ?\d\d(?!\d)(?:[:分]\d\d)?/,
     /\d{1,6}(?:-+\d{1,6})+|\d{8,}|[*X]{3} ?-?\d+/,
-    /(?<![\d,¥])\d\d?(?:\. ?\d\d?)? ?%|(?:10|8)%/,
-    /(?<![\d,¥])[\d,.]{1,9} ?(?:[点個枚名人件本泊品番号割分コ]|ポイント|ml|[kK]m|pt|[Lg]\b)/,
-    /(?:No|NO|#|@)[.: ]{0,2}[\d,]+/,
+    /(?<![\d,¥])\d\d?(?:\. ?\d\d?)? ?%|(?:10|8)%|(?<=\t)税10\d$/,
+    /(?<![\d,¥])[\d,.]{1,9} ?(?:[点個枚名人件本泊通品番号割分コ]|ポイント|ml|[kK]m|pt|[Lg]\b)/,
+    /(?:No|NO|#|@)[.: ]{0,2}[\d,.]+/,
+    /(?<![\d,])[\d,]{1,9}\.(?!00)\d\d(?! ?\d)/,
   ]
     .map(({source}) => source)
     .join('|'),
@@ -38,60 +40,57 @@ const SPACED = /(?<=¥ ?)\d(?: ?\d){0,6}|\d(?: \d){1,5}(?!\d)|\d+/.source;
 const YEN_WORD = /円|[月日丹門開内両再用四回田巴時陽码冊羽FPHAB][9J1]?(?=[ \t()]|$)|[-—](?=\t|$)/
   .source;
 const AMOUNT = new RegExp(
-  `([-−▲△一] ?)?([¥Y羊半#]+ ?)?(-)?(${GROUPED}|${SPACED})(?:\\.00?(?!\\d)|\\d(?!\\d))? ?(${YEN_WORD})?`,
+  `(?<minus>[-−▲△一] ?)?(?<sign>[¥Y羊半]+ ?-?)?(?<figure>${GROUPED}|${SPACED})` +
+    // After the last group, one more digit is a misread 円 or bracket.
+    `(?:(?:\\.00?|\\d)(?!\\d))? ?(?<word>${YEN_WORD})?`,
   'g',
 );
 
-function amountsInRow(text: string, row: number, heading: string): Amount[] {
+/** `headings` are the lines of the row above, where that has only words. */
+function amountsInRow(text: string, row: number, headings: string[]): Amount[] {
   const masked = text.replace(NOT_MONEY, found => '_'.repeat(found.length));
+  const isUnderHeadings = headings.length === text.split('\t').length;
   const amounts: Amount[] = [];
   let labelFrom = 0;
-  for (const {
-    0: found,
-    1: minus,
-    2: sign,
-    3: innerMinus,
-    4: figure = '',
-    5: word,
-    index,
-  } of masked.matchAll(AMOUNT)) {
+  for (const {0: found, index, groups = {}} of masked.matchAll(AMOUNT)) {
+    const {minus, sign, figure = '', word} = groups;
     const digits = figure.replace(/\D/g, '');
     const after = masked.slice(index + found.length);
-    const isMarked = Boolean(sign || word || /[^\d ]/.test(figure));
-    const endsLine = /^[)*※軽鞋内外込非]? ?(\t|$)/.test(after);
-    if (/^0\d/.test(digits) || Number(digits) > MAX_YEN || !(isMarked || endsLine)) {
+    const hasYenSign = Boolean(sign || word) || (masked[index - 1] === '金' && digits.length > 2);
+    const isMarked = hasYenSign || /[^\d ]/.test(figure);
+    // A small bare number with more to its right is a quantity.
+    const end = digits.length > 2 ? /^[^\d_\t]?\)? ?(\t|$)/ : /^[)*※軽鞋内外込非]?$|^\)/;
+    if (/^0\d/.test(digits) || Number(digits) > MAX_YEN || !(isMarked || end.test(after))) {
       continue;
     }
     const own = text.slice(labelFrom, index).replace(/\d+ ?[点個名]|\s/g, '');
-    // Words before a count or a unit price are also those of the amount that follows it.
-    const label = /\p{L}/u.test(own) ? own : (amounts.at(-1)?.label ?? heading) + own;
-    if (!/[\p{L}(]/u.test(own) && amounts.at(-1)?.isMarked === false && amounts.at(-1)!.yen < 100) {
-      amounts.pop();
-    }
-    const role = roleOf(label, after, Boolean(minus || innerMinus));
+    const column = text.slice(0, index).split('\t').length - 1;
+    const inherited = (isUnderHeadings ? headings[column] : amounts.at(-1)?.label) ?? '';
+    const label = /\p{L}/u.test(own) ? own : inherited + own;
+    const role = roleOf(label, after, Boolean(minus || sign?.endsWith('-')));
     amounts.push({
       yen: Number(digits),
       row,
       label,
       role,
       isMarked,
-      isBracketed: /^ ?\)/.test(after),
+      hasYenSign,
+      isBracketed: after[0] === ')',
     });
     labelFrom = index + found.length;
   }
   return amounts;
 }
 
-/** Longer than any printed row. It bounds the work on a file that is not a receipt. */
-const MAX_ROW_LENGTH = 300;
-
-/** Every amount on the paper. One that stands alone takes the row above as its label. */
+/** Every amount on the paper. One with no words before it takes those above it as its label. */
 export function amountsIn(rows: Transcript): Amount[] {
-  let heading = '';
+  let headings: string[] = [];
   return rows.flatMap((text, row) => {
-    const amounts = amountsInRow(text.slice(0, MAX_ROW_LENGTH), row, heading);
-    const words = text.replace(/\s/g, '');
-    heading = !amounts.length && words.length <= 14 && !/\d{3}/.test(words) ? words : '';
+    const amounts = amountsInRow(text, row, headings);
+    const lines = text.replaceAll(' ', '').split('\t');
+    const isHeading =
+      !amounts.length && lines.every(line => line.length <= 14 && !/\d{3}/.test(line));
+    headings = isHeading ? lines : [];
     return amounts;
   });
 }

@@ -2,7 +2,7 @@ import {daysBetween, type IsoDate, parseDate} from '@choba/core/dates';
 import {groupBy, sortBy} from '@choba/core/lists';
 import type {Picked, Transcript} from './picked';
 
-type Sighting = {date: IsoDate; score: number; isWeekdayWrong: boolean};
+type Sighting = {date: IsoDate; score: number; isDoubtful: boolean};
 
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MONTH_NAME = `(?<month>${MONTHS.join('|')})[a-z]{0,6}`;
@@ -26,9 +26,10 @@ const SPELLINGS = (
     [`(?<!\\d)(?<year>\\d\\d?)\\s?年${MONTH}月${DAY}`, 3],
     [`(?<!\\d)${WESTERN}[^\\d:]{1,2}${MONTH}[^\\d:]{1,2}${DAY}`, 2],
     [
-      `(?<![\\d.,/-])(?<year>[0-3]\\d)(?<mark>[/.-])${MONTH}\\k<mark>${DAY}(?![\\d-]{1,2}(?![\\d:]))`,
+      `(?<![\\d.,/-])(?<year>[0-3]\\d)(?<mark>[/.-])${MONTH}\\k<mark>${DAY}(?=[^\\d-]|$|\\d\\d?:)`,
       2,
     ],
+    [`(?<![\\d.,])(?<year>[1-9])\\.${MONTH}\\.${DAY}(?!\\d)`, 1],
     [`(?<![\\d/])(?<month>\\d\\d?)[/.-](?<day>\\d\\d?)[/.-]${WESTERN}`, 1],
     [`(?<![\\d/])(?<day>\\d\\d?)[/.-](?<month>\\d\\d?)[/.-]${WESTERN}`, 1],
     [
@@ -40,7 +41,7 @@ const SPELLINGS = (
 ).map(([source, score]) => ({pattern: new RegExp(source, 'gi'), score}));
 
 const DAY_OF_SALE =
-  /発行|領収|収年|用日|取引|取扱|精算|出庫|請求日|日付|購入|買上|売上|注文日|date|paid/i;
+  /発行|領収|収年|用日|取引|取扱|精算|出庫|請求日|検針日|日付|購入|買上|売上|注文日|date|paid/i;
 const OTHER_DAY =
   /期限|期日|期間|有効|有.?期|失効|入庫|生年|予定|次回|開始|締|振替|チェックイン|due|~/i;
 const YEARS_KEPT = 8;
@@ -79,7 +80,7 @@ function sightingsIn(row: string, today: IsoDate): Sighting[] {
         (age < 0 || age > YEARS_KEPT * 366 ? -4 : 0) + (isWeekdayWrong ? -1 : weekday ? 2 : 0);
       sightings.push({
         date,
-        isWeekdayWrong,
+        isDoubtful: isWeekdayWrong || score < 2 || age < 0,
         score: score + plausibility + contextScore(before.slice(-14), after),
       });
       text = before + '_'.repeat(found.length) + after;
@@ -110,6 +111,6 @@ export function pickDate(transcripts: readonly Transcript[], today: IsoDate): Pi
   const leads = best.score - (rival?.score ?? 0) >= 1;
   return {
     value: best.date,
-    sure: best.score >= 4 && leads && !best.isWeekdayWrong && best.date <= today,
+    sure: best.score >= 4 && leads && !best.isDoubtful,
   };
 }

@@ -13,7 +13,7 @@ function runsIn(rows: Transcript): Run[] {
     const isLabelled =
       REGISTRATION_LABEL.test(row) || (REGISTRATION_LABEL.test(above) && !/\d{4}/.test(above));
     const text = row
-      .replace(/[ .,ー一-]|(?<=T)[:\t]/g, '')
+      .replace(/[ .,ー一-]|(?<=T)[:\t]|(?<=T\d{1,11})\t/g, '')
       .replace(/(?<=[T\d])[OoDIlSB]+(?=\d)/g, letters =>
         Array.from(letters, letter => DIGIT_FOR[letter]).join(''),
       );

@@ -6,11 +6,17 @@ import {isTaxWithin, RATES, valuesOf} from './sums';
 
 export type PickedRates = Pick<ReceiptReading, 'taxRate' | 'rates'> & {sure: boolean};
 
-/** After 税 or before 対象, a percent sign that was read as 96, X or nothing still counts. */
+/** A small percent sign is often read as 96, X, a digit or nothing. Next to 税 or 対象 it still counts. */
 function ratePattern(digits: string): RegExp {
   const rate = `(?<![\\d.,¥])${digits}(?:[.,]00?)?`;
+  const garbled = `${rate}(?:96|[^\\t点個円)])?`;
   return new RegExp(
-    `${rate}%|税[率等]?[(:]?${rate}(?:9?6|[Xx])(?![\\d,])|${rate}(?:9?6|\\D)?(?:対象|[内外]税)`,
+    [
+      `${rate}%`,
+      `(?:(?:^|\\t)税|税率|税[込抜])[(:]?${garbled}(?![\\d,円])`,
+      `[税象額等][\\t(]{0,2}${garbled}\\)?\\t`,
+      `${garbled}(?:対象|[内外]?税|標準|消費)`,
+    ].join('|'),
   );
 }
 const PRINTED = {10: ratePattern('[1lI][0O]'), 8: ratePattern('0?8')};
@@ -31,7 +37,8 @@ function amountsAt(rate: ChargedRate, rows: Transcript, amounts: Amount[]): Amou
     const beside = amounts.filter(
       each => each.row === row && (each.isMarked || /%|対|象/.test(each.label)),
     );
-    const isFootnote = !beside.length && rate === 8 && (FOOTNOTE.test(text) || /減税/.test(text));
+    const isFootnote =
+      !beside.length && rate === 8 && (FOOTNOTE.test(text) || /減税.*8/.test(text));
     return isFootnote ? [] : [beside];
   });
   const printed = mentions.flat();
@@ -135,7 +142,7 @@ function ratesIn(rows: Transcript, total: number): PickedRates {
     );
   }
   const implied = [standard, reduced].find(({taxesAll}) => taxesAll)?.rate ?? null;
-  return implied && illegible.length
+  return implied && (illegible.length || rows.some(row => PRINTED[implied].test(row)))
     ? result([{taxRate: implied, amountYen: total}], true)
     : {taxRate: implied, rates: [], sure: false};
 }

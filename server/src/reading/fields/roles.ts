@@ -33,19 +33,20 @@ const ROLES: [Role, RegExp][] = [
   ['unrelated', /^\P{L}*(TEL|FAX|ATC|AID|ARC|No)|レジ\P{L}*$|[〒丁区市町]\P{L}*$|丁目/u],
   ['change', /釣|つり|ツリ|金戋|^.{0,2}[的豹約钩钧鈎勺銭].?$|change/i],
   ['tendered', /預|あずか|投入|^.?[頂顶硕顷項].{0,2}$|tender/i],
-  ['discount', /(値引|割引|[直植]引|^引|クーポン|還元|免税額)(?!.*[後前])|discount/i],
+  ['discount', /(値引|割引|[直植]引|^引|クーポン|還元|免税(額|客|$))(?!.*[後前])|discount/i],
   ['beforeTax', /税抜|税別|本体|外税.*(対|象)|(対|象).*外税\)|excl/i],
   ['tax', /(対|象).*(消費税|[内外]税|税額)[等額]*[^)]?$/],
   [
     'taxable',
-    /対象|[%税]対|[%税].?象|課税|%.{0,3}(税込|小計|合計|商品|買上)|(税込|小計).{0,3}%[^)]*$/,
+    /対象|タイショウ|[%税]対|[%税].?象|課税|%.{0,3}(税込|小計|合計|商品|買上)|(税込|小計).{0,3}%[^)]*$/,
   ],
   ['unrelated', /(ガソリン|軽油|揮発油|石油|入湯|宿泊|印紙).{0,2}税/],
   ['tax', /^(?!.*(込|含|incl))(?!.{0,2}合計.*[税%]\))(.*(税|消費|tax))/i],
+  ['tax', /^\(?[内外]\d+%$|ゼイ|^\(?tax/i],
   ['subtotal', /小[計言十]|^\P{L}*小\P{L}*$|商品(代金|合?計)|明細計|sub-?total/iu],
   [
     'total',
-    /合.?[計言十]|^\P{L}*[総お]?[合計]\P{L}*$|^合.$|総[額計]|会計|[収請]求?金?額|領.?金額|買い?上げ?(計|金?額)|total|amount(due|paid)/iu,
+    /合.?[計言十]|^\P{L}*[総お]?合\P{L}*$|^合.$|総[額計]|会計|[収請]求?(予定)?金?額|領.?金額|買い?上げ?(計|金?額)|total|amount(due|paid)/iu,
   ],
   [
     'payment',
@@ -61,7 +62,7 @@ const ROLES: [Role, RegExp][] = [
 /** `after` is the rest of the row, where a bare amount may be marked 税込 or 也. */
 export function roleOf(label: string, after: string, isNegative: boolean): Role {
   const role = ROLES.find(([, pattern]) => pattern.test(label))?.[0];
-  if (isNegative && (!role || role === 'taxable')) {
+  if (isNegative && (!role || role === 'taxable' || role === 'tax')) {
     return 'discount';
   }
   return (

@@ -29,25 +29,36 @@ function pairSums(values: number[]): number[] {
   return positive.flatMap((first, n) => positive.slice(n + 1).map(second => first + second));
 }
 
-/** お預り − お釣り. Their labels are mostly kana, so two unlabelled rows in that order count too. */
-export function tenderedLessChange(amounts: readonly Amount[]): number[] {
+type Cash = {tenderedYen: number; paidYen: number};
+
+/**
+ * お預り − お釣り. Their labels are mostly kana, and お預り合計 can come out as 合計, so two rows in
+ * that order also count when their difference stands above them.
+ */
+export function tenderedLessChange(amounts: readonly Amount[]): Cash[] {
+  const taxes = valuesOf(amounts, 'tax');
+  const lastSum = amounts.findLastIndex(({role}) => role === 'total' || role === 'subtotal');
   return amounts.flatMap((change, n) => {
-    const before = amounts.slice(Math.max(0, n - 3), n).filter(({role}) => role !== 'tax');
+    const before = amounts
+      .slice(Math.max(0, n - 3), n)
+      .filter(({role}) => ['tendered', 'payment', 'charge', 'total', 'plain'].includes(role));
     const tendered = before.findLast(({role}) => role === 'tendered') ?? before.at(-1);
-    if (!tendered || tendered.row === change.row || tendered.yen <= change.yen) {
+    const couldBeChange =
+      change.role === 'plain' && n > lastSum && !change.isBracketed && !taxes.includes(change.yen);
+    if (!tendered || tendered.yen <= change.yen || !(change.role === 'change' || couldBeChange)) {
       return [];
     }
-    const isTendered = tendered.role === 'tendered' || /現金/.test(tendered.label);
-    const couldBeTendered = isTendered || ['payment', 'plain'].includes(tendered.role);
-    const couldBeChange =
-      change.role === 'plain' &&
-      tendered === before.at(-1) &&
-      !change.isBracketed &&
-      !RATES.some(rate => isTaxWithin(change.yen, tendered.yen, rate)) &&
-      amounts.some(({yen, row}) => row < tendered.row && yen === tendered.yen - change.yen) &&
-      (isTendered || !amounts.slice(n).some(({role}) => role === 'total' || role === 'subtotal'));
-    return couldBeTendered && (change.role === 'change' || couldBeChange)
-      ? [tendered.yen - change.yen]
+    const paidYen = tendered.yen - change.yen;
+    const isLabelled =
+      change.role === 'change' &&
+      (tendered.role === 'tendered' || /現金|cash/i.test(tendered.label));
+    const standsAbove = amounts.some(
+      ({yen, row, role}) =>
+        yen === paidYen && row < tendered.row && (role !== 'plain' || tendered.role !== 'total'),
+    );
+    const isTax = !isLabelled && RATES.some(rate => isTaxWithin(change.yen, tendered.yen, rate));
+    return isLabelled || (standsAbove && (change.role === 'change' || !isTax))
+      ? [{tenderedYen: tendered.yen, paidYen}]
       : [];
   });
 }
@@ -62,14 +73,20 @@ type Taxed = {netYen: number; grossYen: number};
 export function netPlusTax(amounts: readonly Amount[]): Taxed[] {
   const taxes = valuesOf(amounts, 'tax');
   const perRate = valuesOf(amounts, 'beforeTax', 'taxable');
+  const subtotals = valuesOf(amounts, 'subtotal');
   const nets = new Set([
     ...perRate,
     ...pairSums(perRate),
-    ...valuesOf(amounts, 'subtotal', 'total'),
+    ...subtotals,
+    ...valuesOf(amounts, 'total'),
   ]);
+  // A subtotal can mix goods taxed on top with goods that include their tax, such as tobacco.
+  const isTaxOnAPart = (taxYen: number, netYen: number) =>
+    subtotals.includes(netYen) &&
+    perRate.some(part => part < netYen && RATES.some(rate => isTaxOn(taxYen, part, rate)));
   const sums = [...nets].flatMap(netYen =>
     [...taxes, ...pairSums(taxes)]
-      .filter(taxYen => couldBeTaxOn(taxYen, netYen))
+      .filter(taxYen => couldBeTaxOn(taxYen, netYen) || isTaxOnAPart(taxYen, netYen))
       .map(taxYen => ({netYen, taxYen, grossYen: netYen + taxYen})),
   );
   const printed = new Set(
@@ -81,16 +98,26 @@ export function netPlusTax(amounts: readonly Amount[]): Taxed[] {
   if (borneOut.length || amounts.some(({label}) => /内(消費)?税/.test(label))) {
     return borneOut;
   }
-  // The total itself is illegible. The largest exact fit is the whole, and any others its parts.
-  const exact = sums.filter(({netYen, taxYen}) =>
-    RATES.some(rate => isTaxOn(taxYen, netYen, rate) && !isTaxWithin(taxYen, netYen, rate)),
+  // The total itself is illegible, so add up what fits each rate exactly.
+  const exact = new Set(
+    RATES.flatMap(
+      rate =>
+        sortBy(sums, ({grossYen}) => grossYen).findLast(
+          ({netYen, taxYen}) =>
+            isTaxOn(taxYen, netYen, rate) &&
+            !isTaxWithin(taxYen, netYen, rate) &&
+            taxes.includes(taxYen),
+        ) ?? [],
+    ),
   );
-  return sortBy(exact, ({grossYen}) => grossYen).slice(-1);
+  const grossYen = sumBy(exact, sum => sum.grossYen);
+  return exact.size ? [{netYen: sumBy(exact, ({netYen}) => netYen), grossYen}] : [];
 }
 
-/** The 8% part and the 10% part together. */
-export function perRateSums(amounts: readonly Amount[]): number[] {
-  return pairSums(valuesOf(amounts, 'taxable'));
+/** What may be the 8% part and the 10% part. Tills print them in brackets. */
+export function perRateParts(amounts: readonly Amount[]): number[] {
+  const candidates = amounts.filter(({role, isBracketed}) => role === 'taxable' || isBracketed);
+  return valuesOf(candidates, 'taxable', 'plain').filter(Boolean);
 }
 
 export function subtotalLessDiscounts(amounts: readonly Amount[]): number[] {

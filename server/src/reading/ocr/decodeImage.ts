@@ -20,8 +20,12 @@ async function open(bytes: Buffer, isHeic: boolean): Promise<Sharp> {
  * Ticket stock is patterned in white on a colour. In the channel where that colour is brightest
  * the pattern all but vanishes, and the black print stays.
  */
-function toGrey(rgb: Uint8Array): Uint8Array {
-  const paper = [0, 1, 2].map(channel => shadeQuantile(rgb.subarray(channel), 0.6, 3 * 7));
+function toGrey(rgb: Uint8Array, width: number): Uint8Array {
+  // The middle column is the likeliest to show the paper rather than the table.
+  const middle = 3 * Math.floor(width / 2);
+  const paper = [0, 1, 2].map(channel =>
+    shadeQuantile(rgb.subarray(middle + channel), 0.6, 3 * width),
+  );
   const brightest = Math.max(...paper);
   const channel = brightest - Math.min(...paper) > TINT ? paper.indexOf(brightest) : 1;
   const grey = new Uint8Array(rgb.length / 3);
@@ -42,7 +46,7 @@ export async function decodeImage(bytes: Buffer, isHeic: boolean): Promise<Bitma
       .toColourspace('srgb')
       .raw()
       .toBuffer({resolveWithObject: true});
-    return {data: toGrey(data), width: info.width, height: info.height};
+    return {data: toGrey(data, info.width), width: info.width, height: info.height};
   } catch {
     throw damaged();
   }

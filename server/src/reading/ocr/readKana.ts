@@ -1,70 +1,45 @@
-import search from 'approx-string-match';
-import {pitchOf} from '../text/rows';
+import {pitchOf, WIDE_PITCH} from '../text/rows';
 import type {Line, Words} from '../text/textLayer';
-import type {Bitmap} from './bitmap';
+import {type Bitmap, withThickerInk} from './bitmap';
 import {lineImage} from './readLine';
 import type {Tesseract} from './tesseract';
+import {vote} from './vote';
 
-/** Tried in turn: for ordinary, half-width or tall, and double-width print, and then for logos. */
-const STRETCHES = [0.88, 1.5, 0.6, 1.1];
-const GOOD_ENOUGH = 0.82;
-/** Below this at every width tried so far, the line is a picture or a barcode. */
-const HOPELESS = 0.2;
-/** Common in names, and unknown to the first reading, which has put something else there. */
-const UNKNOWN_TO_FIRST = /[駅県営売塩渋沢浜円込団乗薬険広歳焼麺]/;
-const KANJI = /\p{sc=Han}/u;
+const CERTAIN = 0.92;
+const LEGIBLE = 0.6;
+const HOPELESS = 0.3;
 
-/** The first reading's kanji, where it has a different one between the same two neighbours. */
-function withFirstKanji(text: string, first: string): string {
-  const isSameSide = (a = '', b = '') => a === b || !(KANJI.test(a) || KANJI.test(b));
-  return text.replace(/\p{sc=Han}/gu, (kanji, at: number) => {
-    const rival = [...first].find(
-      (each, n) =>
-        KANJI.test(each) &&
-        !text.includes(each) &&
-        isSameSide(first[n - 1], text[at - 1]) &&
-        isSameSide(first[n + 1], text[at + 1]) &&
-        [-1, 1].some(side => text[at + side] && text[at + side] === first[n + side]),
-    );
-    return rival && !first.includes(kanji) && !UNKNOWN_TO_FIRST.test(kanji) ? rival : kanji;
-  });
+function isWhollyLatin(line: Line): boolean {
+  return /^[ -~]{3,}$/.test(line.text) && pitchOf(line) < 1;
 }
 
-function withFirstLatin(text: string, first: string): string {
-  return (first.match(/[A-Za-z\d]{3,}/g) ?? []).reduce((mended: string, word) => {
-    const match = search(mended, word, word.length >> 1).at(-1);
-    const read = match && mended.slice(match.start, match.end);
-    return read && read.replaceAll(' ', '') !== word ? mended.replace(read, word) : mended;
-  }, text);
-}
-
-/** Takes kana from Tesseract, and kanji and Latin letters from whichever reading is surer. */
-export function mergeReadings(first: Line, second: Words): Words {
-  const isLatin = /^[ -~]{3,}$/.test(first.text) && pitchOf(first) < 1;
-  const addsKana = second.confidence >= 0.75 && /[ぁ-ヿ]{2}/.test(second.text);
-  if (isLatin && !addsKana && first.confidence > second.confidence) {
-    return first;
-  }
-  if (second.confidence < 0.5 && first.confidence > 0.9 && pitchOf(first) < 0.62) {
-    return {...first, confidence: 0.75};
-  }
-  // Unsure of a voicing mark, Tesseract writes the kana once with each.
-  const text = second.text.replace(/[バ-ポ]{2}/g, pair =>
-    /^(.)\u3099\1\u309a$|^(.)\u309a\2\u3099$/.test(pair.normalize('NFD')) ? pair.charAt(0) : pair,
-  );
-  return first.confidence > Math.max(0.85, second.confidence + 0.08)
-    ? {...second, text: withFirstLatin(withFirstKanji(text, first.text), first.text)}
-    : {...second, text};
-}
-
+/** Reads a line with Tesseract in up to four ways, stopping as soon as the result is beyond doubt. */
 export async function readKana(tesseract: Tesseract, page: Bitmap, line: Line): Promise<Words> {
-  let best: Words = {text: '', confidence: 0};
-  for (const [tried, stretch] of STRETCHES.entries()) {
-    if (best.confidence >= GOOD_ENOUGH || (tried > 1 && best.confidence < HOPELESS)) {
-      break;
-    }
-    const read = await tesseract.recognise(lineImage(page, line.frame, stretch));
-    best = read.confidence > best.confidence ? read : best;
+  const asCut = (stretch: number) =>
+    tesseract.recognise(lineImage(page, line.frame, stretch), 'asCut');
+
+  let best = await asCut(1);
+  const addsKana = best.confidence >= 0.75 && /[ぁ-ヿ]{2}/.test(best.text);
+  if (isWhollyLatin(line) && !addsKana && line.confidence > best.confidence) {
+    return line;
   }
-  return mergeReadings(line, best);
+  let stretch = 1;
+  if (best.confidence < LEGIBLE) {
+    // It may be double-width print, or else half-width or double-height.
+    const other = line.text && pitchOf(line) > WIDE_PITCH ? 0.48 : 1.8;
+    const reshaped = await asCut(other);
+    if (reshaped.confidence > best.confidence + 0.1) {
+      [best, stretch] = [reshaped, other];
+    }
+  }
+  const tries = [best];
+  if (best.confidence < CERTAIN) {
+    const heavy = withThickerInk(lineImage(page, line.frame, stretch));
+    const second = await tesseract.recognise(heavy, 'refitted');
+    tries.push(second);
+    if (second.text !== best.text && tries.some(({confidence}) => confidence > HOPELESS)) {
+      tries.push(await asCut(0.85 * stretch), await asCut(1.18 * stretch));
+    }
+  }
+  return vote(tries, line);
 }

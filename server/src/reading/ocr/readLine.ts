@@ -1,13 +1,13 @@
 import {clamp} from '@choba/core/money';
 import type {Frame} from '../text/frames';
-import {pitchOf} from '../text/rows';
+import {pitchOf, WIDE_PITCH} from '../text/rows';
 import type {Words} from '../text/textLayer';
 import {type Bitmap, cut, withFullContrast, withThickerInk} from './bitmap';
+import {inTurn} from './inTurn';
 import {japaneseSpelling} from './japaneseSpelling';
 import {LINE_HEIGHT, type Paddle} from './paddle';
 
 const MAX_LINE_WIDTH = 2400;
-const WIDE_PITCH = 0.62;
 
 export function lineImage(page: Bitmap, frame: Frame, stretch = 1): Bitmap {
   const width = Math.round((LINE_HEIGHT * stretch * frame.width) / frame.height);
@@ -23,23 +23,29 @@ function digitCount({text}: Words): number {
   return text.replace(/\D/g, '').length;
 }
 
+type Framed = Words & {frame: Frame};
+
 /** Tills print the total at double width, which reads better when it is squeezed back. */
-export async function readLine(paddle: Paddle, page: Bitmap, frame: Frame): Promise<Words> {
-  const plain = await recognise(paddle, lineImage(page, frame));
-  if (frame.width > 10 * frame.height || pitchOf({...plain, frame}) < WIDE_PITCH) {
+async function squeezedIfWide(paddle: Paddle, page: Bitmap, plain: Framed): Promise<Framed> {
+  const {frame} = plain;
+  if (frame.width > 10 * frame.height || pitchOf(plain) < WIDE_PITCH) {
     return plain;
   }
-  const squeezed = await recognise(paddle, lineImage(page, frame, 0.6));
+  const squeezed = {frame, ...(await recognise(paddle, lineImage(page, frame, 0.6)))};
   const losesDigits = digitCount(plain) > 1 && digitCount(squeezed) < digitCount(plain);
   return squeezed.confidence > plain.confidence - 0.05 && !losesDigits ? squeezed : plain;
 }
 
+export async function readRow(paddle: Paddle, page: Bitmap, frames: Frame[]): Promise<Framed[]> {
+  const lines = await inTurn(frames, async frame => ({
+    frame,
+    ...(await recognise(paddle, lineImage(page, frame))),
+  }));
+  return lines.some(digitCount) ? inTurn(lines, line => squeezedIfWide(paddle, page, line)) : lines;
+}
+
 /** With more room at the ends, at the pitch that reads best, and in heavier ink. */
-export function readLineAgain(
-  paddle: Paddle,
-  page: Bitmap,
-  first: Words & {frame: Frame},
-): Promise<Words> {
+export function readLineAgain(paddle: Paddle, page: Bitmap, first: Framed): Promise<Words> {
   const roomy = {...first.frame, width: first.frame.width + first.frame.height};
   const stretch = clamp(0.48 / pitchOf(first), 0.7, 1.7);
   return recognise(paddle, withThickerInk(lineImage(page, roomy, stretch)));

@@ -7,11 +7,16 @@ import type {Bitmap} from './bitmap';
 
 /** Tesseract's Japanese model. It reads kana, but it is slow and it spoils digits. */
 export type Tesseract = {
-  recognise(line: Bitmap): Promise<Words>;
+  /** It takes the picture as one line as it is cut, or first fits a line of its own to the ink. */
+  recognise(line: Bitmap, framing: keyof typeof FRAMINGS): Promise<Words>;
   release(): Promise<void>;
 };
 
-const MARGIN = 12;
+const SIDE_MARGIN = 12;
+const FRAMINGS = {
+  asCut: {mode: PSM.RAW_LINE, margin: 4},
+  refitted: {mode: PSM.SINGLE_LINE, margin: 12},
+};
 
 export async function loadTesseract(): Promise<Tesseract> {
   const languagePackage = createRequire(import.meta.url).resolve('@tesseract.js-data/jpn');
@@ -22,12 +27,20 @@ export async function loadTesseract(): Promise<Tesseract> {
     // A failed job rejects its promise. With no handler it would also throw, uncaught.
     errorHandler: () => {},
   });
-  await worker.setParameters({tessedit_pageseg_mode: PSM.SINGLE_LINE, user_defined_dpi: '300'});
+  await worker.setParameters({user_defined_dpi: '300'});
 
   return {
-    async recognise({data: pixels, width, height}) {
+    async recognise({data: pixels, width, height}, framing) {
+      const {mode, margin} = FRAMINGS[framing];
+      await worker.setParameters({tessedit_pageseg_mode: mode});
       const image = await sharp(pixels, {raw: {width, height, channels: 1}})
-        .extend({top: MARGIN, bottom: MARGIN, left: MARGIN, right: MARGIN, background: 'white'})
+        .extend({
+          top: margin,
+          bottom: margin,
+          left: SIDE_MARGIN,
+          right: SIDE_MARGIN,
+          background: 'white',
+        })
         .toColourspace('b-w')
         .png({compressionLevel: 0})
         .toBuffer();

@@ -95,7 +95,6 @@ export const CHAINS = [
 /** Wording that only one chain's tills print, for when its logo is torn off or illegible. */
 export const HOUSE_STYLES: [name: string, ...allOf: RegExp[]][] = [
   ['セブン-イレブン', /買上明.{0,3}上|\d{3}-\d{3}-\d{3}-\d{4}/, /事業者登録番号|計\(税抜\d+%/],
-  ['FamilyMart', /[責青黄貴]No\.\d{3}$/m, /^\D{0,4}\d-\d{4}\D/m],
   ['STARBUCKS', /sbux\.jp|starbucks\.co\.jp/i],
   ['LAWSON', /lawson\.(co\.)?jp/i],
 ];

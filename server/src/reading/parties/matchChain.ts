@@ -1,6 +1,7 @@
 import {sortBy} from '@choba/core/lists';
+import {sumBy} from '@choba/core/money';
 import {searchKey} from '@choba/core/text';
-import search from 'approx-string-match';
+import search, {type Match} from 'approx-string-match';
 import {cellsOf} from '../text/rows';
 import {CHAINS, LANDLORDS} from './chains';
 
@@ -23,36 +24,38 @@ export function shapeOf(name: string): string {
 
 function allowedErrors(shape: string): number {
   const isKana = !/[a-z\p{sc=Han}]/u.test(shape);
-  return Math.max(
-    0,
-    Math.floor((shape.length - (isKana ? 1 : 2)) / (isKana ? 3 : 4)) - (shape.length === 4 ? 1 : 0),
-  );
+  return shape.length < 5 ? 0 : Math.floor((shape.length - (isKana ? 0 : 2)) / 4);
 }
 
 const KNOWN = [...CHAINS, ...LANDLORDS].flatMap(names =>
-  names.map(name => ({name, shape: shapeOf(name), isLandlord: LANDLORDS.includes(names)})),
+  names.map(name => {
+    const shape = shapeOf(name);
+    return {name, shape, maxErrors: allowedErrors(shape), isLandlord: LANDLORDS.includes(names)};
+  }),
 );
 
 /** A logo's emblem is read as up to this many stray characters. */
 const STRAY = 3;
 
+function standsAsAName(text: string, shape: string, {start, end, errors}: Match): boolean {
+  const rest = text.slice(end);
+  if (cellsOf(shape) - 2 * errors > (/[a-z]/.test(shape) ? 5 : 6)) {
+    return start <= STRAY && (!errors || rest.length <= STRAY || /[店社]$/.test(rest));
+  }
+  // A short name is also the start of other words: ライフ, ライフサポート.
+  const isAlone = start + rest.length <= (shape.length > 4 ? 1 : 0);
+  return isAlone || (shape.length > 2 && !start && !errors && rest.endsWith('店'));
+}
+
 /** The chain whose name a line begins with. `isExact` is for text that was not read off a picture. */
 export function matchChain(line: string, isExact: boolean): ChainMatch | null {
   const text = shapeOf(line);
-  const matches = KNOWN.flatMap(({name, shape, isLandlord}) => {
-    const [match] = search(text, shape, isExact ? 0 : allowedErrors(shape));
-    if (!match) {
-      return [];
-    }
-    const rest = text.slice(match.end);
-    // A short name is also the start of other words: ライフ, ライフサポート.
-    const isShort = cellsOf(shape) - 2 * match.errors <= (/[a-z]/.test(shape) ? 5 : 6);
-    const fits = isShort
-      ? match.start + rest.length <= (shape.length > 4 ? 1 : 0) ||
-        (!match.start && !match.errors && rest.endsWith('店'))
-      : match.start <= STRAY && (!match.errors || rest.length <= STRAY || /[店社]$/.test(rest));
-    const merit = cellsOf(shape) - 5 * match.errors;
-    return fits ? [{name, errors: match.errors, isLandlord, merit}] : [];
+  const matches = KNOWN.flatMap(({name, shape, maxErrors, isLandlord}) => {
+    const absent = sumBy(shape, letter => (text.includes(letter) ? 0 : 1));
+    const found = absent > maxErrors ? [] : search(text, shape, isExact ? 0 : maxErrors);
+    return found
+      .filter(match => standsAsAName(text, shape, match))
+      .map(({errors}) => ({name, errors, isLandlord, merit: cellsOf(shape) - 5 * errors}));
   });
   return sortBy(matches, ({merit}) => -merit)[0] ?? null;
 }

@@ -1,27 +1,31 @@
 import {sortBy} from '@choba/core/lists';
 import {amountsIn} from '../fields/amounts';
 import {PHONE} from '../fields/identifiers';
+import {pitchOf, WIDE_PITCH} from '../text/rows';
 import type {Line, Row} from '../text/textLayer';
-import {ADDRESS} from './names';
+import {ADDRESS, NOT_A_NAME, tidyName} from './names';
 
 /** A line that stands where an issuer's name may, and how much that place says for it. */
 export type NameLine = {line: Line; placeScore: number};
 
 const HEAD_ROWS = 8;
 const FOOT_ROWS = 4;
-const MAX_LINES = 14;
+const MAX_LINES = 10;
+const COMPANY_HINT = /[式限同]会|株|\(有|法人|交通局|鉄道|電鉄|^社/;
 
 function isContact(text = ''): boolean {
   return PHONE.test(text) || ADDRESS.test(text) || /登録番号|T\d{13}/.test(text);
 }
 
-function isWorthReading({text, frame}: Line): boolean {
-  const rest = text.replace(PHONE, '');
-  const isFigures =
-    /\d{4}|¥|\d:\d|番号/.test(rest) ||
-    (rest !== text && /^\P{L}*(TEL|FAX|電話)?\P{L}*$/iu.test(rest));
+function isWorthReading(line: Line): boolean {
+  const name = tidyName(line.text);
+  // A blank line, or a label with room to spare, may hold kana.
+  const isAllLabel =
+    !name && /\p{L}|\d/u.test(line.text) && (pitchOf(line) < WIDE_PITCH || /収|求/.test(line.text));
+  const isSomethingElse =
+    isAllLabel || /\d{4}|¥|\d:\d/.test(name) || NOT_A_NAME.test(name) || ADDRESS.test(name);
   return (
-    /会社/.test(text) || (frame.width > 1.2 * frame.height && !isFigures && !ADDRESS.test(rest))
+    COMPANY_HINT.test(line.text) || (line.frame.width > 1.2 * line.frame.height && !isSomethingElse)
   );
 }
 
@@ -38,13 +42,14 @@ export function nameLines(rows: readonly Row[]): NameLine[] {
     rows.flatMap(row => row.lines.map(({frame}) => frame.height)),
     height => height,
   );
-  const usualHeight = heights[heights.length >> 1] ?? 1;
+  const usualHeight = heights[Math.floor(heights.length / 2)] ?? 1;
+  const dateRow = texts.findIndex(text => /20\d\d ?[年/.-]/.test(text));
   const isInHead = (n: number) => n < Math.min(HEAD_ROWS, priced[0] ?? Infinity);
 
   const placed = rows.flatMap(({lines}, n) => {
     const isAmongItems = n >= (priced[0] ?? 0) - 1 && n <= (priced.at(-1) ?? -1) && !isInHead(n);
     const rowScore =
-      (isInHead(n) ? 2.5 - 0.25 * n : 0) +
+      (isInHead(n) ? (2.5 - 0.25 * n) / (dateRow > 2 && n > dateRow ? 2 : 1) : 0) +
       (!isAmongItems && n >= rows.length - FOOT_ROWS && rows.length < 25 ? 0.5 : 0) +
       (isContact(texts[n]) || isContact(texts[n + 1])
         ? 1
@@ -56,7 +61,7 @@ export function nameLines(rows: readonly Row[]): NameLine[] {
         : 0);
     return lines.filter(isWorthReading).map(line => {
       const isLarge = isInHead(n) && line.frame.height > 1.35 * usualHeight;
-      const isCompany = /[式限同]会|株|\(有|法人|交通局|鉄道|電鉄|^社/.test(line.text);
+      const isCompany = COMPANY_HINT.test(line.text);
       return {line, placeScore: rowScore + (isLarge ? 1 : 0) + (isCompany ? 1.2 : 0)};
     });
   });

@@ -75,7 +75,7 @@ function asPrinted({line, placeScore}: NameLine, all: readonly NameLine[]): Cand
 function byHouseStyle(rows: Transcript): Candidate[] {
   const text = rows.join('\n').replaceAll(' ', '');
   return HOUSE_STYLES.filter(([, ...signs]) => signs.every(sign => sign.test(text))).map(
-    ([name]) => ({name, score: 7, sure: true, chain: name}),
+    ([name]) => ({name, score: 9, sure: true, chain: name}),
   );
 }
 

@@ -1,5 +1,6 @@
 import {MAX_NAME_LENGTH} from '@choba/core/documents/receiptReading';
 import {fitWords} from '@choba/core/validation';
+import {pitchOf, WIDE_PITCH} from '../text/rows';
 import type {Line, Row, TextLayer} from '../text/textLayer';
 import {nameLines} from './nameLines';
 import {couldBeName, HONORIFIC} from './names';
@@ -7,7 +8,7 @@ import {type PickedVendor, pickVendor} from './pickVendor';
 
 const ADDRESSEE_ROWS = 12;
 /** Kana is slow to read, so lines are read a few at a time until a name is sure. */
-const BATCH = 4;
+const BATCH = 3;
 
 /** The line that ends in 御中 or 様, or the one before an honorific that stands alone. */
 function addresseeLine(rows: readonly Row[]): Line | undefined {
@@ -26,9 +27,12 @@ function addresseeLine(rows: readonly Row[]): Line | undefined {
 async function readVendor(layer: TextLayer, addressee: Line | undefined): Promise<PickedVendor> {
   const texts = layer.rows.map(({text}) => text);
   const places = nameLines(layer.rows).filter(({line}) => line !== addressee);
-  let vendor = pickVendor(places.slice(0, BATCH), texts);
+  const complete = places.filter(
+    ({line}) => pitchOf(line) < WIDE_PITCH || /^[ -~]+$/.test(line.text),
+  );
+  let vendor = pickVendor(complete, texts);
   if (vendor.chain && vendor.sure) {
-    // The lines still lack their kana, so they are not fit to offer.
+    // The other lines still lack their kana, so they are not fit to offer.
     return {...vendor, candidates: [vendor.chain]};
   }
   const read: Line[] = [];

@@ -10,36 +10,48 @@ type Piece = {text: string; frame: Frame};
 const MAX_CHARACTERS = 20_000;
 /** PDFium gives whole numbers for positions, so they are asked for in tenths of a point. */
 const UNITS_PER_POINT = 10;
+/** A line's height with the room around it, as the detector frames print in a picture. */
+const LINE_EMS = 1.6;
 const RENDERED_PIXELS = 4_000_000;
 const MAX_RENDERED_SIDE = 10_000;
 /** FPDFBitmap_Gray and FPDF_ANNOT. */
 const GREY = 1;
 const WITH_ANNOTATIONS = 1;
 
-function charactersOn(pdfium: Pdfium, page: number): Piece[] {
+/** Gives a function that frames a character as the page shows it, turned and cropped. */
+function characterFramer(pdfium: Pdfium, page: number, textPage: number): (index: number) => Frame {
   const {getValue, wasmExports} = pdfium.pdfium;
-  const textPage = pdfium.FPDFText_LoadPage(page);
-  const width = Math.round(pdfium.FPDF_GetPageWidthF(page) * UNITS_PER_POINT);
-  const height = Math.round(pdfium.FPDF_GetPageHeightF(page) * UNITS_PER_POINT);
-  const box = wasmExports.malloc(16);
-  const point = wasmExports.malloc(8);
-  const shown = (corner: number) => {
-    const [x, y] = [getValue(corner, 'float'), getValue(corner + 4, 'float')];
-    pdfium.FPDF_PageToDevice(page, 0, 0, width, height, 0, x, y, point, point + 4);
-    return {
-      x: getValue(point, 'i32'),
-      y: getValue(point + 4, 'i32'),
-      width: 1,
-      height: 1,
-      angle: 0,
-    };
+  const pageWidth = Math.round(pdfium.FPDF_GetPageWidthF(page) * UNITS_PER_POINT);
+  const pageHeight = Math.round(pdfium.FPDF_GetPageHeightF(page) * UNITS_PER_POINT);
+  const [out, point] = [wasmExports.malloc(24), wasmExports.malloc(8)];
+  const float = (n: number) => getValue(out + 4 * n, 'float');
+  function shown(x: number, y: number) {
+    pdfium.FPDF_PageToDevice(page, 0, 0, pageWidth, pageHeight, 0, x, y, point, point + 4);
+    return {x: getValue(point, 'i32'), y: getValue(point + 4, 'i32')};
+  }
+  return index => {
+    pdfium.FPDFText_GetLooseCharBox(textPage, index, out);
+    const [from, to] = [shown(float(0), float(1)).x, shown(float(2), float(3)).x];
+    // That box is as tall as the font's tallest glyph, three lines in Noto, so go by the font size.
+    pdfium.FPDFText_GetMatrix(textPage, index, out);
+    const points = pdfium.FPDFText_GetFontSize(textPage, index) * Math.hypot(float(2), float(3));
+    const em = Math.max(1, Math.abs(points) * UNITS_PER_POINT);
+    pdfium.FPDFText_GetCharOrigin(textPage, index, out, out + 8);
+    const baseline = shown(getValue(out, 'double'), getValue(out + 8, 'double')).y;
+    const width = Math.max(1, Math.abs(to - from));
+    return {x: (from + to) / 2, y: baseline - 0.38 * em, width, height: LINE_EMS * em, angle: 0};
   };
+}
+
+function charactersOn(pdfium: Pdfium, page: number): Piece[] {
+  const textPage = pdfium.FPDFText_LoadPage(page);
+  const frameOf = characterFramer(pdfium, page, textPage);
   const characters: Piece[] = [];
   const count = Math.min(MAX_CHARACTERS, pdfium.FPDFText_CountChars(textPage));
   for (let index = 0; index < count; index++) {
     const text = String.fromCodePoint(pdfium.FPDFText_GetUnicode(textPage, index));
-    if (text.trim() && pdfium.FPDFText_GetLooseCharBox(textPage, index, box)) {
-      characters.push({text, frame: around([shown(box), shown(box + 8)], 0)});
+    if (text.trim()) {
+      characters.push({text, frame: frameOf(index)});
     }
   }
   pdfium.FPDFText_ClosePage(textPage);
@@ -51,9 +63,9 @@ function joinRuns(pieces: Piece[]): Piece[] {
   const runs: Piece[] = [];
   for (const {text, frame} of pieces) {
     const run = runs.at(-1);
-    const gap = run ? (leftOf(frame) - rightOf(run.frame)) / frame.height : Infinity;
-    if (run && gap > -0.3 && gap < 0.8 && Math.abs(frame.y - run.frame.y) < frame.height / 3) {
-      run.text += gap > 0.12 ? ` ${text}` : text;
+    const gap = run ? (leftOf(frame) - rightOf(run.frame)) / (frame.height / LINE_EMS) : Infinity;
+    if (run && gap > -0.6 && gap < 1.2 && Math.abs(frame.y - run.frame.y) < frame.height / 4) {
+      run.text += gap > 0.18 ? ` ${text}` : text;
       run.frame = around([run.frame, frame], 0);
     } else {
       runs.push({text, frame});

@@ -1,0 +1,35 @@
+import {expect, test} from 'vitest';
+import {pickRates} from './rates';
+
+function pick(text, total) {
+  const {rates, ...rest} = pickRates([text.replaceAll('|', '\t').split(' / ')], total);
+  return {...rest, parts: Object.fromEntries(rates.map(each => [each.taxRate, each.amountYen]))};
+}
+
+test.each([
+  ['parts with tax', '(10%対象|¥515) / (8%対象|¥329)', 844, {10: 515, 8: 329}],
+  ['parts before tax', '小計(税抜8%)|¥138 / 小計(税抜10%)|¥236', 408, {10: 259, 8: 149}],
+  ['one illegible rate', '(10%対象|¥515) / (B%対象|¥329)', 844, {10: 515, 8: 329}],
+  ['a footnote', '(10%対象|¥1,100) / ※は軽減税率8%対象商品です', 1100, {10: 1100}],
+  ['an unused rate', '10%対象|¥0 / 8%対象|¥540', 540, {8: 540}],
+  ['a discount', '割引 10%|-60 / 8%対象|¥540', 540, {8: 540}],
+  ['a misread percent sign', '¥2,070(消費税等込み)|税106', 2070, {10: 2070}],
+  ['a lost percent sign', '内税|10|¥130', 1430, {10: 1430}],
+])('%s', (_, text, total, parts) => {
+  expect(pick(text, total)).toEqual({parts, sure: true, taxRate: expect.any(Number)});
+});
+
+test('the main rate is the one on more of the total', () => {
+  expect(pick('(10%対象|¥3) / (8%対象|¥748)', 751).taxRate).toBe(8);
+});
+
+test('a rate that only the tax implies is suggested, and left in doubt', () => {
+  expect(pick('合計|¥1,080 / 内消費税|¥80', 1080)).toEqual({taxRate: 8, parts: {}, sure: false});
+});
+
+test('parts that do not make up the total are not guessed', () => {
+  expect(pick('(10%対象|¥515) / (8%対象|¥829)', 844)).toMatchObject({
+    parts: {10: null, 8: null},
+    sure: false,
+  });
+});

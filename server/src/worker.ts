@@ -1,3 +1,4 @@
+import {Refusal} from '@choba/core/refusal';
 import {parseCrontab, run, type Runner, type TaskList} from 'graphile-worker';
 import {FEATURES} from './features';
 import type {Services} from './services';
@@ -12,6 +13,10 @@ export function taskList(services: Services): TaskList {
       name,
       (payload: unknown) =>
         task(services, payload as never).catch((err: unknown) => {
+          // The account was deleted while the job waited or ran.
+          if (err instanceof Refusal && err.code === 'signedOut') {
+            return;
+          }
           services.log.error({err, task: name}, 'job failed');
           throw err;
         }),

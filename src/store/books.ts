@@ -16,19 +16,18 @@ import {
 import type {RootState} from './store';
 
 /** Each year is totalled apart, and again only when one of its own entries changes. */
-const selectTotals = derive(
-  TAX_YEARS.map(year =>
-    derive(
-      [
-        derive([selectAll.entries], all => all.filter(entry => entry.taxYear === year), sameItems),
-        selectChart,
-        (state: RootState) => cutDateOf(selectById.consumptionReturns(state).get(yearId(year))),
-      ],
-      totalEntries,
-    ),
-  ),
-  (...totals) => totals,
-);
+function totalsSelector(year: number) {
+  const entries = derive(
+    [selectAll.entries],
+    all => all.filter(entry => entry.taxYear === year),
+    sameItems,
+  );
+  const cutDate = (state: RootState) =>
+    cutDateOf(selectById.consumptionReturns(state).get(yearId(year)));
+  return derive([entries, selectChart, cutDate], totalEntries);
+}
+
+const selectTotals = derive(TAX_YEARS.map(totalsSelector), (...totals) => totals);
 
 export const selectBooks = derive(
   [selectChart, selectAll.assets, selectAll.profiles, selectAll.yearEnds, selectTotals],

@@ -91,3 +91,7 @@ export function useRecord<C extends Collection>(
 export function useUnsent(collection: Collection, id: string): Pending | undefined {
   return useAppSelector(state => selectUnsent(state).get(refKey({collection, id})));
 }
+
+export function useEmail(): string {
+  return useAppSelector(({session}) => (session.phase === 'signedIn' ? session.email : ''));
+}

@@ -23,7 +23,7 @@ export function sameItems(a: readonly unknown[], b: readonly unknown[]): boolean
 export const derive = <const Inputs extends readonly Selector<unknown>[], Result>(
   inputs: Inputs,
   combine: (...values: {[N in keyof Inputs]: ReturnType<Inputs[N]>}) => Result,
-  isSame?: (a: Result, b: Result) => boolean,
+  isSame?: (a: NoInfer<Result>, b: NoInfer<Result>) => boolean,
 ): Selector<Result> =>
   createSelector([...inputs] as Selector<unknown>[], combine as (...values: unknown[]) => Result, {
     memoize: lruMemoize,

@@ -29,6 +29,9 @@ export const signInSchema = z.object({email, code: mailedCode});
 export const refreshSchema = z.object({refreshToken: z.string().max(1000)});
 export const signOutSchema = z.object({everywhere: z.boolean().default(false)});
 
+export const deletionCodeSchema = codeRequestSchema.pick({language: true});
+export const deletionSchema = z.object({code: mailedCode});
+
 export const sessionSchema = z.object({
   user: z.object({id: z.uuid(), email: z.string()}),
   accessToken: z.string(),

@@ -1,3 +1,27 @@
+import {deletionCodeSchema, deletionSchema} from '@choba/core/api/auth';
+import {parse} from '@choba/core/validation';
+import {callerOf} from '../auth/caller';
+import {redeemCode, sendCode} from '../auth/codes';
 import type {Feature} from '../feature';
+import {deleteAccount, emailOf} from './deleteAccount';
 
-export const account: Feature = {};
+export const account: Feature = {
+  routes(router, services) {
+    router.post('/account/deletion-code', async (req, res) => {
+      const {language} = parse(deletionCodeSchema, req.body ?? {});
+      const email = await emailOf(services, callerOf(res).userId);
+      await sendCode(services, 'deleteAccount', email, language);
+      res.status(204).end();
+    });
+
+    router.delete('/account', async (req, res) => {
+      const {userId} = callerOf(res);
+      const {code} = parse(deletionSchema, req.body ?? {});
+      await redeemCode(services, 'deleteAccount', await emailOf(services, userId), code);
+      await deleteAccount(services, userId);
+      res.status(204).end();
+    });
+  },
+
+  tasks: {removeUserFiles: ({files}, {userId}: {userId: string}) => files.remove(userId)},
+};

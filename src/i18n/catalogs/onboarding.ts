@@ -18,8 +18,8 @@ export const onboardingWords = {
   recommended: text('おすすめ', 'Recommended'),
   mode: text('モード', 'Mode'),
   modeHelp: text(
-    'あとから設定で変更できます。記録は失われません。',
-    'You can change it later in Settings and lose nothing.',
+    'モードはいつでも変更できます。記録は失われません。',
+    'You can change mode at any time and lose nothing.',
   ),
   returnType: text('申告の種類', 'Return type'),
   blue: text('青色申告', 'Blue return'),

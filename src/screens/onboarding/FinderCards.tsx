@@ -1,10 +1,8 @@
-import {followFinder, MODE_HINTS, MODE_NAMES, recommendMode} from '@choba/core/modes';
-import {MODES} from '@choba/core/records/profile';
+import {followFinder, MODE_NAMES, recommendMode} from '@choba/core/modes';
 import {begunTaxYears} from '@choba/core/taxYears';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
-import {ChoiceList} from '../../components/form/ChoiceList';
 import {Segmented, YesNo} from '../../components/form/Segmented';
 import {TextField} from '../../components/form/TextField';
 import type {Draft} from '../../components/form/useDraft';
@@ -12,13 +10,8 @@ import {Notice} from '../../components/Notice';
 import {Txt} from '../../components/Txt';
 import {useText} from '../../i18n/useText';
 import {useToday} from '../../store/hooks';
+import {ModeField, ReturnTypeField} from './ModeFields';
 import {chosenReturnType, type FinderValues} from './useModeFinder';
-
-export const MODE_ICONS = {
-  business: 'storefront-outline',
-  sideJob: 'briefcase-plus-outline',
-  deductionsOnly: 'hand-heart-outline',
-} as const;
 
 type Props = {draft: Draft<FinderValues>; asksYear?: boolean};
 
@@ -68,36 +61,13 @@ function Recommendation({draft}: Props) {
   }
   const mode = draft.values.mode ?? recommended.mode;
   const returnType = chosenReturnType(draft.values);
-  const modes = MODES.map(value => ({
-    value,
-    label: say(MODE_NAMES[value]),
-    hint: say(MODE_HINTS[value]),
-    icon: MODE_ICONS[value],
-    badge: value === recommended.mode ? t('recommended') : undefined,
-  }));
   return (
     <Card title={t('recommendation', {mode: say(MODE_NAMES[recommended.mode])})}>
       <Txt>{say(recommended.reason)}</Txt>
-      <ChoiceList
-        {...draft.field('mode')}
-        value={mode}
-        label={t('mode')}
-        labelInside
-        help={t('modeHelp')}
-        options={modes}
-      />
+      <ModeField {...draft.field('mode')} value={mode} recommended={recommended.mode} />
       {mode === 'business' && (
         <>
-          <Segmented
-            {...draft.field('returnType')}
-            value={returnType}
-            label={t('returnType')}
-            help={t('blueHelp')}
-            options={[
-              {value: 'blue', label: t('blue')},
-              {value: 'white', label: t('white')},
-            ]}
-          />
+          <ReturnTypeField {...draft.field('returnType')} value={returnType} />
           {returnType === 'blue' && draft.values.answers.blueApprovalFiled === false && (
             <Notice tone="caution" message={t('blueNeedsApproval')} />
           )}

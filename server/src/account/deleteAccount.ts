@@ -1,0 +1,27 @@
+import {revokeAllConsents} from '../connections/grants';
+import {signedOut} from '../http/errors';
+import type {Services} from '../services';
+import {cancelJobsOf, enqueue} from '../support/jobs';
+import {withWrite} from '../sync/write';
+
+const FILE_SWEEP_DELAY_MS = 60_000;
+
+export async function emailOf({db}: Services, userId: string): Promise<string> {
+  const [user] = await db.rows<{email: string}>('SELECT email FROM users WHERE id = $1', [userId]);
+  if (!user) {
+    throw signedOut();
+  }
+  return user.email;
+}
+
+/** Erases every row and file. Signing up again makes a new id, so nothing can find its way back. */
+export async function deleteAccount(services: Services, userId: string): Promise<void> {
+  await revokeAllConsents(services, userId);
+  await withWrite(services, userId, async ({sql}) => {
+    await sql.rows('DELETE FROM users WHERE id = $1', [userId]);
+    // In case this process dies between the rows and the files.
+    await enqueue(sql, 'removeUserFiles', {userId}, {delayMs: FILE_SWEEP_DELAY_MS});
+  });
+  await services.files.remove(userId);
+  await cancelJobsOf(services.db, userId);
+}

@@ -61,7 +61,7 @@ function tallyItems(
 export function countedItems(
   items: readonly DeductionItem[],
   slips: readonly WithholdingSlip[],
-  filerName = '',
+  filerName: string,
 ): DeductionItem[] {
   return tallyItems(items, slips, filerName)
     .filter(({amountYen}) => amountYen > 0)
@@ -75,7 +75,7 @@ export function countedItems(
 /** Of one year's items, the bills that count toward the medical deduction. */
 export function countedMedicalBills(
   items: readonly DeductionItem[],
-  filerName = '',
+  filerName: string,
 ): DeductionItem[] {
   const bills = items.filter(item => item.kind === 'medical');
   return countedItems(bills, [], filerName);
@@ -96,7 +96,7 @@ const FOLDED = text(
 export function overlapNotes(
   items: readonly DeductionItem[],
   slips: readonly WithholdingSlip[],
-  filerName = '',
+  filerName: string,
 ): Map<string, Text> {
   const counted = countedSlips(slips);
   const notes = new Map(slips.filter(slip => !counted.includes(slip)).map(({id}) => [id, FOLDED]));

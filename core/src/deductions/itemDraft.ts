@@ -7,7 +7,7 @@ import {
   type Scheme,
   SOCIAL_INSURANCE_SCHEMES,
 } from '../records/deductionItem';
-import {SCHEME_NAMES} from './itemNames';
+import {KIND_NAMES, SCHEME_NAMES} from './itemNames';
 
 type Unsettled = 'id' | 'taxYear' | 'documentId';
 
@@ -56,6 +56,14 @@ export function draftOfItem(item: Partial<DeductionItem>): ItemDraft {
   };
 }
 
+/** A public scheme is its own payee. Mutual aid has no other, so its form asks for none. */
+function payeeOf({kind, payee}: Pick<ItemDraft, 'kind' | 'payee'>, scheme: Scheme | null): string {
+  if (scheme) {
+    return SCHEME_NAMES[scheme].ja;
+  }
+  return kind === 'mutualAid' ? KIND_NAMES[kind].ja : payee;
+}
+
 /** The draft with only its own kind's fields, for the record's schema to check. */
 export function itemOfDraft({date, ...draft}: ItemDraft): Omit<DeductionItem, Unsettled> {
   const {kind} = draft;
@@ -65,7 +73,7 @@ export function itemOfDraft({date, ...draft}: ItemDraft): Omit<DeductionItem, Un
   const scheme = schemesOf(kind).find(each => each === draft.scheme) ?? null;
   return {
     ...draft,
-    payee: scheme ? SCHEME_NAMES[scheme].ja : draft.payee,
+    payee: payeeOf(draft, scheme),
     scheme,
     amountYen: draft.amountYen ?? 0,
     reimbursedYen: isBill ? (draft.reimbursedYen ?? 0) : 0,

@@ -7,8 +7,8 @@ import type {WithholdingSlip} from '../records/slip';
 import {type Text, text} from '../text';
 import {overlapNotes} from './counted';
 import {type Earlier, earlierItems, earlierSlips} from './earlierRecords';
+import type {SlipOrItem} from './topics';
 
-type Proposed = DeductionItem | WithholdingSlip;
 type Records = {items: readonly DeductionItem[]; slips: readonly WithholdingSlip[]};
 
 export type Reviewed<R> = {
@@ -25,19 +25,19 @@ export type Review = {
   items: Reviewed<DeductionItem>[];
   slips: Reviewed<WithholdingSlip>[];
   /** Records that the user already has and that the proposals include, each with the reason. */
-  covered: {record: Proposed; note: Text}[];
+  covered: {record: SlipOrItem; note: Text}[];
 };
 
 const ALREADY_THERE = text('すでに登録されています', 'You already have this');
 
-function otherYear({taxYear}: Proposed): Text {
+function otherYear({taxYear}: SlipOrItem): Text {
   return text(
     `${taxYear}年分です。その年分を開いて、もう一度取り込んでください`,
     `This belongs to ${taxYear}. Open that year and import it again`,
   );
 }
 
-function revises(held: Proposed): Text {
+function revises(held: SlipOrItem): Text {
   const amount = formatYen('grossPayYen' in held ? held.grossPayYen : held.amountYen);
   return text(
     `登録済みの内容（${amount}）と金額が異なります。こちらが正しければ、選ぶと置き換えます`,
@@ -45,7 +45,7 @@ function revises(held: Proposed): Text {
   );
 }
 
-function verdict<R extends Proposed>(
+function verdict<R extends SlipOrItem>(
   record: R,
   taxYear: number,
   earlier: Earlier<R> | undefined,
@@ -63,7 +63,7 @@ function verdict<R extends Proposed>(
 }
 
 /** File by file, since one import can bring the same slip or notice in two formats. */
-function judge<R extends Proposed>(
+function judge<R extends SlipOrItem>(
   proposed: readonly R[],
   taxYear: number,
   held: R[],
@@ -100,7 +100,7 @@ export function reviewProposals(
     [...heldSlips, ...added(slips)],
     fullName,
   );
-  const markOverlap = <R extends Proposed>(row: Reviewed<R>): Reviewed<R> => {
+  const markOverlap = <R extends SlipOrItem>(row: Reviewed<R>): Reviewed<R> => {
     const note = row.recommended && after.get(row.record.id);
     return note ? {...row, standing: 'overlapping', note} : row;
   };
@@ -115,7 +115,7 @@ export function reviewProposals(
 }
 
 /** What confirming the ticked rows comes to: records to save, and ids to delete. */
-export function confirmedChanges<R extends Proposed>(
+export function confirmedChanges<R extends SlipOrItem>(
   ticked: readonly Reviewed<R>[],
   existing: readonly R[],
 ): {save: R[]; remove: string[]} {

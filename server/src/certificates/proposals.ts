@@ -61,16 +61,6 @@ export function proposeSlip(fields: Fields<'slips'>): WithholdingSlip {
   return checked(slipSchema, payer, {...fields, payer, importKey});
 }
 
-export function mergeProposals(parts: readonly Partial<Proposals>[]): Proposals {
-  const notes = parts.flatMap(part => part.notes ?? []);
-  return {
-    items: parts.flatMap(part => part.items ?? []),
-    slips: parts.flatMap(part => part.slips ?? []),
-    alternatives: parts.flatMap(part => part.alternatives ?? []),
-    notes: [...new Map(notes.map(note => [note.en, note])).values()],
-  };
-}
-
 export function hasRecords({items, slips}: Proposals): boolean {
   return items.length + slips.length > 0;
 }

@@ -1,7 +1,7 @@
 import {CERTIFICATE_MIME, type Proposals} from '@choba/core/api/certificates';
+import {mergeProposals} from '@choba/core/deductions/proposals';
 import Encoding from 'encoding-japanese';
 import {readTable, type TableLine} from '../imports/files/table';
-import {mergeProposals} from './proposals';
 import {notACertificate} from './refusals';
 import {firstSheet} from './tables/firstSheet';
 import {isMedicalCsvLine, readMedicalCsv} from './tables/medicalCsv';

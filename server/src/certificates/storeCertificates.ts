@@ -1,5 +1,6 @@
 import {createHash} from 'node:crypto';
 import type {Proposals} from '@choba/core/api/certificates';
+import {mergeProposals} from '@choba/core/deductions/proposals';
 import {PAPER_KINDS, topicOf} from '@choba/core/deductions/topics';
 import type {DeductionItem} from '@choba/core/records/deductionItem';
 import {type DocumentKind, newDocument} from '@choba/core/records/document';
@@ -7,7 +8,7 @@ import {storeDocument} from '../documents/addDocument';
 import type {Services} from '../services';
 import {currentState} from '../sync/changes';
 import {type Scope, withWrite} from '../sync/write';
-import {hasRecords, mergeProposals} from './proposals';
+import {hasRecords} from './proposals';
 import type {CertificateReading} from './readCertificate';
 
 export type ReadFile = CertificateReading & {fileName: string; bytes: Buffer};

@@ -1,9 +1,10 @@
 import {setImmediate as yieldToOthers} from 'node:timers/promises';
 import type {ConsentStart} from '@choba/core/api/consent';
 import type {PortalImport, PortalImportRequest} from '@choba/core/api/portal';
+import {fileNote, mergeProposals} from '@choba/core/deductions/proposals';
 import {Refusal} from '@choba/core/refusal';
 import {type Text, text} from '@choba/core/text';
-import {hasRecords, mergeProposals} from '../certificates/proposals';
+import {hasRecords} from '../certificates/proposals';
 import {readCertificate} from '../certificates/readCertificate';
 import {type ReadFile, storeCertificates} from '../certificates/storeCertificates';
 import {beginConsent, type ConsentFlow, finishConsent} from '../consent/consents';
@@ -50,8 +51,7 @@ async function readEach(
       if (!(error instanceof Refusal)) {
         throw error;
       }
-      const {ja, en} = error.reason;
-      notes.push(text(`${file.fileName}：${ja}`, `${file.fileName}: ${en}`));
+      notes.push(fileNote(file.fileName, error.reason));
     }
     await yieldToOthers();
   }

@@ -22,7 +22,7 @@ export function Fold({title, hint, wanted = false, children}: Props): ReactEleme
   }
   return (
     <View>
-      <Touchable aria-label={title} aria-expanded={open} onPress={() => setOpen(!open)}>
+      <Touchable aria-expanded={open} onPress={() => setOpen(!open)}>
         <Row
           strong
           title={title}

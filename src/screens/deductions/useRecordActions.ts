@@ -1,34 +1,28 @@
+import {collectionOf} from '@choba/core/deductions/topics';
 import type {Upload} from '@choba/core/records/document';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components/Confirm';
 import {toast} from '../../components/Toasts';
 import type {PickedFile} from '../../services/device';
+import type {Held} from '../../store/deductions';
 import {useWorkspace} from '../../store/hooks';
-import type {Local} from '../../store/replica/view';
 import type {Edit} from '../../store/sync/edits';
 
-export type Held = Local<'slips'> | Local<'deductionItems'>;
 export type Attached = {attachment: string | PickedFile | null};
 
 type RecordActions = {
-  /** Saves the record, its attachment and any further edits, all or none. */
-  save(
-    record: Held,
-    paper: Attached & {kind: Upload['kind']},
-    further?: readonly Edit[],
-  ): Promise<void>;
+  /** Saves the record and its attachment, both or neither. */
+  save(record: Held, paper: Attached & {kind: Upload['kind']}): Promise<void>;
   /** Asks first, and says whether the record went. */
   remove(record: Held): Promise<boolean>;
 };
-
-const collectionOf = (record: Held) => ('payer' in record ? 'slips' : 'deductionItems');
 
 export function useRecordActions(): RecordActions {
   const {t} = useTranslation('deductions');
   const workspace = useWorkspace();
   const confirm = useConfirm();
   return {
-    async save(record, {attachment, kind}, further = []) {
+    async save(record, {attachment, kind}) {
       const details = {kind, taxYear: record.taxYear, awaitingReview: false};
       const staged =
         attachment && typeof attachment !== 'string'
@@ -36,7 +30,7 @@ export function useRecordActions(): RecordActions {
           : [];
       const documentId = staged[0]?.record.id ?? attachment;
       const edit = {save: collectionOf(record), record: {...record, documentId}} as Edit;
-      await workspace.apply([...staged, edit, ...further]);
+      await workspace.apply([...staged, edit]);
       toast(t('saved'));
     },
     async remove(record) {

@@ -1,7 +1,9 @@
 import {KIND_NAMES, SCHEME_NAMES} from '@choba/core/deductions/itemNames';
 import {SLIP_BOXES, type SlipBox} from '@choba/core/deductions/slipBoxes';
+import {type Topic, topicOf} from '@choba/core/deductions/topics';
 import type {ItemKind, Scheme} from '@choba/core/records/deductionItem';
 import {expect} from '@playwright/test';
+import {cardWords} from '../../../src/i18n/catalogs/deductions/cards';
 import type {Phone} from './phone';
 
 // Steps for an app in English.
@@ -70,4 +72,37 @@ export async function fillItem(phone: Phone, item: TypedItem): Promise<void> {
       await phone.type(label, value);
     }
   }
+}
+
+/** From the Deductions tab. */
+export function openAddSheet(phone: Phone, topic: Topic): Promise<void> {
+  return phone.group(cardWords[topic].en).tap('Add');
+}
+
+/** From the Deductions tab, and back to it. */
+export async function addSlip(phone: Phone, slip: TypedSlip): Promise<void> {
+  await openAddSheet(phone, 'withholding');
+  await phone.tap('Type it in');
+  await fillSlip(phone, slip);
+  await phone.tap('Save');
+}
+
+/** From the Deductions tab, and back to it. */
+export async function addItem(phone: Phone, item: TypedItem): Promise<void> {
+  await openAddSheet(phone, topicOf(item.kind));
+  await phone.tap('Type it in');
+  await fillItem(phone, item);
+  await phone.tap('Save');
+}
+
+/** The sample employee's portal data and insurance payout, from Home or Deductions in five taps. */
+export async function importEmployeeFromPortal(phone: Phone): Promise<void> {
+  await phone.tap('Import from My Number portal');
+  await phone.tap('Continue to the portal');
+  await phone.consent('Agree');
+  await phone.group('荻窪中央病院').tap('Reimbursement');
+  await expect(phone.role('textbox', 'Reimbursed')).toBeFocused();
+  await phone.page.keyboard.insertText('200000');
+  await phone.tap('Save 9 items');
+  await phone.sees('Imported 9 items');
 }

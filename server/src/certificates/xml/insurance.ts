@@ -1,8 +1,9 @@
 import type {Proposals} from '@choba/core/api/certificates';
+import {mergeProposals} from '@choba/core/deductions/proposals';
 import {oldLongTermShare} from '@choba/core/deductions/slipOverlap';
 import type {PremiumKind} from '@choba/core/records/deductionItem';
 import {text} from '@choba/core/text';
-import {mergeProposals, proposeItem} from '../proposals';
+import {proposeItem} from '../proposals';
 import {numberAt, requiredYearAt, rowsAt, textAt, yearAt, yenAt} from './fields';
 import type {XmlElement} from './parseXml';
 

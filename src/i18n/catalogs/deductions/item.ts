@@ -6,6 +6,10 @@ export const itemWords = {
   datePaid: text('支払った日', 'Date paid'),
   dateOptional: text('1年分をまとめたときは空欄にします。', 'Leave it blank for a year’s total.'),
   saveAndGoOn: text('保存して次を入力', 'Save and add another'),
+  twinItem: text(
+    '同じ内容の明細がすでにあります。保存すると、両方を数えます。',
+    'You already have one just like this. If you save it, both count.',
+  ),
   countSeparately: text('別の支払いとして数える', 'Count it as a separate payment'),
   countSeparatelyHelp: text(
     'ほかの書類に含まれていないことが確かなときに選びます。',

@@ -14,6 +14,13 @@ export const slipWords = {
   addsUp: text('各欄の計算が合っています', 'The boxes add up'),
   doubtTitle: text('計算が合わない欄があります', 'The boxes don’t add up'),
   saveAsPrinted: text('このまま保存', 'Save anyway'),
+  twinTitle: text('同じ源泉徴収票ではありませんか？', 'Is this the same slip?'),
+  twinMessage: text(
+    '「{{payer}}」（{{grossPayYen, yen}}）が登録済みです。同じものを保存すると、給与を二重に数えます。',
+    'You already have “{{payer}}” for {{grossPayYen, yen}}. Saving it again would count that pay twice.',
+  ),
+  slipOfOtherYear: text('{{year}}年分と読み取りました。', 'This reads as a slip for {{year}}.'),
+  yearIs: text('{{year}}年分に直す', 'It’s {{year}}'),
   lookAgain: text('見直す', 'Look again'),
 
   lowerBoxes: text('記載があれば入力する欄', 'If your slip has them'),

@@ -1,4 +1,6 @@
+import {NEW_RECORD} from '@choba/core/api/sync';
 import {overlapNotes} from '@choba/core/deductions/counted';
+import {earlierItems} from '@choba/core/deductions/earlierRecords';
 import {itemOfDraft} from '@choba/core/deductions/itemDraft';
 import {KIND_NAMES} from '@choba/core/deductions/itemNames';
 import {deductionItemSchema, ITEM_KINDS} from '@choba/core/records/deductionItem';
@@ -34,14 +36,20 @@ function Overlap({draft}: ItemProps) {
   const say = useText();
   const {taxYear, fullName} = useProfile();
   const slips = useYearRecords('slips');
-  const {id, kind, countSeparately} = draft.values;
+  const {id, version, kind, countSeparately} = draft.values;
   const others = useYearRecords('deductionItems').filter(
     item => item.kind === kind && item.id !== id,
   );
   const typed = check(deductionItemSchema, {...itemOfDraft(draft.values), id, taxYear});
   const note = typed.ok && overlapNotes([...others, typed.value], slips, fullName).get(id);
+  const isRepeat =
+    typed.ok &&
+    !note &&
+    version === NEW_RECORD &&
+    earlierItems([typed.value], others, fullName)[0]?.standing === 'alreadyThere';
   return (
     <>
+      {isRepeat && <Notice tone="caution" message={t('twinItem')} />}
       {note && <Notice message={say(note)} />}
       {(note || countSeparately) && (
         <CheckField

@@ -10,18 +10,15 @@ import {parse} from '@choba/core/validation';
 import {type Draft, useDraft} from '../../../components/form/useDraft';
 import {useYearForDate} from '../../../hooks/useOpenYear';
 import type {Local} from '../../../store/replica/view';
-import type {Edit} from '../../../store/sync/edits';
 import {newRecord} from '../../../store/workspace';
 import {type Attached, useRecordActions} from '../useRecordActions';
 
 export type ItemValues = ItemDraft & Attached & {id: string; version: number};
 export type ItemProps = {draft: Draft<ItemValues>};
 
-/** `further` edits are saved with the item. */
 export function useItemDraft(
   start: Partial<Local<'deductionItems'>>,
   onSaved: (values: ItemValues) => void,
-  further?: readonly Edit[],
 ): Draft<ItemValues> {
   const {save} = useRecordActions();
   const yearForDate = useYearForDate();
@@ -33,7 +30,7 @@ export function useItemDraft(
     const date = typed[dateFieldOf(kind)];
     const taxYear = (!date && start.taxYear) || (await yearForDate(date, dateFieldOf(kind)));
     const item = parse(deductionItemSchema, {...typed, id, taxYear});
-    await save({...item, version}, {attachment, kind: PAPER_KINDS[topicOf(kind)]}, further);
+    await save({...item, version}, {attachment, kind: PAPER_KINDS[topicOf(kind)]});
     onSaved(values);
   });
 }

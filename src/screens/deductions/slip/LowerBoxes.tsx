@@ -1,6 +1,7 @@
 import {MARK_BOXES, SLIP_BOXES} from '@choba/core/deductions/slipBoxes';
 import {MAX_FORMER_JOBS, MAX_HOUSING_LOANS, SLIP_MARKS} from '@choba/core/records/slip';
 import {rulesFor} from '@choba/core/tax/income/rules/byYear';
+import {isTaxYear} from '@choba/core/taxYears';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AmountField} from '../../../components/form/AmountField';
@@ -109,6 +110,7 @@ function HousingBoxes({draft}: Props) {
 function Remarks({draft}: Props) {
   const {t} = useTranslation('deductions');
   const say = useText();
+  const {taxYear} = draft.values;
   return (
     <>
       <Txt tone="muted">{t('formerJobHelp')}</Txt>
@@ -131,7 +133,7 @@ function Remarks({draft}: Props) {
           </>
         )}
       </Repeated>
-      {rulesFor(draft.values.taxYear).fixedReduction && (
+      {isTaxYear(taxYear) && rulesFor(taxYear).fixedReduction && (
         <AmountBoxes draft={draft} names={FLAT_CUT} />
       )}
       <TextField {...draft.field('remarks')} label={t('remarks')} multiline />

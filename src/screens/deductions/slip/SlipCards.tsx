@@ -8,6 +8,7 @@ import {TextField} from '../../../components/form/TextField';
 import {Notice} from '../../../components/Notice';
 import {Txt} from '../../../components/Txt';
 import {useText} from '../../../i18n/useText';
+import {useProfile} from '../../../store/hooks';
 import {Unsure} from '../Unsure';
 import {AmountBoxes} from './AmountBoxes';
 import {LowerBoxes} from './LowerBoxes';
@@ -31,11 +32,19 @@ export function SlipCards({
 }): ReactElement {
   const {t} = useTranslation('deductions');
   const say = useText();
+  const open = useProfile().taxYear;
   const {values, doubts} = draft;
   const checkedInFull = values.employmentIncomeYen !== null && Boolean(values.deductionsTotalYen);
   return (
     <>
       <Card title={say(taxYearName(values.taxYear))}>
+        {values.taxYear !== open && (
+          <Notice
+            tone="caution"
+            message={t('slipOfOtherYear', {year: values.taxYear})}
+            action={{label: t('yearIs', {year: open}), onPress: () => draft.set('taxYear', open)}}
+          />
+        )}
         <Txt tone="muted">{t('slipHelp')}</Txt>
         <AmountBoxes draft={draft} names={MAIN} />
         <AmountBoxes draft={draft} names={SOCIAL_INSURANCE} />

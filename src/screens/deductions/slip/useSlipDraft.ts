@@ -1,3 +1,5 @@
+import {endOfMonth} from '@choba/core/dates';
+import {earlierSlips} from '@choba/core/deductions/earlierRecords';
 import {checkSlip, showsAdjustment, type SlipDoubt} from '@choba/core/deductions/slipCheck';
 import {slipSchema, type WithholdingSlip} from '@choba/core/records/slip';
 import {check, parse} from '@choba/core/validation';
@@ -5,11 +7,11 @@ import isEqual from 'fast-deep-equal';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../../components/Confirm';
 import {type Draft, useDraft} from '../../../components/form/useDraft';
+import {useYearForDate} from '../../../hooks/useOpenYear';
 import {useText} from '../../../i18n/useText';
 import {useAppNavigation} from '../../../navigation/routes';
-import {useProfile} from '../../../store/hooks';
+import {useProfile, useRecords} from '../../../store/hooks';
 import type {Local} from '../../../store/replica/view';
-import type {Edit} from '../../../store/sync/edits';
 import {newRecord} from '../../../store/workspace';
 import {type Attached, useRecordActions} from '../useRecordActions';
 
@@ -49,30 +51,54 @@ function doubtsAbout(values: SlipValues): SlipDoubt[] | null {
   return slip.ok ? checkSlip(slip.value) : null;
 }
 
-/** `further` edits are saved with the slip. */
-export function useSlipDraft(start: Partial<Local<'slips'>>, further?: readonly Edit[]): SlipDraft {
+/** Asks about whatever is odd in a slip, and says whether the user still wants it saved. */
+function useSecondLook(): (slip: WithholdingSlip) => Promise<boolean> {
   const {t} = useTranslation('deductions');
   const say = useText();
-  const navigation = useAppNavigation();
   const confirm = useConfirm();
+  const yearForDate = useYearForDate();
+  const held = useRecords('slips');
+  const ask = (title: string, message: string) =>
+    confirm({title, message, yes: t('saveAsPrinted'), no: t('lookAgain')});
+
+  return async slip => {
+    const [doubt] = checkSlip(slip);
+    if (doubt && !(await ask(t('doubtTitle'), say(doubt.message)))) {
+      return false;
+    }
+    if (held.some(({id}) => id === slip.id)) {
+      return true;
+    }
+    const sameYear = held.filter(({taxYear}) => taxYear === slip.taxYear);
+    const twin = earlierSlips([slip], sameYear)[0]?.record;
+    if (twin && !(await ask(t('twinTitle'), t('twinMessage', {replace: twin})))) {
+      return false;
+    }
+    return (await yearForDate(endOfMonth(slip.taxYear, 12), 'taxYear')) === slip.taxYear;
+  };
+}
+
+export function useSlipDraft(start: Partial<Local<'slips'>>): SlipDraft {
+  const navigation = useAppNavigation();
+  const secondLook = useSecondLook();
   const {save} = useRecordActions();
   const {taxYear} = useProfile();
-  const attachment = start.documentId ?? null;
+  const initial = {
+    ...BLANK,
+    ...newRecord(),
+    taxYear,
+    ...start,
+    attachment: start.documentId ?? null,
+  };
 
-  const draft = useDraft<SlipValues>(
-    {...BLANK, ...newRecord(), taxYear, ...start, attachment},
-    async values => {
-      const yearEndAdjusted = showsAdjustment(values) || values.yearEndAdjusted;
-      const slip = parse(slipSchema, {...values, yearEndAdjusted});
-      const [doubt] = checkSlip(slip);
-      const question = {title: t('doubtTitle'), yes: t('saveAsPrinted'), no: t('lookAgain')};
-      if (doubt && !(await confirm({...question, message: say(doubt.message)}))) {
-        return;
-      }
-      const paper = {attachment: values.attachment, kind: 'withholdingSlip'} as const;
-      await save({...slip, version: values.version}, paper, further);
+  const draft = useDraft<SlipValues>(initial, async values => {
+    const {version, attachment} = values;
+    const yearEndAdjusted = showsAdjustment(values) || values.yearEndAdjusted;
+    const slip = parse(slipSchema, {...values, yearEndAdjusted});
+    if (await secondLook(slip)) {
+      await save({...slip, version}, {attachment, kind: 'withholdingSlip'});
       navigation.goBack();
-    },
-  );
+    }
+  });
   return {...draft, doubts: doubtsAbout(draft.values)};
 }

@@ -1,0 +1,17 @@
+import type {Proposals} from '../api/certificates';
+import {type Text, text} from '../text';
+
+export function mergeProposals(parts: readonly Partial<Proposals>[]): Proposals {
+  const notes = parts.flatMap(part => part.notes ?? []);
+  return {
+    items: parts.flatMap(part => part.items ?? []),
+    slips: parts.flatMap(part => part.slips ?? []),
+    alternatives: parts.flatMap(part => part.alternatives ?? []),
+    notes: [...new Map(notes.map(note => [note.en, note])).values()],
+  };
+}
+
+/** Says which of several files could not be read, and why. */
+export function fileNote(fileName: string, {ja, en}: Text): Text {
+  return text(`${fileName}：${ja}`, `${fileName}: ${en}`);
+}

@@ -1,0 +1,57 @@
+import {checkSlip} from '@choba/core/deductions/slipCheck';
+import {collectionOf} from '@choba/core/deductions/topics';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Badge} from '../../../components/Badge';
+import {Failure} from '../../../components/Failure';
+import {SwipeRow} from '../../../components/SwipeRow';
+import {SyncBadge} from '../../../components/SyncBadge';
+import {useAction} from '../../../hooks/useAction';
+import {useAppNavigation} from '../../../navigation/routes';
+import {type Held, type Listed, selectOverlapNotes} from '../../../store/deductions';
+import {useAppSelector} from '../../../store/hooks';
+import {ScanDraftRow} from '../../scan/ScanDraftRow';
+import {RecordLine} from '../RecordLine';
+import {useRecordActions} from '../useRecordActions';
+
+/** One line of a card: a saved record, or a paper that waits to become one. */
+export function TopicLine({line}: {line: Listed}): ReactElement {
+  const navigation = useAppNavigation();
+  return 'fileName' in line ? (
+    <ScanDraftRow
+      document={line}
+      onPress={() => navigation.navigate('Paper', {documentId: line.id})}
+    />
+  ) : (
+    <HeldLine key={line.id} record={line} />
+  );
+}
+
+function HeldLine({record}: {record: Held}) {
+  const {t} = useTranslation('deductions');
+  const navigation = useAppNavigation();
+  const {id} = record;
+  const note = useAppSelector(state => selectOverlapNotes(state).get(id));
+  const {remove} = useRecordActions();
+  const removal = useAction(() => remove(record));
+  const isSlip = 'payer' in record;
+  const open = () => navigation.navigate(isSlip ? 'Slip' : 'DeductionItem', {id});
+  return (
+    <>
+      <SwipeRow
+        onPress={open}
+        actions={[
+          {label: t('edit'), icon: 'pencil', fill: 'blue', onPress: open},
+          {label: t('delete'), icon: 'delete', fill: 'redFill', onPress: removal.run},
+        ]}>
+        <RecordLine record={record} note={note}>
+          {isSlip && checkSlip(record).length > 0 && (
+            <Badge label={t('doubtBadge')} tone="caution" icon="alert-outline" />
+          )}
+          <SyncBadge collection={collectionOf(record)} id={id} />
+        </RecordLine>
+      </SwipeRow>
+      <Failure of={removal} />
+    </>
+  );
+}

@@ -23,12 +23,12 @@ export function sameItems(a: readonly unknown[], b: readonly unknown[]): boolean
 export const derive = <const Inputs extends readonly Selector<unknown>[], Result>(
   inputs: Inputs,
   combine: (...values: {[N in keyof Inputs]: ReturnType<Inputs[N]>}) => Result,
-  isSame?: (a: NoInfer<Result>, b: NoInfer<Result>) => boolean,
+  isSame?: (a: never, b: never) => boolean,
 ): Selector<Result> =>
   createSelector([...inputs] as Selector<unknown>[], combine as (...values: unknown[]) => Result, {
     memoize: lruMemoize,
     argsMemoize: lruMemoize,
-    memoizeOptions: {resultEqualityCheck: isSame},
+    memoizeOptions: {resultEqualityCheck: isSame as (a: Result, b: Result) => boolean},
     devModeChecks: {identityFunctionCheck: 'never'},
   }) as Selector<Result>;
 

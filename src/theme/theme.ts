@@ -73,10 +73,9 @@ function elementsTheme(mode: 'light' | 'dark', colors: Palette) {
         renderErrorMessage: false,
       },
       ListItem: {
-        pad: 0,
+        pad: 10,
         containerStyle: {
           backgroundColor: 'transparent',
-          gap: 10,
           minHeight: TOUCH_TARGET,
           paddingHorizontal: 0,
           paddingVertical: 8,

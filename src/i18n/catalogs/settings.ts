@@ -11,7 +11,7 @@ export const settingsWords = {
   unsent: text('未送信 {{n, digits}}件', '{{n, digits}} not sent yet'),
   export: text('データを書き出す', 'Export data'),
   exportHint: text(
-    '帳簿、控除、書類、提出した申告書を1つのZIPに',
+    '帳簿・控除・書類・申告書をZIPにまとめます',
     'Books, deductions, documents and filed returns in one ZIP',
   ),
   exporting: text('書き出しています…', 'Exporting…'),
@@ -23,6 +23,10 @@ export const settingsWords = {
   light: text('ライト', 'Light'),
   dark: text('ダーク', 'Dark'),
   about: text('このアプリについて', 'About'),
+  credits: text(
+    '様式・税務署の一覧は国税庁の公開資料をもとに作成しています。国税庁が内容を保証するものではありません。フォントは Noto Sans JP（SIL OFL）、アイコンは Material Design Icons です。',
+    'Forms and the list of tax offices are based on what the National Tax Agency publishes; the agency does not vouch for them. The font is Noto Sans JP (SIL OFL) and the icons are Material Design Icons.',
+  ),
   version: text('バージョン', 'Version'),
   account: text('アカウント', 'Account'),
   signOutHint: text(

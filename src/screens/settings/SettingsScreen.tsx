@@ -166,6 +166,9 @@ function AboutCard() {
           onPress={() => navigation.navigate('Server')}
         />
       </Rows>
+      <Txt kind="caption" tone="muted">
+        {t('credits')}
+      </Txt>
     </Card>
   );
 }

@@ -1,4 +1,10 @@
 import type {IsoDate} from '@choba/core/dates';
+import {
+  LAST_YEAR_WITH_HOUSEHOLDER,
+  type RefundAccount as TypedAccount,
+} from '@choba/core/return/inputs/filer';
+import {FILER_ID} from '@choba/core/return/myNumber';
+import type {WorkedReturn} from '@choba/core/return/worked';
 
 /** Wrapped, so that it cannot be printed by mistake: only e-Tax data carries the digits. */
 export type MyNumber = {digits: string};
@@ -43,7 +49,68 @@ export type Taxpayer = {
   occupation: string;
   /** 屋号 */
   tradeName: string;
+  /** 事業所所在地. Empty for someone who works from home. */
+  businessAddress: string;
   /** 世帯主, and what the taxpayer is to them. */
   householder: {name: string; relation: string} | null;
   refundAccount: RefundAccount | null;
 };
+
+/** By each person's id. */
+export type MyNumbers = ReadonlyMap<string, MyNumber>;
+
+/** みずほ銀行 as みずほ and the code of 銀行. A name with no such ending stays whole. */
+function withoutEnding<Kind extends number>(
+  name: string,
+  endings: Record<Kind, string>,
+): [name: string, kind: Kind | null] {
+  const found = Object.entries<string>(endings).find(
+    ([, ending]) => name !== ending && name.endsWith(ending),
+  );
+  return found ? [name.slice(0, -found[1].length), Number(found[0]) as Kind] : [name, null];
+}
+
+function refundAccountOf(account: TypedAccount): RefundAccount {
+  switch (account.kind) {
+    case 'bank': {
+      const [bank, bankKind] = withoutEnding(account.bankName, BANK_KINDS);
+      const [branch, branchKind] = withoutEnding(account.branchName, BRANCH_KINDS);
+      const depositKind = ({ordinary: 1, current: 2, savings: 6} as const)[account.accountType];
+      return {to: 'bank', bank, bankKind, branch, branchKind, depositKind, number: account.number};
+    }
+    case 'postBank':
+      return {to: 'postBank', symbol: account.symbol, number: account.number};
+    case 'registered':
+      return {to: 'registered'};
+  }
+}
+
+/** The account is given only on a return whose `balanceYen` is a refund. */
+export function taxpayerOf(
+  {particulars, record, taxYear}: WorkedReturn,
+  myNumbers: MyNumbers,
+  balanceYen: number,
+): Taxpayer {
+  const {fullName, filer, taxOffice} = particulars;
+  const householder = filer?.householder
+    ? {name: filer.householder, relation: filer.relationToHouseholder}
+    : {name: fullName, relation: '本人'};
+  return {
+    name: fullName,
+    kana: filer?.kana ?? '',
+    birthDate: filer?.birthDate ?? null,
+    myNumber: myNumbers.get(FILER_ID) ?? null,
+    etaxId: filer?.eTaxId ?? '',
+    office: taxOffice,
+    postcode: filer?.postcode.replace(/^\d{3}/, '$&-') ?? '',
+    address: filer?.address ?? '',
+    newYearAddress: filer ? filer.newYearAddress || filer.address : '',
+    phone: filer?.phone ?? '',
+    occupation: filer?.occupation ?? '',
+    tradeName: filer?.tradeName ?? '',
+    businessAddress: filer?.businessAddress ?? '',
+    householder: taxYear <= LAST_YEAR_WITH_HOUSEHOLDER ? householder : null,
+    refundAccount:
+      balanceYen < 0 && record.refundAccount ? refundAccountOf(record.refundAccount) : null,
+  };
+}

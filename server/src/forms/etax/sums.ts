@@ -24,3 +24,8 @@ export function assertSums(elements: Elements, sums: readonly Sum[]): void {
     }
   }
 }
+
+/** 赤字のときは0 */
+export function notBelowZero(yen: number): number {
+  return Math.max(0, yen);
+}

@@ -102,7 +102,7 @@ export function digitCells(digits: string, cells: number): Part {
 
 /** Shows only that the number is held. No PDF prints a My Number. */
 export function maskedNumber(myNumber: MyNumber | null): Part {
-  return digitCells(myNumber ? '＊'.repeat(12) : '', 12);
+  return centred(myNumber && '＊＊＊＊ ＊＊＊＊ ＊＊＊＊', {size: 7});
 }
 
 /** A box that takes a ○. */

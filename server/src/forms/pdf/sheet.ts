@@ -14,7 +14,7 @@ export type Ink = keyof typeof INKS;
 export type TextStyle = {
   /** The largest size, in points. Text shrinks and wraps until it fits. */
   size?: number;
-  /** `spread` is 均等割付. */
+  /** `spread` is 均等割付, but centres a line in (brackets), such as a formula. */
   align?: 'left' | 'center' | 'right' | 'spread';
   valign?: 'top' | 'middle' | 'bottom';
   ink?: Ink;
@@ -61,7 +61,7 @@ export class Sheet {
     this.use(ink).fontSize(size);
     lines.forEach((line, n) => {
       const slack = w - widthOf(line) * size;
-      const gaps = align === 'spread' ? [...line].length - 1 : 0;
+      const gaps = align === 'spread' && !line.startsWith('(') ? [...line].length - 1 : 0;
       this.doc.text(
         line,
         gaps > 0 ? x : x + slack * SLACK_BEFORE[align],

@@ -1,0 +1,94 @@
+import type {Finding, Place} from '../place';
+import {atQuestion} from '../return/facts/figures';
+import {LAST_YEAR_WITH_HOUSEHOLDER} from '../return/inputs/filer';
+import type {WorkedReturn} from '../return/worked';
+import {text} from '../text';
+import {etaxSpelling, forbiddenCharacters, NO_SPELLING} from './characters';
+import type {TaxKind} from './printouts';
+
+type Named = readonly [words: string | undefined, fix: Place | undefined];
+
+const DETAILS: Place = {at: 'wizard', step: 'details'};
+
+/** The names and addresses of the filer and the family, which only the filer may respell. */
+function ownNames({particulars, taxYear}: WorkedReturn, tax: TaxKind): Named[] {
+  const {fullName, filer, family} = particulars;
+  const onBoth: Named[] = [
+    [fullName, {at: 'profile'}],
+    [filer?.address, DETAILS],
+    [filer?.tradeName, DETAILS],
+  ];
+  if (tax === 'consumptionTax') {
+    return onBoth;
+  }
+  const people = [family.spouse, ...family.relatives].flatMap((person): Named[] => {
+    if (person?.worker) {
+      return [[person.worker.name, {at: 'yearEnd', step: 'family'}]];
+    }
+    return person?.listed
+      ? [[person.name, atQuestion(person === family.spouse ? 'spouse' : 'dependants')]]
+      : [];
+  });
+  const householder = taxYear <= LAST_YEAR_WITH_HOUSEHOLDER ? filer?.householder : '';
+  return [
+    ...onBoth,
+    [filer?.newYearAddress, DETAILS],
+    [filer?.businessAddress, DETAILS],
+    [householder, DETAILS],
+    ...people,
+  ];
+}
+
+/** Payers, payees and the like, whose names may be spread over hundreds of records. */
+function otherNames({computed, items, books, particulars}: WorkedReturn): Named[] {
+  const {clients, suppliers, landlords, staff} = books;
+  const parties = particulars.attachedStatement ? [...clients, ...suppliers, ...landlords] : [];
+  return [
+    ...computed.tax.withheld.byPayer.map(({payer, gross}): Named => [payer, gross.origin]),
+    ...items.flatMap(({id, payee, patient}) =>
+      [payee, patient].map((name): Named => [name, {at: 'deductionItem', id}]),
+    ),
+    ...parties.map(({name}): Named => [name, {at: 'journal', filter: {counterparty: name}}]),
+    ...staff.map(({name}): Named => [name, {at: 'yearEnd'}]),
+  ];
+}
+
+/** Each name once, with its characters at fault. */
+function misspelt(names: readonly Named[]) {
+  return Array.from(new Map(names), ([words = '', fix]) => ({
+    words,
+    fix,
+    faults: forbiddenCharacters(words).join(''),
+  })).filter(({faults}) => faults);
+}
+
+/** Nothing is respelt unseen: the filer's own names block, and anyone else's is shown first. */
+export function spellingFindings(worked: WorkedReturn, tax: TaxKind): Finding[] {
+  const own = misspelt(ownNames(worked, tax));
+  const others = misspelt(tax === 'incomeTax' ? otherNames(worked) : []).filter(
+    other => !own.some(({words}) => words === other.words),
+  );
+  return [
+    ...own.map(({words, fix, faults}): Finding => {
+      const proposed = etaxSpelling(words);
+      const advice = proposed.includes(NO_SPELLING)
+        ? text('近い文字か、かなに書き換えてください', 'Use a similar character or kana instead')
+        : text(
+            `「${proposed}」などに書き換えてください`,
+            `Change it to “${proposed}” or another spelling`,
+          );
+      const message = text(
+        `「${words}」の「${faults}」はe-Taxで使えない文字です。${advice.ja}`,
+        `e-Tax cannot take “${faults}” in “${words}”. ${advice.en}`,
+      );
+      return {id: `etax:spelling:${words}`, severity: 'blocking', message, fix};
+    }),
+    ...others.map(({words, fix, faults}): Finding => {
+      const message = text(
+        `「${faults}」はe-Taxで使えないため、「${words}」は「${etaxSpelling(words)}」として送信します`,
+        `e-Tax cannot take “${faults}”, so “${words}” will be sent as “${etaxSpelling(words)}”`,
+      );
+      return {id: `etax:spelling:${words}`, severity: 'warning', message, fix};
+    }),
+  ];
+}

@@ -1,0 +1,56 @@
+import {CERTIFICATE_MIME} from '@choba/core/api/certificates';
+import type {Books} from '@choba/core/books/books';
+import {japanDate} from '@choba/core/dates';
+import type {PreparedReturn} from '@choba/core/return/prepare';
+import {type ConsumptionTax, prepareConsumptionTax} from '@choba/core/tax/consumption/prepare';
+import {loadBooks} from '../books/loadBooks';
+import {consumptionReturnStore} from '../consumptionTax/consumptionReturnStore';
+import {documentTable} from '../documents/documentTable';
+import {loadReturn} from '../returns/loadReturn';
+import {readMyNumbers} from '../returns/myNumbers';
+import type {Services} from '../services';
+import {storageKey} from '../support/fileStore';
+import type {Scope} from '../sync/write';
+import {attachableCertificates, type Certificate} from './etax/certificates';
+import type {MyNumbers} from './taxpayer';
+
+/** All that a year's forms are made from. Nothing after this touches the database. */
+export type FilingYear = {
+  books: Books;
+  prepared: PreparedReturn;
+  consumption: ConsumptionTax;
+  myNumbers: MyNumbers;
+  certificates: readonly Certificate[];
+};
+
+async function loadCertificates(
+  {files}: Services,
+  scope: Scope,
+  {items, slips, taxYear}: PreparedReturn,
+): Promise<Certificate[]> {
+  const ids = new Set([...items, ...slips].flatMap(({documentId}) => documentId ?? []));
+  const documents = await documentTable.read(scope, [...ids]);
+  const read = [];
+  for (const {id} of documents.filter(({mime}) => mime === CERTIFICATE_MIME)) {
+    read.push({documentId: id, bytes: await files.read(storageKey(scope.userId, id))});
+  }
+  return attachableCertificates(read, taxYear);
+}
+
+/** Call it in a snapshot or a write. It refuses a year that the user has not opened. */
+export async function loadFilingYear(
+  services: Services,
+  scope: Scope,
+  taxYear: number,
+): Promise<FilingYear> {
+  const books = await loadBooks(scope);
+  const prepared = await loadReturn(scope, taxYear, japanDate(services.now()), books);
+  const numbers = await readMyNumbers(scope, services.secrets);
+  return {
+    books,
+    prepared,
+    consumption: prepareConsumptionTax(books, await consumptionReturnStore.list(scope), taxYear),
+    myNumbers: new Map(Array.from(numbers, ([id, digits]) => [id, {digits}])),
+    certificates: await loadCertificates(services, scope, prepared),
+  };
+}

@@ -1,0 +1,51 @@
+import type {Printout, TaxKind} from '@choba/core/filing/printouts';
+import {consumptionBalanceYen} from '@choba/core/filing/taxFindings';
+import {consumptionForms} from './consumption/consumptionForms';
+import type {FilingYear} from './filingYear';
+import type {FilledForm} from './form';
+import {incomeTaxForms} from './income/incomeTaxForms';
+import type {BooksSource} from './source';
+import {statementForms} from './statements/statementForms';
+import {taxpayerOf} from './taxpayer';
+
+/** The printouts that are official forms. */
+export type FormPrintout = Exclude<Printout, 'journal' | 'generalLedger'>;
+
+export function taxOf(printout: Printout): TaxKind {
+  return printout === 'consumptionTax' ? printout : 'incomeTax';
+}
+
+/** To pay, or refunded if negative. */
+export function balanceOf({prepared, consumption}: FilingYear, tax: TaxKind): number {
+  return tax === 'incomeTax'
+    ? prepared.computed.tax.balance.amountYen
+    : consumptionBalanceYen(consumption);
+}
+
+export function sourceOf(year: FilingYear, tax: TaxKind): BooksSource {
+  const {prepared, books, myNumbers} = year;
+  const taxpayer = taxpayerOf(prepared, myNumbers, balanceOf(year, tax));
+  return {
+    taxYear: prepared.taxYear,
+    profile: prepared.profile,
+    taxpayer,
+    books,
+    closed: prepared.books,
+  };
+}
+
+export function fillForms(year: FilingYear, printout: FormPrintout): FilledForm[] {
+  const {prepared, myNumbers, certificates, consumption} = year;
+  const source = sourceOf(year, taxOf(printout));
+  switch (printout) {
+    case 'incomeTax': {
+      const attachedIds = new Set(certificates.map(({documentId}) => documentId));
+      return incomeTaxForms({...source, worked: prepared, myNumbers, attachedIds});
+    }
+    case 'blueStatement':
+    case 'whiteStatement':
+      return statementForms(source, prepared.computed);
+    case 'consumptionTax':
+      return consumptionForms(source, consumption);
+  }
+}

@@ -12,13 +12,18 @@ const oneAtATime = pLimit(1);
 
 let thread: Worker | undefined;
 
+/** On Node 20 a thread does not inherit the loader that runs TypeScript. */
+const THREAD_START = `
+  const {loader, entry} = require('node:worker_threads').workerData;
+  import(loader).then(tsx => tsx.register()).then(() => import(entry));`;
+
 function startThread(): Worker {
-  // On Node 20 a thread does not inherit the loader that runs TypeScript.
-  return new Worker(
-    `const {workerData} = require('node:worker_threads');
-     require('node:module').createRequire(workerData)('tsx/esm/api').tsImport(workerData, workerData);`,
-    {eval: true, execArgv: [], workerData: new URL('./checkThread.ts', import.meta.url).href},
-  ).on('error', () => (thread = undefined));
+  const workerData = {
+    loader: import.meta.resolve('tsx/esm/api'),
+    entry: new URL('./checkThread.ts', import.meta.url).href,
+  };
+  const started = new Worker(THREAD_START, {eval: true, execArgv: [], workerData});
+  return started.on('error', () => (thread = undefined));
 }
 
 /** A damaged PDF can keep PDFium busy for seconds, so it is opened off the main thread. */

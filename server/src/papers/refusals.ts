@@ -20,3 +20,13 @@ export function notReadFromPictures(): Refusal {
     ),
   );
 }
+
+export function notAnEmploymentSlip(): Refusal {
+  return refuseField(
+    'file',
+    text(
+      '給与所得の源泉徴収票として読み取れませんでした。手で入力するか、全体を正面から撮り直してください',
+      'This could not be read as a withholding slip for employment income. Type it in, or photograph all of it again from straight above',
+    ),
+  );
+}

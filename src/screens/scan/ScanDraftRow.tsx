@@ -1,5 +1,5 @@
 import {longDate} from '@choba/core/dateWords';
-import type {StoredDocument} from '@choba/core/records/document';
+import {isScanKind, type StoredDocument} from '@choba/core/records/document';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
@@ -16,9 +16,13 @@ import {useReading} from './useReading';
 
 type Props = {
   document: StoredDocument;
-  /** By default a tap opens the draft entry. A deduction paper leads elsewhere. */
+  /** By default a tap opens the draft. */
   onPress?(): void;
 };
+
+export function draftScreenOf({kind}: StoredDocument): 'ScanDraft' | 'Paper' {
+  return isScanKind(kind) ? 'ScanDraft' : 'Paper';
+}
 
 /** A waiting draft, which keeps itself up to date while the server reads it. */
 export function ScanDraftRow({document, onPress}: Props): ReactElement {
@@ -31,7 +35,9 @@ export function ScanDraftRow({document, onPress}: Props): ReactElement {
   const read = date ? say(longDate(date)) : t('noDate');
   return (
     <Touchable
-      onPress={() => (onPress ? onPress() : navigation.navigate('ScanDraft', {documentId: id}))}
+      onPress={() =>
+        onPress ? onPress() : navigation.navigate(draftScreenOf(document), {documentId: id})
+      }
       style={styles.row}>
       <Thumbnail documentId={id} size={48} />
       <View style={styles.words}>

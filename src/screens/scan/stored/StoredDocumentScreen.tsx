@@ -1,6 +1,5 @@
 import {type LinkingRecord, particularsOf} from '@choba/core/documents/particulars';
 import {formatYen} from '@choba/core/money';
-import {isScanKind} from '@choba/core/records/document';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -26,6 +25,7 @@ import {
   selectFiledDocuments,
 } from '../../../store/documents';
 import {useAppSelector, useWorkspace} from '../../../store/hooks';
+import {draftScreenOf} from '../ScanDraftRow';
 import {DocumentRow} from './DocumentRow';
 
 const formOf = (link: LinkingRecord) =>
@@ -52,10 +52,7 @@ function DocumentCards({filed}: {filed: FiledDocument}) {
   const {document, links} = filed;
   const isWaiting = useAppSelector(state => selectDrafts(state).some(({id}) => id === document.id));
 
-  const review = () =>
-    isScanKind(document.kind)
-      ? navigation.navigate('ScanDraft', {documentId: document.id})
-      : goTo({at: 'deductions'});
+  const review = () => navigation.navigate(draftScreenOf(document), {documentId: document.id});
   const remove = useAction(async () => {
     const message = t(links.length > 0 ? 'deleteLinked' : 'deleteUnlinked');
     if (await confirm({title: t('deleteTitle'), message, yes: t('delete'), danger: true})) {

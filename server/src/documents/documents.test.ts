@@ -1,0 +1,246 @@
+import {randomUUID} from 'node:crypto';
+import {once} from 'node:events';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {documentSchema} from '@choba/core/records/document';
+import sharp from 'sharp';
+import {describe, expect, test, vi} from 'vitest';
+import {PAPERS} from '../../../test/papers/receipts';
+import {accepted, type ApiUser} from '../../../test/support/apiUser';
+import {drawPdf, drawPhoto, stationeryReceipt} from '../../../test/support/drawPaper';
+import {anEntry, aProfile, credit, debit} from '../../../test/support/records';
+import {serverForFile} from '../../../test/support/serverForFile';
+import {startServerProcess} from '../../../test/support/serverProcess';
+import {resumeReadings} from './readingQueue';
+
+const server = await serverForFile();
+const {reader, services} = server;
+
+async function aFiler() {
+  const user = await server.signIn();
+  await user.save('profiles', aProfile());
+  return user;
+}
+
+const upload = (user: ApiUser, bytes: Buffer, changes = {}) =>
+  user.upload(
+    '/documents',
+    {id: randomUUID(), taxYear: 2026, kind: 'receipt', awaitingReview: true, ...changes},
+    bytes,
+  );
+const poll = (user: ApiUser, {id}: {id: string}) => accepted(user.http.get(`/documents/${id}`));
+const jobsLeft = () =>
+  services.db.rows(`SELECT FROM graphile_worker.jobs WHERE task_identifier = 'readDocument'`);
+
+async function scan(user: ApiUser, file: Promise<Buffer>, changes = {}) {
+  const added = await accepted(upload(user, await file, changes));
+  await server.runJobs();
+  return poll(user, added);
+}
+
+describe('reading', () => {
+  test('an upload answers at once, and its job leaves the reading on the document', async () => {
+    const user = await aFiler();
+    const added = await accepted(upload(user, await reader.photoOf()));
+    expect(added).toMatchObject({extractStatus: 'pending', extracted: null});
+    await server.runJobs();
+    expect(documentSchema.parse(await poll(user, added))).toMatchObject({
+      extractStatus: 'done',
+      extracted: {
+        vendor: 'あおぞら文具店',
+        date: '2026-03-05',
+        total: 1100,
+        taxRate: 10,
+        account: 'supplies',
+      },
+      awaitingReview: true,
+      vendor: 'あおぞら文具店',
+      date: '2026-03-05',
+      amountYen: 1100,
+    });
+  });
+
+  test('a repeated upload is read once, and an attachment never', async () => {
+    const user = await aFiler();
+    const script = vi.fn(async () => ({}));
+    const photo = reader.photoOf(script);
+    const first = await scan(user, photo);
+    expect(await scan(user, photo, {id: first.id})).toEqual(first);
+    const attached = await scan(user, photo, {awaitingReview: false});
+    expect(attached).toMatchObject({extracted: null, contentHash: first.contentHash});
+    expect(script).toHaveBeenCalledOnce();
+  });
+
+  test('a deduction paper gives an item that can be saved as it is', async () => {
+    const user = await aFiler();
+    const paper = await scan(user, PAPERS.hometown.draw(), {kind: 'donationCert'});
+    await user.save('deductionItems', paper.extracted.items[0]);
+    expect(await poll(user, paper)).toMatchObject({
+      awaitingReview: false,
+      vendor: '北海道美幌町',
+      amountYen: 30_000,
+    });
+  });
+
+  test.each([
+    ['a blank picture', {total: null, date: null}, /^No amount could be read/],
+    [
+      'a reader that breaks',
+      () => Promise.reject(new Error('¥1,100')),
+      /^This document could not be read$/,
+    ],
+  ])('%s gives failed, with the reason', async (_, script, reason) => {
+    expect(await scan(await aFiler(), reader.photoOf(script))).toMatchObject({
+      extractStatus: 'failed',
+      failure: {en: expect.stringMatching(reason)},
+      awaitingReview: true,
+    });
+  });
+
+  test("one user's batch does not keep another waiting", async () => {
+    const order: string[] = [];
+    for (const [name, papers] of [
+      ['batch', 3],
+      ['single', 1],
+    ] as const) {
+      const user = await aFiler();
+      const photo = await reader.photoOf(async () => ({total: order.push(name)}));
+      await Promise.all(Array.from({length: papers}, () => upload(user, photo)));
+    }
+    await server.runJobs();
+    expect(order).toEqual(['batch', 'single', 'batch', 'batch']);
+  });
+});
+
+describe('while it is being read', () => {
+  async function during(
+    meanwhile: (user: ApiUser, added: {id: string; version: number}) => Promise<unknown>,
+  ) {
+    const user = await aFiler();
+    const photo = await reader.photoOf(() => meanwhile(user, added).then(() => ({})));
+    const added: {id: string; version: number} = await accepted(upload(user, photo));
+    await server.runJobs();
+    expect(await jobsLeft()).toEqual([]);
+    return services.db.rows('SELECT * FROM documents WHERE id = $1', [added.id]);
+  }
+
+  test('a deleted document stays deleted', async () => {
+    expect(await during((user, added) => user.remove('documents', added))).toEqual([]);
+  });
+
+  test('so does a deleted account', async () => {
+    const erase = 'DELETE FROM users WHERE id = (SELECT user_id FROM documents WHERE id = $1)';
+    expect(await during((_, {id}) => services.db.rows(erase, [id]))).toEqual([]);
+  });
+
+  test('what the user types in stands', async () => {
+    const typed = {counterparty: '手入力', date: '2026-04-01'};
+    expect(
+      await during((user, {id}) => user.save('entries', anEntry({...typed, documentId: id}))),
+    ).toMatchObject([
+      {extract_status: 'done', awaiting_review: false, vendor: '手入力', date: '2026-04-01'},
+    ]);
+  });
+});
+
+describe('confirming', () => {
+  test('a draft does not come back when its entry is deleted', async () => {
+    const user = await aFiler();
+    const draft = await scan(user, reader.photoOf());
+    await user.remove('entries', await user.save('entries', anEntry({documentId: draft.id})));
+    expect(await poll(user, draft)).toMatchObject({awaitingReview: false});
+  });
+
+  test('deleting the document unlinks its entry', async () => {
+    const user = await aFiler();
+    const draft = await scan(user, reader.photoOf());
+    await user.save('entries', anEntry({documentId: draft.id}));
+    await user.remove('documents', await poll(user, draft));
+    expect(await user.list('entries')).toMatchObject([{documentId: null}]);
+  });
+
+  test("corrections are remembered by the vendor's numbers or printed name, for that user alone", async () => {
+    const user = await aFiler();
+    const {id} = await scan(user, reader.photoOf({vendor: 'あおそら文貝店'}));
+    const lines = [debit('books', 1100), credit('cash', 1100)];
+    await user.save('entries', anEntry({documentId: id, counterparty: '青空文具', lines}));
+
+    const suggested = async (who: ApiUser, script: object) => {
+      const {extracted} = await scan(
+        who,
+        reader.photoOf({vendor: 'ABC', unsure: ['vendor'], ...script}),
+      );
+      return [extracted.vendor, extracted.account, extracted.unsure];
+    };
+    const noNumbers = {phone: null, registrationNo: null};
+    for (const script of [
+      {phone: null},
+      {registrationNo: null},
+      {...noNumbers, vendor: 'あおそら 文貝店'},
+    ]) {
+      expect(await suggested(user, script)).toEqual(['青空文具', 'books', []]);
+    }
+    const unknown = ['ABC', 'supplies', ['vendor', 'account']];
+    expect(await suggested(user, noNumbers)).toEqual(unknown);
+    expect(await suggested(await aFiler(), {})).toEqual(unknown);
+  });
+});
+
+describe('a file that cannot be read is refused at upload', () => {
+  const paper = stationeryReceipt();
+  const half = (bytes: Buffer) => bytes.subarray(0, bytes.length / 2);
+  const vast = {create: {width: 9000, height: 6000, channels: 3, background: 'white'}} as const;
+  test.each([
+    ['a locked PDF', () => drawPdf(paper, {password: 'secret'}), /protected by a password/],
+    ['a long PDF', () => drawPdf(Array(11).fill(paper).join('\f')), /at most 10 pages/],
+    ['half a PDF', () => drawPdf(paper).then(half), /is damaged/],
+    ['half a photo', () => drawPhoto(paper).then(half), /is damaged/],
+    ['a vast picture', () => sharp(vast).jpeg().toBuffer(), /over 52 megapixels/],
+    ['text', async () => Buffer.from('領収書'), /Choose a JPEG, PNG, WebP, HEIC or PDF/],
+  ])('%s', async (_, make, reason) => {
+    const user = await aFiler();
+    const {status, data} = await upload(user, await make());
+    expect([status, JSON.stringify(data)]).toEqual([422, expect.stringMatching(reason)]);
+    expect(await user.list('documents')).toEqual([]);
+  });
+});
+
+describe('a worker that dies', () => {
+  test('three times over one file gives it up', async () => {
+    const user = await aFiler();
+    const added = await accepted(upload(user, await reader.photoOf()));
+    await services.db.rows('UPDATE documents SET readings_begun = 3 WHERE id = $1', [added.id]);
+    await server.runJobs();
+    expect(await poll(user, added)).toMatchObject({extractStatus: 'failed'});
+  });
+
+  test('in mid-reading leaves the document to the next sweep', {timeout: 120_000}, async () => {
+    const user = await aFiler();
+    const worker = await startServerProcess('worker', {
+      DATABASE_URL: server.databaseUrl,
+      FILES_DIR: server.filesDir,
+      PUBLIC_URL: server.url,
+      SMTP_URL: server.url.replace('http', 'smtp'),
+      MAIL_FROM: 'choba@example.com',
+      TOKEN_SECRET: randomUUID(),
+      DATA_SECRET: randomUUID(),
+    });
+    const sweep = async (document: {id: string}) => {
+      await resumeReadings(services);
+      await server.runJobs();
+      return (await poll(user, document)).extractStatus;
+    };
+    const added = await accepted(upload(user, await drawPhoto(stationeryReceipt())));
+    try {
+      const begun = 'SELECT FROM documents WHERE id = $1 AND readings_begun > 0';
+      while ((await services.db.rows(begun, [added.id])).length === 0) {
+        await sleep(10);
+      }
+      worker.kill('SIGSTOP');
+      expect(await sweep(added), 'a live worker keeps its document').toBe('pending');
+    } finally {
+      worker.kill('SIGKILL');
+      await once(worker, 'exit');
+    }
+    await expect.poll(() => sweep(added), {timeout: 10_000}).toBe('done');
+  });
+});

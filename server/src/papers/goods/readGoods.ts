@@ -1,0 +1,94 @@
+import type {Goods} from '@choba/core/documents/paperReading';
+import {shareFloor, sumBy} from '@choba/core/money';
+import {type Amount, amountsIn} from '../../reading/fields/amounts';
+import type {TextLayer} from '../../reading/text/textLayer';
+import {isExact} from '../fields';
+import {type Bought, boughtLines, priceOf} from './boughtLines';
+
+/** `sure` if the lines add up to the total, and no mark can have been missed. */
+export type Basket = {goods: Goods[]; sure: boolean};
+
+/** What the printed prices came to after any discount on the whole, and whether tax went on top. */
+type Pricing = {netYen: number; addsTax: boolean};
+
+/** セルフメディケーション税制, of which a picture's first reading keeps only the kanji. */
+const SCHEME = /セルフメディ|メディケーション|税制/;
+/** ※ and * come last, since they also just start a footnote. */
+const MARKS = [/[★☆◆◇●○◎■□▲△▼♦♥♪#+]|\(セ\)|\[セ\]/, /[*※]/];
+const REDUCED_RATE_MARK = /[*※]|軽(?!\p{L})/u;
+
+const isSum = ({role, label}: Amount) =>
+  (role === 'subtotal' || role === 'total') && /計|買|total/i.test(label);
+
+function markedLines(bought: readonly Bought[], legend: string, subtotal?: Amount): Bought[] {
+  const [named] = MARKS.flatMap(mark => mark.exec(legend) ?? []);
+  // A picture often loses the legend's own mark, and most tills use a star.
+  const bearing = bought.filter(({print}) =>
+    named ? print.includes(named) : legend && /[★☆]/.test(print),
+  );
+  if (bearing.length > 0 || !subtotal) {
+    return bearing;
+  }
+  // Instead of marking them, a till may list the qualifying lines together over their own subtotal.
+  const above = bought.filter(({row}) => row < subtotal.row);
+  return above.map((_, n) => above.slice(n)).find(run => priceOf(run) === subtotal.yen) ?? [];
+}
+
+/** Undefined if no reckoning leads from the prices to the total. */
+function pricingOf(sumYen: number, discountYen: number, totalYen: number): Pricing | undefined {
+  const isWithTax = (netYen: number) =>
+    totalYen >= shareFloor(netYen, 108, 100) - 1 && totalYen <= shareFloor(netYen, 110, 100) + 1;
+  const netYen = [sumYen - discountYen, sumYen].find(yen => yen === totalYen || isWithTax(yen));
+  return netYen ? {netYen, addsTax: netYen !== totalYen} : undefined;
+}
+
+function costed(bought: Bought[], marked: Bought[], {netYen, addsTax}: Pricing): Goods[] {
+  const percentOf = (line: Bought) => {
+    // Medicine is never at the reduced rate.
+    const isReduced = !marked.includes(line) && REDUCED_RATE_MARK.test(line.print);
+    return addsTax ? (isReduced ? 108 : 110) : 100;
+  };
+  const costOf = (lines: readonly Bought[]) =>
+    shareFloor(
+      sumBy(lines, line => line.priceYen * percentOf(line)),
+      netYen,
+      priceOf(bought) * 100,
+    );
+  // Rounding the running sum, marked lines first, keeps their total right to the yen.
+  const inTurn = [...new Set([...marked, ...bought])];
+  return bought
+    .map(line => {
+      const before = inTurn.slice(0, inTurn.indexOf(line));
+      const amountYen = costOf([...before, line]) - costOf(before);
+      return {name: line.name, amountYen, marked: marked.includes(line)};
+    })
+    .filter(({amountYen}) => amountYen > 0);
+}
+
+/** A till receipt's lines, each at what it really cost. The receipt's own legend names the mark. */
+export async function readGoods(layer: TextLayer, totalYen: number | null): Promise<Basket> {
+  const texts = layer.rows.map(({text}) => text);
+  const lastInRow = [...new Map(amountsIn(texts).map(amount => [amount.row, amount])).values()];
+  const subtotal = lastInRow.find(({row, isMarked}) => isMarked && SCHEME.test(texts[row]!));
+  const amounts = lastInRow.filter(amount => amount !== subtotal);
+  const end =
+    (amounts.find(isSum) ?? amounts.find(({yen}) => yen === totalYen))?.row ?? texts.length;
+  const bought = await boughtLines(
+    layer,
+    amounts.filter(({row}) => row < end),
+  );
+  const marked = markedLines(bought, texts.filter(words => SCHEME.test(words)).join(), subtotal);
+
+  const discounts = amounts.filter(({row, role}) => row > end && role === 'discount');
+  const pricing = pricingOf(
+    priceOf(bought),
+    sumBy(discounts, ({yen}) => yen),
+    totalYen ?? 0,
+  );
+  const guess = {netYen: priceOf(bought), addsTax: /外税|税抜/.test(texts.join())};
+  const goods = costed(bought, marked, pricing ?? guess);
+
+  const claimYen = sumBy(goods, line => (line.marked ? line.amountYen : 0));
+  const isComplete = subtotal ? [priceOf(marked), claimYen].includes(subtotal.yen) : isExact(layer);
+  return {goods, sure: pricing !== undefined && claimYen > 0 && isComplete};
+}

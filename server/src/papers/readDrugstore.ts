@@ -1,0 +1,35 @@
+import {claimOf, type PaperReading} from '@choba/core/documents/paperReading';
+import {text} from '@choba/core/text';
+import {readReceipt} from '../reading/readReceipt';
+import type {TextLayer} from '../reading/text/textLayer';
+import {readGoods} from './goods/readGoods';
+import {itemReading, type Origin} from './itemReading';
+
+const NONE_MARKED = text(
+  'どれが対象の医薬品か読み取れませんでした。レシートで★などの印がついた品目だけを、税込で数えてください',
+  'Choba could not tell which items qualify. Count only those that the receipt marks, with a ★ or the like, including tax',
+);
+const CHECK_MARKS = text(
+  '印のついた品目だけを税込で数えました。もれがないかレシートと見比べてください',
+  'Only the marked items were counted, with tax. Compare them with the receipt in case one was missed',
+);
+
+/** A drugstore's receipt for self-medication, of which only the marked lines count. */
+export async function readDrugstore(layer: TextLayer, origin: Origin): Promise<PaperReading> {
+  const receipt = await readReceipt(layer, origin.today);
+  const {goods, sure} = await readGoods(layer, receipt.total);
+  const claim = claimOf(goods.filter(({marked}) => marked));
+  return itemReading(origin, {
+    kind: 'selfMedication',
+    payee: receipt.vendor,
+    paidDate: receipt.date,
+    ...claim,
+    goods,
+    notes: sure ? [] : [claim.amountYen ? CHECK_MARKS : NONE_MARKED],
+    doubts: {
+      payee: receipt.unsure.includes('vendor'),
+      paidDate: receipt.unsure.includes('date'),
+      amountYen: !sure,
+    },
+  });
+}

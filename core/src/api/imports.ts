@@ -54,10 +54,12 @@ export type ImportRequest = z.infer<typeof importRequestSchema>;
 /** `amountYen` is negative for money out. For a journal's entry it is the total of its debits. */
 export type SourceFacts = {date: IsoDate; description: string; amountYen: number};
 
-export const PREVIEW_LIMITS = {rows: 20, leftOut: 200} as const;
+export const PREVIEW_LIMITS = {rows: 5, leftOut: 5_000} as const;
 
 export type FileSummary = {
   kind: 'summary';
+  /** The same for all files with the same columns, which share their answers. */
+  layout: string;
   count: number;
   period: Period;
   /** For a journal, its debits and its credits. */
@@ -74,14 +76,14 @@ export type FileSummary = {
   /** The account that already holds these lines. If no account was given, `tally` is for this one. */
   likelyAccountId: string | null;
   journal:
-    | (Pick<JournalReading, 'format' | 'unknownAccounts' | 'unknownTaxClasses'> & {
+    | (Pick<JournalReading, 'format' | 'unknownAccounts' | 'unknownTaxClasses' | 'taxExclusive'> & {
         /** What the file brings itself, so that Choba won't add it again. */
         adjustments: AdjustmentKind[];
       })
     | null;
 };
 
-export type FileQuestion = {kind: 'question'; question: StatementQuestion};
+export type FileQuestion = {kind: 'question'; layout: string; question: StatementQuestion};
 export type ImportPreview = FileQuestion | FileSummary;
 
 /** `importId` is null where the file held nothing new, and so leaves nothing to undo. */
@@ -122,8 +124,11 @@ export type ImportedLine = SourceFacts & {
   was: SourceFacts | null;
 };
 
-/** Newest first. */
-export type LinesPage = {lines: ImportedLine[]; total: number};
+/** A year that is open or can be opened, and how many set-aside lines wait for it. */
+export type WaitingYear = {taxYear: number; lineCount: number};
+
+/** Newest first. `total` and `waitingYears` cover every page. */
+export type LinesPage = {lines: ImportedLine[]; total: number; waitingYears: WaitingYear[]};
 
 /** `POST /imported-lines/book`: restores or books the lines named, or all that wait for a year. */
 export const bookLinesSchema = z.union([
@@ -135,4 +140,4 @@ export type BookLinesResult = {booked: number};
 
 /** `GET /account-checks?taxYear=` gives one for each account that has a feed or a statement. */
 export type AccountCheck = {accountId: string; coverage: Coverage; balance: BalanceCheck};
-export type AccountChecks = {checks: AccountCheck[]};
+export type AccountChecks = {checks: AccountCheck[]; setAsideCount: number};

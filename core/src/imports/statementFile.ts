@@ -39,7 +39,8 @@ export const statementChoicesSchema = layoutChoicesSchema.extend({
 export type StatementChoices = z.infer<typeof statementChoicesSchema>;
 
 export function withAnswer(choices: StatementChoices, answer: StatementChoices): StatementChoices {
-  return {...choices, ...answer, directions: {...choices.directions, ...answer.directions}};
+  const directions = answer.directions && {...choices.directions, ...answer.directions};
+  return {...choices, ...answer, ...(directions && {directions})};
 }
 
 /** Add the chosen option's `answer` with `withAnswer`, and read the file again. */
@@ -78,11 +79,13 @@ export const LEFT_OUT_REASONS = {
   cardBill: text('カード代金の支払いです。銀行の明細から記帳します', 'A payment of the card bill, which is booked from the bank statement'),
   notCompleted: text('成立しなかった取引です', 'A transaction that did not go through'),
   otherAccount: text('ほかの口座の取引です', 'A transaction of another account'),
+  taxTransfer: text('消費税を分けるだけの仕訳です。帳場は税込で記帳するので要りません', 'It only separates consumption tax, which Choba keeps in each amount'),
+  interest: text('分割・リボなどの手数料です。買い物の代金だけを取り込むので、仕事の買い物なら手数料は手で登録してください', 'Card interest or a fee. Only the price is imported, so add this by hand if the purchase was for work'),
   badDate: text('日付を読み取れません', 'Its date cannot be read'),
   badAmount: text('金額を円で読み取れません', 'Its amount cannot be read as yen'),
   badShape: text('列の数が見出しと合いません', 'Its cells do not line up with the headings'),
   noAccount: text('勘定科目のない金額があります', 'It has an amount with no account'),
-  unbalanced: text('借方と貸方の金額が一致しません', 'Its debits and credits differ'),
+  unbalanced: text('仕訳の左右の金額が一致しません', 'The two sides of its entry differ'),
   tooManyLines: text('1つの仕訳の行数が多すぎます', 'It has too many lines for one entry'),
 };
 export type LeftOutReason = keyof typeof LEFT_OUT_REASONS;
@@ -97,6 +100,7 @@ const HARMLESS: readonly LeftOutReason[] = [
   'cardBill',
   'notCompleted',
   'otherAccount',
+  'taxTransfer',
 ];
 
 /** Whether the line may be a real transaction, which the user has to mend or enter by hand. */
@@ -139,5 +143,7 @@ export type JournalReading = {
   unknownAccounts: string[];
   /** Tax classes that no `TaxRate` stands for. Entries that use one have the status `toReview`. */
   unknownTaxClasses: string[];
+  /** The books were kept without consumption tax (税抜経理), and the entries now include it. */
+  taxExclusive: boolean;
   leftOut: LeftOutLine[];
 };

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {STATEMENT_TYPES} from '../imports/statementFile';
+import {sumBy} from '../money';
 import {calendarDate, recordId, words} from '../validation';
 
 /** What became of the rows of a file or a sync. Each row counts under one heading. */
@@ -14,6 +15,16 @@ const tallySchema = z.object({
 export type Tally = z.infer<typeof tallySchema>;
 
 export const EMPTY_TALLY: Tally = {added: 0, known: 0, changed: 0, setAside: 0};
+
+export function sumTallies(tallies: readonly Tally[]): Tally {
+  const total = (heading: keyof Tally) => sumBy(tallies, tally => tally[heading]);
+  return {
+    added: total('added'),
+    known: total('known'),
+    changed: total('changed'),
+    setAside: total('setAside'),
+  };
+}
 
 /** A file that brought in something new. */
 export const statementImportSchema = z.object({

@@ -14,6 +14,7 @@ import type {Scope} from '../sync/write';
 import {importStore} from './importStore';
 import {USERS_LINES} from './lines/lineTable';
 import type {HeldLine} from './lines/sourceRow';
+import {countLines} from './lines/unbookedLines';
 
 /** One period for each consent, since a lapse between two may have lost lines, and one up to the last sync. */
 function feedPeriods(lines: readonly HeldLine[], connection: Connection | undefined): Period[] {
@@ -83,5 +84,5 @@ export async function checkAccounts(
       };
     },
   );
-  return {checks};
+  return {checks, setAsideCount: await countLines(scope, 'setAside')};
 }

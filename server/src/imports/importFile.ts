@@ -53,6 +53,7 @@ export async function previewFile(
   const inYen = sumBy(rows, row => Math.max(0, row.amountYen));
   return {
     kind: 'summary',
+    layout: batch.origin,
     count: rows.length,
     period: periodOf(rows)!,
     inYen,

@@ -88,7 +88,7 @@ export async function prepareJournal(
   bytes: Uint8Array,
   options: JournalOptions,
 ): Promise<PreparedFile> {
-  const {format, entries: file, unknownAccounts, unknownTaxClasses, leftOut} = readJournal(bytes);
+  const {format, entries: file, unknownAccounts, leftOut, ...findings} = readJournal(bytes);
   const recalled = await recallAnswers<JournalOptions['accounts']>(scope, JOURNAL);
   const answers = {...recalled, ...options.accounts};
   const own = await accountStore.list(scope);
@@ -111,6 +111,6 @@ export async function prepareJournal(
     remembered:
       !options.askAgain && unknownAccounts.some(name => Object.hasOwn(recalled ?? {}, name)),
     likelyAccountId: null,
-    journal: {format, unknownAccounts: stillUnknown, unknownTaxClasses, adjustments},
+    journal: {...findings, format, unknownAccounts: stillUnknown, adjustments},
   };
 }

@@ -79,7 +79,7 @@ export async function prepareStatement(
   const choices = recalled ? withAnswer(recalled, options.choices) : options.choices;
   const reading = recalled ? readStatement(bytes, source, choices, today) : unaided;
   if (reading.kind === 'question') {
-    return {kind: 'question', question: reading.question};
+    return reading;
   }
   const rows = reading.rows.flatMap(asSourceRows);
   const likelyAccountId = await accountHolding(scope, {source, rows});

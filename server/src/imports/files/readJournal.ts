@@ -12,8 +12,8 @@ import {type JournalLayout, journalLayoutOf} from './journal/layout';
 import {leaveOut, readTable, refuseFirstFault} from './table';
 
 const NOT_A_JOURNAL = text(
-  '日付と、借方・貸方の勘定科目と金額の列が見つかりません。マネーフォワード、freee、弥生、帳場から書き出した仕訳帳のCSVファイルを選んでください',
-  'No columns for the date and the debit and credit accounts and amounts were found. Choose a journal CSV from Money Forward, freee, Yayoi or Choba',
+  '仕訳帳の列（日付、勘定科目、金額）が見つかりません。マネーフォワード、freee、弥生、帳場から書き出した仕訳帳のCSVファイルを選んでください',
+  "A journal's columns for the date, accounts and amounts were not found. Choose a journal CSV from Money Forward, freee, Yayoi or Choba",
 );
 
 /** Reads a journal CSV. An entry with a fault is left out whole, with each of its lines reported. */
@@ -30,8 +30,10 @@ export function readJournal(
   const unknownAccounts = new Set<string>();
   const unknownTaxClasses = new Set<string>();
   const leftOut = [...layout.leftOut];
+  let taxExclusive = false;
   for (const lines of linesByEntry(layout)) {
     const reading = readEntry(lines);
+    taxExclusive ||= typeof reading === 'string' ? reading === 'taxTransfer' : reading.taxAdded;
     if (typeof reading === 'string') {
       lines.forEach(line => leftOut.push(leaveOut(line, reading)));
     } else {
@@ -49,11 +51,18 @@ export function readJournal(
   }
   return {
     format: layout.format,
-    entries,
+    entries: taxExclusive ? entries.map(withValuationToReview) : entries,
     unknownAccounts: [...unknownAccounts],
     unknownTaxClasses: [...unknownTaxClasses],
+    taxExclusive,
     leftOut: sortBy(leftOut, ({line}) => line),
   };
+}
+
+/** Stock and depreciation were worked out from costs without tax, which the journal can't put back. */
+function withValuationToReview(entry: JournalFileEntry): JournalFileEntry {
+  const valued = entry.adjustment === 'stock' || entry.adjustment === 'depreciation';
+  return valued ? {...entry, status: 'toReview'} : entry;
 }
 
 /** Accounting products write the year first. Another order comes from saving in a spreadsheet. */

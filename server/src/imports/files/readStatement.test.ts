@@ -41,6 +41,39 @@ describe('a file as people save it', () => {
   });
 });
 
+describe('a byte that is not text', () => {
+  const shiftJis = Encoding.convert(CLEAN, {from: 'UNICODE', to: 'SJIS', type: 'array'});
+
+  test.each([[[0]], [[0, 0, 0, 0]], [[1]]])('%j is named, wherever it stands', stray => {
+    for (const clean of [shiftJis, [...Buffer.from(CLEAN)]]) {
+      for (let place = 0; place <= clean.length; place++) {
+        const bytes = Buffer.from(clean.toSpliced(place, 0, ...stray));
+        expect(() => rowsIn('bank', bytes)).toThrow('holds bytes that are not text, such as NUL');
+      }
+    }
+  });
+
+  test('the zeros of UTF-16 are text, even with no byte-order mark', () => {
+    expect(summaryOf('bank', Buffer.from(CLEAN, 'utf16le').swap16())).toEqual(CLEAN_ROWS);
+  });
+});
+
+test("a card's interest is reported unless it is a row of its own", () => {
+  const {rows, leftOut} = rowsIn(
+    'card',
+    `利用日,利用店名,支払区分,利用金額,支払手数料,当月支払金額
+    2026/3/2,青葉書店,1回,1200,0,1200
+    2026/3/5,港電機,分割3回,60000,900,20300
+    2026/3/31,リボ手数料,,,410,410
+    2026/3/31,遅延損害金,,,35,`,
+  );
+  expect(rows.map(row => row.outYen)).toEqual([1200, 60_000, 410]);
+  expect(leftOut.filter(needsAttention)).toEqual([
+    {line: 3, reason: 'interest', content: '2026/3/5 港電機 ¥900'},
+    {line: 5, reason: 'interest', content: '2026/3/31 遅延損害金 ¥35'},
+  ]);
+});
+
 describe('questions', () => {
   const answering = (type, content, about, option) => {
     const question = questionIn(type, content);

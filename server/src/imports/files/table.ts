@@ -36,11 +36,26 @@ const GARBLED = text(
   'The text of this file is garbled. Download it again, and choose it without opening it first',
 );
 
+// With any of these in it, the decoder takes a file for binary and leaves it as it is.
+// eslint-disable-next-line no-control-regex
+const NOT_TEXT = /[\u0000-\u0007]/;
+
+const DAMAGED = text(
+  'ファイルに文字ではないデータ（NULなど）が混じっています。壊れている可能性があるので、ダウンロードし直してください',
+  'This file holds bytes that are not text, such as NUL, so it may be damaged. Download it again',
+);
+
 export function readTable(bytes: Uint8Array): TableLine[] {
-  if (OTHER_FORMATS.test(Buffer.from(bytes.subarray(0, 4)).toString('hex'))) {
+  const start = Buffer.from(bytes.subarray(0, 4)).toString('hex');
+  if (OTHER_FORMATS.test(start)) {
     throw refuseField('file', NOT_CSV);
   }
   const content = Encoding.convert(bytes, {from: 'AUTO', to: 'UNICODE', type: 'string'});
+  // One stray NUL makes any text pass for UTF-16, and read so it has not even a date's digits.
+  const strayNul = bytes.includes(0) && !/^(fffe|feff)/.test(start) && !/\d\d/.test(content);
+  if (strayNul || NOT_TEXT.test(content)) {
+    throw refuseField('file', DAMAGED);
+  }
   if (GARBLED_TEXT.test(content)) {
     throw refuseField('file', GARBLED);
   }

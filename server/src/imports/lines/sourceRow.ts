@@ -44,6 +44,6 @@ export type HeldLine = SourceRow &
   RowSource & {id: string; state: 'booked' | 'setAside'; was: SourceFacts | null};
 
 /** An e-money payment that a card or bank statement lists as well. */
-export function isPaidElsewhere({fundedBy}: SourceRow): boolean {
+export function isPaidElsewhere({fundedBy}: Pick<SourceRow, 'fundedBy'>): boolean {
   return fundedBy === 'card' || fundedBy === 'bank';
 }

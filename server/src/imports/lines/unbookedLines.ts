@@ -7,7 +7,11 @@ import {
   LINES_PAGE_SIZE,
   type LinesPage,
   type LinesQuery,
+  type WaitingYear,
 } from '@choba/core/api/imports';
+import {yearOf} from '@choba/core/dates';
+import {groupBy} from '@choba/core/lists';
+import {sumBy} from '@choba/core/money';
 import {Refusal} from '@choba/core/refusal';
 import type {Scope, Write} from '../../sync/write';
 import {bookHeldLines} from './bookLines';
@@ -41,19 +45,44 @@ function listed(line: HeldLine, list: List, obstacleOn: ObstacleOn): ImportedLin
   return {id, accountId, date, description, amountYen, was, reason, canBook};
 }
 
-export async function listLines(scope: Scope, {list, offset}: LinesQuery): Promise<LinesPage> {
-  const {sql, userId} = scope;
-  const query = `${USERS_LINES} AND ${IS_IN[list]}`;
+export async function countLines({sql, userId}: Scope, list: List): Promise<number> {
   const [counted] = await sql.rows<{total: number}>(
-    `SELECT count(*) AS total FROM (${query}) AS lines`,
+    `SELECT count(*) AS total FROM (${USERS_LINES} AND ${IS_IN[list]}) AS lines`,
     [userId],
   );
-  const lines = await sql.rows<HeldLine>(
-    `${query} ORDER BY date DESC, id DESC LIMIT $2 OFFSET $3`,
-    [userId, LINES_PAGE_SIZE, offset],
+  return counted!.total;
+}
+
+async function waitingYears({sql, userId}: Scope, obstacleOn: ObstacleOn): Promise<WaitingYear[]> {
+  const groups = await sql.rows<Pick<HeldLine, 'date' | 'fundedBy'> & {total: number}>(
+    `SELECT min(date) AS date, funded_by AS "fundedBy", count(*) AS total FROM imported_lines
+     WHERE user_id = $1 AND ${IS_IN.setAside} GROUP BY extract(year FROM date), funded_by
+     ORDER BY 1 DESC`,
+    [userId],
+  );
+  const waiting = groups.filter(
+    group => !isPaidElsewhere(group) && [null, 'yearNotOpen'].includes(obstacleOn(group.date)),
+  );
+  return Array.from(
+    groupBy(waiting, group => yearOf(group.date)),
+    ([taxYear, ofYear]) => ({
+      taxYear,
+      lineCount: sumBy(ofYear, group => group.total),
+    }),
+  );
+}
+
+export async function listLines(scope: Scope, {list, offset}: LinesQuery): Promise<LinesPage> {
+  const lines = await scope.sql.rows<HeldLine>(
+    `${USERS_LINES} AND ${IS_IN[list]} ORDER BY date DESC, id DESC LIMIT $2 OFFSET $3`,
+    [scope.userId, LINES_PAGE_SIZE, offset],
   );
   const obstacleOn = await loadObstacles(scope);
-  return {lines: lines.map(line => listed(line, list, obstacleOn)), total: counted!.total};
+  return {
+    lines: lines.map(line => listed(line, list, obstacleOn)),
+    total: await countLines(scope, list),
+    waitingYears: list === 'setAside' ? await waitingYears(scope, obstacleOn) : [],
+  };
 }
 
 async function linesAskedFor({sql, userId}: Scope, request: BookLinesRequest): Promise<HeldLine[]> {

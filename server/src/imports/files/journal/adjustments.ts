@@ -1,8 +1,9 @@
 import {BUILT_IN_ACCOUNTS, type BuiltInId} from '@choba/core/books/builtInAccounts';
 import type {IsoDate} from '@choba/core/dates';
-import type {JournalFileEntry, JournalFileLine} from '@choba/core/imports/statementFile';
+import type {JournalFileEntry} from '@choba/core/imports/statementFile';
 import {groupBy} from '@choba/core/lists';
 import type {AdjustmentKind, Side} from '@choba/core/records/entry';
+import {balancedRuns} from './postings';
 
 type Line = {builtInId: BuiltInId | null; side: Side};
 
@@ -49,15 +50,7 @@ export function splitByAdjustment(entry: JournalFileEntry): JournalFileEntry[] {
   if (entry.adjustment === 'opening' || !entry.date.endsWith('-12-31')) {
     return [entry];
   }
-  const balancedRuns: JournalFileLine[][] = [];
-  let openYen = 0;
-  for (const line of entry.lines) {
-    if (openYen === 0) {
-      balancedRuns.push([]);
-    }
-    balancedRuns.at(-1)?.push(line);
-    openYen += line.side === 'debit' ? line.amountYen : -line.amountYen;
-  }
-  const byKind = groupBy(balancedRuns, lines => adjustmentOf({...entry, lines}));
+  const parts = balancedRuns(entry.lines, line => line);
+  const byKind = groupBy(parts, lines => adjustmentOf({...entry, lines}));
   return [...byKind].map(([adjustment, runs]) => ({...entry, adjustment, lines: runs.flat()}));
 }

@@ -9,10 +9,12 @@ import {builtInNamed, refinedBy} from './accountNames';
 import {adjustmentOf} from './adjustments';
 import type {JournalColumns, JournalLayout} from './layout';
 import {ADJUSTMENT_NAMES, STATUS_NAMES, unguarded} from './ownFormat';
-import {isBalanced, type Posting, taxIncluded, withoutClearing} from './postings';
+import {isBalanced, type Posting, withoutClearing} from './postings';
 import {taxTreatmentOf} from './taxClasses';
+import {taxIncluded} from './taxIncluded';
 
-export type EntryReading = {entry: JournalFileEntry; unknownTaxClasses: string[]} | LeftOutReason;
+export type EntryReading =
+  {entry: JournalFileEntry; unknownTaxClasses: string[]; taxAdded: boolean} | LeftOutReason;
 
 type Reader = {
   columns: JournalColumns;
@@ -82,7 +84,9 @@ function entryOf(source: TableLine[], reader: Reader): EntryReading {
     .filter(({line, taxClass}) => taxClass && line.taxRate === null)
     .map(({taxClass}) => taxClass);
   const unconfirmed =
-    unknownTaxClasses.length > 0 || cellAt(first.cells, columns.status) === STATUS_NAMES.toReview;
+    unknownTaxClasses.length > 0 ||
+    postings.some(posting => posting.guessed) ||
+    cellAt(first.cells, columns.status) === STATUS_NAMES.toReview;
   const adjustment = reader.own
     ? (ADJUSTMENT_KINDS.find(
         kind => ADJUSTMENT_NAMES[kind] === cellAt(first.cells, columns.adjustment),
@@ -103,6 +107,7 @@ function entryOf(source: TableLine[], reader: Reader): EntryReading {
       lines,
     },
     unknownTaxClasses,
+    taxAdded: postings.some(posting => posting.taxAdded),
   };
 }
 
@@ -127,6 +132,9 @@ function postingsOf(source: TableLine[], reader: Reader): Posting[] | LeftOutRea
     return 'tooManyLines';
   }
   const postings = taxIncluded(real);
+  if (postings.length === 0) {
+    return 'taxTransfer';
+  }
   if (postings.some(({line}) => line.amountYen > MAX_YEN)) {
     return 'badAmount';
   }

@@ -2,6 +2,7 @@ import {groupBy} from '@choba/core/lists';
 import {cellAt, yenIn} from '../cells';
 import type {TableLine} from '../table';
 import type {JournalColumns, JournalLayout} from './layout';
+import {TAX_ACCOUNT} from './taxIncluded';
 
 type KeyOf = (line: TableLine) => string | number;
 
@@ -9,7 +10,33 @@ type KeyOf = (line: TableLine) => string | number;
 export function linesByEntry({columns, lines}: JournalLayout): TableLine[][] {
   const numbered = lines.some(({cells}) => cellAt(cells, columns.number));
   const keys = columns.flag !== undefined ? byFlag : numbered ? byNumber : byBalance;
-  return [...groupBy(lines, keys(columns)).values()];
+  const entries: TableLine[][] = [];
+  for (const group of groupBy(lines, keys(columns)).values()) {
+    const [line] = group;
+    const above = entries.at(-1);
+    if (line && group.length === 1 && above?.length === 1 && isTaxOf(above[0]!, line, columns)) {
+      above.push(line);
+    } else {
+      entries.push(group);
+    }
+  }
+  return entries;
+}
+
+/** A journal of one-line entries puts a purchase's tax on the next line, paid from the same account. */
+function isTaxOf(
+  above: TableLine,
+  {cells}: TableLine,
+  {date, debit, credit}: JournalColumns,
+): boolean {
+  const repeats = (column: number | undefined) =>
+    cellAt(cells, column) === cellAt(above.cells, column);
+  const isTax = (column: number | undefined) => TAX_ACCOUNT.test(cellAt(cells, column));
+  return (
+    ((isTax(debit.account) && repeats(credit.account)) ||
+      (isTax(credit.account) && repeats(debit.account))) &&
+    (repeats(date) || !cellAt(cells, date))
+  );
 }
 
 /** In 弥生, 2100 and 2101 mark the middle and last lines of the entry that 2110 began. */

@@ -19,6 +19,8 @@ export type Columns = {
   /** Words for the kind of transaction, which may give its direction. */
   kind: number[];
   plan: number[];
+  /** A card's interest or fee, charged on top of the amount. */
+  interest: number[];
   status: number[];
   /** In a household app's export: the row's account, or the paying and the receiving one. */
   accounts: number[];
@@ -46,6 +48,8 @@ export function columnsOf(meanings: Meanings, type: StatementType): Columns {
     ...wordColumns(meanings, type),
     remarks: all('detail', 'kind', 'memo'),
     plan: type === 'card' ? all('plan', 'method') : [],
+    // What is billed has the interest in it.
+    interest: meanings[amount[0] ?? -1] === 'billed' && !priceIsOut ? [] : all('interest'),
     accounts,
     direction: all('direction')[0],
     transfer: accounts.length > 1 ? all('transfer')[0] : undefined,

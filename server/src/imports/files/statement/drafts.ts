@@ -5,6 +5,7 @@ import type {
   StatementChoices,
   StatementType,
 } from '@choba/core/imports/statementFile';
+import {formatYen, sumBy} from '@choba/core/money';
 import {fitWords} from '@choba/core/validation';
 import {cellAt, oncePerCell, yenIn} from '../cells';
 import {leaveOut, type TableLine} from '../table';
@@ -73,14 +74,39 @@ export function draftsOf(
   for (const source of section.lines) {
     const cells = align(source.cells);
     const result = cells ? draftOf({line: source.line, cells}, reader, drafts.at(-1)) : 'badShape';
+    const interest = cells && interestOn({line: source.line, cells}, reader, result);
     if (typeof result === 'string') {
-      leftOut.push(leaveOut(source, result));
+      leftOut.push(interest || leaveOut(source, result));
       subtitle = source.cells.find(cell => type === 'card' && SUBTITLE.test(cell)) ?? subtitle;
     } else {
       drafts.push(subtitle ? {...result, kinds: [...result.kinds, subtitle]} : result);
+      if (interest) {
+        leftOut.push(interest);
+      }
     }
   }
   return {drafts, leftOut};
+}
+
+/**
+ * Interest beside a purchase is reported and not booked: one issuer prints the whole plan's on
+ * every statement, another only the month's, and the file does not say which.
+ */
+function interestOn(
+  {line, cells}: TableLine,
+  {columns, words}: Reader,
+  read: Draft | LeftOutReason,
+): LeftOutLine | null {
+  const yen = sumBy(columns.interest, column => yenIn(cellAt(cells, column)) ?? 0);
+  const unbooked =
+    typeof read === 'string' ? read === 'note' : yen !== (read.amountYen || read.outYen);
+  if (yen === 0 || !unbooked) {
+    return null;
+  }
+  const facts = [...columns.date, ...columns.description].map(column =>
+    words(cellAt(cells, column)),
+  );
+  return {line, reason: 'interest', content: `${fitWords(facts.join(' '), 180)} ${formatYen(yen)}`};
 }
 
 function accountsOn(cells: string[], columns: Columns): string[] {

@@ -36,7 +36,7 @@ const MEANINGS = [
   ['memo', /メモ|備考|コメント|参考情報|memo|notes?$|remarks/],
 ] as const;
 
-export type Meaning = (typeof MEANINGS)[number][0] | 'datePart' | 'unknown';
+export type Meaning = (typeof MEANINGS)[number][0] | 'datePart' | 'interest' | 'unknown';
 
 /** The meaning of each column, from the left. */
 export type Meanings = readonly Meaning[];
@@ -64,6 +64,13 @@ export function meaningOf(heading: string, type: StatementType): Meaning {
   }
   if (meaning === 'paidBack') {
     return type === 'bank' ? 'moneyOut' : 'moneyIn';
+  }
+  if (
+    meaning === 'unknown' &&
+    type === 'card' &&
+    /(手数料|利息)(金?額|等)?$|interest|fees?$/.test(key)
+  ) {
+    return 'interest';
   }
   return meaning;
 }

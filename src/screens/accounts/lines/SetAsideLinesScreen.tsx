@@ -1,0 +1,6 @@
+import type {ReactElement} from 'react';
+import {UnbookedLines} from './UnbookedLines';
+
+export function SetAsideLinesScreen(): ReactElement {
+  return <UnbookedLines list="setAside" />;
+}

@@ -66,7 +66,7 @@ export const accountsWords = {
   ),
 
   missingMonths: text('{{year}}年の明細がない月：{{months}}', 'No lines for {{months}} {{year}}'),
-  partialMonths: text('一部だけの月：{{months}}', 'Only part of {{months}}'),
+  partialMonths: text('明細が一部だけの月：{{months}}', 'Lines cover only part of {{months}}'),
   balanceAgrees: text(
     '{{date}}の残高は明細と一致しています',
     'Agrees with the statement on {{date}}',

@@ -15,5 +15,6 @@ export function CoverageNote({coverage}: {coverage: Coverage}): ReactElement | n
     .filter(list => coverage[list].length > 0)
     .map(list => t(list, {year, months: say(monthRanges(coverage[list]))}))
     .join('\n');
-  return message ? <Notice tone="caution" icon="calendar-alert" message={message} /> : null;
+  const tone = coverage.missingMonths.length > 0 ? 'caution' : 'link';
+  return message ? <Notice tone={tone} icon="calendar-alert" message={message} /> : null;
 }

@@ -46,8 +46,12 @@ export const fileWords = {
     'A line is set aside if its year is not open or is filed, or if it is an e-money payment that a card or bank paid for.',
   ),
   sharedLines: text(
-    'ファイルどうしで重なる明細は、取り込むときに1件にまとめます。',
+    'ファイル間で重なる明細は、1件にまとめます。',
     'Lines that these files share will be booked once.',
+  ),
+  filesWithFaults: text(
+    '取り込めない金額のあるファイル：{{list}}',
+    'Some amounts will not be imported from {{list}}',
   ),
   allKnown: text('すべて取り込み済みです', 'All of this has been imported already'),
   filesRefused: text(
@@ -107,8 +111,8 @@ export const fileWords = {
     'Export the journal (仕訳帳) as CSV from Money Forward, freee, Yayoi or Choba, then choose that file.',
   ),
   journalOverlap: text(
-    '仕訳帳に入っている期間は、銀行やカードの明細を取り込む必要はありません。',
-    'You need no bank or card statements for the period that the journal covers.',
+    '口座の連携や明細より先に取り込んでください。仕訳帳にある取引は、あとから届いても二重には登録されません。',
+    'Import it before you link accounts or import statements. Lines that it already has are then not booked again.',
   ),
   unknownAccounts: text(
     '帳場にない科目が{{n, digits}}個あります',

@@ -5,6 +5,7 @@ import {
   withOptions,
   withoutAnswers,
 } from '@choba/core/imports/fileBatch';
+import {needsAttention} from '@choba/core/imports/statementFile';
 import {sumTallies} from '@choba/core/records/statementImport';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -82,17 +83,26 @@ function Overview({batch, hasNews}: {batch: Batch; hasNews: boolean}) {
     return null;
   }
   const refused = files.length - summaries.length;
+  const faulty = files.flatMap(({file, preview}) =>
+    preview?.kind === 'summary' && preview.leftOut.some(needsAttention) ? file.name : [],
+  );
   const title =
     options.type === 'journal'
       ? t('journal')
       : (options.newAccountName ?? words.accountName(options.accountId ?? null));
   return (
     <Card icon={TYPE_ICONS[options.type]} title={title}>
-      <TallyStats tally={sumTallies(summaries.map(({tally}) => tally))} />
       {summaries.length > 1 && (
-        <Txt kind="caption" tone="muted" centred>
+        <Txt kind="caption" tone="muted">
           {`${words.period(whole)}\n${t('sharedLines')}`}
         </Txt>
+      )}
+      <TallyStats tally={sumTallies(summaries.map(({tally}) => tally))} />
+      {files.length > 1 && faulty.length > 0 && (
+        <Notice
+          tone="caution"
+          message={t('filesWithFaults', {list: faulty.join(t('listSeparator'))})}
+        />
       )}
       {!hasNews && <Notice tone="good" message={t('allKnown')} />}
       {refused > 0 && <Notice tone="caution" message={t('filesRefused', {n: refused})} />}

@@ -118,7 +118,7 @@ test('equipment bought in the new year opens that year and offers the lawful tre
   await phone.tap('Save');
   await phone.tap('Open 2027');
   await phone.dialog('One item of ¥100,000 or more?').tap('Not now');
-  await phone.sees('All of 2027');
+  await phone.sees('Tax year 2027', 'Equipment / Credit card');
 
   await phone.tap('Add entry');
   await phone.type('Amount', 180_000);
@@ -158,8 +158,9 @@ test('Side Job mode never speaks of debits and credits, even for a split receipt
 
   await addIncome(phone, {amount: 50_000, date: '2026/3/6', payer: 'Minato Press', withheld: 5105});
   await addExpense(phone, {amount: 1980, date: '2026/3/7', category: 'Books and news'});
-  await phone.group('Profit').sees('¥47,180');
   await phone.audit('side-journal');
+  await phone.tap('Show calendar');
+  await phone.group('Profit').sees('¥47,180');
   await entryRow(phone, 'Minato Press').click();
   await phone.sees('You receive ¥44,895');
   await phone.seesNo(jargon);

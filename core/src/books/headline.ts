@@ -64,15 +64,15 @@ export function headlineOf({lines}: Pick<JournalEntry, 'lines'>, chart: Chart): 
 
 export type EntryTotals = {count: number; toReview: number; incomeYen: number; expenseYen: number};
 
-/** Entries to review are counted, but only confirmed ones are in the amounts. */
+/** Every entry is counted. As in the monthly figures, the amounts leave out adjustments and what is still to review. */
 export function entryTotals(entries: readonly JournalEntry[], chart: Chart): EntryTotals {
   const totals = {count: entries.length, toReview: 0, incomeYen: 0, expenseYen: 0};
-  for (const {status, lines} of entries) {
+  for (const {status, adjustment, lines} of entries) {
     if (status === 'toReview') {
       totals.toReview += 1;
       continue;
     }
-    for (const line of lines) {
+    for (const line of adjustment ? [] : lines) {
       const {kind} = chart.get(line.accountId);
       totals.incomeYen -= kind === 'revenue' ? netDebit(line) : 0;
       totals.expenseYen += kind === 'expense' ? netDebit(line) : 0;

@@ -23,3 +23,25 @@ export type JournalFilter = {
   minYen?: number;
   maxYen?: number;
 };
+
+/**
+ * Whether opening balances and year-end adjustments belong in its sum. An account's total for the
+ * year holds them; a month's figures and those of consumption tax do not.
+ */
+export function takesAdjustments({
+  accountIds,
+  accountKind,
+  month,
+  taxRate,
+}: JournalFilter): boolean {
+  return Boolean(accountIds ?? accountKind) && month === undefined && taxRate === undefined;
+}
+
+export function isNarrowed(filter: JournalFilter): boolean {
+  return Object.values(filter).some(part => part !== undefined && part !== '');
+}
+
+/** Whether the filter's sum is that of certain lines, and not of whole entries. */
+export function sumsLines({accountIds, accountKind, taxRate}: JournalFilter): boolean {
+  return (accountIds ?? accountKind ?? taxRate) !== undefined;
+}

@@ -18,28 +18,6 @@ export function underDates<Entry extends JournalEntry>(
     .flatMap(date => [date, ...days.get(date)!.sort((a, b) => (a.id < b.id ? 1 : -1))]);
 }
 
-/**
- * Whether derived entries belong among the matches. An account's total for the year holds them;
- * a month's figures and those of consumption tax do not.
- */
-export function takesAdjustments({
-  accountIds,
-  accountKind,
-  month,
-  taxRate,
-}: JournalFilter): boolean {
-  return Boolean(accountIds ?? accountKind) && month === undefined && taxRate === undefined;
-}
-
-export function isNarrowed(filter: JournalFilter): boolean {
-  return Object.values(filter).some(part => part !== undefined && part !== '');
-}
-
-/** Whether the filter's sum is that of certain lines, and not of whole entries. */
-export function sumsLines({accountIds, accountKind, taxRate}: JournalFilter): boolean {
-  return (accountIds ?? accountKind ?? taxRate) !== undefined;
-}
-
 /** What one match adds to the filter's sum. */
 export function partOfSum(match: JournalEntry, filter: JournalFilter, chart: Chart): number {
   return searchJournal([match], {...filter, text: ''}, chart).sumYen;

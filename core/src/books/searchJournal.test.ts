@@ -49,3 +49,13 @@ test('a ledger names the other account, unless there are several', () => {
     {otherAccountId: 'supplies', balanceYen: 2700},
   ]);
 });
+
+test("an adjustment is in an account's total for the year, but in no month's", () => {
+  const lines = [debit('depreciation', 9000), credit('equipment', 9000)];
+  const adjusted = [anEntry({date: '2026-12-31', adjustment: 'depreciation', lines})];
+  const found = filter => searchJournal(adjusted, filter, chart);
+  expect(found({accountKind: 'expense'}).sumYen).toBe(9000);
+  expect(found({accountKind: 'expense', month: 12}).count).toBe(0);
+  expect(found({accountIds: ['equipment'], taxRate: 'outOfScope'}).count).toBe(0);
+  expect(found({month: 12})).toMatchObject({count: 1, expenseYen: 0});
+});

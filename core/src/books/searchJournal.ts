@@ -4,7 +4,7 @@ import {type JournalEntry, type JournalLine, sideTotal} from '../records/entry';
 import {searchKey} from '../text';
 import {type Chart, growthOf} from './chart';
 import {type EntryTotals, entryTotals} from './headline';
-import type {JournalFilter} from './journalFilter';
+import {type JournalFilter, sumsLines, takesAdjustments} from './journalFilter';
 import {partyKey} from './partyKey';
 import {isSmallPurchase} from './totals';
 
@@ -59,6 +59,7 @@ function entryTests(filter: JournalFilter, chart: Chart): Test[] {
     [month, entry => monthOf(entry.date) === month],
     [from, entry => entry.date >= from!],
     [to, entry => entry.date <= to!],
+    [sumsLines(filter) && !takesAdjustments(filter), entry => !entry.adjustment],
     [party, entry => keysOf(entry).party.includes(party)],
   ];
   return [

@@ -1,5 +1,6 @@
 import {businessLines} from '@choba/core/books/businessLines';
-import {simpleFormOf} from '@choba/core/books/simpleForm';
+import {runsOnPrivateMoney} from '@choba/core/books/entryForm/form';
+import {formOf} from '@choba/core/books/entryForm/readLines';
 import {sumBy} from '@choba/core/money';
 import {expect, test} from 'vitest';
 import {booksFrom, closed} from '../../../test/support/books';
@@ -86,5 +87,6 @@ test('the side job makes ¥600,000, all through the simple form', () => {
     withheld: {amountYen: 0},
   });
   expect(findings).toEqual([]);
-  expect(sideJob.entries.filter(({lines}) => !simpleFormOf(lines, BUILT_IN_CHART))).toEqual([]);
+  const forms = sideJob.entries.map(({lines}) => formOf(lines, 'sideJob', BUILT_IN_CHART));
+  expect(forms.filter(form => !runsOnPrivateMoney(form))).toEqual([]);
 });

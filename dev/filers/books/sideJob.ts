@@ -1,4 +1,4 @@
-import {simpleLines} from '@choba/core/books/simpleForm';
+import {expenseLines, saleLines, WAYS_TO_BE_PAID, WAYS_TO_PAY} from '@choba/core/books/shortcuts';
 import {MONTHS} from '@choba/core/books/statements/months';
 import {newYearEnd} from '@choba/core/records/yearEnd';
 import {
@@ -14,9 +14,9 @@ const STUDIO = '合同会社こもれび';
 const CLINIC = 'さくら整骨院';
 
 const earned = (amountYen: number) =>
-  simpleLines({direction: 'income', accountId: 'sales', amountYen}, chart);
+  saleLines({amountYen, receivedInId: WAYS_TO_BE_PAID.private}, chart);
 const spent = (accountId: string, amountYen: number) =>
-  simpleLines({direction: 'expense', accountId, amountYen}, chart);
+  expenseLines({accountId, amountYen, paidFromId: WAYS_TO_PAY.private}, chart);
 
 /** An employee who builds websites at weekends, on private money and with nothing withheld. */
 export const sideJobBooks: SampleBooks = {

@@ -1,8 +1,8 @@
 import type {Categorised} from '@choba/core/books/entryForm/form';
+import {taxQuestionsOf} from '@choba/core/books/entryForm/taxQuestions';
 import type {Side} from '@choba/core/records/entry';
 import {BUSINESS_TYPES} from '@choba/core/tax/consumption/rules';
 import {useTranslation} from 'react-i18next';
-import {taxQuestionsOf} from '@choba/core/books/entryForm/taxQuestions';
 import {useText} from '../../i18n/useText';
 import {useChart, useProfile} from '../../store/hooks';
 

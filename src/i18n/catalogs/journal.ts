@@ -152,7 +152,7 @@ const form = {
 };
 
 const list = {
-  searchHint: text('内容・取引先・金額で検索', 'Words, names or an amount'),
+  searchHint: text('名前や金額で検索', 'Name or amount'),
   clearSearch: text('検索をやめる', 'Clear search'),
   toReviewCount: text('確認待ち {{n, digits}}', 'To review {{n, digits}}'),
   duplicates: text('重複', 'Duplicates'),

@@ -119,6 +119,6 @@ const Day = memo(function DayWithTotals({
 });
 
 const styles = StyleSheet.create({
-  calendar: {marginHorizontal: -10, marginTop: -12, marginBottom: -6},
+  calendar: {marginHorizontal: -10, marginTop: -12},
   total: {fontSize: 10, lineHeight: 12},
 });

@@ -1,8 +1,9 @@
-import {isNarrowed} from '@choba/core/books/journalList';
+import {isNarrowed} from '@choba/core/books/journalFilter';
 import {monthName, shortDate} from '@choba/core/dateWords';
 import {type RouteProp, useRoute} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
@@ -19,6 +20,9 @@ import {FilterPills} from './list/FilterPills';
 import {SearchBar} from './list/SearchBar';
 import {useJournalView} from './useJournalView';
 
+/** On a shorter phone the calendar would push Add entry out of sight, so it starts folded. */
+const ROOM_FOR_CALENDAR = 760;
+
 export function JournalScreen(): ReactElement {
   const route = useRoute<RouteProp<TabParams, 'Journal'>>();
   const {t} = useTranslation('journal');
@@ -27,7 +31,9 @@ export function JournalScreen(): ReactElement {
   const navigation = useAppNavigation();
   const {taxYear, mode} = useProfile();
   const {filter, setFilter, period, setPeriod, month, shown} = useJournalView(route.params?.filter);
-  const [calendarOpen, setCalendarOpen] = useState(true);
+  const [calendarOpen, setCalendarOpen] = useState(
+    useWindowDimensions().height >= ROOM_FOR_CALENDAR,
+  );
   if (useAppSelector(state => selectInYear.entries(state).length === 0)) {
     return <EmptyJournal />;
   }
@@ -75,6 +81,7 @@ export function JournalScreen(): ReactElement {
     <Screen list top={<SearchBar filter={filter} onChange={setFilter} />}>
       <EntryList
         filter={shown}
+        rewindOn={filter}
         title={narrowed ? t('matches') : periodName}
         emptyMessage={t(narrowed ? 'nothingMatches' : 'nothingThen')}
         above={narrowed ? <FilterPills filter={filter} onChange={setFilter} /> : above}

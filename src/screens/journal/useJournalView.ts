@@ -1,5 +1,4 @@
-import type {JournalFilter} from '@choba/core/books/journalFilter';
-import {isNarrowed} from '@choba/core/books/journalList';
+import {isNarrowed, type JournalFilter} from '@choba/core/books/journalFilter';
 import {type IsoDate, monthOf} from '@choba/core/dates';
 import {useMemo, useState} from 'react';
 import {useAppSelector, useProfile} from '../../store/hooks';

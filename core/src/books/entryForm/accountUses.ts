@@ -50,7 +50,9 @@ const USES: Record<AccountUse, Use> = {
     },
   },
   receivedIn: {
-    fits: account => holdsMoney(account) || RECEIVED_ANOTHER_WAY.includes(account.role),
+    fits: account =>
+      (holdsMoney(account) && account.kind === 'asset') ||
+      RECEIVED_ANOTHER_WAY.includes(account.role),
     usual: Object.values(WAYS_TO_BE_PAID),
     mostOffered: 8,
     plainNames: {

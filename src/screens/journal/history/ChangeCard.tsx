@@ -64,7 +64,7 @@ export function ChangeCard({change}: {change: EntryChange}): ReactElement {
         {say(dateAndTime(changedAt))}
       </Txt>
       {shown.map(fact => (
-        <View key={fact}>
+        <View key={fact} style={styles.fact}>
           {after && <Txt kind="strong">{t(fact)}</Txt>}
           <Said label={t(after ? 'before' : fact)} words={before[fact]} />
           {after && <Said label={t('after')} words={after[fact]} />}
@@ -88,7 +88,8 @@ function Said({label, words}: {label: string; words: string}) {
 
 const styles = StyleSheet.create({
   when: {marginTop: -8},
+  fact: {gap: 8},
   said: {flexDirection: 'row', alignItems: 'baseline', gap: 8},
-  label: {minWidth: '22%'},
+  label: {width: '25%'},
   words: {flex: 1},
 });

@@ -1,6 +1,6 @@
 import type {DerivedEntry} from '@choba/core/books/closing/derivedEntry';
-import type {JournalFilter} from '@choba/core/books/journalFilter';
-import {partOfSum, sumsLines, takesAdjustments, underDates} from '@choba/core/books/journalList';
+import {type JournalFilter, sumsLines, takesAdjustments} from '@choba/core/books/journalFilter';
+import {partOfSum, underDates} from '@choba/core/books/journalList';
 import {searchJournal} from '@choba/core/books/searchJournal';
 import type {IsoDate} from '@choba/core/dates';
 import {useScrollToTop} from '@react-navigation/native';
@@ -18,6 +18,8 @@ import {useRowActions} from './useRowActions';
 
 type Props = Pick<ListHeadingProps, 'title' | 'actions' | 'onShowAll'> & {
   filter: JournalFilter;
+  /** The list goes back to its top when this changes. By default it is the filter. */
+  rewindOn?: unknown;
   emptyMessage: string;
   /** Scrolls away with the list. */
   above: ReactNode;
@@ -32,7 +34,13 @@ const keyOf = (item: Item) => (typeof item === 'string' ? item : item.id);
 const typeOf = (item: Item) => typeof item;
 
 /** The open year's entries that match, under date headings, with their count and sum. */
-export function EntryList({filter, emptyMessage, above, ...heading}: Props): ReactElement {
+export function EntryList({
+  filter,
+  rewindOn = filter,
+  emptyMessage,
+  above,
+  ...heading
+}: Props): ReactElement {
   const styles = useStyles();
   const chart = useChart();
   const stored = useYearRecords('entries');
@@ -50,7 +58,7 @@ export function EntryList({filter, emptyMessage, above, ...heading}: Props): Rea
   useScrollToTop(list);
   useEffect(() => {
     list.current?.scrollToOffset({offset: 0, animated: false});
-  }, [filter]);
+  }, [rewindOn]);
 
   const renderItem = useCallback(
     ({item}: {item: Item}) => (

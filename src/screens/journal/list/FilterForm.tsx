@@ -1,5 +1,5 @@
 import {affectsProfit} from '@choba/core/books/chart';
-import type {JournalFilter} from '@choba/core/books/journalFilter';
+import {isNarrowed, type JournalFilter} from '@choba/core/books/journalFilter';
 import {MONTHS} from '@choba/core/books/statements/months';
 import {typedFilterSchema} from '@choba/core/books/typedFilter';
 import {isoDate} from '@choba/core/dates';
@@ -8,7 +8,6 @@ import {sortBy} from '@choba/core/lists';
 import {parse} from '@choba/core/validation';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {isNarrowed} from '@choba/core/books/journalList';
 import {useAccountOption} from '../../../components/books/useAccountOption';
 import {Button, ButtonRow} from '../../../components/Button';
 import {AmountField} from '../../../components/form/AmountField';

@@ -1,7 +1,7 @@
+import {isNarrowed} from '@choba/core/books/journalFilter';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {isNarrowed} from '@choba/core/books/journalList';
 import {TextField} from '../../../components/form/TextField';
 import {IconButton} from '../../../components/IconButton';
 import {Pill} from '../../../components/Pill';

@@ -20,34 +20,39 @@ export type JournalMatches<Entry> = EntryTotals & {
 
 type Test = (entry: JournalEntry) => boolean;
 type LineTest = (line: JournalLine, entry: JournalEntry) => boolean;
-type Keys = {words: string; party: string};
 
-// Folding text is most of a search's cost. Records are never changed in place, so it is done once.
-const foldedKeys = new WeakMap<JournalEntry, Keys>();
+const MOST_REMEMBERED = 50_000;
 
-function keysOf(entry: JournalEntry): Keys {
-  let keys = foldedKeys.get(entry);
-  if (!keys) {
-    const {description, counterparty} = entry;
-    keys = {
-      words: `${searchKey(description)} ${searchKey(counterparty)}`,
-      party: partyKey(counterparty),
-    };
-    foldedKeys.set(entry, keys);
-  }
-  return keys;
+/** Folding text is most of a search's cost, and a journal repeats the same few names. */
+function remembering(fold: (words: string) => string): (words: string) => string {
+  const known = new Map<string, string>();
+  return words => {
+    let key = known.get(words);
+    if (key === undefined) {
+      if (known.size === MOST_REMEMBERED) {
+        known.clear();
+      }
+      key = fold(words);
+      known.set(words, key);
+    }
+    return key;
+  };
 }
+
+const foldedWords = remembering(searchKey);
+const foldedParty = remembering(partyKey);
 
 /** A word may be in the text, be part of an account's name, or be an amount. */
 function wordTest(word: string, chart: Chart): Test {
   const key = searchKey(word);
   const yen = parseYen(word);
   const named = chart.accounts.filter(
-    ({name}) => searchKey(name.ja).includes(key) || searchKey(name.en).includes(key),
+    ({name}) => foldedWords(name.ja).includes(key) || foldedWords(name.en).includes(key),
   );
   const accountIds = new Set(named.map(account => account.id));
   return entry =>
-    keysOf(entry).words.includes(key) ||
+    foldedWords(entry.description).includes(key) ||
+    foldedWords(entry.counterparty).includes(key) ||
     entry.lines.some(line => line.amountYen === yen || accountIds.has(line.accountId));
 }
 
@@ -60,7 +65,7 @@ function entryTests(filter: JournalFilter, chart: Chart): Test[] {
     [from, entry => entry.date >= from!],
     [to, entry => entry.date <= to!],
     [sumsLines(filter) && !takesAdjustments(filter), entry => !entry.adjustment],
-    [party, entry => keysOf(entry).party.includes(party)],
+    [party, entry => foldedParty(entry.counterparty).includes(party)],
   ];
   return [
     ...tests.flatMap(([wanted, test]) => (wanted ? test : [])),

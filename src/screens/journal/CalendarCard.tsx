@@ -4,7 +4,7 @@ import {MONTHS} from '@choba/core/books/statements/months';
 import {type IsoDate, isoDate, monthOf} from '@choba/core/dates';
 import {shortMonthName} from '@choba/core/dateWords';
 import {formatYen} from '@choba/core/money';
-import {memo, type ReactElement, useCallback, useMemo, useState} from 'react';
+import {memo, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
@@ -21,7 +21,7 @@ import type {Period} from './useJournalView';
 type Props = Period & {onChange(period: Period): void};
 
 /** A month with each day's income and expenses. Tapping the chosen day again lets it go. */
-export function CalendarCard({month, day, onChange}: Props): ReactElement {
+export const CalendarCard = memo(function MonthWithTotals({month, day, onChange}: Props) {
   const {t} = useTranslation('journal');
   const say = useText();
   const chart = useChart();
@@ -74,7 +74,7 @@ export function CalendarCard({month, day, onChange}: Props): ReactElement {
       </Sheet>
     </Card>
   );
-}
+});
 
 type DayProps = Partial<EntryTotals> & {
   date: IsoDate;

@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pill} from '../../components/Pill';
 import {Row} from '../../components/Row';
@@ -19,7 +19,7 @@ const PAGES = [
 ] as const;
 
 /** An `empty` journal has nothing to pair, and offers To review only while a scan waits there. */
-export function JournalPills({empty}: {empty?: boolean}): ReactElement {
+export const JournalPills = memo(function Pills({empty}: {empty?: boolean}) {
   const {t} = useTranslation('journal');
   const navigation = useAppNavigation();
   const waiting = useAppSelector(selectToReviewCount);
@@ -68,4 +68,4 @@ export function JournalPills({empty}: {empty?: boolean}): ReactElement {
       </Sheet>
     </PillRow>
   );
-}
+});

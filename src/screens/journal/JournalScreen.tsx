@@ -3,7 +3,7 @@ import {monthName, shortDate} from '@choba/core/dateWords';
 import {type RouteProp, useRoute} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
@@ -44,14 +44,18 @@ export function JournalScreen(): ReactElement {
     : t('wholeYear', {year: taxYear});
   const above = (
     <>
-      <JournalPills />
-      {mode === 'deductionsOnly' && (
-        <Notice
-          message={t('noBooksMessage')}
-          action={{label: t('changeMode'), onPress: () => navigation.navigate('Profile')}}
-        />
-      )}
-      {calendarOpen && <CalendarCard month={month} day={period?.day} onChange={setPeriod} />}
+      <FilterPills filter={filter} onChange={setFilter} />
+      {/* Hidden and not removed, so that ending a search need not build the calendar again. */}
+      <View style={narrowed ? styles.hidden : styles.browsing}>
+        <JournalPills />
+        {mode === 'deductionsOnly' && (
+          <Notice
+            message={t('noBooksMessage')}
+            action={{label: t('changeMode'), onPress: () => navigation.navigate('Profile')}}
+          />
+        )}
+        {calendarOpen && <CalendarCard month={month} day={period?.day} onChange={setPeriod} />}
+      </View>
     </>
   );
   const actions = (
@@ -84,7 +88,7 @@ export function JournalScreen(): ReactElement {
         rewindOn={filter}
         title={narrowed ? t('matches') : periodName}
         emptyMessage={t(narrowed ? 'nothingMatches' : 'nothingThen')}
-        above={narrowed ? <FilterPills filter={filter} onChange={setFilter} /> : above}
+        above={above}
         actions={actions}
         onShowAll={period && !narrowed ? () => setPeriod(null) : undefined}
       />
@@ -92,4 +96,8 @@ export function JournalScreen(): ReactElement {
   );
 }
 
-const useStyles = themedStyles(colors => ({add: {borderRadius: 24, backgroundColor: colors.blue}}));
+const useStyles = themedStyles(colors => ({
+  browsing: {gap: 10},
+  hidden: {display: 'none'},
+  add: {borderRadius: 24, backgroundColor: colors.blue},
+}));

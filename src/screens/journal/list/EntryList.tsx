@@ -29,6 +29,8 @@ type Item = IsoDate | Listed;
 const NONE: readonly DerivedEntry[] = [];
 /** The library would otherwise hold the old first row in place, and hide a new one above it. */
 const UNANCHORED = {disabled: true};
+/** About two rows. Swipeable rows are costly, and each key of a search draws them anew. */
+const DRAW_AHEAD = 120;
 
 const keyOf = (item: Item) => (typeof item === 'string' ? item : item.id);
 const typeOf = (item: Item) => typeof item;
@@ -86,6 +88,7 @@ export function EntryList({
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        drawDistance={DRAW_AHEAD}
         maintainVisibleContentPosition={UNANCHORED}
         keyboardShouldPersistTaps="handled"
         {...usePullToSync()}

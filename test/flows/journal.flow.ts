@@ -95,6 +95,11 @@ test('an expense is saved once, offline with its receipt, then corrected, copied
   await phone.dialog('Delete this entry?').tap('Delete');
   await onServer(user).toMatchObject([{description: 'Taxi', documentId: null}]);
 
+  await swipeLeft(entryRow(phone, 'Taxi'));
+  await phone.tap('Attach a document');
+  await phone.pick('Gallery', await aPhoto());
+  await expect(phone.role('img', 'Has a document')).toBeVisible();
+
   await phone.tap('Books');
   await phone.tap(/^History/);
   await phone.sees('Changed', 'receipt.png', /Travel · ¥1,200/, /Travel · ¥1,500/);
@@ -280,4 +285,39 @@ test('Deductions Only mode needs no books, yet shows those that exist', async ({
   await phone.tap('Delete entry');
   await phone.tap('Delete');
   await phone.sees('No books needed');
+});
+
+test('a filed year refuses changes, and its history reaches back past the first page', async ({
+  newFiler,
+  openPhone,
+}) => {
+  const user = await newFiler();
+  let entry = await user.save('entries', anEntry({description: 'First wording'}));
+  for (let n = 1; n <= 51; n++) {
+    entry = await user.save('entries', {...entry, description: `Wording ${n}`});
+  }
+  const [profile] = await user.list('profiles');
+  await user.save('profiles', {...profile!, locked: true});
+  const phone = await openPhone(user);
+  await phone.tab('Journal');
+  await swipeLeft(entryRow(phone, 'Wording 51'));
+  await phone.tap('Delete');
+  await phone.dialog('Delete this entry?').tap('Delete');
+  await phone.sees('This year is filed and locked. Unlock it to make changes');
+  await phone.audit('locked');
+
+  await entryRow(phone, 'Wording 51').click();
+  await phone.setOffline(true);
+  await phone.tap('History');
+  await phone.sees('Connect to the internet to continue');
+  await phone.setOffline(false);
+  await phone.text('Changed').first().hover();
+  const scrollTo = (words: string) =>
+    expect(async () => {
+      await phone.page.mouse.wheel(0, 20_000);
+      await expect(phone.text(words)).toBeInViewport({timeout: 500});
+    }).toPass({timeout: 20_000});
+  await scrollTo('Show older changes');
+  await phone.tap('Show older changes');
+  await scrollTo('First wording');
 });

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {
-  casualtySchema,
+  casualtySchema, healthCheckSchema,
   housingLoanSchema,
   incomeSchema,
   lossSchema,
@@ -13,7 +13,7 @@ import {text} from '../text';
 import {calendarDate, positiveYen, recordId, rule, taxYear} from '../validation';
 import {oncePerYear, yearId} from './profile';
 
-export const prepaidYen = positiveYen.refine(
+const prepaidYen = positiveYen.refine(
   amount => amount % 100 === 0,
   rule(
     text(
@@ -43,6 +43,7 @@ export const taxReturnSchema = z
     incomes: z.array(incomeSchema).max(100).default([]),
     prepaidYen: prepaidYen.nullable().default(null),
     casualty: casualtySchema.nullable().default(null),
+    healthCheck: healthCheckSchema.nullable().default(null),
     /** While one of these four is null, last year's return or this year's slip stands in for it. */
     spouse: familyMemberSchema.nullable().default(null),
     relatives: z.array(familyMemberSchema).max(MAX_RELATIVES).nullable().default(null),

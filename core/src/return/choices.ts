@@ -1,3 +1,4 @@
+import {canEFileCredit} from '../filing/formVersions';
 import {sortBy} from '../lists';
 import type {ReturnChoices} from '../records/taxReturn';
 import {donationOptions, filingOptions, medicalOptions, type Option} from '../tax/income/choices';
@@ -17,8 +18,9 @@ export type ChoiceOption = Omit<Option<unknown>, 'choice'> & {
   key: string;
   label: Text;
   chosen: boolean;
-  /** The lowest income tax and resident tax together. */
+  /** The cheapest in income and resident tax, of those with no caveat. `extraYen` is counted from it. */
   recommended: boolean;
+  caveat?: Text;
   /** What to merge into the record's `choices` to take it. */
   change: Partial<ReturnChoices>;
 };
@@ -49,21 +51,39 @@ function creditName(kinds: readonly CreditableGift[]): Text {
       );
 }
 
-function choiceOf<Id extends Choice['id'], Value extends NonNullable<ReturnChoices[Id]>>(
+type Caveat<Value> = (value: Value) => Text | undefined;
+
+/** With nothing `wanted`, the recommended option is the one in force. */
+function decide<Id extends Choice['id'], Value extends NonNullable<ReturnChoices[Id]>>(
   id: Id,
   cheapestFirst: readonly Option<Value>[],
-  inForce: Value,
+  wanted: Value | null | undefined,
   nameOf: (value: Value) => Text,
-): Choice {
-  const options = cheapestFirst.map(({choice, ...outcome}, rank) => ({
+  caveatOf?: Caveat<Value>,
+): {inForce: Value; choice: Choice} {
+  const best = cheapestFirst.find(({choice}) => !caveatOf?.(choice))!;
+  const inForce = wanted ?? best.choice;
+  const options = cheapestFirst.map(({choice, extraYen, ...outcome}) => ({
     ...outcome,
+    extraYen: extraYen - best.extraYen,
     key: String(choice),
     label: nameOf(choice),
+    caveat: caveatOf?.(choice),
     chosen: String(choice) === String(inForce),
-    recommended: rank === 0,
+    recommended: choice === best.choice,
     change: {[id]: choice},
   }));
-  return {id, title: TITLES[id], options: sortBy(options, option => option.key)};
+  return {inForce, choice: {id, title: TITLES[id], options: sortBy(options, ({key}) => key)}};
+}
+
+function creditCaveat(year: Circumstances): Caveat<CreditableGift[]> {
+  const caveat = text(
+    `${year.taxYear}年分の税額控除は、帳場からe-Taxで送信できません。紙か国税庁のサイトでの提出になります`,
+    `Choba cannot e-file this credit for ${year.taxYear}. You would file on paper or on the tax agency’s site`,
+  );
+  const isBarred = (kind: CreditableGift) =>
+    filingWayOf(year) === 'eFiling' && !year.rules.forecast && !canEFileCredit(kind, year.taxYear);
+  return kinds => (kinds.some(isBarred) ? caveat : undefined);
 }
 
 /** The choices that this year offers, and the facts with each one made, by the filer or for them. */
@@ -77,11 +97,12 @@ export function settleChoices(
 
   const gifts = CREDITABLE_GIFTS.filter(kind => facts.gifts?.[kind]?.amountYen);
   if (gifts.length > 0) {
+    const picked = year.record.choices.giftsAsCredit;
+    const wanted = picked && gifts.filter(kind => picked.includes(kind));
     const options = donationOptions(facts);
-    const wanted = year.record.choices.giftsAsCredit;
-    const inForce = wanted ? gifts.filter(kind => wanted.includes(kind)) : options[0]!.choice;
+    const {inForce, choice} = decide('giftsAsCredit', options, wanted, creditName, creditCaveat(year));
     facts.giftsAsCredit = inForce;
-    choices.push(choiceOf('giftsAsCredit', options, inForce, creditName));
+    choices.push(choice);
   }
 
   const {medicalBills = [], selfMedication = [], medicalClaim} = facts;
@@ -89,14 +110,15 @@ export function settleChoices(
     bills.length > 0 || claim === medicalClaim;
   if (isInPlay('medical', medicalBills) && isInPlay('selfMedication', selfMedication)) {
     const options = medicalOptions(facts);
-    facts.medicalClaim ??= options[0]!.choice;
-    choices.unshift(choiceOf('medicalClaim', options, facts.medicalClaim, claim => NAMES[claim]));
+    const {inForce, choice} = decide('medicalClaim', options, medicalClaim, claim => NAMES[claim]);
+    facts.medicalClaim = inForce;
+    choices.unshift(choice);
   }
 
   const blue = blueFilingOf(year, answers);
   if (blue) {
     const options = filingOptions(facts, blue);
-    choices.push(choiceOf('filingWay', options, filingWayOf(year), way => NAMES[way]));
+    choices.push(decide('filingWay', options, filingWayOf(year), way => NAMES[way]).choice);
   }
   return {facts, choices};
 }

@@ -6,8 +6,8 @@ import {searchKey} from '../text';
 import type {Answers} from './inputs/answers';
 import {
   type FamilyMember,
-  familyMemberSchema,
-  MAX_RELATIVES,
+  
+  MAX_RELATIVES, newMember,
   NO_INCOME,
 } from './inputs/familyMember';
 import {WORKER_ID_PREFIX} from './myNumber';
@@ -17,16 +17,11 @@ export type Family<Member = FamilyMember> = {spouse: Member | null; relatives: M
 /** `worker` is their row in the books, if they work in the business. */
 export type Kin = FamilyMember & {worker: FamilyRow | null};
 
-function member(id: string, known: Partial<FamilyMember>): FamilyMember {
-  const blank = {name: '', relation: null, birthDate: null, income: null};
-  return familyMemberSchema.parse({id, ...blank, ...known});
-}
-
 function spouseOn({taxYear, spouse, spouseDeductionYen}: WithholdingSlip): FamilyMember | null {
   if (!spouse && spouseDeductionYen === 0) {
     return null;
   }
-  return member(`slip-${taxYear}-spouse`, {
+  return newMember(`slip-${taxYear}-spouse`, {
     name: spouse?.name ?? '',
     relation: 'spouse',
     presumedAge: spouse?.elderly ? 70 : null,
@@ -49,7 +44,7 @@ export function relativesOn(slip: WithholdingSlip): FamilyMember[] {
   const older = [aged(20, specific + specificRelative), aged(70, elderly), aged(30, other)].flat();
   return [...half(false, older), ...half(true, aged(10, under16))]
     .slice(0, MAX_RELATIVES)
-    .map((known, n) => member(`slip-${slip.taxYear}-${n}`, known));
+    .map((known, n) => newMember(`slip-${slip.taxYear}-${n}`, known));
 }
 
 /** Everything but their income usually stays the same. */
@@ -100,7 +95,7 @@ export function kinOf(
     const twin = unmatched.filter(each => each.birthDate === birthDate).indexOf(worker);
     const id = `${WORKER_ID_PREFIX}${birthDate}-${twin}`;
     const relation = worker.spouse ? 'spouse' : 'other';
-    kin.push({...member(id, {name, birthDate, relation, income: NO_INCOME}), worker});
+    kin.push({...newMember(id, {name, birthDate, relation, income: NO_INCOME}), worker});
   }
   const spouse = (spouses.length ? kin[0] : kin.find(each => each.worker?.spouse)) ?? null;
   return {spouse, relatives: kin.filter(each => each !== spouse)};

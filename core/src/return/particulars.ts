@@ -12,7 +12,7 @@ import type {Circumstances} from './circumstances';
 import {slipCreditYen} from './facts/housingFacts';
 import {blueFilingOf} from './facts/incomeFacts';
 import {type Family, type Kin, kinOf} from './family';
-import type {CasualtyDetails} from './inputs/amounts';
+import type {CasualtyDetails, HealthCheck} from './inputs/amounts';
 import type {Answers} from './inputs/answers';
 import type {FilerDetails, RefundAccount} from './inputs/filer';
 import {type TaxOffice, taxOfficeOf} from './taxOffices';
@@ -52,6 +52,7 @@ export type Particulars = {
   /** `adjusted` is a credit already given in the year-end adjustment, which needs no worksheet. */
   housing: {movedInDate: IsoDate | null; adjusted: boolean} | null;
   casualty: CasualtyDetails | null;
+  healthCheck: HealthCheck | null;
   /** 住民税に関する事項 */
   residentTax: {
     collection: 'self' | 'payroll' | null;
@@ -194,6 +195,7 @@ export function particularsOf(
     studentCertificate: answers.vocationalSchool === true && !adjustedAsStudent,
     housing: housingOf(year, facts),
     casualty: answers.casualty ? record.casualty : null,
+    healthCheck: answers.healthCheck ? record.healthCheck : null,
     residentTax: residentTaxOf(year, answers),
   };
 }

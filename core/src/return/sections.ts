@@ -62,7 +62,7 @@ export function sectionAfter(sections: readonly Section[], id: SectionId): Secti
   return later.find(section => section.left > 0);
 }
 
-/** Whether a section's own count or choice already tells what this finding does. */
+/** Whether a section's count or choice, or the year-end checklist's count, already tells this. */
 export function isToldBySections({id}: Finding): boolean {
-  return /^(unanswered|missing|choice):/.test(id);
+  return /^(unanswered|missing|choice|yearEnd):/.test(id);
 }

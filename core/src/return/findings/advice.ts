@@ -1,4 +1,5 @@
 import {longDate} from '../../dateWords';
+import {checkSlip} from '../../deductions/slipCheck';
 import {formatYen as yen} from '../../money';
 import {yenOf} from '../../tax/income/explain';
 import {text} from '../../text';
@@ -50,6 +51,16 @@ const lessThanSlip: Check = ({slips, steps, computed, rules}) => {
   );
   return shortYen > 0 && warning('lessThanSlip', message, {at: 'slip', id: slip.id});
 };
+
+const doubtfulSlips: Check = ({slips}) =>
+  slips.flatMap(slip => {
+    const {id, payer} = slip;
+    const message = text(
+      `${payer}の源泉徴収票は、金額どうしの計算が合いません。入力を確認してください`,
+      `The figures on the slip from ${payer} do not add up. Check what was entered`,
+    );
+    return checkSlip(slip).length > 0 ? warning(`slip:${id}`, message, {at: 'slip', id}) : [];
+  });
 
 const fewerThanSlip: Check = ({slips, answers, family}) => {
   const counted = Math.max(0, ...slips.map(slip => relativesOn(slip).length));
@@ -131,6 +142,7 @@ export const ADVICE: readonly Check[] = [
   late,
   noIncome,
   businessOutsideMode,
+  doubtfulSlips,
   lessThanSlip,
   fewerThanSlip,
   unnamedPayer,

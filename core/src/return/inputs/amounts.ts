@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {isRealDate, yearOf} from '../../dates';
 import {type Text, text} from '../../text';
 import {calendarDate, positiveYen, recordId, rule, taxYear, words, yen} from '../../validation';
 
@@ -67,6 +68,19 @@ export const casualtySchema = z.object({
 });
 export type CasualtyDetails = z.infer<typeof casualtySchema>;
 
+export const HEALTH_CHECKS = ['workplace', 'checkup', 'metabolic', 'cancer', 'vaccination'] as const;
+export const HEALTH_CHECK_NAMES: Record<(typeof HEALTH_CHECKS)[number], Text> = {
+  workplace: text('勤務先の定期健康診断', 'Workplace check-up'),
+  checkup: text('健康診査・人間ドック', 'Other check-up'),
+  metabolic: text('特定健康診査（メタボ健診）', 'Metabolic check-up'),
+  cancer: text('がん検診', 'Cancer screening'),
+  vaccination: text('予防接種', 'Vaccination'),
+};
+
+/** The 取組 that the self-medication schedule names, and who issued its paper. */
+export const healthCheckSchema = z.object({kind: z.enum(HEALTH_CHECKS), issuer: words(30).min(1)});
+export type HealthCheck = z.infer<typeof healthCheckSchema>;
+
 const PERCENTAGE = text(
   '0より大きく100以下の数を、小数第2位までで入力してください',
   'Enter a percentage above 0 and up to 100, with at most two decimals',
@@ -79,6 +93,7 @@ const percentage = z
   .refine(typed => /^(100(\.00?)?|\d\d?(\.\d\d?)?)$/.test(typed) && +typed > 0, rule(PERCENTAGE))
   .default('100');
 
+export const HOME_PURCHASES = ['plain', 'taxed', 'extended'] as const;
 export const HOME_GRADES = ['other', 'energySaving', 'zeh', 'certified'] as const;
 
 /** `HousingCertificate` in `tax/income/facts.ts` says what each of these means. */
@@ -88,7 +103,7 @@ export const housingLoanSchema = z.object({
   costYen: positiveYen,
   condition: z.enum(['new', 'used']),
   grade: z.enum(HOME_GRADES),
-  purchase: z.enum(['plain', 'taxed', 'extended']).default('plain'),
+  purchase: z.enum(HOME_PURCHASES),
   smallHome: z.boolean().default(false),
   youngHousehold: z.boolean().default(false),
   earlyPermit: z.boolean().default(false),
@@ -97,3 +112,11 @@ export const housingLoanSchema = z.object({
   buildingPriceYen: positiveYen.nullable().default(null),
 });
 export type HousingLoanDetails = z.infer<typeof housingLoanSchema>;
+
+/** Which of the certificate's particulars can change the credit, for a move on that day. */
+export function housingBoxes(
+  movedInDate: string | null,
+): Record<'purchase' | 'youngHousehold' | 'earlyPermit', boolean> {
+  const year = movedInDate && isRealDate(movedInDate) ? yearOf(movedInDate) : NaN;
+  return {purchase: year <= 2022, youngHousehold: year >= 2024, earlyPermit: year >= 2024};
+}

@@ -62,6 +62,11 @@ export const familyMemberSchema = z.object({
 });
 export type FamilyMember = z.infer<typeof familyMemberSchema>;
 
+export function newMember(id: string, known: Partial<FamilyMember>): FamilyMember {
+  const blank = {name: '', relation: null, birthDate: null, income: null};
+  return familyMemberSchema.parse({id, ...blank, ...known});
+}
+
 /** What the return needs of each person. */
 export const completeMemberSchema = familyMemberSchema
   .extend({

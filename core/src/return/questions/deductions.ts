@@ -1,26 +1,16 @@
-import {formatYen} from '../../money';
+import {formatYen, sumBy} from '../../money';
 import {steps} from '../../tax/income/explain';
-import {housingIncomeLimitYen} from '../../tax/income/rules/housingLoan';
 import {text} from '../../text';
 import type {Circumstances} from '../circumstances';
-import {soFar} from '../facts/factsOf';
-import {slipCreditYen} from '../facts/housingFacts';
 import {quakePair} from '../facts/paymentFacts';
-import {amountNeeded, ENTER, itemDetail} from './details';
-import {
-  type DetailRow,
-  FROM_LAST_YEAR,
-  FROM_SLIP,
-  notCovered,
-  type Question,
-  yesFrom,
-} from './question';
+import {amountNeeded, formDetail, itemDetail} from './details';
+import {housingQuestions} from './housing';
+import type {Question} from './question';
 
 const BESIDES_SLIP = text(
   '源泉徴収票に載っている分は計算済みです。',
   'What is on your slip is already counted.',
 );
-const HOUSING = text('住宅ローン控除', 'Housing loan credit');
 
 function premiums(year: Circumstances): Question[] {
   const onSlip = year.slips.length > 0 && BESIDES_SLIP;
@@ -106,8 +96,32 @@ function premiums(year: Circumstances): Question[] {
   ];
 }
 
+function healthCheck({taxYear, rules, items, record}: Circumstances): Question {
+  const boughtYen = sumBy(items, item => (item.kind === 'selfMedication' ? item.amountYen : 0));
+  const taken = record.healthCheck;
+  const which = formDetail(
+    {name: 'healthCheck'},
+    text('受けた健康診断や予防接種を入力してください', 'Enter which health check you had'),
+    taken ? [{title: HEALTH_CHECK_NAMES[taken.kind], note: text(taken.issuer, taken.issuer)}] : [],
+  );
+  return {
+    key: 'healthCheck',
+    ask: text(
+      `${taxYear}年に健康診断や予防接種を受けましたか？`,
+      `Did you have a health check or vaccination in ${taxYear}?`,
+    ),
+    help: text(
+      '市販薬の控除を受ける条件です。勤務先の健診やがん検診も含みます。結果通知や領収書は5年間保管してください。',
+      'Self-medication requires one. A workplace check or cancer screening counts. Keep its result or receipt for five years.',
+    ),
+    when: () => boughtYen > rules.selfMedication.thresholdYen,
+    deliberate: true,
+    detail: record.choices.medicalClaim === 'medical' ? undefined : which,
+  };
+}
+
 function healthAndGifts(year: Circumstances): Question[] {
-  const {taxYear, rules, items} = year;
+  const {rules} = year;
   const usual = formatYen(rules.medical.thresholdYen);
   const medicines = formatYen(rules.selfMedication.thresholdYen);
   return [
@@ -142,19 +156,7 @@ function healthAndGifts(year: Circumstances): Question[] {
         text('市販薬を追加', 'Add a purchase'),
       ),
     },
-    {
-      key: 'healthCheck',
-      ask: text(
-        `${taxYear}年に健康診断や予防接種を受けましたか？`,
-        `Did you have a health check or vaccination in ${taxYear}?`,
-      ),
-      help: text(
-        '市販薬の控除を受ける条件です。勤務先の健診やがん検診も含みます。結果通知や領収書は5年間保管してください。',
-        'Self-medication requires one. A workplace check or cancer screening counts. Keep its result or receipt for five years.',
-      ),
-      when: () => items.some(item => item.kind === 'selfMedication'),
-      deliberate: true,
-    },
+    healthCheck(year),
     {
       key: 'donations',
       ask: text(
@@ -175,69 +177,7 @@ function healthAndGifts(year: Circumstances): Question[] {
   ];
 }
 
-function housingRows({record: {housingLoan}, slips}: Circumstances): DetailRow[] {
-  if (housingLoan) {
-    const title = text('ローンの年末残高', 'Loan balance at the year’s end');
-    return [{title, amountYen: housingLoan.balanceYen, form: {name: 'housingLoan'}}];
-  }
-  return slips.filter(slipCreditYen).map(slip => ({
-    title: FROM_SLIP,
-    amountYen: slipCreditYen(slip),
-    form: {name: 'slip', id: slip.id},
-  }));
-}
-
-function home(year: Circumstances): Question[] {
-  const {taxYear, record, slips, last} = year;
-  const onSlip = slips.some(slipCreditYen);
-  const fromCertificate = text('証明書から入力する', 'Enter it from the certificates');
-  return [
-    {
-      key: 'housingLoan',
-      ask: text('住宅ローン控除を受けますか？', 'Are you claiming the housing loan credit?'),
-      help: text(
-        '税務署の「住宅借入金等特別控除証明書」と、金融機関の「年末残高等証明書」を使います。',
-        'It takes the tax office’s certificate (控除証明書) and your lender’s year-end balance (年末残高等証明書).',
-      ),
-      known: yesFrom(FROM_LAST_YEAR, last?.housingLoan && last.answers.housingLoan !== false),
-      settledAs: onSlip ? HOUSING : undefined,
-      detail: {
-        rows: housingRows(year),
-        needed: text('住宅ローンの年末残高を入力してください', 'Enter your housing loan’s balance'),
-        add: record.housingLoan ? undefined : {label: fromCertificate, form: {name: 'housingLoan'}},
-      },
-    },
-    {
-      key: 'housingFirstYear',
-      ask: text(
-        'この住宅で控除を受けるのは、今回が初めてですか？',
-        'Is this your first claim for this home?',
-      ),
-      help: text(
-        `${taxYear}年に入居した方は「はい」です。`,
-        `Yes if you moved in during ${taxYear}.`,
-      ),
-      when: earlier => earlier.housingLoan && !onSlip && !last?.housingLoan,
-      deliberate: true,
-      blocks: notCovered('住宅ローン控除の1年目の申告', 'the first year of a housing loan credit'),
-    },
-    {
-      key: 'smallHome',
-      ask: text('住宅の床面積は50㎡未満ですか？', 'Is the home’s floor area under 50 m²?'),
-      help: text(
-        '登記事項証明書の面積です。50㎡未満の住宅は、控除を受けられる所得の上限が低くなります。',
-        'As on the property register. A smaller home has a lower income limit for the credit.',
-      ),
-      when: earlier =>
-        onSlip &&
-        !record.housingLoan &&
-        soFar(year, earlier).incomes.aggregate.amountYen > housingIncomeLimitYen({smallHome: true}),
-    },
-  ];
-}
-
 function casualtyLoss({record: {casualty}}: Circumstances): Question {
-  const form = {name: 'casualty'} as const;
   return {
     key: 'casualty',
     ask: text(
@@ -248,16 +188,14 @@ function casualtyLoss({record: {casualty}}: Circumstances): Question {
       'り災証明書、被害届、修理の領収書を見ます。詐欺の被害は対象外です。',
       'See the damage certificate (り災証明書), police report and repair bills. Fraud does not count.',
     ),
-    detail: {
-      rows: casualty
-        ? [{title: text(casualty.cause, casualty.cause), amountYen: casualty.lossYen, form}]
-        : [],
-      needed: amountNeeded(text('災害や盗難の損害', 'Casualty loss')),
-      add: casualty ? undefined : {label: ENTER, form},
-    },
+    detail: formDetail(
+      {name: 'casualty'},
+      amountNeeded(text('災害や盗難の損害', 'Casualty loss')),
+      casualty ? [{title: text(casualty.cause, casualty.cause), amountYen: casualty.lossYen}] : [],
+    ),
   };
 }
 
 export function deductionQuestions(year: Circumstances): Question[] {
-  return [...premiums(year), ...healthAndGifts(year), ...home(year), casualtyLoss(year)];
+  return [...premiums(year), ...healthAndGifts(year), ...housingQuestions(year), casualtyLoss(year)];
 }

@@ -3,17 +3,25 @@ import type {ItemKind} from '../../records/deductionItem';
 import {type Text, text} from '../../text';
 import type {Circumstances} from '../circumstances';
 import {INCOME_NAMES, type TypedIncomeKind} from '../inputs/amounts';
-import {backedBy, type DetailRow, type Question} from './question';
+import {backedBy, type Detail, type DetailRow, type Form, type Question} from './question';
 
 type Backing = Pick<Question, 'detail' | 'settledAs'>;
 
 /** More than this are summed in one row, which leads to the whole list. */
 const MOST_ITEMS_LISTED = 4;
 
-export const ENTER = text('入力する', 'Enter the details');
 
 export function amountNeeded({ja, en}: Text): Text {
   return text(`${ja}の金額を入力してください`, `${en}: enter the amount`);
+}
+
+/** For something that one form holds whole. Its rows sum up what has been entered there. */
+export function formDetail(form: Form, needed: Text, rows: Omit<DetailRow, 'form'>[]): Detail {
+  return {
+    rows: rows.map(row => ({...row, form})),
+    needed,
+    add: rows.length > 0 ? undefined : {label: text('入力する', 'Enter the details'), form},
+  };
 }
 
 export function incomeDetail({record}: Circumstances, kind: TypedIncomeKind): Backing {

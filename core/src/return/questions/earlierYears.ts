@@ -1,7 +1,7 @@
 import {text} from '../../text';
 import type {Circumstances} from '../circumstances';
 import {lossesOf} from '../facts/incomeFacts';
-import {amountNeeded, ENTER} from './details';
+import {amountNeeded, formDetail} from './details';
 import {FROM_LAST_YEAR, knownFrom, type Question} from './question';
 
 const PREPAID = text('予定納税', 'Prepaid tax');
@@ -9,7 +9,6 @@ const PREPAID = text('予定納税', 'Prepaid tax');
 /** What earlier returns leave to this one: tax billed in advance, and losses. */
 export function earlierYearQuestions(year: Circumstances): Question[] {
   const {taxYear, record, carried} = year;
-  const losses = lossesOf(year);
   return [
     {
       key: 'prepaid',
@@ -18,13 +17,11 @@ export function earlierYearQuestions(year: Circumstances): Question[] {
         `前の年の税額が15万円以上だと、${taxYear}年6月ごろに「予定納税額の通知書」が届きます。`,
         `If the year before’s tax was ¥150,000 or more, a notice (予定納税額の通知書) came in about June ${taxYear}.`,
       ),
-      detail: {
-        rows: record.prepaidYen
-          ? [{title: PREPAID, amountYen: record.prepaidYen, form: {name: 'prepaid'}}]
-          : [],
-        needed: amountNeeded(PREPAID),
-        add: record.prepaidYen ? undefined : {label: ENTER, form: {name: 'prepaid'}},
-      },
+      detail: formDetail(
+        {name: 'prepaid'},
+        amountNeeded(PREPAID),
+        record.prepaidYen ? [{title: PREPAID, amountYen: record.prepaidYen}] : [],
+      ),
     },
     {
       key: 'losses',
@@ -38,15 +35,11 @@ export function earlierYearQuestions(year: Circumstances): Question[] {
       ),
       // Books that were never filed may be only part of a year, so their loss is no answer.
       known: knownFrom(FROM_LAST_YEAR, carried?.filed ? carried.losses.length > 0 : null),
-      detail: {
-        rows: losses.map(({amount: {label, amountYen}}) => ({
-          title: label,
-          amountYen,
-          form: {name: 'losses'},
-        })),
-        needed: amountNeeded(text('繰り越した赤字', 'Loss brought forward')),
-        add: losses.length > 0 ? undefined : {label: ENTER, form: {name: 'losses'}},
-      },
+      detail: formDetail(
+        {name: 'losses'},
+        amountNeeded(text('繰り越した赤字', 'Loss brought forward')),
+        lossesOf(year).map(({amount}) => ({title: amount.label, amountYen: amount.amountYen})),
+      ),
     },
   ];
 }

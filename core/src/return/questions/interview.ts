@@ -83,7 +83,7 @@ export function interview(year: Circumstances): Interview {
 }
 
 export function isOpen(step: Step): boolean {
-  return step.answer === undefined || step.gap !== undefined;
+  return step.answer === undefined || (step.gap !== undefined && !step.blocked);
 }
 
 /** A no for each of these that is unanswered, apart from those that need a moment's thought. */

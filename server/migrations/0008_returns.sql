@@ -57,6 +57,7 @@ CREATE TABLE tax_returns (
   incomes jsonb NOT NULL,
   prepaid_yen bigint CHECK (prepaid_yen > 0),
   casualty jsonb,
+  health_check jsonb,
   spouse jsonb,
   relatives jsonb,
   housing_loan jsonb,

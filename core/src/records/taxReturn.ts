@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {
-  casualtySchema, healthCheckSchema,
+  casualtySchema,
+  healthCheckSchema,
   housingLoanSchema,
   incomeSchema,
   lossSchema,

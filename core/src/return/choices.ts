@@ -100,7 +100,13 @@ export function settleChoices(
     const picked = year.record.choices.giftsAsCredit;
     const wanted = picked && gifts.filter(kind => picked.includes(kind));
     const options = donationOptions(facts);
-    const {inForce, choice} = decide('giftsAsCredit', options, wanted, creditName, creditCaveat(year));
+    const {inForce, choice} = decide(
+      'giftsAsCredit',
+      options,
+      wanted,
+      creditName,
+      creditCaveat(year),
+    );
     facts.giftsAsCredit = inForce;
     choices.push(choice);
   }

@@ -4,12 +4,7 @@ import type {WithholdingSlip} from '../records/slip';
 import type {TaxReturn} from '../records/taxReturn';
 import {searchKey} from '../text';
 import type {Answers} from './inputs/answers';
-import {
-  type FamilyMember,
-  
-  MAX_RELATIVES, newMember,
-  NO_INCOME,
-} from './inputs/familyMember';
+import {type FamilyMember, MAX_RELATIVES, newMember, NO_INCOME} from './inputs/familyMember';
 import {WORKER_ID_PREFIX} from './myNumber';
 
 export type Family<Member = FamilyMember> = {spouse: Member | null; relatives: Member[]};

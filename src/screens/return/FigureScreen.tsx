@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatYen} from '@choba/core/money';
 import {Button} from '../../components/Button';
@@ -11,12 +11,15 @@ import {useText} from '../../i18n/useText';
 import type {ScreenProps} from '../../navigation/routes';
 import {useGoTo} from '../../navigation/useGoTo';
 
+const PARTS_AT_A_TIME = 50;
+
 /** How one figure was worked out. Each part opens this screen again, down to the user's records. */
 export function FigureScreen({route}: ScreenProps<'Figure'>): ReactElement {
   const {t} = useTranslation('return');
   const say = useText();
   const goTo = useGoTo();
   const {label, amountYen, how, law, parts = [], origin} = route.params.figure;
+  const [shown, setShown] = useState(PARTS_AT_A_TIME);
   return (
     <Screen>
       <Card title={say(label)}>
@@ -34,10 +37,17 @@ export function FigureScreen({route}: ScreenProps<'Figure'>): ReactElement {
       {parts.length > 0 && (
         <Card title={t('workedFrom')}>
           <Rows>
-            {parts.map((part, n) => (
+            {parts.slice(0, shown).map((part, n) => (
               <FigureRow key={n} figure={part} />
             ))}
           </Rows>
+          {parts.length > shown && (
+            <Button
+              look="clear"
+              title={t('showMore', {n: parts.length - shown})}
+              onPress={() => setShown(shown + PARTS_AT_A_TIME)}
+            />
+          )}
         </Card>
       )}
     </Screen>

@@ -1,6 +1,51 @@
+import {isToldBySections} from '@choba/core/return/sections';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Failure} from '../../components/Failure';
+import {Findings} from '../../components/Findings';
 import {Screen} from '../../components/Screen';
+import {usePullToSync} from '../../hooks/usePullToSync';
+import {useText} from '../../i18n/useText';
+import {useGoTo} from '../../navigation/useGoTo';
+import {BalanceBar} from './BalanceBar';
+import {ChoiceCard} from './ChoiceCard';
+import {FigureCards} from './tab/FigureCards';
+import {StepsCard} from './tab/StepsCard';
+import {useAnswering} from './useAnswering';
+import {useReturnInView} from './useReturnInView';
 
 export function ReturnScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+  const {t} = useTranslation('return');
+  const say = useText();
+  const goTo = useGoTo();
+  const prepared = useReturnInView();
+  const answering = useAnswering();
+  const {next, choices, computed, hasIncome, hasEntries, profile} = prepared;
+  const findings = profile.locked ? [] : prepared.findings.filter(each => !isToldBySections(each));
+  const urgent = findings[0]?.severity === 'blocking';
+  const toCheck = findings.length > 0 && (
+    <Card title={t('toCheck')} icon="clipboard-alert-outline">
+      <Findings findings={findings} />
+    </Card>
+  );
+  const footer = (next || answering.failure) && (
+    <>
+      <Failure of={answering} />
+      {next && <Button title={say(next.label)} onPress={() => goTo(next.place)} />}
+    </>
+  );
+  return (
+    <Screen top={<BalanceBar prepared={prepared} />} footer={footer} refresh={usePullToSync()}>
+      {urgent && toCheck}
+      <StepsCard prepared={prepared} />
+      {!urgent && toCheck}
+      {!profile.locked &&
+        choices.map(choice => (
+          <ChoiceCard key={choice.id} {...{choice, computed}} onChoose={answering.choose} />
+        ))}
+      {(hasIncome || hasEntries) && <FigureCards computed={computed} />}
+    </Screen>
+  );
 }

@@ -1,11 +1,7 @@
 import {Refusal} from '../../refusal';
 import {text} from '../../text';
 import {check, CHOOSE} from '../../validation';
-import {
-  completeMemberSchema,
-  type FamilyMember,
-  NO_INCOME,
-} from '../inputs/familyMember';
+import {completeMemberSchema, type FamilyMember, NO_INCOME} from '../inputs/familyMember';
 
 export type MemberForm = Omit<FamilyMember, 'income'> & {
   hadIncome: boolean | null;

@@ -68,7 +68,13 @@ export const casualtySchema = z.object({
 });
 export type CasualtyDetails = z.infer<typeof casualtySchema>;
 
-export const HEALTH_CHECKS = ['workplace', 'checkup', 'metabolic', 'cancer', 'vaccination'] as const;
+export const HEALTH_CHECKS = [
+  'workplace',
+  'checkup',
+  'metabolic',
+  'cancer',
+  'vaccination',
+] as const;
 export const HEALTH_CHECK_NAMES: Record<(typeof HEALTH_CHECKS)[number], Text> = {
   workplace: text('勤務先の定期健康診断', 'Workplace check-up'),
   checkup: text('健康診査・人間ドック', 'Other check-up'),

@@ -3,6 +3,7 @@ import {steps} from '../../tax/income/explain';
 import {text} from '../../text';
 import type {Circumstances} from '../circumstances';
 import {quakePair} from '../facts/paymentFacts';
+import {HEALTH_CHECK_NAMES} from '../inputs/amounts';
 import {amountNeeded, formDetail, itemDetail} from './details';
 import {housingQuestions} from './housing';
 import type {Question} from './question';
@@ -197,5 +198,10 @@ function casualtyLoss({record: {casualty}}: Circumstances): Question {
 }
 
 export function deductionQuestions(year: Circumstances): Question[] {
-  return [...premiums(year), ...healthAndGifts(year), ...housingQuestions(year), casualtyLoss(year)];
+  return [
+    ...premiums(year),
+    ...healthAndGifts(year),
+    ...housingQuestions(year),
+    casualtyLoss(year),
+  ];
 }

@@ -10,7 +10,6 @@ type Backing = Pick<Question, 'detail' | 'settledAs'>;
 /** More than this are summed in one row, which leads to the whole list. */
 const MOST_ITEMS_LISTED = 4;
 
-
 export function amountNeeded({ja, en}: Text): Text {
   return text(`${ja}の金額を入力してください`, `${en}: enter the amount`);
 }

@@ -3,7 +3,14 @@ import {text} from '../../text';
 import type {Circumstances} from '../circumstances';
 import {soFar} from '../facts/factsOf';
 import {slipCreditYen} from '../facts/housingFacts';
-import {type DetailRow, FROM_LAST_YEAR, FROM_SLIP, notCovered, type Question, yesFrom} from './question';
+import {
+  type DetailRow,
+  FROM_LAST_YEAR,
+  FROM_SLIP,
+  notCovered,
+  type Question,
+  yesFrom,
+} from './question';
 
 const HOUSING = text('住宅ローン控除', 'Housing loan credit');
 
@@ -67,4 +74,3 @@ export function housingQuestions(year: Circumstances): Question[] {
     },
   ];
 }
-

@@ -8,7 +8,10 @@ export type Form =
   | {name: 'slip' | 'relative'; id?: string}
   | {name: 'item'; kind: ItemKind; id?: string}
   | {name: 'income'; kind: TypedIncomeKind; id?: string}
-  | {name: 'allItems' | 'spouse' | 'healthCheck' | 'housingLoan' | 'casualty' | 'prepaid' | 'losses'};
+  | {
+      name:
+        'allItems' | 'spouse' | 'healthCheck' | 'housingLoan' | 'casualty' | 'prepaid' | 'losses';
+    };
 
 export type DetailRow = {
   title: Text;

@@ -1,0 +1,58 @@
+import type {TaxReturn} from '@choba/core/records/taxReturn';
+import type {FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useConfirm} from '../../../components/Confirm';
+import {type Draft, useDraft} from '../../../components/form/useDraft';
+import {type Action, useAction} from '../../../hooks/useAction';
+import {useAppNavigation} from '../../../navigation/routes';
+import {type ReturnChange, useChangeReturn} from '../../../store/taxReturn';
+
+/** A record's part as a form holds it, where any of `Empty` may not be filled in yet. */
+export type Typed<Part, Empty extends keyof Part> = Omit<Part, Empty> & {
+  [Field in Empty]: Part[Field] | null;
+};
+
+/** Shows each ¥0 as an empty field. */
+export function zerosBlank<Part extends object>(part: Part): Part {
+  const fields = Object.entries(part).map(([name, value]) => [name, value === 0 ? null : value]);
+  return Object.fromEntries(fields);
+}
+
+/** Leaves out the empty fields, for the record's schema to give their default or ask for them. */
+export function filledIn<Part>(values: {[Field in keyof Part]: Part[Field] | null}): Part {
+  return Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null)) as Part;
+}
+
+/** A form for one part of the return. Saving replaces that part alone, and closes the form. */
+export function useReturnForm<Values extends FieldValues>(
+  initial: Values,
+  changeOf: (values: Values, record: TaxReturn) => ReturnType<ReturnChange>,
+): Draft<Values> {
+  const navigation = useAppNavigation();
+  const changeReturn = useChangeReturn();
+  return useDraft(initial, async values => {
+    await changeReturn(record => changeOf(values, record));
+    navigation.goBack();
+  });
+}
+
+/** Takes something off the return after asking, and closes its form. */
+export function useRemoval(name: string, change: ReturnChange): Action<[]> {
+  const {t} = useTranslation('return');
+  const navigation = useAppNavigation();
+  const changeReturn = useChangeReturn();
+  const confirm = useConfirm();
+  return useAction(async () => {
+    if (await confirm({title: t('removeTitle', {name}), yes: t('delete'), danger: true})) {
+      await changeReturn(change);
+      navigation.goBack();
+    }
+  });
+}
+
+/** The list with `item` in place of the one that has its id, or else at the end. */
+export function withItem<Item extends {id: string}>(list: readonly Item[], item: Item): Item[] {
+  return list.some(({id}) => id === item.id)
+    ? list.map(each => (each.id === item.id ? item : each))
+    : [...list, item];
+}

@@ -1,0 +1,90 @@
+import type {Step} from '@choba/core/return/questions/interview';
+import type {Detail} from '@choba/core/return/questions/question';
+import {CHOOSE} from '@choba/core/validation';
+import isEqual from 'fast-deep-equal';
+import {memo, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Amount} from '../../../components/Amount';
+import {Button} from '../../../components/Button';
+import {YesNo} from '../../../components/form/Segmented';
+import {Notice} from '../../../components/Notice';
+import {Row} from '../../../components/Row';
+import {Rows} from '../../../components/Rows';
+import {Txt} from '../../../components/Txt';
+import {useText} from '../../../i18n/useText';
+import type {Answering} from '../useAnswering';
+import {useOpenForm} from './useOpenForm';
+
+type Props = {
+  step: Step;
+  /** Marks it as wanting an answer, if it has none. */
+  urged: boolean;
+  onAnswer: Answering['answer'];
+};
+
+function Question({step, urged, onAnswer}: Props): ReactElement {
+  const say = useText();
+  const {key, ask, help, answer, settledAs, source, detail, blocked} = step;
+  return (
+    <View style={styles.question}>
+      <View style={styles.words}>
+        <Txt kind="strong">{say(settledAs ?? ask)}</Txt>
+        <Txt kind="caption" tone="muted">
+          {say(help)}
+        </Txt>
+      </View>
+      {!settledAs && (
+        <YesNo
+          label={say(ask)}
+          labelInside
+          help={source && say(source)}
+          error={urged && answer === undefined ? CHOOSE : undefined}
+          value={answer}
+          onChange={given => onAnswer({[key]: given})}
+        />
+      )}
+      {blocked && <Notice tone="bad" message={say(blocked)} />}
+      {detail && <Backing {...detail} />}
+    </View>
+  );
+}
+
+/** An answer makes every step anew, so they are compared by value. */
+export const QuestionBlock = memo(Question, isEqual);
+
+function Backing({rows, add}: Detail) {
+  const say = useText();
+  const open = useOpenForm();
+  return (
+    <View>
+      <Rows>
+        {rows.map(({title, note, amountYen, gap, form}, n) => (
+          <Row
+            key={n}
+            icon={gap ? 'alert-outline' : 'check-circle'}
+            tone={gap ? 'caution' : 'good'}
+            title={say(title)}
+            subtitle={note && say(note)}
+            end={amountYen !== undefined && <Amount yen={amountYen} />}
+            onPress={() => open(form)}>
+            {gap && (
+              <Txt kind="caption" tone="caution">
+                {say(gap)}
+              </Txt>
+            )}
+          </Row>
+        ))}
+      </Rows>
+      {add && (
+        <Button
+          look={rows.length > 0 ? 'clear' : 'outline'}
+          icon="plus"
+          title={say(add.label)}
+          onPress={() => open(add.form)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({question: {gap: 8, paddingVertical: 12}, words: {gap: 2}});

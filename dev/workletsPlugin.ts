@@ -1,13 +1,14 @@
 import {hash} from 'node:crypto';
-import {readFile} from 'node:fs/promises';
+import {createRequire} from 'node:module';
 import {fileURLToPath} from 'node:url';
 import {transformAsync} from '@babel/core';
 import {directoryFileStore} from '@choba/server/support/fileStore';
 import type {Plugin} from 'vite';
 
+const {version} = createRequire(import.meta.url)('react-native-worklets/package.json');
+
 // Babel takes most of a build's time, and the libraries that need it seldom change.
 const cache = directoryFileStore(fileURLToPath(new URL('../.dev/worklets', import.meta.url)));
-const installed = hash('sha1', await readFile(new URL('../package-lock.json', import.meta.url)));
 
 async function compile(code: string, filename: string): Promise<Buffer> {
   const result = await transformAsync(code, {
@@ -29,7 +30,7 @@ export const worklets: Plugin = {
       code: /['"]worklet['"]|react-native-reanimated/,
     },
     async handler(code, filename) {
-      const key = hash('sha1', installed + filename + code);
+      const key = hash('sha1', version + code);
       const compiled = await cache.read(key).catch(async () => {
         const fresh = await compile(code, filename);
         await cache.put(key, fresh);

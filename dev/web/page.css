@@ -30,3 +30,8 @@ body,
 * {
   scrollbar-width: none;
 }
+/* A phone keeps a covered screen laid out. Without that a list measures its rows as 0 high and draws them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,4 +1,4 @@
-import {type ReactElement, type ReactNode, useRef, useState} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 import Swipeable, {type SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {themedStyles, usePalette} from '../theme/theme';
@@ -13,19 +13,26 @@ export type SwipeAction = {
   onPress(): void;
 };
 
-type Props = {actions: readonly SwipeAction[]; onPress(): void; children: ReactNode};
+type Props = {id?: string; actions: readonly SwipeAction[]; onPress(): void; children: ReactNode};
 
 const ACTION_WIDTH = 50;
 
 /**
- * A tappable row whose left swipe uncovers actions. In a recycling list give it the record's id as
- * `key`, or an open row is reused for another record.
+ * A tappable row whose left swipe uncovers actions. In a recycling list give it the record's `id`,
+ * so that an open row closes when it is reused. A `key` would rebuild its gestures each time.
  */
-export function SwipeRow({actions, onPress, children}: Props): ReactElement {
+export function SwipeRow({id, actions, onPress, children}: Props): ReactElement {
   const styles = useStyles();
   const colors = usePalette();
   const swipeable = useRef<SwipeableMethods>(null);
-  const [uncovered, setUncovered] = useState(false);
+  const [swiped, setSwiped] = useState<{id?: string} | null>(null);
+  const uncovered = swiped !== null && swiped.id === id;
+
+  useEffect(() => {
+    if (swiped && !uncovered) {
+      swipeable.current?.close();
+    }
+  }, [swiped, uncovered]);
 
   const renderActions = () => (
     <View style={[styles.actions, {width: actions.length * ACTION_WIDTH}]}>
@@ -51,8 +58,8 @@ export function SwipeRow({actions, onPress, children}: Props): ReactElement {
       ref={swipeable}
       overshootRight={false}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setUncovered(true)}
-      onSwipeableClose={() => setUncovered(false)}
+      onSwipeableOpenStartDrag={() => setSwiped({id})}
+      onSwipeableClose={() => setSwiped(null)}
       childrenContainerStyle={styles.row}>
       <Touchable
         // With a mouse, the end of a swipe also counts as a press.

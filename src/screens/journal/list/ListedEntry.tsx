@@ -55,7 +55,7 @@ export const ListedEntry = memo(function SwipeableEntry({entry, partYen, act}: P
     onPress: () => act(name, entry),
   }));
   return (
-    <SwipeRow key={entry.id} actions={actions} onPress={() => act('edit', entry)}>
+    <SwipeRow id={entry.id} actions={actions} onPress={() => act('edit', entry)}>
       {row}
     </SwipeRow>
   );

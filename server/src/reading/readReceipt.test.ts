@@ -32,6 +32,13 @@ test('the rate is in doubt when part of the total bears no tax', async () => {
   expect((await read('a post office, with stamps that bear no tax')).unsure).toContain('taxRate');
 });
 
+test('a date with no weekday is read twice, and is in doubt if the readings differ', async () => {
+  const layer = layerOf('2026.-6.26');
+  const unsure = async lookAgain => (await readReceipt({...layer, lookAgain}, TODAY)).unsure;
+  expect(await unsure(layer.lookAgain)).not.toContain('date');
+  expect(await unsure(async () => layerOf('2026.-8.26').rows)).toContain('date');
+});
+
 test('any jumble of rows gives a reading that fits the schema', async () => {
   const rows = LAYOUTS.flatMap(({paper}) => paper.split('\n'));
   const row = fc.oneof(

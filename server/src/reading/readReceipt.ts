@@ -29,24 +29,29 @@ const ROWS_FOR: [keyof Figures, RegExp][] = [
   ['date', /[年月]|\d[/.:-] ?\d\d?\b|20[12]\d/],
   ['registrationNo', /登|録|T.?\d{4}|^\d{12,14}$/],
 ];
+/** Nothing else on a paper checks a date that has no weekday beside it. */
+const UNCHECKED_DATE = /20\d\d ?[年/.](?!.*\([日月火水木金土])/;
 const MAX_REREAD_ROWS = 40;
 
 /** Picks the figures, and while any is in doubt, reads its rows again in another way. */
 async function readFigures(layer: TextLayer, today: IsoDate): Promise<Figures> {
   const transcripts = [layer.rows.map(({text}) => text)];
   let figures = pickFigures(transcripts, today);
-  for (const reread of [layer.lookAgain, (rows: Row[]) => withKanaLabels(layer, rows)]) {
-    const wanted = ROWS_FOR.filter(([field]) => !figures[field].sure);
-    const doubtful = layer.rows
-      .filter(({text}) => wanted.some(([, pattern]) => pattern.test(text)))
+  const inDoubt = () => ROWS_FOR.flatMap(([field, rows]) => (figures[field].sure ? [] : rows));
+
+  async function addPass(patterns: RegExp[], reread: (rows: Row[]) => Promise<Row[]>) {
+    const chosen = layer.rows
+      .filter(({text}) => patterns.some(pattern => pattern.test(text)))
       .slice(-MAX_REREAD_ROWS);
-    if (!doubtful.length) {
-      break;
+    if (chosen.length) {
+      const fresh = await reread(chosen);
+      transcripts.push(layer.rows.map(row => (fresh[chosen.indexOf(row)] ?? row).text));
+      figures = pickFigures(transcripts, today);
     }
-    const fresh = await reread(doubtful);
-    transcripts.push(layer.rows.map(row => (fresh[doubtful.indexOf(row)] ?? row).text));
-    figures = pickFigures(transcripts, today);
   }
+
+  await addPass([...inDoubt(), UNCHECKED_DATE], rows => layer.lookAgain(rows));
+  await addPass(inDoubt(), rows => withKanaLabels(layer, rows));
   return figures;
 }
 

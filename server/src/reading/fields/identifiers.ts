@@ -2,7 +2,9 @@ import {isRegistrationNumber} from '@choba/core/registrationNumber';
 import type {Picked, Transcript} from './picked';
 
 const REGISTRATION_LABEL = /登.{0,2}[番号]|登録|録番|事業者|適格|インボイス|regist/i;
-const DIGIT_FOR: Record<string, string> = {O: '0', o: '0', D: '0', I: '1', l: '1', S: '5', B: '8'};
+/** The letters that are misread for each digit, from 0 up. */
+const LOOK_ALIKES = ['OoDCQU', 'Il', 'Z', '', '', 'S', 'G', '', 'B'];
+const AMONG_DIGITS = new RegExp(`(?<=[T\\d])[${LOOK_ALIKES.join('')}]+(?=\\d)`, 'g');
 
 type Run = {digits: string; hasT: boolean};
 
@@ -14,8 +16,10 @@ function runsIn(rows: Transcript): Run[] {
       REGISTRATION_LABEL.test(row) || (REGISTRATION_LABEL.test(above) && !/\d{4}/.test(above));
     const text = row
       .replace(/[ .,ー一-]|(?<=T)[:\t]|(?<=T\d{1,11})\t/g, '')
-      .replace(/(?<=[T\d])[OoDIlSB]+(?=\d)/g, letters =>
-        Array.from(letters, letter => DIGIT_FOR[letter]).join(''),
+      .replace(AMONG_DIGITS, letters =>
+        Array.from(letters, letter => LOOK_ALIKES.findIndex(alike => alike.includes(letter))).join(
+          '',
+        ),
       );
     return Array.from(text.matchAll(/((?<![A-Z])T)?(\d{11,})/g), ([, t, digits = '']) => ({
       digits,

@@ -33,7 +33,7 @@ function halfTurned(frame: Frame): Frame {
 }
 
 async function legibility(paddle: Paddle, page: Bitmap, frames: Frame[]): Promise<number> {
-  const samples = sortBy(frames, ({width, height}) => Math.abs(width / height - 6)).slice(0, 5);
+  const samples = sortBy(frames, ({width, height}) => Math.abs(width / height - 6)).slice(0, 10);
   let sum = 0;
   for (const frame of samples) {
     const {text, confidence} = await paddle.recognise(lineImage(page, frame));

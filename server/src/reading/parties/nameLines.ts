@@ -1,4 +1,5 @@
 import {sortBy} from '@choba/core/lists';
+import {sumBy} from '@choba/core/money';
 import {amountsIn} from '../fields/amounts';
 import {PHONE} from '../fields/identifiers';
 import {pitchOf, WIDE_PITCH} from '../text/rows';
@@ -8,9 +9,12 @@ import {ADDRESS, NOT_A_NAME, tidyName} from './names';
 /** A line that stands where an issuer's name may, and how much that place says for it. */
 export type NameLine = {line: Line; placeScore: number};
 
+export const LIKELY_PLACE = 1;
 const HEAD_ROWS = 8;
 const FOOT_ROWS = 4;
+const TICKET_ROWS = 24;
 const MAX_LINES = 10;
+const ISSUER_LABEL = /加盟店|事業者名|発行[者元]|merchant/i;
 const COMPANY_HINT = /[式限同]会|株|\(有|法人|交通局|鉄道|電鉄|^社/;
 
 function isContact(text = ''): boolean {
@@ -48,17 +52,14 @@ export function nameLines(rows: readonly Row[]): NameLine[] {
 
   const placed = rows.flatMap(({lines}, n) => {
     const isAmongItems = n >= (priced[0] ?? 0) - 1 && n <= (priced.at(-1) ?? -1) && !isInHead(n);
-    const rowScore =
-      (isInHead(n) ? (2.5 - 0.25 * n) / (dateRow > 2 && n > dateRow ? 2 : 1) : 0) +
-      (!isAmongItems && n >= rows.length - FOOT_ROWS && rows.length < 25 ? 0.5 : 0) +
-      (isContact(texts[n]) || isContact(texts[n + 1])
-        ? 1
-        : !isAmongItems && (isContact(texts[n + 2]) || isContact(texts[n - 1]))
-          ? 0.4
-          : 0) +
-      (/加盟店|事業者名|発行[者元]|merchant/i.test(`${texts[n]}${texts[n - 1]?.slice(-9)}`)
-        ? 2
-        : 0);
+    const signs: [holds: boolean, weight: number][] = [
+      [isInHead(n), (2.5 - 0.25 * n) / (dateRow > 2 && n > dateRow ? 2 : 1)],
+      [ISSUER_LABEL.test(`${texts[n]}${texts[n - 1]?.slice(-9)}`), 2],
+      [isContact(texts[n]) || isContact(texts[n + 1]), 1],
+      [!isAmongItems && !isInHead(n) && (isContact(texts[n + 2]) || isContact(texts[n - 1])), 0.5],
+      [!isAmongItems && n >= rows.length - FOOT_ROWS && rows.length <= TICKET_ROWS, 0.5],
+    ];
+    const rowScore = sumBy(signs, ([holds, weight]) => (holds ? weight : 0));
     return lines.filter(isWorthReading).map(line => {
       const isLarge = isInHead(n) && line.frame.height > 1.35 * usualHeight;
       const isCompany = COMPANY_HINT.test(line.text);

@@ -15,6 +15,9 @@ type Candidate = {name: string; score: number; sure: boolean; chain?: string};
 
 const BRANCH = /(?<![商書酒茶貨門琲理])店$|営業所$|駅$|発行$/;
 const LEGIBLE = 0.85;
+const FLAWLESS = 0.92;
+/** The place of large print at the very top. */
+const LOGO_PLACE = 3.5;
 
 function asChain({line, placeScore}: NameLine): Candidate[] {
   const printed = tidyName(line.text);
@@ -61,15 +64,16 @@ function asPrinted({line, placeScore}: NameLine, all: readonly NameLine[]): Cand
     ({line: other}) =>
       other !== line && couldBeName(tidyName(other.text)) && echoes(name, tidyName(other.text)),
   );
-  const wording = isCompany ? 3.5 : TRADE.test(name) ? 1.5 : 0;
+  const isClearLogo = placeScore >= LOGO_PLACE && line.confidence >= FLAWLESS;
+  const wording = isCompany ? 3.2 : TRADE.test(name) || isClearLogo ? 1.5 : 0;
   const isBareBranch = BRANCH.test(name) && !isEchoed && !isCompany;
   const score =
     placeScore +
     wording +
     (isEchoed ? 2 : 0) -
-    (isBareBranch ? (name.length > 9 ? 0.7 : 2) : 0) -
-    8 * Math.max(0, LEGIBLE - line.confidence);
-  return [{name, score, sure: score >= 4.5 && line.confidence >= LEGIBLE}];
+    (isBareBranch ? (name.length > 9 ? 0.7 : 2.8) : 0) -
+    8 * Math.max(0, FLAWLESS - line.confidence);
+  return [{name, score, sure: score > 5 && line.confidence >= LEGIBLE}];
 }
 
 function byHouseStyle(rows: Transcript): Candidate[] {

@@ -1,8 +1,9 @@
 import {MAX_NAME_LENGTH} from '@choba/core/documents/receiptReading';
+import {chunk} from '@choba/core/lists';
 import {fitWords} from '@choba/core/validation';
 import {pitchOf, WIDE_PITCH} from '../text/rows';
 import type {Line, Row, TextLayer} from '../text/textLayer';
-import {nameLines} from './nameLines';
+import {LIKELY_PLACE, type NameLine, nameLines} from './nameLines';
 import {couldBeName, HONORIFIC} from './names';
 import {type PickedVendor, pickVendor} from './pickVendor';
 
@@ -35,14 +36,16 @@ async function readVendor(layer: TextLayer, addressee: Line | undefined): Promis
     // The other lines still lack their kana, so they are not fit to offer.
     return {...vendor, candidates: [vendor.chain]};
   }
-  const read: Line[] = [];
-  while (read.length < places.length && !(read.length && vendor.sure)) {
-    const batch = places.slice(read.length, read.length + BATCH);
-    read.push(...(await layer.readKana(batch.map(({line}) => line))));
-    vendor = pickVendor(
-      read.map((line, n) => ({...places[n]!, line})),
-      texts,
-    );
+  const read: NameLine[] = [];
+  for (const batch of chunk(places, BATCH)) {
+    const hasAName = read.length > 0 && vendor.candidates.length > 0;
+    const worthwhile = batch.filter(({placeScore}) => !hasAName || placeScore >= LIKELY_PLACE);
+    const lines = await layer.readKana(worthwhile.map(({line}) => line));
+    read.push(...worthwhile.map((place, n) => ({...place, line: lines[n]!})));
+    vendor = pickVendor(read, texts);
+    if (vendor.sure) {
+      break;
+    }
   }
   return vendor;
 }

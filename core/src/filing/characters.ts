@@ -8,7 +8,9 @@ const PERMITTED = [
   '\u4e00-\u9fff\uf900-\ufaff', // the main and compatibility kanji
   '\uff00-\uff65\uffa0-\uffef', // full-width forms, without half-width kana
 ].join('');
-const FORBIDDEN = new RegExp(`[^${PERMITTED}]`, 'gu');
+const UNLISTED = new RegExp(`[^${PERMITTED}]`, 'gu');
+/** A kanji and the selector of its variant shape (異体字セレクタ) are one character to a reader. */
+const FORBIDDEN = new RegExp(`.[\u{e0100}-\u{e01ef}]|${UNLISTED.source}`, 'gu');
 
 /** The printer's sign (ゲタ) for a character that cannot be set. */
 export const NO_SPELLING = '〓';
@@ -41,12 +43,12 @@ function sameWords(words: string): string {
       run.normalize('NFKC'),
     )
     .replace(/[\t\r\n]+/g, ' ')
-    .replace(/[\ufe00-\ufe0f]|[\u{e0100}-\u{e01ef}]/gu, '')
+    .replace(/\ufe0e|\ufe0f/g, '')
     .trim();
 }
 
 function nearest(character: string): string {
-  const plain = character.normalize('NFKD').replace(FORBIDDEN, '');
+  const plain = character.normalize('NFKD').replace(UNLISTED, '').trim();
   return NEAREST[character] ?? (plain || NO_SPELLING);
 }
 

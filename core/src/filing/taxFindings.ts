@@ -5,6 +5,7 @@ import type {PreparedReturn} from '../return/prepare';
 import type {ConsumptionTax} from '../tax/consumption/prepare';
 import {text} from '../text';
 import {etaxFindings} from './etaxFindings';
+import {offeredTaxes} from './printouts';
 
 /** What the income tax return finds that stops the consumption tax return as well. */
 const SHARED = [
@@ -51,7 +52,8 @@ export function consumptionBalanceYen({chosen}: ConsumptionTax): number {
 
 /** The same for consumption tax, which shares the books and the filer's details with it. */
 export function consumptionTaxFindings(prepared: PreparedReturn, tax: ConsumptionTax): Finding[] {
-  if (!tax.filing && !tax.findings.some(isBlocking)) {
+  const offered = offeredTaxes(prepared.profile).includes('consumptionTax');
+  if (!offered || (!tax.filing && !tax.findings.some(isBlocking))) {
     return [NOT_DUE, ...tax.findings];
   }
   return blockingFirst([

@@ -9,8 +9,12 @@ export type Pdf = {page(layout?: 'portrait' | 'landscape'): Sheet};
 /** A form is always a copy for checking, and a draft too while its return is unfinished. */
 export type Mark = 'copy' | 'draft' | 'none';
 
-const COPY_NOTE =
-  '確認用の控え　この用紙は提出できません。書面で提出するときは、税務署の用紙の同じ欄に書き写してください。（国税庁の様式をもとに帳場が作成）';
+const FOOTNOTES: Record<Mark, string> = {
+  copy: '確認用の控え　この用紙は提出できません。書面で提出するときは、税務署の用紙の同じ欄に書き写してください。（国税庁の様式をもとに帳場が作成）',
+  draft:
+    '下書き（確認用の控え）　入力が済んでいないため、金額は変わることがあります。この用紙は提出できません。（国税庁の様式をもとに帳場が作成）',
+  none: '',
+};
 
 function drawWatermark(doc: PDFKit.PDFDocument): void {
   const {width, height} = doc.page;
@@ -45,13 +49,12 @@ export async function renderPdf(
         drawWatermark(doc);
       }
       const sheet = new Sheet(doc);
-      if (mark !== 'none') {
-        sheet.text(
-          COPY_NOTE,
-          {x: 0, y: sheet.height - 22, w: sheet.width, h: 10},
-          {size: 7, align: 'center', ink: 'faint'},
-        );
-      }
+
+      sheet.text(
+        FOOTNOTES[mark],
+        {x: 0, y: sheet.height - 22, w: sheet.width, h: 10},
+        {size: 7, align: 'center', ink: 'faint'},
+      );
       return sheet;
     },
   });

@@ -57,7 +57,9 @@ function folded(rows: readonly SchemeRow[], room: number): SchemeRow[] {
 }
 
 /** Rows past the third are summed, but never across the two deductions. */
-function schemeRows(schemes: readonly SchemeRow[]): SchemeRow[] {
+function schemeRows(rows: readonly SchemeRow[]): SchemeRow[] {
+  // The box takes ten characters, which leaves no room for an aside such as （iDeCo）.
+  const schemes = rows.map(row => ({...row, name: row.name.replace(/(?<=.)（.+）$/, '')}));
   const social = schemes.filter(({kind}) => kind === 'socialInsurance');
   const mutualAid = folded(
     schemes.filter(({kind}) => kind === 'mutualAid'),

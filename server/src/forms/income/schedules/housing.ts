@@ -57,13 +57,6 @@ const FORMULA_TAGS: Record<HomeGrade, {group: string} & Partial<Record<Formula, 
   },
 };
 
-const GRADE_NAMES: Record<HomeGrade, string> = {
-  other: 'その他の住宅',
-  certified: '認定住宅',
-  zeh: 'ZEH水準省エネ住宅',
-  energySaving: '省エネ基準適合住宅',
-};
-
 function formulaOf({loan, ratePerMille}: Worksheet): Formula {
   const movedInYear = yearOf(loan.movedInDate);
   if (ratePerMille === 10) {
@@ -143,7 +136,7 @@ const WORKSHEET: Form<Worksheet> = {
       sectionTitle('９　（特定増改築等）住宅借入金等特別控除額'),
       working([
         [
-          `${GRADE_NAMES[loan.grade]}　⑪×${sheet.ratePerMille / 10}％（100円未満の端数切捨て、最高${printedYen(sheet.ceilingYen)}円）`,
+          `⑪×${sheet.ratePerMille / 10}％（100円未満の端数切捨て、最高${printedYen(sheet.ceilingYen)}円）`,
           20,
           sheet.creditYen,
         ],

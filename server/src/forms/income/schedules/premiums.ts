@@ -117,7 +117,7 @@ const PREMIUMS: Form<PremiumDetails> = {
       sumLine('合計', sumBy(details.mutualAidYen, Number)),
     );
     drawSchedule(pdf, details.source, FORM_NAMES.KOE040.ja, [
-      sectionTitle('１　社会保険料　　２　小規模企業共済等掛金'),
+      pair(28, sectionTitle('１　社会保険料')[1], sectionTitle('２　小規模企業共済等掛金')[1]),
       pair(130, list('socialInsurance'), mutualAid),
       sectionTitle('３　生命保険料'),
       pair(116, list('newGeneral'), list('oldGeneral')),

@@ -13,7 +13,13 @@ export function Txt({
   ...rest
 }: TxtProps): ReactElement {
   const color = usePalette()[tone];
-  return <Text {...rest} style={[styles[kind], {color}, centred && styles.centred, style]} />;
+  return (
+    <Text {...rest} style={[styles.any, styles[kind], {color}, centred && styles.centred, style]} />
+  );
 }
 
-const styles = StyleSheet.create({...TYPE, centred: {textAlign: 'center'}});
+const styles = StyleSheet.create({
+  ...TYPE,
+  any: {minWidth: 0, maxWidth: '100%'},
+  centred: {textAlign: 'center'},
+});

@@ -1,3 +1,4 @@
+import type {ConsumptionVersion} from '@choba/core/filing/formVersions';
 import type {Logger} from 'pino';
 import type {Database} from './db/database';
 import type {OutsideService} from './consent/outsideService';
@@ -25,4 +26,5 @@ export type Services = {
   /** How many proxies stand in front, whose `X-Forwarded-For` is believed. */
   trustedProxies: number;
   signInRequestsPerIpHour: number;
+  consumptionVersion2026: ConsumptionVersion;
 };

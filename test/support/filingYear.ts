@@ -25,6 +25,7 @@ export type YearRecords = Omit<Records, 'profiles' | 'yearEnds'> & {
   taxReturn?: Partial<InputOf<'returns'>>;
   consumption?: Pick<ConsumptionReturn, 'answers' | 'method'>;
   files?: {documentId: string; bytes: Buffer}[];
+  consumptionVersion2026?: FilingYear['consumptionVersion2026'];
 };
 
 export const FILER_DETAILS = {
@@ -76,5 +77,6 @@ export function filingYearOf(given: YearRecords = {}): FilingYear {
     ),
     myNumbers: new Map(numbersHeld.map((holder, nth) => [holder, {digits: numberOf(nth)}])),
     certificates: attachableCertificates(given.files ?? [], taxYear),
+    consumptionVersion2026: given.consumptionVersion2026 ?? '23.2.0',
   };
 }

@@ -74,6 +74,7 @@ export async function startTestServer(overrides: Partial<Services> = {}): Promis
     publicUrl: api.url,
     trustedProxies: 0,
     signInRequestsPerIpHour: 100_000,
+    consumptionVersion2026: '23.2.0',
     ...overrides,
   };
   await migrate(services.db, log);

@@ -44,7 +44,7 @@ const SINCE_2024: Versions = {
   KOB575: '6.0',
   KOE040: '3.0',
   KOE070: '5.0',
-  // For periods begun by 2026-09-30. Version 26.0.0 holds the same forms.
+
   RSH0010: '23.2.0',
   RSH0030: '23.2.0',
   SHA010: '10.0',
@@ -98,6 +98,10 @@ const VERSIONS: Record<TaxYear, Versions> = {
   },
   2027: {},
 };
+
+/** Which of these e-Tax wants for 2026's consumption tax is unsettled, so the operator chooses. */
+export const CONSUMPTION_VERSIONS_2026 = ['23.2.0', '26.0.0'] as const;
+export type ConsumptionVersion = (typeof CONSUMPTION_VERSIONS_2026)[number];
 
 /** The `VR` that e-Tax expects of a form or procedure in that year. */
 export function versionOf(code: FormCode | Procedure, taxYear: TaxYear): string | null {

@@ -1,7 +1,12 @@
 import type {InputOf} from '@choba/core/api/collections';
-import {canEFileCredit} from '@choba/core/filing/formVersions';
+import {canEFileCredit, CONSUMPTION_VERSIONS_2026} from '@choba/core/filing/formVersions';
 import {MODES} from '@choba/core/records/profile';
-import {HOME_GRADES, MISC_SOURCES, TYPED_INCOMES} from '@choba/core/return/inputs/amounts';
+import {
+  HEALTH_CHECKS,
+  HOME_GRADES,
+  MISC_SOURCES,
+  TYPED_INCOMES,
+} from '@choba/core/return/inputs/amounts';
 import type {QuestionKey} from '@choba/core/return/inputs/answers';
 import {type Relation, RELATIONS} from '@choba/core/return/inputs/familyMember';
 import {CREDITABLE_GIFTS} from '@choba/core/tax/income/facts';
@@ -76,6 +81,7 @@ function amountsOf({
       residentWithheldYen: yen(3),
       miscSource: pick(MISC_SOURCES),
     })),
+    healthCheck: {kind: pick(HEALTH_CHECKS), issuer: awkward(30)},
     prepaidYen: yen(4) * 100,
     losses: [1, 2, 3].map(ago => ({year: taxYear - ago, amountYen: yen(7)})),
     casualty: {
@@ -174,6 +180,7 @@ export function generateYear(seed: number, taxYear: number): YearRecords {
     yes: ['dependants', 'healthCheck', ...SOMETIMES.filter(() => random.chance(0.3))],
     taxReturn: {...amountsOf(random), ...detailsOf(random)},
     consumption: profile.consumptionTaxLiable ? generateConsumption(random) : undefined,
+    consumptionVersion2026: random.pick(CONSUMPTION_VERSIONS_2026),
   };
   return random.chance(0.08) ? asHomeWorker(year) : year;
 }

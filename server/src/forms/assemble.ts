@@ -62,6 +62,7 @@ function contentOf(year: FilingYear, tax: TaxKind): FilingContent {
     ...sourceOf(year, tax),
     forms: sent.flatMap(({forms}) => forms),
     certificates: tax === 'incomeTax' ? year.certificates : [],
+    version: tax === 'consumptionTax' && taxYear === 2026 ? year.consumptionVersion2026 : undefined,
   };
   return {
     // Made on a fixed day, so that midnight between preview and sending is not a change.

@@ -15,7 +15,7 @@ import {attachableCertificates, type Certificate} from './etax/certificates';
 import type {MyNumbers} from './taxpayer';
 
 /** All that a year's forms are made from. Nothing after this touches the database. */
-export type FilingYear = {
+export type FilingYear = Pick<Services, 'consumptionVersion2026'> & {
   books: Books;
   prepared: PreparedReturn;
   consumption: ConsumptionTax;
@@ -52,5 +52,6 @@ export async function loadFilingYear(
     consumption: prepareConsumptionTax(books, await consumptionReturnStore.list(scope), taxYear),
     myNumbers: new Map(Array.from(numbers, ([id, digits]) => [id, {digits}])),
     certificates: await loadCertificates(services, scope, prepared),
+    consumptionVersion2026: services.consumptionVersion2026,
   };
 }

@@ -24,5 +24,6 @@ export function productionServices(settings: Settings): Services {
     publicUrl: settings.PUBLIC_URL,
     trustedProxies: settings.TRUSTED_PROXIES,
     signInRequestsPerIpHour: settings.SIGN_IN_REQUESTS_PER_IP_HOUR,
+    consumptionVersion2026: settings.ETAX_CONSUMPTION_VERSION_2026,
   };
 }

@@ -1,3 +1,4 @@
+import {CONSUMPTION_VERSIONS_2026} from '@choba/core/filing/formVersions';
 import {z} from 'zod';
 import type {OutsideSettings} from '../consent/outsideService';
 
@@ -23,6 +24,7 @@ const settingsSchema = z.object({
   PORT: count.max(65535).default(8080),
   TRUSTED_PROXIES: count.default(0),
   SIGN_IN_REQUESTS_PER_IP_HOUR: count.default(120),
+  ETAX_CONSUMPTION_VERSION_2026: z.enum(CONSUMPTION_VERSIONS_2026).default('23.2.0'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });
 

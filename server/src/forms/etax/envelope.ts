@@ -22,6 +22,8 @@ export type Envelope = {
   forms: readonly FilledForm[];
   /** Issuers' signed certificates, in the schema's order: each root element's own bytes. */
   certificates: readonly {id: string | null; element: Buffer}[];
+  /** The procedure's, where it is not the year's usual one. */
+  version?: string;
 };
 
 const XSD = 'http://xml.e-tax.nta.go.jp/XSD';
@@ -145,7 +147,7 @@ export function writeXtx(envelope: Envelope, today: IsoDate): Buffer {
         '@xmlns:xlink': 'http://www.w3.org/1999/xlink',
         '@xmlns:xsi': 'http://www.w3.org/2001/XMLSchema-instance',
         [procedure]: {
-          '@VR': requireVersion(procedure, taxYear),
+          '@VR': envelope.version ?? requireVersion(procedure, taxYear),
           '@id': procedure,
           CATALOG: catalogOf(
             Object.values(forms)

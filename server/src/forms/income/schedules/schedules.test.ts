@@ -64,7 +64,10 @@ test('self-medication has its own schedule and class', () => {
   const items = times(19, n =>
     aBill(2000, {kind: 'selfMedication', payee: '薬局', medicines: `薬${n + 10}`}),
   );
-  expect(boxes({items, yes: ['healthCheck']})).toMatchObject({
+  const healthCheck = {kind: 'workplace', issuer: 'みなと商事'} as const;
+  expect(boxes({items, yes: ['healthCheck'], taxReturn: {healthCheck}})).toMatchObject({
+    KMC00040: '1',
+    KMC00100: 'みなと商事',
     ABB00435: '1',
     ABB00440: '26000',
     KMD00100: '2000',

@@ -2,6 +2,7 @@ import {etaxText} from '@choba/core/filing/characters';
 import {FORM_NAMES} from '@choba/core/filing/formVersions';
 import {chunk, groupBy, sortBy} from '@choba/core/lists';
 import type {DeductionItem} from '@choba/core/records/deductionItem';
+import type {HealthCheck} from '@choba/core/return/inputs/amounts';
 import type {BillsDeduction} from '@choba/core/tax/income/deductions/medical';
 import {searchKey} from '@choba/core/text';
 import {ref, ticked} from '../../etax/elements';
@@ -17,7 +18,7 @@ type PurchaseRow = Cost & {payee: string; medicines: string};
 
 type SelfMedicationSchedule = {
   source: FormSource;
-  healthCheck: {kind: string; issuer: string} | null;
+  healthCheck: HealthCheck | null;
   rows: PurchaseRow[];
   further: Cost;
   deduction: BillsDeduction;
@@ -165,7 +166,7 @@ export function selfMedicationForms(source: ReturnSource): FilledForm[] {
   return [
     filled(SCHEDULE, {
       source,
-      healthCheck: null,
+      healthCheck: source.worked.particulars.healthCheck,
       rows: rows.slice(0, ROWS),
       further: costOf(further),
       deduction,

@@ -1,0 +1,45 @@
+import type {Page} from '../../pagedForm';
+import type {BooksSource} from '../../source';
+import {depreciationBlock, depreciationSums} from '../depreciation';
+import {drawPageNumber} from '../heading';
+import {LAYOUTS} from '../layouts';
+import {leavesOf, nextLeaf} from '../leaves';
+import {partyBlocks} from '../parties';
+import {LENDERS, remarksBlock, rentBlock} from '../payees';
+
+const ASSETS_SIZE = [752, 180] as const;
+
+/** Page 2: clients, suppliers, depreciation and rent. */
+export function whiteDetailPages(source: BooksSource): Page[] {
+  const {taxYear, closed} = source;
+  const layout = LAYOUTS[taxYear].white;
+  const [firstLeaf, ...laterLeaves] = leavesOf(closed.depreciation, layout.assets);
+  const {clients, suppliers, sums} = partyBlocks('white', closed, layout.parties);
+  const assets = depreciationBlock('white', firstLeaf);
+  const rent = rentBlock('AIN00000', closed.landlords);
+  const remarks = remarksBlock('AIP00000', closed.remarks);
+  const page: Page = {
+    side: 2,
+    content: {
+      ...clients.content,
+      ...suppliers.content,
+      ...assets.content,
+      ...rent.content,
+      ...remarks.content,
+    },
+    sums: [...sums, ...depreciationSums('white')],
+    draw(sheet) {
+      sheet.place(56, 24, 532, 136, clients.part);
+      sheet.place(56, 152, 532, 136, suppliers.part);
+      sheet.place(594, 72, 214, 216, remarks.part);
+      sheet.place(56, 280, ...ASSETS_SIZE, assets.part);
+      sheet.place(56, 466, 369, 68, LENDERS);
+      sheet.place(439, 466, 369, 92, rent.part);
+      drawPageNumber(sheet, 2);
+    },
+  };
+  return [
+    page,
+    ...laterLeaves.map(leaf => nextLeaf(source, 2, depreciationBlock('white', leaf), ASSETS_SIZE)),
+  ];
+}

@@ -75,6 +75,7 @@ export function filingYearOf(given: YearRecords = {}): FilingYear {
       given.consumption ? [{id, taxYear, ...given.consumption}] : [],
       taxYear,
     ),
+    refundEntries: given.entries ?? [],
     myNumbers: new Map(numbersHeld.map((holder, nth) => [holder, {digits: numberOf(nth)}])),
     certificates: attachableCertificates(given.files ?? [], taxYear),
     consumptionVersion2026: given.consumptionVersion2026 ?? '23.2.0',

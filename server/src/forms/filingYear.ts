@@ -1,11 +1,13 @@
 import {CERTIFICATE_MIME} from '@choba/core/api/certificates';
 import type {Books} from '@choba/core/books/books';
 import {japanDate} from '@choba/core/dates';
+import type {JournalEntry} from '@choba/core/records/entry';
 import type {PreparedReturn} from '@choba/core/return/prepare';
 import {type ConsumptionTax, prepareConsumptionTax} from '@choba/core/tax/consumption/prepare';
 import {loadBooks} from '../books/loadBooks';
 import {consumptionReturnStore} from '../consumptionTax/consumptionReturnStore';
 import {documentTable} from '../documents/documentTable';
+import {entryStore} from '../journal/entryStore';
 import {loadReturn} from '../returns/loadReturn';
 import {readMyNumbers} from '../returns/myNumbers';
 import type {Services} from '../services';
@@ -19,6 +21,8 @@ export type FilingYear = Pick<Services, 'consumptionVersion2026'> & {
   books: Books;
   prepared: PreparedReturn;
   consumption: ConsumptionTax;
+  /** The year's entries if a consumption tax refund has to list some, and otherwise none. */
+  refundEntries: readonly JournalEntry[];
   myNumbers: MyNumbers;
   certificates: readonly Certificate[];
 };
@@ -46,10 +50,13 @@ export async function loadFilingYear(
   const books = await loadBooks(scope);
   const prepared = await loadReturn(scope, taxYear, japanDate(services.now()), books);
   const numbers = await readMyNumbers(scope, services.secrets);
+  const answers = await consumptionReturnStore.list(scope);
+  const consumption = prepareConsumptionTax(books, answers, taxYear);
   return {
     books,
     prepared,
-    consumption: prepareConsumptionTax(books, await consumptionReturnStore.list(scope), taxYear),
+    consumption,
+    refundEntries: consumption.filing?.refundStatement ? await entryStore.list(scope, taxYear) : [],
     myNumbers: new Map(Array.from(numbers, ([id, digits]) => [id, {digits}])),
     certificates: await loadCertificates(services, scope, prepared),
     consumptionVersion2026: services.consumptionVersion2026,

@@ -46,6 +46,6 @@ export function fillForms(year: FilingYear, printout: FormPrintout): FilledForm[
     case 'whiteStatement':
       return statementForms(source, prepared.computed);
     case 'consumptionTax':
-      return consumptionForms(source, consumption);
+      return consumptionForms(source, consumption, year.refundEntries);
   }
 }

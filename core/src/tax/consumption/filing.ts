@@ -8,7 +8,7 @@ import type {ComputedTax} from './compute';
 /** (イ) 決算額, (ロ) 課税仕入れにならないもの, and 課税仕入高. */
 export type PurchaseRow = {bookedYen: number; untaxedYen: number; taxedYen: number};
 
-/** 還付申告に関する明細書. Its lists of clients, suppliers and assets are the closed year's. */
+/** 還付申告に関する明細書. Its lists of clients, suppliers and assets come from the journal. */
 export type RefundStatement = {
   /** 1 還付申告となった主な理由. With neither, it is that purchases exceeded sales. */
   reasons: {exports: boolean; investment: boolean};
@@ -30,16 +30,20 @@ export type ConsumptionFiling = ComputedTax & {
   refundStatement: RefundStatement | null;
 };
 
+export function formOf(methods: Comparison['methods']): ConsumptionFiling['form'] {
+  const simplified = methods.find(({method}) => method === 'simplified');
+  return simplified?.status === 'open' ? 'simplified' : 'general';
+}
+
 export function filingOf(year: Assessment & Comparison): ConsumptionFiling | null {
   const {chosen, methods} = year;
   const {basePeriodSalesYen} = year.interview.answers;
   if (!chosen || basePeriodSalesYen === undefined) {
     return null;
   }
-  const simplified = methods.find(({method}) => method === 'simplified');
   return {
     ...chosen,
-    form: simplified?.status === 'open' ? 'simplified' : 'general',
+    form: formOf(methods),
     basePeriodSalesYen,
     basePeriodThousandYen: shareFloor(basePeriodSalesYen, 1, 1000),
     refundStatement: refundStatementOf(year, chosen),

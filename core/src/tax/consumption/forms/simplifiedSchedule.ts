@@ -57,10 +57,10 @@ export type SimplifiedSchedule = {
   credit: Columns;
 };
 
-const ROWS = {sole: 5, weighted: 20, oneType: 21, firstPair: 22};
+export const ROWS = {sole: 5, weighted: 20, oneType: 21, firstPair: 22};
 /** In the order of the form's rows. */
-const PAIRS = BUSINESS_TYPE_NUMBERS.flatMap(higher =>
-  BUSINESS_TYPE_NUMBERS.filter(lower => lower > higher).map(lower => [higher, lower]),
+export const PAIRS = BUSINESS_TYPE_NUMBERS.flatMap(higher =>
+  BUSINESS_TYPE_NUMBERS.filter(lower => lower > higher).map(lower => [higher, lower] as const),
 );
 const CREDIT = text('控除対象仕入税額', 'Credit for purchases');
 const LAW = '消費税法 第37条、消費税法施行令 第57条';

@@ -60,6 +60,6 @@ export async function renderPrintout(
   const source = sourceOf(year, 'incomeTax');
   const journal = journalBook(entries, source.closed.derivedEntries);
   return renderPdf(titleOf(taxYear, printout), 'none', pdf =>
-    BOOKS[printout](pdf, source, journal),
+    BOOKS[printout](pdf, source, journal, year.consumption),
   );
 }

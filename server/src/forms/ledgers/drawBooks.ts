@@ -1,21 +1,38 @@
 import type {JournalEntry} from '@choba/core/records/entry';
+import type {ConsumptionTax} from '@choba/core/tax/consumption/prepare';
 import type {Pdf} from '../pdf/pdf';
 import type {BooksSource} from '../source';
+import {collectPages, drawPages} from './bookPages';
+import {journalPages} from './journalPages';
+import {accountPages, indexPages} from './ledgerPages';
+import {taxClassFor} from './wording';
 
 /** 仕訳帳. `journal` is what `journalBook` gives. */
 export async function drawJournal(
   pdf: Pdf,
-  _source: BooksSource,
-  _journal: readonly JournalEntry[],
+  source: BooksSource,
+  journal: readonly JournalEntry[],
+  tax: ConsumptionTax,
 ): Promise<void> {
-  pdf.page();
+  const pages = journalPages(journal, source.books.chart, taxClassFor(source, tax));
+  await drawPages(pdf, source, await collectPages(pages));
 }
 
-/** 総勘定元帳 */
+/** 総勘定元帳: an index, then every account that was used. */
 export async function drawGeneralLedger(
   pdf: Pdf,
-  _source: BooksSource,
-  _journal: readonly JournalEntry[],
+  source: BooksSource,
+  journal: readonly JournalEntry[],
+  tax: ConsumptionTax,
 ): Promise<void> {
-  pdf.page();
+  const {chart} = source.books;
+  const numbers = new Map(journal.map((entry, n) => [entry, n + 1]));
+  const ledger = {journal, numbers, chart, taxClass: taxClassFor(source, tax)};
+  const accounts = [];
+  for (const balance of source.closed.trialBalance) {
+    const pages = await collectPages(accountPages(chart.get(balance.accountId), ledger));
+    accounts.push({balance, pages});
+  }
+  const pages = [...indexPages(accounts, chart), ...accounts.flatMap(account => account.pages)];
+  await drawPages(pdf, source, pages);
 }

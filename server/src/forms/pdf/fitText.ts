@@ -5,7 +5,7 @@ export const LINE_HEIGHT = 1.15;
 const SHRINK_LIMIT = 0.75;
 const SHRINK_STEP = 0.92;
 
-function wrap(line: string, ems: number): string[] {
+export function wrap(line: string, ems: number): string[] {
   const lines = [''];
   let used = 0;
   for (const character of line) {

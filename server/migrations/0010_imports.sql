@@ -60,6 +60,8 @@ CREATE TABLE imported_lines (
   funded_by text,
   draft jsonb,
   was jsonb,
+  -- The line of an imported journal that records the same payment.
+  twin_id text COLLATE "C",
   PRIMARY KEY (user_id, id)
 );
 CREATE UNIQUE INDEX ON imported_lines (user_id, account_id, external_id)

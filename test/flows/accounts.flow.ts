@@ -124,7 +124,7 @@ test('a Shift_JIS file asks once, an overlapping one adds only what is new, and 
   expect(left.sort()).toEqual(['ドコモ', '振込手数料', '振込手数料']);
 });
 
-test("a year of a card's monthly files goes in at once, in Japanese", async ({
+test("a year of a card's monthly files goes in at once over a line that drops, in Japanese", async ({
   app,
   newFiler,
   openPhone,
@@ -161,7 +161,12 @@ test("a year of a card's monthly files goes in at once, in Japanese", async ({
     .sees(/^4行目：分割・リボなどの手数料/, '2026/02/14 みなと電機 ¥1,320');
   await phone.audit('import-left-out');
   await phone.tap('閉じる');
+  let sent = 0;
+  await phone.page.route('**/api/imports', route =>
+    ++sent === 5 ? route.abort() : route.continue(),
+  );
   await phone.tap('取り込む');
+  await phone.tap('再試行');
   await phone.sees('取り込みました', '23件', '取り込まなかったファイル：202607.csv');
   await phone.audit('import-result');
 

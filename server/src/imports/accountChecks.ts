@@ -43,13 +43,21 @@ function balanceOf(
   journal: readonly JournalEntry[],
 ): BalanceCheck {
   const isOpening = (entry: JournalEntry) => entry.adjustment === 'opening';
+  const moves = movesOf(
+    accountId,
+    journal.filter(entry => !isOpening(entry)),
+  );
+  const ownIds = new Set(moves.map(move => move.id));
+  // An imported journal keeps part of this year under another ledger account, so there is no one balance.
+  if (lines.some(({state, twinId}) => state === 'setAside' && twinId && !ownIds.has(twinId))) {
+    return {status: 'noBalances'};
+  }
   return checkBalance(
     sumBy(movesOf(accountId, journal.filter(isOpening)), move => move.amountYen),
-    lines.filter(line => !line.fundedBy),
-    movesOf(
-      accountId,
-      journal.filter(entry => !isOpening(entry)),
-    ),
+    lines
+      .filter(line => !line.fundedBy)
+      .map(line => (line.state === 'setAside' && line.twinId ? {...line, id: line.twinId} : line)),
+    moves,
   );
 }
 

@@ -1,6 +1,6 @@
 import {chartOf} from '@choba/core/books/chart';
 import {expect, test} from 'vitest';
-import {importCsv} from '../../../test/support/importing';
+import {importCsv, importedLines, link} from '../../../test/support/importing';
 import {anEntry, aProfile, credit, debit} from '../../../test/support/records';
 import {serverForFile} from '../../../test/support/serverForFile';
 import {journalCsv} from './files/writeJournal';
@@ -90,4 +90,41 @@ test("Choba's own journal fills an empty account, and adds nothing to the one it
   expect(await fresh.list('entries')).toMatchObject([
     {lines: [debit(copy.id, 1100), credit('cash', 1100)]},
   ]);
+});
+
+test('a feed or a file that reaches back over the journal books only what it lacks', async () => {
+  const user = await newUser();
+  const journal = fileOf(
+    '2026/01/30,普通預金,330000,売上高,330000,月あかりデザイン',
+    '2026/03/10,旅費交通費,210,事業主借,210,電車',
+  );
+  const {importId} = await importCsv(user, journal, JOURNAL);
+  const [{connection, tally}] = (await link(server.standIn, user, 'bank')).linked;
+  expect(tally).toMatchObject({added: 8, setAside: 1});
+  await user.http.post(`/connections/${connection.id}/sync`);
+
+  const fares = n => `日付,内容,支払,チャージ${'\n2026/3/10,運賃,210,'.repeat(n)}`;
+  const transit = {type: 'emoney', newAccountName: 'IC'};
+  expect((await importCsv(user, fares(1), transit)).tally).toMatchObject({added: 0, setAside: 1});
+  expect((await importCsv(user, fares(2), transit)).tally).toMatchObject({added: 1, setAside: 1});
+  const waiting = {reason: 'inJournal', canBook: true};
+  expect(await importedLines(user, 'setAside')).toMatchObject([waiting, waiting]);
+  expect(await user.list('entries')).toHaveLength(11);
+
+  const waitingYears = async () =>
+    (await user.http.get('/imported-lines?list=setAside')).data.waitingYears;
+  expect(await waitingYears()).toEqual([]);
+  await user.http.delete(`/imports/${importId}`);
+  expect(await waitingYears()).toEqual([{taxYear: 2026, lineCount: 2}]);
+});
+
+test("the balance check counts the journal's entry for a line that it stands for", async () => {
+  const user = await newUser();
+  await importCsv(user, fileOf('2026/01/30,普通預金,5000,売上高,5000,原稿料'), JOURNAL);
+  const csv = '日付,摘要,出金,入金,残高\n2026/1/30,振込,,5000,5000\n2026/2/2,ﾄﾞｺﾓ,3000,,2000';
+  await importCsv(user, csv, {type: 'bank', accountId: 'bank'});
+  expect((await user.http.get('/account-checks?taxYear=2026')).data).toMatchObject({
+    checks: [{balance: {status: 'agrees', booksYen: 2000}}],
+    setAsideCount: 1,
+  });
 });

@@ -80,7 +80,14 @@ async function entriesAsLines(
   return entries
     .flat()
     .filter(entry => entry.source !== 'journalFile')
-    .map(entry => ({...JOURNAL, ...asSourceRow(entry), id: entry.id, state: 'booked', was: null}));
+    .map(entry => ({
+      ...JOURNAL,
+      ...asSourceRow(entry),
+      id: entry.id,
+      state: 'booked',
+      was: null,
+      twinId: null,
+    }));
 }
 
 export async function prepareJournal(

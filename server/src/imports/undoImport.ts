@@ -30,6 +30,10 @@ export async function undoImport(write: Write, id: string): Promise<UndoResult> 
     'SELECT id FROM journal_entries WHERE user_id = $1 AND id = ANY($2)',
     lineIds,
   );
+  await sql.rows(
+    'UPDATE imported_lines SET twin_id = NULL WHERE user_id = $1 AND twin_id = ANY($2)',
+    [userId, lineIds],
+  );
   await removeEntries(write, entryIds);
   await removeRecords(write, importStore, [id]);
   return {removed: lineIds.length, kept: file.count - lineIds.length};

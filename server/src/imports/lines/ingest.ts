@@ -6,11 +6,12 @@ import type {Scope, Write} from '../../sync/write';
 import {loadChoices} from '../loadChoices';
 import {bookHeldLines} from './bookLines';
 import {putEntries} from './bulkEntries';
+import {journalTwins} from './journalTwins';
 import {newEntry} from './lineEntries';
 import {insertLines, linesNear, replaceLines} from './lineTable';
 import {matchRows} from './matchRows';
 import {loadObstacles, type ObstacleOn} from './openYears';
-import {type Batch, type HeldLine, isPaidElsewhere, type SourceRow} from './sourceRow';
+import {type Batch, type HeldLine, isBookedElsewhere, type SourceRow} from './sourceRow';
 
 type Step = {
   line: HeldLine;
@@ -45,7 +46,7 @@ function stepForKnown(
   const fed = row.externalId !== null;
   const line = fed ? {...held, ...row, fundedBy: row.fundedBy ?? held.fundedBy, origin} : held;
   if (held.state === 'setAside') {
-    return isPaidElsewhere(line) || obstacleOn(line.date)
+    return isBookedElsewhere(line) || obstacleOn(line.date)
       ? {line, action: fed ? 'note' : 'none', counts: 'setAside'}
       : {line, action: 'book', counts: 'added'};
   }
@@ -63,7 +64,9 @@ export async function planIngest(
 ): Promise<IngestPlan> {
   const {source, accountId, origin, rows} = batch;
   const obstacleOn = await loadObstacles(scope);
-  const matches = matchRows(batch, (await linesNear(scope, batch)).concat(alsoHeld));
+  const near = await linesNear(scope, batch);
+  const matches = matchRows(batch, near.concat(alsoHeld));
+  const takeTwin = await journalTwins(scope, batch, near);
   const idAt = idSequence();
   const steps = rows
     .filter(row => row.amountYen !== 0 || matches.has(row))
@@ -72,10 +75,12 @@ export async function planIngest(
       if (held) {
         return stepForKnown(row, held, origin, obstacleOn);
       }
-      const waits = isPaidElsewhere(row) || obstacleOn(row.date) !== null;
+      const twinId = takeTwin(row);
+      const waits =
+        isBookedElsewhere({fundedBy: row.fundedBy, twinId}) || obstacleOn(row.date) !== null;
       const state = waits ? 'setAside' : 'booked';
       return {
-        line: {id: idAt(place), source, accountId, origin, state, was: null, ...row},
+        line: {id: idAt(place), source, accountId, origin, state, was: null, twinId, ...row},
         action: 'insert',
         counts: waits ? 'setAside' : 'added',
       };

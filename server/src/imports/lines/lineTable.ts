@@ -5,7 +5,8 @@ import type {Batch, HeldLine} from './sourceRow';
 /** A query's start, to which a caller adds its conditions. */
 export const USERS_LINES = `SELECT id, source, account_id AS "accountId", origin, state, date,
     description, amount_yen AS "amountYen", balance_yen AS "balanceYen",
-    external_id AS "externalId", reference, funded_by AS "fundedBy", draft, was
+    external_id AS "externalId", reference, funded_by AS "fundedBy", draft, was,
+    twin_id AS "twinId"
   FROM imported_lines AS line WHERE user_id = $1`;
 
 /** A subquery for the entry of `line`. */
@@ -31,10 +32,11 @@ export function linesNear({sql, userId}: Scope, {accountId, rows}: Batch): Promi
 export async function insertLines({sql, userId}: Write, lines: readonly HeldLine[]): Promise<void> {
   await sql.rows(
     `INSERT INTO imported_lines (user_id, id, source, account_id, origin, state, date, description,
-       amount_yen, balance_yen, external_id, reference, funded_by, draft, was)
+       amount_yen, balance_yen, external_id, reference, funded_by, draft, was, twin_id)
      SELECT $1, * FROM json_to_recordset($2) AS given (id text, source text, "accountId" text,
        origin text, state text, date date, description text, "amountYen" bigint,
-       "balanceYen" bigint, "externalId" text, reference text, "fundedBy" text, draft jsonb, was jsonb)`,
+       "balanceYen" bigint, "externalId" text, reference text, "fundedBy" text, draft jsonb, was jsonb,
+       "twinId" text)`,
     [userId, JSON.stringify(lines)],
   );
 }

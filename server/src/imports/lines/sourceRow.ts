@@ -41,9 +41,18 @@ export type Batch = RowSource & {rows: SourceRow[]};
 
 /** A row that Choba has seen. `booked` stays so after the user deletes or merges its entry. */
 export type HeldLine = SourceRow &
-  RowSource & {id: string; state: 'booked' | 'setAside'; was: SourceFacts | null};
+  RowSource & {
+    id: string;
+    state: 'booked' | 'setAside';
+    was: SourceFacts | null;
+    /** The entry of an imported journal that records the same payment. */
+    twinId: string | null;
+  };
 
-/** An e-money payment that a card or bank statement lists as well. */
-export function isPaidElsewhere({fundedBy}: Pick<SourceRow, 'fundedBy'>): boolean {
-  return fundedBy === 'card' || fundedBy === 'bank';
+/** A line that an imported journal has, or an e-money payment that a card or bank statement lists. */
+export function isBookedElsewhere({
+  fundedBy,
+  twinId,
+}: Pick<HeldLine, 'fundedBy' | 'twinId'>): boolean {
+  return twinId !== null || fundedBy === 'card' || fundedBy === 'bank';
 }

@@ -17,7 +17,7 @@ import type {Scope, Write} from '../../sync/write';
 import {bookHeldLines} from './bookLines';
 import {ITS_ENTRY, USERS_LINES} from './lineTable';
 import {loadObstacles, type ObstacleOn} from './openYears';
-import {type HeldLine, isPaidElsewhere} from './sourceRow';
+import {type HeldLine, isBookedElsewhere} from './sourceRow';
 
 type List = LinesQuery['list'];
 
@@ -35,8 +35,9 @@ function obstacleTo({date, was}: HeldLine, obstacleOn: ObstacleOn): LineReason |
 function listed(line: HeldLine, list: List, obstacleOn: ObstacleOn): ImportedLine {
   const {id, accountId, date, description, amountYen, was} = line;
   const obstacle = obstacleTo(line, obstacleOn);
+  const elsewhere = line.twinId ? 'inJournal' : 'paidElsewhere';
   const reasons: Record<List, LineReason> = {
-    setAside: obstacle ?? (isPaidElsewhere(line) ? 'paidElsewhere' : 'ready'),
+    setAside: obstacle ?? (isBookedElsewhere(line) ? elsewhere : 'ready'),
     removed: amountYen === 0 ? 'cancelled' : 'removed',
     changed: 'changed',
   };
@@ -54,14 +55,14 @@ export async function countLines({sql, userId}: Scope, list: List): Promise<numb
 }
 
 async function waitingYears({sql, userId}: Scope, obstacleOn: ObstacleOn): Promise<WaitingYear[]> {
-  const groups = await sql.rows<Pick<HeldLine, 'date' | 'fundedBy'> & {total: number}>(
-    `SELECT min(date) AS date, funded_by AS "fundedBy", count(*) AS total FROM imported_lines
-     WHERE user_id = $1 AND ${IS_IN.setAside} GROUP BY extract(year FROM date), funded_by
-     ORDER BY 1 DESC`,
+  const groups = await sql.rows<Pick<HeldLine, 'date' | 'fundedBy' | 'twinId'> & {total: number}>(
+    `SELECT min(date) AS date, funded_by AS "fundedBy", min(twin_id) AS "twinId", count(*) AS total
+     FROM imported_lines WHERE user_id = $1 AND ${IS_IN.setAside}
+     GROUP BY extract(year FROM date), funded_by, twin_id IS NULL ORDER BY 1 DESC`,
     [userId],
   );
   const waiting = groups.filter(
-    group => !isPaidElsewhere(group) && [null, 'yearNotOpen'].includes(obstacleOn(group.date)),
+    group => !isBookedElsewhere(group) && [null, 'yearNotOpen'].includes(obstacleOn(group.date)),
   );
   return Array.from(
     groupBy(waiting, group => yearOf(group.date)),
@@ -96,7 +97,7 @@ async function linesAskedFor({sql, userId}: Scope, request: BookLinesRequest): P
     `${USERS_LINES} AND ${IS_IN.setAside} AND extract(year FROM date) = $2`,
     [userId, request.taxYear],
   );
-  return lines.filter(line => !isPaidElsewhere(line));
+  return lines.filter(line => !isBookedElsewhere(line));
 }
 
 /** Lines that are in the books already are passed over, so a repeat does no harm. */
@@ -121,7 +122,7 @@ export async function bookReadyLines(write: Write, accountId: string): Promise<n
     [write.userId, accountId],
   );
   const obstacleOn = await loadObstacles(write);
-  const ready = waiting.filter(line => !isPaidElsewhere(line) && !obstacleTo(line, obstacleOn));
+  const ready = waiting.filter(line => !isBookedElsewhere(line) && !obstacleTo(line, obstacleOn));
   await bookHeldLines(write, ready, obstacleOn);
   return ready.length;
 }

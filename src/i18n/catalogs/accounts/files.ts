@@ -42,8 +42,8 @@ export const fileWords = {
   known: text('取り込み済み', 'Already imported'),
   setAside: text('保留', 'Set aside'),
   whySetAside: text(
-    '保留になるのは、開いていない年分や申告済みの年分の明細と、カードや銀行から支払われた電子マネーの明細です。',
-    'A line is set aside if its year is not open or is filed, or if it is an e-money payment that a card or bank paid for.',
+    '開いていない年分や申告済みの年分の明細と、ほかの明細や仕訳帳と重なるものは、保留にします。',
+    'A line is set aside if its year is not open or is filed, or if another statement or a journal has it too.',
   ),
   sharedLines: text(
     'ファイル間で重なる明細は、1件にまとめます。',

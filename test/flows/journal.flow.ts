@@ -193,7 +193,13 @@ test('a designer browses, searches and bills a client in Japanese', async ({
   await phone.role('radio', /^2026年3月8日/).click();
   await phone.sees('ペンタブレット', '経費 ¥43,780');
 
+  await swipeLeft(entryRow(phone, 'ペンタブレット'));
+  await expect(phone.role('button', '削除')).toBeVisible();
   await phone.type('検索', 'ひかり いんく');
+  // The swiped row is reused for a match, and must close.
+  for (const n of [0, 1]) {
+    await expect(entryRow(phone, 'プリンターのインク').nth(n)).toBeInViewport({ratio: 0.99});
+  }
   await phone.group('該当する取引').sees('2件', '経費 ¥26,380');
   await phone.tap('検索をやめる');
   await phone.tap('絞り込み');

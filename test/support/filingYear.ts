@@ -3,16 +3,14 @@ import type {ConsumptionReturn} from '@choba/core/records/consumptionReturn';
 import type {DeductionItem} from '@choba/core/records/deductionItem';
 import type {TaxProfile} from '@choba/core/records/profile';
 import type {WithholdingSlip} from '@choba/core/records/slip';
-import {taxReturnSchema} from '@choba/core/records/taxReturn';
 import {YEAR_END_STEPS} from '@choba/core/records/yearEnd';
 import {QUESTION_KEYS, type QuestionKey} from '@choba/core/return/inputs/answers';
 import {checkDigitOf, FILER_ID} from '@choba/core/return/myNumber';
-import {gatherPapers} from '@choba/core/return/papers';
-import {prepareReturn} from '@choba/core/return/prepare';
 import {prepareConsumptionTax} from '@choba/core/tax/consumption/prepare';
 import {attachableCertificates} from '@choba/server/forms/etax/certificates';
 import type {FilingYear} from '@choba/server/forms/filingYear';
 import {aYearEnd, booksFrom, type Records} from './books';
+import {prepared} from './preparedReturn';
 import {aProfile} from './records';
 
 export type YearRecords = Omit<Records, 'profiles' | 'yearEnds'> & {
@@ -52,24 +50,24 @@ export function filingYearOf(given: YearRecords = {}): FilingYear {
     openingBalances: [],
     ...given.yearEnd,
   });
-  const books = booksFrom({...given, profiles: [profile], yearEnds: [yearEnd]});
-  const record = taxReturnSchema.parse({
-    id,
+  const records = {...given, profiles: [profile], yearEnds: [yearEnd]};
+  const books = booksFrom(records);
+  const record: Partial<InputOf<'returns'>> = {
     taxYear,
     answers: Object.fromEntries(QUESTION_KEYS.map(key => [key, yes.includes(key)])),
     filer: FILER_DETAILS,
     refundAccount: {kind: 'registered'},
     ...given.taxReturn,
-  });
+  };
   const inYear = <Paper>(papers: Paper[] = []) => papers.map(paper => ({...paper, taxYear}));
-  const papers = gatherPapers(books, inYear(given.slips), inYear(given.items), taxYear, today);
+  const papers = {slips: inYear(given.slips), items: inYear(given.items)};
   const family = [record.spouse, ...(record.relatives ?? [])].flatMap(member => member?.id ?? []);
   const numbersHeld = [FILER_ID, ...family];
   const numberOf = (nth: number) =>
     `${99_990_000_100 + nth}${checkDigitOf(`${99_990_000_100 + nth}`)}`;
   return {
     books,
-    prepared: prepareReturn({papers, returns: [record], entriesToReview: 0, numbersHeld}, today),
+    prepared: prepared({...records, ...papers, returns: [record], numbersHeld, today}, taxYear),
     consumption: prepareConsumptionTax(
       books,
       given.consumption ? [{id, taxYear, ...given.consumption}] : [],

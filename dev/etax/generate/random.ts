@@ -1,9 +1,10 @@
 import {type IsoDate, isoDate} from '@choba/core/dates';
+import type {TaxYear} from '@choba/core/taxYears';
 import {fitWords} from '@choba/core/validation';
 import {diceFor} from '../../../test/simulation/dice';
 
 export type Random = {
-  taxYear: number;
+  taxYear: TaxYear;
   chance(share: number): boolean;
   pick<const T>(items: readonly T[]): T;
   /** Both ends included. */
@@ -43,7 +44,7 @@ const FRAGMENTS = [
   '独立行政法人地域医療機能推進機構東京新宿メディカルセンター',
 ];
 
-export function randomFor(seed: number, taxYear: number): Random {
+export function randomFor(seed: number, taxYear: TaxYear): Random {
   const dice = diceFor(seed * 10_000 + taxYear);
   const pick: Random['pick'] = items => dice.pick(items)!;
   const between: Random['between'] = (least, most) =>

@@ -10,6 +10,7 @@ import {
 import type {QuestionKey} from '@choba/core/return/inputs/answers';
 import {type Relation, RELATIONS} from '@choba/core/return/inputs/familyMember';
 import {CREDITABLE_GIFTS} from '@choba/core/tax/income/facts';
+import type {TaxYear} from '@choba/core/taxYears';
 import {aSlip} from '../../../test/certificates/records';
 import {FILER_DETAILS, type YearRecords} from '../../../test/support/filingYear';
 import {generateBooks} from './books';
@@ -162,7 +163,7 @@ function asHomeWorker({entries = [], yes = [], taxReturn, ...year}: YearRecords)
 }
 
 /** A year that is valid record by record, though nobody's real life. A seed always gives the same. */
-export function generateYear(seed: number, taxYear: number): YearRecords {
+export function generateYear(seed: number, taxYear: TaxYear): YearRecords {
   const random = randomFor(seed, taxYear);
   const mode = random.pick([...MODES, 'business']);
   const keepsBooks = mode !== 'deductionsOnly';

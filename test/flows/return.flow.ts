@@ -131,7 +131,9 @@ test('a new user enters the tax agency’s recorded 2025 case, and sees its refu
   await phone.choose('Do you have any side income?', 'No');
   await phone.tap('Get started');
 
-  await startWizard(phone);
+  await phone.tab('Return');
+  await phone.sees('Add your withholding slip');
+  await phone.tap(/^Income \d+ left/);
   await phone.tap('Add a withholding slip');
   await fillSlip(phone, {
     payer: '霞が関商事株式会社',
@@ -248,4 +250,43 @@ test('in Japanese, the designer goes back over her answers and each form moves t
   await phone.audit('unsupported');
   await phone.tap('完了');
   await phone.sees('提出できない理由を見る');
+});
+
+test('a loss, a theft and self-medication each lower the tax, and My Numbers wait for a connection', async ({
+  app,
+  openPhone,
+}) => {
+  const items = [{kind: 'selfMedication', payee: 'ひまわり薬局', amountYen: 52_000}];
+  const phone = await openPhone(await withPapers(app, {...partTimer, items}));
+  await phone.tab('Return');
+  await phone.tap(/^Less common cases/);
+  await seesBalance(phone, 'Refund', '¥13,454');
+  await phone.choose('Are you bringing a business loss forward?', 'Yes');
+  await phone.tap('Enter the details');
+  await phone.type('Left of the loss of 2024', 100_000);
+  await phone.audit('losses');
+  await phone.tap('Save');
+  await seesBalance(phone, 'Refund', '¥18,559');
+  await noToTheRestOf(phone, 'Less common cases', 'You and your family');
+
+  await phone.choose(/^Did you have a health check/, 'Yes');
+  await phone.tap('Enter the details');
+  await phone.choose('What you had', 'Vaccination');
+  await phone.type('Who issued its result or receipt', 'やくいん内科');
+  await phone.audit('health-check');
+  await phone.tap('Save');
+  await phone.choose(/^Did a disaster or theft/, 'Yes');
+  await phone.tap('Enter the details');
+  await phone.type('Cause', '盗難');
+  await phone.type('When it happened', '2026/8/3');
+  await phone.type('What was damaged or taken', '家財');
+  await phone.type('Loss', 250_000);
+  await phone.audit('casualty');
+  await phone.tap('Save');
+  await seesBalance(phone, 'Refund', '¥23,664');
+
+  await phone.tap('Back');
+  await phone.setOffline(true);
+  await phone.tap(/^My Number/);
+  await phone.sees('Connect to the internet to continue');
 });

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {yearOf} from '../dates';
 import {
   casualtySchema,
   healthCheckSchema,
@@ -13,6 +14,12 @@ import {CREDITABLE_GIFTS} from '../tax/income/facts';
 import {text} from '../text';
 import {calendarDate, positiveYen, recordId, rule, taxYear} from '../validation';
 import {oncePerYear, yearId} from './profile';
+
+const AFTER_YEAR = text(
+  'その年の末日までの日付にしてください',
+  'This is after the end of the tax year',
+);
+const isAfter = (date: string | undefined, year: number) => !!date && yearOf(date) > year;
 
 const prepaidYen = positiveYen.refine(
   amount => amount % 100 === 0,
@@ -59,12 +66,12 @@ export const taxReturnSchema = z
   })
   .check(oncePerYear)
   .refine(
-    record => (record.housingLoan?.movedInDate ?? '') <= `${record.taxYear}-12-31`,
-    rule(
-      text('その年の末日までの日付にしてください', 'This is after the end of the tax year'),
-      'housingLoan',
-      'movedInDate',
-    ),
+    record => !isAfter(record.housingLoan?.movedInDate, record.taxYear),
+    rule(AFTER_YEAR, 'housingLoan', 'movedInDate'),
+  )
+  .refine(
+    record => !isAfter(record.filer?.birthDate, record.taxYear),
+    rule(AFTER_YEAR, 'filer', 'birthDate'),
   );
 export type TaxReturn = z.infer<typeof taxReturnSchema>;
 

@@ -29,7 +29,7 @@ export type ChoiceOption = Omit<Option<unknown>, 'choice'> & {
 export type Choice = {id: keyof ReturnChoices; title: Text; options: ChoiceOption[]};
 
 const TITLES: Record<Choice['id'], Text> = {
-  medicalClaim: text('医療費控除とセルフメディケーション', 'Medical costs or self-medication'),
+  medicalClaim: text('医療費の控除の受け方', 'Medical costs or self-medication'),
   giftsAsCredit: text('寄附の控除の受け方', 'Donations: deduction or credit'),
   filingWay: text('提出方法', 'How you file'),
 };

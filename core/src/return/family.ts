@@ -4,7 +4,13 @@ import type {WithholdingSlip} from '../records/slip';
 import type {TaxReturn} from '../records/taxReturn';
 import {searchKey} from '../text';
 import type {Answers} from './inputs/answers';
-import {type FamilyMember, MAX_RELATIVES, newMember, NO_INCOME} from './inputs/familyMember';
+import {
+  diedBy,
+  type FamilyMember,
+  MAX_RELATIVES,
+  newMember,
+  NO_INCOME,
+} from './inputs/familyMember';
 import {WORKER_ID_PREFIX} from './myNumber';
 
 export type Family<Member = FamilyMember> = {spouse: Member | null; relatives: Member[]};
@@ -43,8 +49,10 @@ export function relativesOn(slip: WithholdingSlip): FamilyMember[] {
 }
 
 /** Everything but their income usually stays the same. */
-function carried(members: readonly (FamilyMember | null)[]): FamilyMember[] {
-  return members.flatMap(each => (each && !each.diedOn ? {...each, income: null} : []));
+function carried(members: readonly (FamilyMember | null)[], taxYear: number): FamilyMember[] {
+  return members.flatMap(each =>
+    each && !diedBy(each, taxYear - 1) ? {...each, income: null} : [],
+  );
 }
 
 /** The family as the filer entered it or, until then, as last year's return or the slips give it. */
@@ -53,8 +61,10 @@ export function familyOf(
   last: TaxReturn | undefined,
   slips: readonly WithholdingSlip[],
 ): Family {
-  const spouses = last && last.answers.spouse !== false ? carried([last.spouse]) : [];
-  const relatives = last && last.answers.dependants !== false ? carried(last.relatives ?? []) : [];
+  const {taxYear} = record;
+  const spouses = last && last.answers.spouse !== false ? carried([last.spouse], taxYear) : [];
+  const relatives =
+    last && last.answers.dependants !== false ? carried(last.relatives ?? [], taxYear) : [];
   return {
     spouse: [record.spouse, ...spouses, ...slips.map(spouseOn)].find(Boolean) ?? null,
     relatives:

@@ -37,6 +37,10 @@ export function nextStepOf(
   if (!computed.forecast && blockers.some(({fix}) => fix?.at === 'yearEnd')) {
     return step('決算を進める', 'Close your books', {at: 'yearEnd'});
   }
+  // The Deductions tab can import the slip, which then answers many of the questions.
+  if (!computed.forecast && blockers.some(({id}) => id === 'missing:employed')) {
+    return step('源泉徴収票を追加する', 'Add your withholding slip', {at: 'deductions'});
+  }
   const unfinished = sections.find(section => section.left > 0);
   if (unfinished) {
     return sectionStep(unfinished, Object.keys(record.answers).length > 0);

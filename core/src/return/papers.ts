@@ -1,6 +1,7 @@
 import {type Books, yearIn} from '../books/books';
 import {affectsProfit} from '../books/chart';
 import {type ClosedYear, closeYear} from '../books/closeYear';
+import type {FamilyRow} from '../books/closing/familyDeduction';
 import type {IsoDate} from '../dates';
 import {countedItems} from '../deductions/counted';
 import {countedSlips} from '../deductions/slipOverlap';
@@ -15,6 +16,8 @@ export type Papers = {
   books: ClosedYear;
   /** Whether the journal holds any income or cost, whatever the mode. */
   hasEntries: boolean;
+  /** 事業専従者. On a blue return, someone who was paid no wages is still an ordinary relative. */
+  workers: readonly FamilyRow[];
   /** Those that count, the largest first. */
   slips: readonly WithholdingSlip[];
   /** Each cut down to what no other item or slip holds. */
@@ -40,9 +43,11 @@ export function gatherPapers(
   const slips = sortBy(ofYear(allSlips), slip => -slip.grossPayYen);
   const items = sortBy(ofYear(allItems), item => item.paidDate ?? item.donationDate ?? '');
   const earlier = books.years.filter(year => year.taxYear < taxYear).at(-1);
+  const closed = closeYear(books, taxYear, today);
   return {
     profile,
-    books: closeYear(books, taxYear, today),
+    books: closed,
+    workers: closed.familyWorkers.filter(row => profile.returnType === 'white' || row.deductedYen),
     hasEntries: totals.lines.some(line => affectsProfit(books.chart.get(line.accountId))),
     slips: countedSlips(slips),
     items: countedItems(items, slips, profile.fullName),

@@ -68,7 +68,7 @@ export type Particulars = {
 const ON_SLIP = '源泉徴収票のとおり';
 
 function familyLines(year: Circumstances, answers: Answers, tax: IncomeTax): Family<FamilyLine> {
-  const kin = kinOf(year.family, answers, year.books.familyWorkers);
+  const kin = kinOf(year.family, answers, year.workers);
   const lineOf = (
     person: Kin,
     {person: _, ...classed}: Member & Pick<FamilyLine, 'status'>,

@@ -122,6 +122,23 @@ describe('family', () => {
     expect(numberHolders.map(holder => holder.id)).toEqual(['filer', 'wife']);
   });
 
+  test('on a blue return, a spouse who was paid no wages still earns the spouse deduction', () => {
+    const worker = {...wife, months: 12, spouse: true, relation: '妻'};
+    const {computed} = prepared({
+      entries: [sale(5_000_000)],
+      yearEnds: [aYearEnd({familyWorkers: [worker]})],
+      returns: [{spouse: wife}],
+    });
+    expect(computed.deductions.spouse.amountYen).toBe(380_000);
+  });
+
+  test('a family worker deduction in an imported journal blocks until the workers are entered', () => {
+    const lines = [debit('familyDeduction', 860_000), credit('bank', 860_000)];
+    const entries = [sale(5_000_000), anEntry({lines, adjustment: 'family'})];
+    const result = prepared({profiles: [aProfile({returnType: 'white'})], entries});
+    expect(ids(result)).toContain('familyDeduction');
+  });
+
   test.each([
     [1_720_000, 580_000],
     [1_720_001, 0],
@@ -145,6 +162,8 @@ describe('family', () => {
     expect(asked(1_630_001)).toEqual(['widow']);
     expect(asked(9_000_000)).toEqual([]);
     expect(asked(3_000_000, {spouse: wife})).toEqual([]);
+    expect(asked(3_000_000, {spouse: {...wife, diedOn: '2027-01-01'}})).toEqual([]);
+    expect(asked(3_000_000, {spouse: {...wife, diedOn: '2026-12-31'}})).toEqual(['widow']);
   });
 });
 

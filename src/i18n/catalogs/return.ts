@@ -118,7 +118,7 @@ export const returnWords = {
     '通帳の記号と番号です。振込用の店名や口座番号ではありません。',
     'The code and number in the passbook, not the branch and number for transfers.',
   ),
-  account_registered: text('公金受取口座', 'Registered'),
+  account_registered: text('登録済み', 'Registered'),
   account_registeredHelp: text(
     'マイナポータルで登録済みの公金受取口座に振り込まれます。',
     'It goes to the account for public payments (公金受取口座) that you registered on the My Number portal.',

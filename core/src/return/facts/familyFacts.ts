@@ -44,10 +44,10 @@ function unmarriedOf({singleParent, mother, widow, divorced}: Answers): Filer['u
 }
 
 export function familyFacts(
-  {taxYear, record, last, slips, family, books}: Circumstances,
+  {taxYear, record, last, slips, family, workers}: Circumstances,
   answers: Answers,
 ): Pick<IncomeTaxFacts, 'filer' | 'spouse' | 'relatives'> {
-  const {spouse, relatives} = kinOf(family, answers, books.familyWorkers);
+  const {spouse, relatives} = kinOf(family, answers, workers);
   const dated = [record.filer, last?.filer, ...slips].find(source => source?.birthDate);
   const degree = answers.severelyDisabled ? 'special' : 'general';
   return {

@@ -76,6 +76,17 @@ const enteredTwice: Check = ({particulars: {family}}) => {
   return name !== undefined && blocking('enteredTwice', message, atQuestion('dependants'));
 };
 
+/** An imported journal can bring a 専従者控除 of its own, without the people that the return names. */
+const familyDeductionDiffers: Check = ({books, computed}) => {
+  const booked = formatYen(books.figures.familyDeduction.amountYen);
+  const earned = formatYen(computed.incomes.familyWorkerDeduction.amountYen);
+  const message = text(
+    `専従者控除は帳簿では${booked}ですが、家族従業員の入力から計算すると${earned}です。どちらかを直してください`,
+    `The family worker deduction is ${booked} in the books, but the family workers entered earn ${earned}. Correct one of them`,
+  );
+  return booked !== earned && blocking('familyDeduction', message, {at: 'yearEnd', step: 'family'});
+};
+
 const veryHighIncome: Check = ({taxYear, computed}) =>
   taxYear >= MINIMUM_TAX.fromYear &&
   computed.incomes.total.amountYen > MINIMUM_TAX.incomeYen &&
@@ -97,6 +108,7 @@ export const BLOCKERS: readonly Check[] = [
   toReview,
   entriesOutsideMode,
   fromBooks,
+  familyDeductionDiffers,
   unanswered,
   byAnswer,
   enteredTwice,

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {yearOf} from '../../dates';
 import {type Text, text} from '../../text';
 import {calendarDate, recordId, REQUIRED, rule, words, yen} from '../../validation';
 
@@ -83,6 +84,10 @@ export const completeMemberSchema = familyMemberSchema
 
 export function isComplete(member: FamilyMember): boolean {
   return completeMemberSchema.safeParse(member).success;
+}
+
+export function diedBy({diedOn}: {diedOn?: string | null}, year: number): boolean {
+  return !!diedOn && yearOf(diedOn) <= year;
 }
 
 /** A slip may count a person without naming them. */

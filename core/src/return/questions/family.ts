@@ -4,7 +4,7 @@ import {type Text, text} from '../../text';
 import type {Circumstances} from '../circumstances';
 import {soFar} from '../facts/factsOf';
 import type {Answers, QuestionKey} from '../inputs/answers';
-import {type FamilyMember, isComplete, MAX_RELATIVES, nameOf} from '../inputs/familyMember';
+import {diedBy, type FamilyMember, isComplete, MAX_RELATIVES, nameOf} from '../inputs/familyMember';
 import {
   type DetailRow,
   type Form,
@@ -94,7 +94,7 @@ function standing(year: Circumstances, key: QuestionKey, ...marks: SlipMark[]): 
 function unmarried(year: Circumstances): Question[] {
   const mayQualify = (earlier: Answers) => {
     const {facts, incomes} = soFar(year, earlier);
-    const married = (earlier.spouse || facts.spouse) && !facts.spouse?.diedOn;
+    const married = facts.spouse ? !diedBy(facts.spouse, year.taxYear) : earlier.spouse;
     return !married && incomes.aggregate.amountYen <= year.rules.unmarriedIncomeLimitYen;
   };
   // A slip has one tick for the widowed and the divorced alike, so it answers neither question.

@@ -107,7 +107,8 @@ function aboutIncomes(year: Circumstances): Question[] {
   const {taxYear, rules, record, slips, last} = year;
   const before = papersOfYear(year, taxYear - 2);
   const bookedYen = before?.profile.mode === 'sideJob' ? yenOf(before.books.figures.revenue) : 0;
-  const [minimum, limit] = [rules.homeWorkerExpensesYen, STATEMENT_RECEIPTS_YEN].map(formatYen);
+  const minimum = formatYen(rules.homeWorkerExpensesYen);
+  const limit = formatYen(STATEMENT_RECEIPTS_YEN);
   return [
     {
       key: 'homeWorker',

@@ -9,7 +9,7 @@ import {QUESTION_KEYS} from '../inputs/answers';
 import {NO_INCOME} from '../inputs/familyMember';
 import {isOpen, noToTheRest} from './interview';
 
-const KINDS = [
+const PROFILES = [
   {mode: 'business', returnType: 'blue'},
   {mode: 'business', returnType: 'blue', blueDeductionTier: '550k'},
   {mode: 'business', returnType: 'white'},
@@ -29,7 +29,7 @@ const UNSUPPORTED = [
 ];
 
 const years = fc.record({
-  kind: fc.constantFrom(...KINDS),
+  profile: fc.constantFrom(...PROFILES),
   taxYear: fc.constantFrom(2024, 2025, 2026),
   salesYen: fc.constantFrom(150_000, 900_000, 12_000_000),
   payYen: fc.constantFrom(600_000, 5_000_000, 13_000_000),
@@ -42,14 +42,14 @@ const replies = fc.record(
   ),
 );
 
-function begin({kind, taxYear, salesYen, payYen}) {
+function begin({profile, taxYear, salesYen, payYen}) {
   const {filer, refundAccount} = employee.taxReturn;
   const record = {taxYear, filer, refundAccount, answers: {}, incomes: []};
   const lines = [debit('bank', salesYen), credit('sales', salesYen)];
   const checklist = Object.fromEntries(YEAR_END_STEPS.map(step => [step, 'none']));
   const records = {
-    profiles: [aProfile({...kind, taxYear, taxOffice: '01101'})],
-    entries: kind.mode === 'deductionsOnly' ? [] : [anEntry({date: `${taxYear}-06-01`, lines})],
+    profiles: [aProfile({...profile, taxYear, taxOffice: '01101'})],
+    entries: profile.mode === 'deductionsOnly' ? [] : [anEntry({date: `${taxYear}-06-01`, lines})],
     yearEnds: [aYearEnd({taxYear, checklist})],
     slips: [],
     items: [],
@@ -86,20 +86,21 @@ function begin({kind, taxYear, salesYen, payYen}) {
   return {record, forms, now: () => prepared(records, taxYear)};
 }
 
-/** Does what the wizard asks, one thing at a time, until it asks no more. */
+/** Does all that the wizard asks, again and again, until it asks no more. */
 function follow({record, forms, now}, reply) {
-  for (let turn = 0; turn <= QUESTION_KEYS.length * 2; turn += 1) {
+  for (let round = 0; round < 10; round += 1) {
     const result = now();
-    const step = result.steps.find(isOpen);
-    if (!step) {
+    const open = result.steps.filter(isOpen);
+    if (open.length === 0) {
       return result;
     }
     expect(result.ready).toBe(false);
-    if (step.answer === undefined) {
-      record.answers[step.key] = reply[step.key];
-    } else {
-      const {form} = step.detail.add;
-      forms[form.name](form);
+    for (const {key, answer, detail} of open) {
+      if (answer === undefined) {
+        record.answers[key] = reply[key];
+      } else {
+        forms[detail.add.form.name](detail.add.form);
+      }
     }
   }
   throw new Error('The questions never end');

@@ -1,7 +1,7 @@
 import {isOpen, noToTheRest} from '@choba/core/return/questions/interview';
 import type {Section} from '@choba/core/return/sections';
 import type {IncomeTax} from '@choba/core/tax/income/compute';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -25,6 +25,18 @@ type Props = {
   onDone(): void;
 };
 
+const DOUBLE_TAP_MS = 400;
+
+/** Keeps the second half of a double tap from saying no to a section that nobody has read. */
+function useJustShown(): boolean {
+  const [justShown, setJustShown] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setJustShown(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return justShown;
+}
+
 export function Questions({
   section,
   computed,
@@ -36,6 +48,7 @@ export function Questions({
   const {t} = useTranslation('return');
   const say = useText();
   const answering = useAnswering();
+  const justShown = useJustShown();
   const [first, setFirst] = useState(from);
   const [reminded, setReminded] = useState(false);
   const folded = Math.max(
@@ -44,11 +57,11 @@ export function Questions({
   );
   const steps = section.steps.slice(folded);
   const noes = noToTheRest(steps);
+  const hasNoes = Object.keys(noes).length > 0;
   const outstanding = steps.find(step => isOpen(step) && !(step.key in noes));
 
   /** Whatever is still open is pointed out once, and can then be left for later. */
   async function goOn() {
-    const hasNoes = Object.keys(noes).length > 0;
     if (hasNoes && !(await answering.answer(noes))) {
       return;
     }
@@ -60,7 +73,7 @@ export function Questions({
   }
 
   function goOnLabel() {
-    if (Object.keys(noes).length > 0) {
+    if (hasNoes) {
       return t('noToRest');
     }
     if (outstanding && reminded) {
@@ -84,12 +97,18 @@ export function Questions({
       )}
       <ButtonRow>
         {onPrevious && <Button look="outline" title={t('previous')} onPress={onPrevious} />}
-        <Button title={goOnLabel()} onPress={goOn} />
+        <Button title={goOnLabel()} onPress={goOn} disabled={hasNoes && justShown} />
       </ButtonRow>
     </>
   );
+  // The way of filing decides which blue questions follow, so it stands above them.
+  const choicesLead = section.id === 'blue';
+  const choices = section.choices.map(choice => (
+    <ChoiceCard key={choice.id} {...{choice, computed}} onChoose={answering.choose} />
+  ));
   return (
     <Screen top={<OfflineBanner />} footer={footer}>
+      {choicesLead && choices}
       <Card title={say(section.title)}>
         {folded > 0 && (
           <Button look="clear" title={t('showEarlier')} onPress={() => setFirst(undefined)} />
@@ -105,9 +124,7 @@ export function Questions({
           ))}
         </Rows>
       </Card>
-      {section.choices.map(choice => (
-        <ChoiceCard key={choice.id} {...{choice, computed}} onChoose={answering.choose} />
-      ))}
+      {!choicesLead && choices}
     </Screen>
   );
 }

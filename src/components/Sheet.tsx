@@ -82,6 +82,8 @@ export function Sheet({open, title, onClose, tall, children}: Props): ReactEleme
       accessibilityLabel={null}
       animationConfigs={MOTION}
       stackBehavior="push"
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       topInset={insets.top}
       snapPoints={tall ? TALL : undefined}
       enableDynamicSizing={!tall}

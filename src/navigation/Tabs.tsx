@@ -44,7 +44,7 @@ export function Tabs(): ReactElement {
         tabBarActiveTintColor: colors.link,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: {...TYPE.caption, marginHorizontal: -5},
+        tabBarLabelStyle: {...TYPE.caption, marginHorizontal: -8, maxWidth: '130%'},
         tabBarAllowFontScaling: false,
         tabBarStyle: {height: BAR_HEIGHT + useSafeAreaInsets().bottom},
       }}>

@@ -1,6 +1,9 @@
 import {HOLDER, medicalNoticeXml, siteCertificateXml} from '../certificates/builders';
 import {earthquakeInsuranceXml} from '../certificates/premiums';
 import {aBill, aPremium, aSlip} from '../certificates/records';
+import {PAPERS} from '../papers/receipts';
+import {drawSlip, SLIPS} from '../papers/slips';
+import {PHOTO_BYTES} from '../support/photo';
 import {
   addItem,
   addSlip,
@@ -20,6 +23,7 @@ const xmlFile = (name: string, xml: string) => ({
   mimeType: 'text/xml',
   buffer: Buffer.from(xml),
 });
+const pdfFile = (buffer: Buffer) => ({name: 'paper.pdf', mimeType: 'application/pdf', buffer});
 
 test('Acceptance check 5: Medical deduction', async ({newFiler, openPhone}) => {
   const phone = await openPhone(await newFiler(EMPLOYEE));
@@ -254,7 +258,10 @@ test('in Japanese, a receipt for 妻 that the notice lists counts once, unless m
   newFiler,
   openPhone,
 }) => {
-  const phone = await openPhone(await newFiler(EMPLOYEE), {locale: 'ja-JP'});
+  const phone = await openPhone(await newFiler(EMPLOYEE), {
+    locale: 'ja-JP',
+    viewport: {width: 320, height: 844},
+  });
   await phone.tab('控除');
   await phone.tap('マイナポータルから取り込む');
   await phone.tap('マイナポータルに進む');
@@ -265,6 +272,7 @@ test('in Japanese, a receipt for 妻 that the notice lists counts once, unless m
   await phone.tap('9件を保存');
   const deduction = phone.group('医療費').group('控除額');
   await deduction.sees('¥80,000');
+  await phone.text('源泉徴収票に載っている¥925,000を含みます。').scrollIntoViewIfNeeded();
   await phone.audit('tab');
 
   await phone.tap('6件すべてを見る');
@@ -287,4 +295,54 @@ test('in Japanese, a receipt for 妻 that the notice lists counts once, unless m
   await expect(phone.role('button', '追加')).toBeVisible();
   await phone.tap('戻る');
   await deduction.sees('¥134,300');
+});
+
+test('papers wait offline, and open filled in or, if unreadable, blank', async ({
+  newFiler,
+  openPhone,
+}) => {
+  const user = await newFiler(EMPLOYEE);
+  const phone = await openPhone(user);
+  await phone.tab('Deductions');
+  await phone.setOffline(true);
+  await openAddSheet(phone, 'selfMedication');
+  const blurred = {name: 'blurred.png', mimeType: 'image/png', buffer: PHOTO_BYTES};
+  await phone.pick('File', pdfFile(await PAPERS.taxIncluded.draw()), blurred);
+  const card = phone.group('Self-medication');
+  await expect(card.text('Waiting for a connection')).toHaveCount(2);
+  await phone.setOffline(false);
+
+  await card.tap(/^ドラッグひまわり/);
+  await expect(phone.role('textbox', 'Amount paid')).toHaveValue('2,548');
+  await phone.role('checkbox', /^鼻炎カプセル/).click();
+  await phone.audit('paper-goods');
+  await phone.tap('Save');
+  await card.group('Paid').sees('¥768');
+
+  await card.tap(/^blurred.png/);
+  await phone.sees('This document could not be read');
+  await expect(phone.role('button', 'Attached document')).toBeVisible();
+  await fillItem(phone, {kind: 'selfMedication', payee: 'みどり薬局', amountYen: 13_000});
+  await phone.tap('Save');
+  await card.group('Deduction').sees('¥1,768');
+  await card.seesNo('blurred.png');
+  await expect
+    .poll(() => user.list('documents'))
+    .toMatchObject([{awaitingReview: false}, {awaitingReview: false}]);
+});
+
+test('a slip read from a PDF marks its doubtful box, and is saved in its own year', async ({
+  newFiler,
+  openPhone,
+}) => {
+  const phone = await openPhone(await newFiler(EMPLOYEE));
+  await phone.tab('Deductions');
+  await openAddSheet(phone, 'withholding');
+  await phone.pick('File', pdfFile(await drawSlip({...SLIPS.single, withheldTaxYen: 129_000})));
+  await phone.sees('This reads as a slip for 2025.', 'Check against the paper');
+  await phone.audit('paper-slip');
+  await phone.type('源泉徴収税額 (Tax withheld)', 120_900);
+  await phone.tap('Save');
+  await phone.tap('Open 2025');
+  await phone.group('Withholding slips').group('Tax withheld').sees('¥120,900');
 });

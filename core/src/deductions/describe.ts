@@ -10,7 +10,7 @@ import {dateOf} from './likeness';
 import {type SlipOrItem, topicOf} from './topics';
 
 /** A slip or an item as one row of a list. */
-export type Description = {name: Text; amountYen: number; details: Text[]};
+export type Description = {name: Text; details: Text[]};
 
 const asWritten = (words: string) => text(words, words);
 
@@ -18,7 +18,6 @@ function describeSlip(slip: WithholdingSlip): Description {
   const withheld = formatYen(slip.withheldTaxYen);
   return {
     name: asWritten(slip.payer),
-    amountYen: slip.grossPayYen,
     details: [
       slip.yearEndAdjusted
         ? text('年末調整済み', 'Adjusted')
@@ -42,7 +41,6 @@ function describeItem(item: DeductionItem): Description {
   ];
   return {
     name: item.scheme ? SCHEME_NAMES[item.scheme] : asWritten(item.payee),
-    amountYen: item.amountYen,
     details: details.flatMap(detail => detail || []),
   };
 }

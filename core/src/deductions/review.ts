@@ -7,7 +7,7 @@ import type {WithholdingSlip} from '../records/slip';
 import {type Text, text} from '../text';
 import {overlapNotes} from './counted';
 import {type Earlier, earlierItems, earlierSlips} from './earlierRecords';
-import type {SlipOrItem} from './topics';
+import {amountOf, type SlipOrItem} from './topics';
 
 type Records = {items: readonly DeductionItem[]; slips: readonly WithholdingSlip[]};
 
@@ -38,7 +38,7 @@ function otherYear({taxYear}: SlipOrItem): Text {
 }
 
 function revises(held: SlipOrItem): Text {
-  const amount = formatYen('grossPayYen' in held ? held.grossPayYen : held.amountYen);
+  const amount = formatYen(amountOf(held));
   return text(
     `登録済みの内容（${amount}）と金額が異なります。こちらが正しければ、選ぶと置き換えます`,
     `The figures differ from the one that you have (${amount}). If this is right, choose it to replace that`,

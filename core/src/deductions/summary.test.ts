@@ -7,7 +7,12 @@ const yen = amountYen => ({label: text('金額', 'Amount'), amountYen});
 const bill = (amountYen, reimbursedYen = 0) => ({paid: yen(amountYen), reimbursedYen});
 const summary = given => {
   const facts = {taxYear: 2026, ...given};
-  return summariseDeductions({facts, computed: computeIncomeTax(facts), hasIncome: !!facts.pay});
+  return summariseDeductions({
+    facts,
+    computed: computeIncomeTax(facts),
+    hasIncome: !!facts.pay,
+    slips: [],
+  });
 };
 
 const EMPLOYEE = {
@@ -31,6 +36,19 @@ test('each deduction saves 5.105% in income tax, and a gift all but ¥2,000 of i
   expect(incomeTaxYen).toBe(1_940);
   expect(Math.abs(incomeTaxYen + residentTaxYen - 38_000)).toBeLessThan(100);
   expect(topics.premiums).toMatchObject({paidYen: 925_000, deduction: {amountYen: 830_000}});
+});
+
+test('a gift taken as a credit says where it went', () => {
+  const {donation} = summary({
+    ...EMPLOYEE,
+    gifts: {npo: yen(12_000)},
+    giftsAsCredit: ['npo'],
+  }).topics;
+  expect(donation).toMatchObject({
+    paidYen: 12_000,
+    deduction: {amountYen: 0},
+    remarks: [{en: 'A credit of ¥4,000 also comes straight off your tax.'}],
+  });
 });
 
 test('with no income the figures are provisional, and promise no saving', () => {

@@ -1,13 +1,16 @@
 import type {Figure} from '../figure';
-import {sumBy} from '../money';
+import {formatYen, sumBy} from '../money';
+import type {WithholdingSlip} from '../records/slip';
 import type {WorkedReturn} from '../return/worked';
 import {medicalOptions} from '../tax/income/choices';
-import {computeIncomeTax} from '../tax/income/compute';
+import {computeIncomeTax, type IncomeTax} from '../tax/income/compute';
 import {donationDeduction, giftsToDeduct} from '../tax/income/deductions/donation';
 import {medicalDeduction, selfMedicationDeduction} from '../tax/income/deductions/medical';
 import {heading, total, yenOf} from '../tax/income/explain';
 import type {IncomeTaxFacts, MedicalClaim} from '../tax/income/facts';
 import {rulesFor} from '../tax/income/rules/byYear';
+import {type Text, text} from '../text';
+import {slipPremiums} from './slipOverlap';
 import type {ItemTopic} from './topics';
 
 const PREMIUMS = heading('保険料・年金の控除', 'Insurance and pension deductions');
@@ -21,8 +24,12 @@ export type TopicFigures = {
   deduction: Figure;
   /** False for whichever of medical and self-medication is not claimed. */
   applied: boolean;
-  /** Against the same return without it. Null while it is provisional or not applied. */
+  /** It depends on an income that is not yet known. */
+  provisional: boolean;
+  /** Against the same return without it. Null while income is unknown, or if not applied. */
   saving: Saving | null;
+  /** What the three figures leave unsaid. */
+  remarks: Text[];
 };
 
 export type DeductionFigures = {
@@ -51,12 +58,48 @@ function cheaperClaim(facts: IncomeTaxFacts): DeductionFigures['betterClaim'] {
   return best && other?.extraYen ? {claim: best.choice, byYen: other.extraYen} : null;
 }
 
+/** Nothing is said of ¥0. */
+function remarkOn(amountYen: number, words: (amount: string) => Text): Text[] {
+  return amountYen > 0 ? [words(formatYen(amountYen))] : [];
+}
+
+function giftRemarks({gifts}: IncomeTaxFacts, {tax, residentTax}: IncomeTax): Text[] {
+  const ceilingYen = yenOf(gifts?.hometown) && yenOf(residentTax.hometown.ceiling);
+  return [
+    ...remarkOn(yenOf(tax.donationCredits), amount =>
+      text(
+        `このほか、税額控除で所得税から${amount}を引きます。`,
+        `A credit of ${amount} also comes straight off your tax.`,
+      ),
+    ),
+    ...remarkOn(ceilingYen, amount =>
+      text(
+        `ふるさと納税の上限の目安は${amount}です。`,
+        `Your hometown donation ceiling is about ${amount}.`,
+      ),
+    ),
+  ];
+}
+
+function premiumRemarks(slips: readonly WithholdingSlip[]): Text[] {
+  const onSlips = slips.flatMap(slip => Object.values(slipPremiums(slip)));
+  return remarkOn(
+    sumBy(onSlips, amountYen => amountYen),
+    amount =>
+      text(
+        `源泉徴収票に載っている${amount}を含みます。`,
+        `This includes the ${amount} on your slips.`,
+      ),
+  );
+}
+
 /** The figures of the Deductions cards. */
 export function summariseDeductions({
   facts,
   computed,
   hasIncome,
-}: Pick<WorkedReturn, 'facts' | 'computed' | 'hasIncome'>): DeductionFigures {
+  slips,
+}: Pick<WorkedReturn, 'facts' | 'computed' | 'hasIncome' | 'slips'>): DeductionFigures {
   const rules = rulesFor(facts.taxYear);
   const provisional = !hasIncome;
   const income = provisional ? null : computed.incomes.total;
@@ -83,7 +126,15 @@ export function summariseDeductions({
     const {netYen: paidYen, thresholdYen} = deduction;
     const applied = claim === medicalClaim;
     const saving = applied ? savingOver(NO_BILLS, paidYen) : null;
-    return {paidYen, thresholdYen, deduction, applied, saving};
+    return {
+      paidYen,
+      thresholdYen,
+      deduction,
+      applied,
+      provisional: provisional && claim === 'medical',
+      saving,
+      remarks: [],
+    };
   };
 
   const giftsYen = sumBy(Object.values(facts.gifts ?? {}), yenOf);
@@ -108,14 +159,18 @@ export function summariseDeductions({
         thresholdYen: rules.donation.floorYen,
         deduction: donationDeduction(giftsToDeduct(facts), income, rules),
         applied: true,
+        provisional,
         saving: savingOver(NO_GIFTS, giftsYen),
+        remarks: provisional ? [] : giftRemarks(facts, computed),
       },
       premiums: {
         paidYen: premiumsYen,
         thresholdYen: null,
         deduction: total(PREMIUMS, [socialInsurance, mutualAid, life, earthquake]),
         applied: true,
+        provisional: false,
         saving: savingOver(NO_PREMIUMS, premiumsYen),
+        remarks: premiumRemarks(slips),
       },
     },
     medicalClaim,

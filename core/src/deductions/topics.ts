@@ -27,6 +27,10 @@ export function topicOfRecord(record: SlipOrItem): Topic {
   return 'payer' in record ? 'withholding' : topicOf(record.kind);
 }
 
+export function amountOf(record: SlipOrItem): number {
+  return 'payer' in record ? record.grossPayYen : record.amountYen;
+}
+
 export function collectionOf(record: SlipOrItem): 'slips' | 'deductionItems' {
   return 'payer' in record ? 'slips' : 'deductionItems';
 }

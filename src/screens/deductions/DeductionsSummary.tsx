@@ -19,7 +19,7 @@ export function DeductionsSummary(): ReactElement {
   const {t} = useTranslation('deductions');
   const navigation = useAppNavigation();
   const lines = useAppSelector(selectTopicLines);
-  const {pay, topics, provisional, savingByFiling} = useAppSelector(selectDeductionFigures);
+  const {pay, topics, savingByFiling} = useAppSelector(selectDeductionFigures);
 
   if (TOPICS.every(topic => lines[topic].length === 0)) {
     return (
@@ -36,7 +36,7 @@ export function DeductionsSummary(): ReactElement {
       {savedYen > 0 && <Notice tone="good" message={t('filingSaves', {amount: savedYen})} />}
       <Rows>
         {ITEM_TOPICS.filter(topic => lines[topic].length || topics[topic].paidYen).map(topic => {
-          const {applied, deduction} = topics[topic];
+          const {applied, provisional, deduction} = topics[topic];
           return (
             <Row
               key={topic}

@@ -1,8 +1,7 @@
 import {describeRecord} from '@choba/core/deductions/describe';
-import type {SlipOrItem} from '@choba/core/deductions/topics';
+import {amountOf, type SlipOrItem} from '@choba/core/deductions/topics';
 import type {Text} from '@choba/core/text';
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
 import {Amount} from '../../components/Amount';
 import type {IconName} from '../../components/Icon';
 import {Row} from '../../components/Row';
@@ -21,27 +20,20 @@ type Props = {
 /** A slip or an item: its name, facts and amount, above any note on how it is counted. */
 export function RecordLine({record, note, children, ...mark}: Props): ReactElement {
   const say = useText();
-  const {name, details, amountYen} = describeRecord(record);
+  const {name, details} = describeRecord(record);
   return (
-    <>
-      <Row
-        {...mark}
-        strong
-        title={say(name)}
-        subtitle={details.map(say).join(' · ')}
-        end={<Amount yen={amountYen} />}>
-        {children}
-      </Row>
+    <Row
+      {...mark}
+      strong
+      title={say(name)}
+      subtitle={details.map(say).join(' · ')}
+      end={<Amount yen={amountOf(record)} />}>
       {note && (
-        <Txt kind="caption" tone="caution" style={[styles.note, mark.icon && styles.indented]}>
+        <Txt kind="caption" tone="caution">
           {say(note)}
         </Txt>
       )}
-    </>
+      {children}
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  note: {marginTop: -6, paddingBottom: 8},
-  indented: {paddingLeft: 30},
-});

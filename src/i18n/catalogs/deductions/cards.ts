@@ -75,7 +75,7 @@ export const cardWords = {
   ),
   incomeUnknown: text(
     '収入を入力すると、安くなる税額がわかります。',
-    'Enter your income to settle it and see what it saves.',
+    'Enter your income to see what it saves.',
   ),
   doubtBadge: text('計算が合いません', 'Doesn’t add up'),
   seeAll: text('{{n, digits}}件すべてを見る', 'See all {{n, digits}}'),
@@ -104,7 +104,7 @@ export const cardWords = {
   summaryTitle: text('控除のまとめ', 'Deductions summary'),
   filingSaves: text(
     '医療費や寄附を申告すると、所得税と住民税が合わせて約{{amount, yen}}安くなります。',
-    'Claiming medical costs and gifts lowers your income and resident tax by about {{amount, yen}}.',
+    'Claiming these on a return lowers your income and resident tax by about {{amount, yen}}.',
   ),
   withheldFromPay: text('給与から引かれた所得税', 'Tax withheld from pay'),
   emptyTitle: text('控除はまだありません', 'No deductions yet'),

@@ -34,9 +34,9 @@ export const importingWords = {
   confirmHelp: text('チェックの付いたものを保存します。', 'What is ticked will be saved.'),
   nothingNew: text('新しく取り込むものはありません。', 'There is nothing new to import.'),
   alternatives: text('別の申告方法も選べます', 'Other ways to claim'),
-  payoutHint: text(
-    '保険金や高額療養費を受け取ったときは、その治療の行に入力してください。',
-    'If insurance paid out for a treatment, add it on that line.',
+  tickedTotal: text(
+    '{{n, digits}}件を選択・合計 {{amount, yen}}',
+    '{{n, digits}} ticked, {{amount, yen}} in all',
   ),
   addReimbursement: text('保険金など', 'Reimbursement'),
   keepBoth: text('置き換えずに両方残す', 'Keep both instead'),

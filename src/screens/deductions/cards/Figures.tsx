@@ -10,6 +10,7 @@ import {IconButton} from '../../../components/IconButton';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {type Stat, Stats} from '../../../components/Stats';
 import {Txt} from '../../../components/Txt';
+import {useText} from '../../../i18n/useText';
 import {selectDeductionFigures} from '../../../store/deductions';
 import {useAppSelector} from '../../../store/hooks';
 import {themedStyles} from '../../../theme/theme';
@@ -30,9 +31,10 @@ export function PayFigures(): ReactElement {
 
 export function ItemFigures({topic}: {topic: ItemTopic}): ReactElement {
   const {t} = useTranslation('deductions');
+  const say = useText();
   const styles = useStyles();
-  const {topics, provisional} = useAppSelector(selectDeductionFigures);
-  const {paidYen, thresholdYen, deduction, applied} = topics[topic];
+  const {topics} = useAppSelector(selectDeductionFigures);
+  const {paidYen, thresholdYen, deduction, applied, provisional, remarks} = topics[topic];
   const explain = useExplain()(deduction);
   if (paidYen === 0) {
     return <Txt tone="muted">{t(`${topic}Intro`, {threshold: thresholdYen})}</Txt>;
@@ -57,6 +59,11 @@ export function ItemFigures({topic}: {topic: ItemTopic}): ReactElement {
           {!applied && <Badge label={t('notApplied')} icon="minus-circle-outline" />}
           {applied && provisional && <Badge label={t('provisional')} tone="caution" />}
           <Outcome {...topics[topic]} />
+          {remarks.map(remark => (
+            <Txt key={remark.en} kind="caption" tone="muted">
+              {say(remark)}
+            </Txt>
+          ))}
         </View>
         <IconButton icon="calculator-variant-outline" label={t('working')} onPress={explain} />
       </View>

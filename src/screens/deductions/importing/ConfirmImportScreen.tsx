@@ -1,7 +1,8 @@
 import type {Proposals} from '@choba/core/api/certificates';
 import {describeRecord} from '@choba/core/deductions/describe';
-import {type Topic, topicOfRecord, TOPICS} from '@choba/core/deductions/topics';
+import {amountOf, type Topic, topicOfRecord, TOPICS} from '@choba/core/deductions/topics';
 import {groupBy} from '@choba/core/lists';
+import {sumBy} from '@choba/core/money';
 import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -78,8 +79,11 @@ function LineContent({line, choices}: {line: Line; choices: ImportChoices}) {
     return <Row strong icon="content-duplicate" title={t('coveredTitle')} />;
   }
   if (typeof line === 'string') {
-    const hint = line === 'medical' ? t('payoutHint') : undefined;
-    return <Row strong icon={TOPIC_ICONS[line]} title={t(line)} subtitle={hint} />;
+    const ticked = choices.rows.filter(row => row.ticked && topicOfRecord(row.record) === line);
+    const total = {n: ticked.length, amount: sumBy(ticked, row => amountOf(row.record))};
+    return (
+      <Row strong icon={TOPIC_ICONS[line]} title={t(line)} subtitle={t('tickedTotal', total)} />
+    );
   }
   return 'standing' in line ? (
     <ProposalRow row={line} onChoose={choice => choices.choose(line.record.id, choice)} />

@@ -1,8 +1,8 @@
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon} from '../../components/Icon';
-import {Row} from '../../components/Row';
-import {Touchable} from '../../components/Touchable';
+import {Icon} from './Icon';
+import {Row} from './Row';
+import {Touchable} from './Touchable';
 
 type Props = {
   title: string;

@@ -2,8 +2,8 @@ import {text} from '@choba/core/text';
 
 export const slipWords = {
   slipHelp: text(
-    '源泉徴収票のとおりに写してください。空欄は空欄のままで構いません。',
-    'Copy each box from your 源泉徴収票. Leave blank what is blank.',
+    '令和{{reign}}年分の源泉徴収票のとおりに写してください。空欄は空欄のままで構いません。',
+    'Copy each box from the slip headed 令和{{reign}}年分. Leave blank what is blank.',
   ),
   payer: text('支払者（勤務先の名称）', '支払者 (Employer)'),
   adjusted: text('年末調整を受けましたか？', 'Did this employer do a year-end adjustment?'),

@@ -3,11 +3,12 @@ import {collectionOf} from '@choba/core/deductions/topics';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../components/Badge';
-import {Failure} from '../../../components/Failure';
 import {SwipeRow} from '../../../components/SwipeRow';
 import {SyncBadge} from '../../../components/SyncBadge';
-import {useAction} from '../../../hooks/useAction';
+import {toast} from '../../../components/Toasts';
+import {useText} from '../../../i18n/useText';
 import {useAppNavigation} from '../../../navigation/routes';
+import {asRefusal} from '../../../services/failures';
 import {type Held, type Listed, selectOverlapNotes} from '../../../store/deductions';
 import {useAppSelector} from '../../../store/hooks';
 import {ScanDraftRow} from '../../scan/ScanDraftRow';
@@ -23,35 +24,34 @@ export function TopicLine({line}: {line: Listed}): ReactElement {
       onPress={() => navigation.navigate('Paper', {documentId: line.id})}
     />
   ) : (
-    <HeldLine key={line.id} record={line} />
+    <HeldLine record={line} />
   );
 }
 
 function HeldLine({record}: {record: Held}) {
   const {t} = useTranslation('deductions');
   const navigation = useAppNavigation();
+  const say = useText();
   const {id} = record;
   const note = useAppSelector(state => selectOverlapNotes(state).get(id));
   const {remove} = useRecordActions();
-  const removal = useAction(() => remove(record));
+  const discard = () => remove(record).catch(error => toast(say(asRefusal(error).reason)));
   const isSlip = 'payer' in record;
   const open = () => navigation.navigate(isSlip ? 'Slip' : 'DeductionItem', {id});
   return (
-    <>
-      <SwipeRow
-        onPress={open}
-        actions={[
-          {label: t('edit'), icon: 'pencil', fill: 'blue', onPress: open},
-          {label: t('delete'), icon: 'delete', fill: 'redFill', onPress: removal.run},
-        ]}>
-        <RecordLine record={record} note={note}>
-          {isSlip && checkSlip(record).length > 0 && (
-            <Badge label={t('doubtBadge')} tone="caution" icon="alert-outline" />
-          )}
-          <SyncBadge collection={collectionOf(record)} id={id} />
-        </RecordLine>
-      </SwipeRow>
-      <Failure of={removal} />
-    </>
+    <SwipeRow
+      id={id}
+      onPress={open}
+      actions={[
+        {label: t('edit'), icon: 'pencil', fill: 'blue', onPress: open},
+        {label: t('delete'), icon: 'delete', fill: 'redFill', onPress: discard},
+      ]}>
+      <RecordLine record={record} note={note}>
+        {isSlip && checkSlip(record).length > 0 && (
+          <Badge label={t('doubtBadge')} tone="caution" icon="alert-outline" />
+        )}
+        <SyncBadge collection={collectionOf(record)} id={id} />
+      </RecordLine>
+    </SwipeRow>
   );
 }

@@ -102,7 +102,9 @@ function DonationFields({draft}: ItemProps) {
   }));
   return (
     <>
-      <SelectField {...draft.field('donationKind')} label={t('donationKind')} options={kinds} />
+      <Unsure field="donationKind">
+        <SelectField {...draft.field('donationKind')} label={t('donationKind')} options={kinds} />
+      </Unsure>
       <Payee draft={draft} label={t('recipient')} />
       <AmountPaid draft={draft} />
       <DatePaid draft={draft} />

@@ -1,3 +1,4 @@
+import {endOfMonth, eraYearOf} from '@choba/core/dates';
 import {taxYearName} from '@choba/core/dateWords';
 import {showsAdjustment} from '@choba/core/deductions/slipCheck';
 import type {ReactElement, ReactNode} from 'react';
@@ -45,7 +46,11 @@ export function SlipCards({
             action={{label: t('yearIs', {year: open}), onPress: () => draft.set('taxYear', open)}}
           />
         )}
-        <Txt tone="muted">{t('slipHelp')}</Txt>
+        <Unsure field="taxYear">
+          <Txt tone="muted">
+            {t('slipHelp', {reign: eraYearOf(endOfMonth(values.taxYear, 12)).year})}
+          </Txt>
+        </Unsure>
         <AmountBoxes draft={draft} names={MAIN} />
         <AmountBoxes draft={draft} names={SOCIAL_INSURANCE} />
         <Unsure field="payer">

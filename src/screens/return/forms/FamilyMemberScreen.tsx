@@ -20,7 +20,7 @@ import {Segmented, YesNo} from '../../../components/form/Segmented';
 import {TextField} from '../../../components/form/TextField';
 import type {Draft} from '../../../components/form/useDraft';
 import {useText} from '../../../i18n/useText';
-import {Fold} from '../../deductions/Fold';
+import {Fold} from '../../../components/Fold';
 import type {ScreenProps} from '../../../navigation/routes';
 import {useReturn} from '../../../store/taxReturn';
 import {newRecord} from '../../../store/workspace';

@@ -11,7 +11,7 @@ import {SelectField} from '../../../components/form/SelectField';
 import {TextField} from '../../../components/form/TextField';
 import type {Draft} from '../../../components/form/useDraft';
 import {useText} from '../../../i18n/useText';
-import {Fold} from '../../deductions/Fold';
+import {Fold} from '../../../components/Fold';
 
 type Props = {draft: Draft<DetailsForm>; profile: TaxProfile};
 

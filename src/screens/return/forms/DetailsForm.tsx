@@ -6,7 +6,8 @@ import {FormScreen} from '../../../components/form/FormScreen';
 import {useDraft} from '../../../components/form/useDraft';
 import {Notice} from '../../../components/Notice';
 import {useText} from '../../../i18n/useText';
-import {useRecords, useWorkspace} from '../../../store/hooks';
+import {selectConsumptionTax} from '../../../store/consumptionTax';
+import {useAppSelector, useRecords, useWorkspace} from '../../../store/hooks';
 import {useChangeReturn} from '../../../store/taxReturn';
 import {FilerCard, SendingCard} from './FilerCards';
 import {PaymentCard, RefundCard} from './MoneyCards';
@@ -38,7 +39,8 @@ export function DetailsForm({prepared, saveLabel, onDone}: SectionFormProps): Re
     }
     onDone();
   });
-  const balanceYen = computed.tax.balance.amountYen;
+  const consumptionTax = useAppSelector(selectConsumptionTax).chosen?.settlement.payable;
+  const balances = [computed.tax.balance.amountYen, consumptionTax?.amountYen ?? 0];
   return (
     <FormScreen draft={draft} saveLabel={saveLabel}>
       {leftLastTime.map(({id, message}) => (
@@ -46,8 +48,8 @@ export function DetailsForm({prepared, saveLabel, onDone}: SectionFormProps): Re
       ))}
       <FilerCard draft={draft} profile={profile} />
       <SendingCard draft={draft} profile={profile} />
-      {balanceYen < 0 && <RefundCard draft={draft} />}
-      {(balanceYen > 0 || profile.consumptionTaxLiable) && <PaymentCard draft={draft} />}
+      {balances.some(yen => yen < 0) && <RefundCard draft={draft} />}
+      {balances.some(yen => yen > 0) && <PaymentCard draft={draft} />}
     </FormScreen>
   );
 }

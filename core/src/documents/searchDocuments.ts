@@ -1,7 +1,7 @@
 import {type IsoDate, isRealDate, japanDate, parseDate} from '../dates';
 import {groupBy, sortBy} from '../lists';
 import {parseYen, sumBy} from '../money';
-import type {Particulars, StoredDocument} from '../records/document';
+import {type Particulars, scanReadingOf, type StoredDocument} from '../records/document';
 import {searchKey} from '../text';
 import {type LinkingRecord, particularsOf} from './particulars';
 
@@ -50,7 +50,9 @@ export function fileDocuments<Document extends StoredDocument, Link extends Link
     };
     const facets = [whole, ...(parts.length > 1 ? parts : [])].map(facet => ({
       ...facet,
-      words: searchKey(`${facet.vendor}/${document.fileName}`),
+      words: searchKey(
+        [facet.vendor, scanReadingOf(document)?.vendor, document.fileName].join('/'),
+      ),
     }));
     return {...whole, document, links, facets};
   });

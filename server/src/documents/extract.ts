@@ -7,7 +7,7 @@ import {nothingLegible} from '../papers/refusals';
 import type {Services} from '../services';
 import {storageKey} from '../support/fileStore';
 
-export type Extraction = {receipt: ReceiptReading} | {paper: PaperReading};
+export type Extraction = ReceiptReading | PaperReading;
 
 /** Reads a stored file as the kind of paper that the user said it is, or throws a `Refusal`. */
 export async function extract(
@@ -19,11 +19,11 @@ export async function extract(
   const today = japanDate(now());
   if (!isScanKind(kind)) {
     const origin = {documentId: id, kind, taxYear, today};
-    return {paper: await reader.readWith(bytes, layer => readPaper(layer, origin))};
+    return reader.readWith(bytes, layer => readPaper(layer, origin));
   }
   const receipt = await reader.readReceipt(bytes, today);
   if (!receipt.total && !receipt.date) {
     throw nothingLegible();
   }
-  return {receipt};
+  return receipt;
 }

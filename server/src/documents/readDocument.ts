@@ -4,13 +4,13 @@ import {Refusal} from '@choba/core/refusal';
 import {type Text, text} from '@choba/core/text';
 import pLimit from 'p-limit';
 import type {Services} from '../services';
-import {putRecords, withWrite, type Write} from '../sync/write';
+import {putRecords, withSnapshot, withWrite} from '../sync/write';
 import {documentTable} from './documentTable';
 import {extract, type Extraction} from './extract';
 import {personalise} from './personalise';
 import type {ReadingJob} from './readingQueue';
 
-type Outcome = Extraction | {failure: Text};
+type Outcome = Pick<StoredDocument, 'extractStatus' | 'extracted' | 'failure'>;
 
 const MAX_READINGS = 3;
 const NOT_READ = text('この書類は読み取れませんでした', 'This document could not be read');
@@ -18,34 +18,36 @@ const NOT_READ = text('この書類は読み取れませんでした', 'This doc
 /** A job that is waiting its turn has not begun, so it is not blamed if the process dies. */
 const oneAtATime = pLimit(1);
 
+const failed = (failure: Text): Outcome => ({extractStatus: 'failed', extracted: null, failure});
+
+/** Trouble with the file or the reader is final. Trouble with the database throws, and is retried. */
 async function attempt(
   services: Services,
   userId: string,
   document: StoredDocument,
 ): Promise<Outcome> {
+  let read: Extraction;
   try {
-    return await extract(services, userId, document);
+    read = await extract(services, userId, document);
   } catch (err) {
     if (err instanceof Refusal) {
-      return {failure: err.reason};
+      return failed(err.reason);
     }
     services.log.error({err}, 'reading failed');
-    return {failure: NOT_READ};
+    return failed(NOT_READ);
   }
+  const extracted =
+    'items' in read
+      ? read
+      : await withSnapshot(services, userId, scope => personalise(scope, read));
+  return {extractStatus: 'done', extracted, failure: null};
 }
 
-async function withOutcome(
-  write: Write,
-  document: StoredDocument,
-  outcome: Outcome,
-): Promise<StoredDocument> {
-  if ('failure' in outcome) {
-    return {...document, extractStatus: 'failed', failure: outcome.failure};
-  }
-  const extracted = 'paper' in outcome ? outcome.paper : await personalise(write, outcome.receipt);
+function withOutcome(document: StoredDocument, outcome: Outcome): StoredDocument {
   // The user may have typed it in without waiting, and their word stands.
-  const particulars = document.awaitingReview && particularsRead(extracted);
-  return {...document, ...particulars, extractStatus: 'done', extracted};
+  const particulars =
+    document.awaitingReview && outcome.extracted && particularsRead(outcome.extracted);
+  return {...document, ...outcome, ...particulars};
 }
 
 async function readIfUnread(services: Services, {userId, id}: ReadingJob): Promise<void> {
@@ -60,11 +62,11 @@ async function readIfUnread(services: Services, {userId, id}: ReadingJob): Promi
     return;
   }
   const outcome =
-    begun.count > MAX_READINGS ? {failure: NOT_READ} : await attempt(services, userId, document);
+    begun.count > MAX_READINGS ? failed(NOT_READ) : await attempt(services, userId, document);
   await withWrite(services, userId, async write => {
     const [latest] = await documentTable.read(write, [id]);
     if (latest?.extractStatus === 'pending') {
-      await putRecords(write, documentTable, [await withOutcome(write, latest, outcome)]);
+      await putRecords(write, documentTable, [withOutcome(latest, outcome)]);
     }
   }).catch((error: unknown) => {
     const userIsGone = error instanceof Refusal && error.code === 'signedOut';

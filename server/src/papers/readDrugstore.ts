@@ -2,7 +2,7 @@ import {claimOf, type PaperReading} from '@choba/core/documents/paperReading';
 import {text} from '@choba/core/text';
 import {readReceipt} from '../reading/readReceipt';
 import type {TextLayer} from '../reading/text/textLayer';
-import {readGoods} from './goods/readGoods';
+import {LINES_DO_NOT_ADD_UP, readGoods} from './goods/readGoods';
 import {itemReading, type Origin} from './itemReading';
 
 const NONE_MARKED = text(
@@ -17,7 +17,7 @@ const CHECK_MARKS = text(
 /** A drugstore's receipt for self-medication, of which only the marked lines count. */
 export async function readDrugstore(layer: TextLayer, origin: Origin): Promise<PaperReading> {
   const receipt = await readReceipt(layer, origin.today);
-  const {goods, sure} = await readGoods(layer, receipt.total);
+  const {goods, addsUp, marksAreSure} = await readGoods(layer, receipt.total);
   const claim = claimOf(goods.filter(({marked}) => marked));
   return itemReading(origin, {
     kind: 'selfMedication',
@@ -25,11 +25,14 @@ export async function readDrugstore(layer: TextLayer, origin: Origin): Promise<P
     paidDate: receipt.date,
     ...claim,
     goods,
-    notes: sure ? [] : [claim.amountYen ? CHECK_MARKS : NONE_MARKED],
+    notes: [
+      ...(marksAreSure ? [] : [claim.amountYen ? CHECK_MARKS : NONE_MARKED]),
+      ...(addsUp ? [] : [LINES_DO_NOT_ADD_UP]),
+    ],
     doubts: {
       payee: receipt.unsure.includes('vendor'),
       paidDate: receipt.unsure.includes('date'),
-      amountYen: !sure,
+      amountYen: !(addsUp && marksAreSure),
     },
   });
 }

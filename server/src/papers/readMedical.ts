@@ -9,7 +9,7 @@ import {tidyName} from '../reading/parties/names';
 import {readReceipt} from '../reading/readReceipt';
 import type {TextLayer} from '../reading/text/textLayer';
 import {isExact, labelledDate, labelledYen, withLabelsReread, wordingOf} from './fields';
-import {readGoods} from './goods/readGoods';
+import {LINES_DO_NOT_ADD_UP, readGoods} from './goods/readGoods';
 import {itemReading, type Origin} from './itemReading';
 import {type Sheet, sheetOf} from './sheet';
 
@@ -90,15 +90,15 @@ export async function readMedical(layer: TextLayer, origin: Origin): Promise<Pap
   const bill = {kind: 'medical', paidDate: issued ?? receipt.date} as const;
   const isDateUnsure = !bill.paidDate || (!issued && receipt.unsure.includes('date'));
 
-  const {goods} = CARE_WORDS.test(wording) ? {goods: []} : await readGoods(layer, receipt.total);
-  if (goods.length > 1) {
+  const basket = CARE_WORDS.test(wording) ? null : await readGoods(layer, receipt.total);
+  if (basket && basket.goods.length > 1) {
     return itemReading(origin, {
       ...bill,
       medicalKind: 'medicine',
       payee: receipt.vendor,
       amountYen: null,
-      goods,
-      notes: [TICK_MEDICINES],
+      goods: basket.goods,
+      notes: [TICK_MEDICINES, ...(basket.addsUp ? [] : [LINES_DO_NOT_ADD_UP])],
       doubts: {payee: receipt.unsure.includes('vendor'), paidDate: isDateUnsure},
     });
   }

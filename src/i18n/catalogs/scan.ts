@@ -25,9 +25,9 @@ export const scanWords = {
   ),
   typeIn: text('手で入力する', 'Type it in'),
 
-  compare: text('内容を確かめて確定してください', 'Look it over, then confirm'),
+  compare: text('内容を確かめてください', 'Look it over, then confirm'),
   checkSome: text(
-    '色のついた{{n}}か所を確かめてください',
+    '要確認の欄が{{n}}か所あります',
     'Check the {{n, counted(one: highlighted field; other: highlighted fields)}}',
   ),
   copyFigures: text('画像を見ながら入力してください', 'Copy the figures from the picture'),

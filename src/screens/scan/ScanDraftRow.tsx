@@ -60,5 +60,5 @@ export function ScanDraftRow({document, onPress}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 8},
-  words: {flex: 1, gap: 2},
+  words: {flex: 1, alignItems: 'flex-start', gap: 2},
 });

@@ -15,6 +15,7 @@ export type Bought = {
 
 /** A row with no name on it, such as 2個 × 単699 ¥1,398. */
 const FIGURES_ONLY = /^[\P{L}個点コ単価xX]*$/u;
+const UNIT_PRICE = /\d ?[個点コ]|[単@] ?¥?\d/;
 const PRICE = /\s*¥? ?\d[\d,]* ?[円*※軽内外込非]?$/;
 const ORNAMENTS = /^(?:[([]セ[)\]]|[^\p{L}\p{N}])+|[^\p{L}\p{N})%]$/gu;
 /** The kana reading has no star, and writes one of these for it. */
@@ -53,7 +54,7 @@ export async function boughtLines(layer: TextLayer, prices: readonly Amount[]): 
     const isPrice = isMarked || (role !== 'unrelated' && lines.length > 1);
     if (role === 'discount' && last) {
       last.priceYen -= yen;
-    } else if (isPrice && (isNamed || isUnderName || !/[×xX単@]/.test(text))) {
+    } else if (isPrice && (isNamed || isUnderName || !UNIT_PRICE.test(text))) {
       const rows = layer.rows.slice(isUnderName ? row - 1 : row, row + 1);
       bought.push({row, priceYen: yen, ...(await wordsOf(layer, rows))});
     }

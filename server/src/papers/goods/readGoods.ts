@@ -1,24 +1,34 @@
 import type {Goods} from '@choba/core/documents/paperReading';
 import {shareFloor, sumBy} from '@choba/core/money';
+import {text} from '@choba/core/text';
 import {type Amount, amountsIn} from '../../reading/fields/amounts';
 import type {TextLayer} from '../../reading/text/textLayer';
 import {isExact} from '../fields';
 import {type Bought, boughtLines, priceOf} from './boughtLines';
 
-/** `sure` if the lines add up to the total, and no mark can have been missed. */
-export type Basket = {goods: Goods[]; sure: boolean};
+export type Basket = {
+  goods: Goods[];
+  /** Whether the lines come to the receipt's total. */
+  addsUp: boolean;
+  /** Whether some are marked, and no mark can have been missed. */
+  marksAreSure: boolean;
+};
 
 /** What the printed prices came to after any discount on the whole, and whether tax went on top. */
 type Pricing = {netYen: number; addsTax: boolean};
+
+export const LINES_DO_NOT_ADD_UP = text(
+  '読み取った品目の合計がレシートの合計と合いません。金額を確かめてください',
+  'The lines as read do not come to the total of the receipt. Check their amounts',
+);
 
 /** セルフメディケーション税制, of which a picture's first reading keeps only the kanji. */
 const SCHEME = /セルフメディ|メディケーション|税制/;
 /** ※ and * come last, since they also just start a footnote. */
 const MARKS = [/[★☆◆◇●○◎■□▲△▼♦♥♪#+]|\(セ\)|\[セ\]/, /[*※]/];
 const REDUCED_RATE_MARK = /[*※]|軽(?!\p{L})/u;
-
-const isSum = ({role, label}: Amount) =>
-  (role === 'subtotal' || role === 'total') && /計|買|total/i.test(label);
+/** The first row under the goods, or if that is illegible, one of those that follow it. */
+const RECKONING = /[小合] ?計|^\P{L}*計\t|買上げ?[計金]|total|[内外]税|消費税|%.{0,3}対象/iu;
 
 function markedLines(bought: readonly Bought[], legend: string, subtotal?: Amount): Bought[] {
   const [named] = MARKS.flatMap(mark => mark.exec(legend) ?? []);
@@ -67,12 +77,14 @@ function costed(bought: Bought[], marked: Bought[], {netYen, addsTax}: Pricing):
 
 /** A till receipt's lines, each at what it really cost. The receipt's own legend names the mark. */
 export async function readGoods(layer: TextLayer, totalYen: number | null): Promise<Basket> {
-  const texts = layer.rows.map(({text}) => text);
+  const texts = layer.rows.map(row => row.text);
   const lastInRow = [...new Map(amountsIn(texts).map(amount => [amount.row, amount])).values()];
   const subtotal = lastInRow.find(({row, isMarked}) => isMarked && SCHEME.test(texts[row]!));
   const amounts = lastInRow.filter(amount => amount !== subtotal);
-  const end =
-    (amounts.find(isSum) ?? amounts.find(({yen}) => yen === totalYen))?.row ?? texts.length;
+  const firstPriced = amounts.find(({isMarked}) => isMarked)?.row ?? 0;
+  const end = [...texts, '合計'].findIndex(
+    (words, row) => row >= firstPriced && RECKONING.test(words) && !SCHEME.test(words),
+  );
   const bought = await boughtLines(
     layer,
     amounts.filter(({row}) => row < end),
@@ -90,5 +102,5 @@ export async function readGoods(layer: TextLayer, totalYen: number | null): Prom
 
   const claimYen = sumBy(goods, line => (line.marked ? line.amountYen : 0));
   const isComplete = subtotal ? [priceOf(marked), claimYen].includes(subtotal.yen) : isExact(layer);
-  return {goods, sure: pricing !== undefined && claimYen > 0 && isComplete};
+  return {goods, addsUp: pricing !== undefined, marksAreSure: claimYen > 0 && isComplete};
 }

@@ -4,7 +4,7 @@ import type {Frame} from '../../reading/text/frames';
 import {type Area, findLabels, isWithin, type Label, type Sheet} from '../sheet';
 
 /** A row of equally wide boxes, each under its heading. `pitch` is the width of one. */
-export type Band = {y: number; pitch: number; box(column: number): Area};
+export type Band = {y: number; pitch: number; slope: number; box(column: number): Area};
 
 const WHOLE_PAGE: Area = {left: -Infinity, right: Infinity, top: -Infinity, bottom: Infinity};
 /** A box's depth below the middle of its heading, as a share of its width. */
@@ -67,6 +67,7 @@ export function findBand(
   return {
     y: sumBy(row, ({frame}) => frame.y) / row.length,
     pitch,
+    slope: (last.frame.y - first.frame.y) / (last.frame.x - first.frame.x),
     box(column) {
       // From the nearest heading, since a photo is seldom square to the paper.
       const {n, frame} = sortBy(row, each => Math.abs(each.n - column))[0]!;

@@ -8,7 +8,7 @@ import {type Band, findBand, findHeadings, strip} from './layout';
 
 type Counts = Partial<WithholdingSlip['dependantCounts']>;
 export type Amounts = Partial<Record<SlipBox | 'spouseIncomeYen', number>>;
-export type Boxes = {amounts: Amounts; counts: Counts; remarks: Area};
+export type Boxes = {amounts: Amounts; counts: Counts; remarks: Sheet};
 
 /** A heading's kanji, its box, and the box of its inner figure (所得税法施行規則 別表第六(一)). */
 type Column = readonly [heading: string, box: SlipBox, inner?: SlipBox];
@@ -147,16 +147,27 @@ function familyBoxes(sheet: Sheet, digits: readonly Print[], area: Area, pitch: 
   };
 }
 
-/** The figures of a 給与所得の源泉徴収票, each by the box that it stands in. Null for another paper. */
-export function readBoxes(sheet: Sheet): Boxes | null {
+function findBands(sheet: Sheet): {pay: Band; insurance: Band} | null {
   const headingsOf = (columns: readonly Column[]) => columns.map(([heading]) => heading);
   const pay = findBand(sheet, headingsOf(PAY_BAND));
   // The slips for pensions, retirement pay and fees have the pay band's outer headings but no such band.
   const insurance =
     pay && findBand(sheet, headingsOf(INSURANCE_BAND), strip(pay.y, pay.y + 2 * pay.pitch));
-  if (!pay || !insurance) {
+  return insurance && {pay, insurance};
+}
+
+/** The figures of a 給与所得の源泉徴収票, each by the box that it stands in. Null for another paper. */
+export function readBoxes(asRead: Sheet): Boxes | null {
+  // Short lines hide a slight tilt, which a row of headings across the page shows.
+  const slope = findBands(asRead)?.insurance.slope ?? 0;
+  const sheet = asRead.map(row =>
+    row.map(({frame, ...print}) => ({...print, frame: {...frame, y: frame.y - slope * frame.x}})),
+  );
+  const bands = findBands(sheet);
+  if (!bands) {
     return null;
   }
+  const {pay, insurance} = bands;
   const digits = digitsOn(sheet);
   const between = strip(pay.box(0).bottom, insurance.y - 0.07 * pay.pitch);
   const {counts, spouseDeductionYen} = familyBoxes(sheet, digits, between, pay.pitch);
@@ -170,6 +181,8 @@ export function readBoxes(sheet: Sheet): Boxes | null {
       spouseDeductionYen,
     },
     counts,
-    remarks: strip(remarksTop, side.premiumsTop),
+    remarks: sheet.map(row =>
+      row.filter(({frame}) => isWithin(frame, strip(remarksTop, side.premiumsTop))),
+    ),
   };
 }

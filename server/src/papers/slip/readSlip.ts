@@ -14,7 +14,7 @@ import {withKanaLabels} from '../../reading/text/withKanaLabels';
 import {isExact, wordingOf} from '../fields';
 import {NOTHING_READ, type Origin, UNNAMED} from '../itemReading';
 import {notAnEmploymentSlip} from '../refusals';
-import {type Area, findLabels, isWithin, type Sheet, sheetOf} from '../sheet';
+import {findLabels, type Sheet, sheetOf} from '../sheet';
 import {type Amounts, type Boxes, readBoxes} from './readBoxes';
 
 type Wording = Pick<
@@ -47,12 +47,12 @@ async function wordsBeside(layer: TextLayer, sheet: Sheet, label: RegExp): Promi
     )
     .filter(({text, frame}) => frame.width > 2 * frame.height && !/^.?電話|^[\d() -]+$/.test(text));
   const [words] = await layer.readKana(beside.slice(0, 1).map(({line}) => line));
-  return fitWords(words?.text ?? '', 100);
+  return fitWords(words?.text.replace(/^[^\p{L}\p{N}(]+/u, '') ?? '', 100);
 }
 
-async function remarksWithin(layer: TextLayer, sheet: Sheet, area: Area): Promise<string> {
-  const rows = sheet
-    .map(row => rowOf(row.filter(({frame}) => isWithin(frame, area)).map(({line}) => line)))
+async function remarksOf(layer: TextLayer, box: Sheet): Promise<string> {
+  const rows = box
+    .map(row => rowOf(row.map(({line}) => line)))
     .filter(({text}) => text.length > '(摘要)'.length);
   const words = (await withKanaLabels(layer, rows)).map(({text}) => text).join(' ');
   // A picture's reading has no spaces, and often a point for a comma.
@@ -142,7 +142,7 @@ export async function readSlip(layer: TextLayer, origin: Origin): Promise<PaperR
     taxYear: year ?? origin.taxYear,
     payer: payer || UNNAMED,
     payerAddress: await wordsBeside(layer, sheet, /所在地/g),
-    remarks: await remarksWithin(layer, sheet, first.remarks),
+    remarks: await remarksOf(layer, first.remarks),
   };
   const boxes = await mended(layer, wording, first);
   const slip = slipOf(wording, boxes);

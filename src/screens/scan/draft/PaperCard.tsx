@@ -1,7 +1,9 @@
+import {nameFor} from '@choba/core/books/entryForm/accountUses';
 import type {StoredDocument} from '@choba/core/records/document';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Amount} from '../../../components/Amount';
 import {Card} from '../../../components/Card';
 import {DocumentTile} from '../../../components/files/DocumentTile';
 import {Segmented} from '../../../components/form/Segmented';
@@ -9,22 +11,30 @@ import {IconButton} from '../../../components/IconButton';
 import {Notice} from '../../../components/Notice';
 import {Txt} from '../../../components/Txt';
 import {useText} from '../../../i18n/useText';
+import {useChart, useProfile} from '../../../store/hooks';
 import type {DraftQueue} from './useDraftQueue';
 import type {ScanDraftForm} from './useScanDraft';
 
 type Props = {document: StoredDocument; draft: ScanDraftForm; queue: DraftQueue};
 
-/** The picture, what the user is asked to do with it, and what kind of paper it is. */
+/** The picture, what confirming it will record, and what kind of paper it is. */
 export function PaperCard({document, draft, queue}: Props): ReactElement {
   const {t} = useTranslation('scan');
   const say = useText();
+  const chart = useChart();
+  const {mode} = useProfile();
+  const {totalYen, accountId, moneyAccountId, isInvoice} = draft.values;
+  // The pickers are below the fold, and Confirm is not.
+  const accounts = accountId
+    ? [accountId, ...(mode === 'business' && !isInvoice ? [moneyAccountId] : [])]
+    : [];
   const n = draft.doubts.length;
   const request = n > 0 ? t('checkSome', {n}) : t(draft.reading ? 'compare' : 'copyFigures');
-  const setKind = (isInvoice: boolean) => {
-    if (!isInvoice && draft.values.issued) {
+  const setKind = (toInvoice: boolean) => {
+    if (!toInvoice && draft.values.issued) {
       draft.setIssued(false);
     }
-    draft.set('isInvoice', isInvoice);
+    draft.set('isInvoice', toInvoice);
   };
   return (
     <Card>
@@ -32,11 +42,12 @@ export function PaperCard({document, draft, queue}: Props): ReactElement {
       <View style={styles.paper}>
         <DocumentTile attachment={document.id} size={104} />
         <View style={styles.words}>
-          <Txt kind="strong" tone={n > 0 ? 'caution' : 'body'}>
+          {totalYen ? <Amount kind="headline" yen={totalYen} /> : null}
+          {accounts.length > 0 && (
+            <Txt>{accounts.map(id => say(nameFor(chart.get(id), 'paidFrom'))).join(' / ')}</Txt>
+          )}
+          <Txt kind="caption" tone={n > 0 ? 'caution' : 'muted'}>
             {request}
-          </Txt>
-          <Txt kind="caption" tone="muted">
-            {t('enlarge')}
           </Txt>
           {queue.othersWaiting > 0 && (
             <Txt kind="caption" tone="muted">
@@ -58,7 +69,7 @@ export function PaperCard({document, draft, queue}: Props): ReactElement {
           {value: false, label: t('kind_receipt')},
           {value: true, label: t('invoiceOrBill')},
         ]}
-        value={draft.values.isInvoice}
+        value={isInvoice}
         onChange={setKind}
       />
     </Card>
@@ -67,5 +78,5 @@ export function PaperCard({document, draft, queue}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   paper: {flexDirection: 'row', alignItems: 'center', gap: 10},
-  words: {flex: 1, gap: 4},
+  words: {flex: 1, alignItems: 'flex-start', gap: 2},
 });

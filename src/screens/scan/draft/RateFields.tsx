@@ -1,5 +1,5 @@
 import {rateOf, standardPart} from '@choba/core/documents/scanEntry';
-import type {ScanForm} from '@choba/core/documents/scanForm';
+import {isIssued, type ScanForm} from '@choba/core/documents/scanForm';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Amount} from '../../../components/Amount';
@@ -22,7 +22,10 @@ export function RateFields({draft}: {draft: ScanDraftForm}): ReactElement | null
   }
   // Only the consumption tax return tells the three untaxed kinds apart.
   const untaxed = consumptionTaxLiable
-    ? UNTAXED.map(value => ({value, label: t(`journal:rate_${value}`)}))
+    ? UNTAXED.filter(value => value !== 0 || rate === 0 || isIssued(draft.values)).map(value => ({
+        value,
+        label: t(`journal:rate_${value}`),
+      }))
     : [{value: UNTAXED.find(value => value === rate) ?? 'outOfScope', label: t('noTax')}];
   const options: Option<ScanForm['taxRate']>[] = [
     {value: 10, label: '10%'},

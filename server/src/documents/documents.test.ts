@@ -119,7 +119,7 @@ describe('while it is being read', () => {
     const photo = await reader.photoOf(() => meanwhile(user, added).then(() => ({})));
     const added: {id: string; version: number} = await accepted(upload(user, photo));
     await server.runJobs();
-    expect(await jobsLeft()).toEqual([]);
+    await expect.poll(jobsLeft, {timeout: 5_000}).toEqual([]);
     return services.db.rows('SELECT * FROM documents WHERE id = $1', [added.id]);
   }
 

@@ -48,6 +48,23 @@ export function findHeadings(
   return headings.map((_, n) => placed.find(each => each.n === n)?.frame);
 }
 
+/** Fills in the illegible ones of a row of evenly spaced headings, if two could be read. */
+export function evenlySpaced(frames: readonly (Frame | undefined)[]): (Frame | undefined)[] {
+  const [from, to] = [frames.findIndex(Boolean), frames.findLastIndex(Boolean)];
+  const [first, last] = [frames[from], frames[to]];
+  return frames.map((frame, n) => {
+    if (frame || !first || !last || from === to) {
+      return frame;
+    }
+    const share = (n - from) / (to - from);
+    return {
+      ...first,
+      x: first.x + share * (last.x - first.x),
+      y: first.y + share * (last.y - first.y),
+    };
+  });
+}
+
 /** Two headings that could be read fix the places of all the band's boxes. */
 export function findBand(
   sheet: Sheet,

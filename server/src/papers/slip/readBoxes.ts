@@ -4,11 +4,17 @@ import type {WithholdingSlip} from '@choba/core/records/slip';
 import {rightOf} from '../../reading/text/frames';
 import {type Area, findLabels, isWithin, partOf, type Print, type Sheet} from '../sheet';
 import {amountsWithin, digitsOn} from './figures';
-import {type Band, findBand, findHeadings, strip} from './layout';
+import {type Band, evenlySpaced, findBand, findHeadings, strip} from './layout';
 
 type Counts = Partial<WithholdingSlip['dependantCounts']>;
 export type Amounts = Partial<Record<SlipBox | 'spouseIncomeYen', number>>;
-export type Boxes = {amounts: Amounts; counts: Counts; remarks: Sheet};
+export type Boxes = {
+  amounts: Amounts;
+  counts: Counts;
+  remarks: Sheet;
+  /** The boxes that could not be found, which may not be blank. */
+  unseen: (keyof Amounts)[];
+};
 
 /** A heading's kanji, its box, and the box of its inner figure (所得税法施行規則 別表第六(一)). */
 type Column = readonly [heading: string, box: SlipBox, inner?: SlipBox];
@@ -47,6 +53,9 @@ const SIDE_BOXES: readonly [heading: string, box: keyof Amounts, depth: number][
   ['調整控除額', 'incomeAdjustmentYen', 0.1],
 ];
 
+/** The first five of those stand in one row. */
+const PREMIUM_BOXES = 5;
+
 function bandAmounts(digits: readonly Print[], band: Band, columns: readonly Column[]): Amounts {
   const amounts: Amounts = {};
   columns.forEach(([, box, inner], n) => {
@@ -60,11 +69,13 @@ function bandAmounts(digits: readonly Print[], band: Band, columns: readonly Col
 }
 
 function sideAmounts(sheet: Sheet, digits: readonly Print[], top: number, pitch: number) {
-  const frames = findHeadings(
+  const legible = findHeadings(
     sheet,
     SIDE_BOXES.map(([heading]) => heading),
     strip(top, Infinity),
   );
+  const premiums = evenlySpaced(legible.slice(0, PREMIUM_BOXES));
+  const frames = [...premiums, ...legible.slice(PREMIUM_BOXES)];
   const amounts: Amounts = {};
   SIDE_BOXES.forEach(([, box, depth], n) => {
     const frame = frames[n];
@@ -79,8 +90,12 @@ function sideAmounts(sheet: Sheet, digits: readonly Print[], top: number, pitch:
       amounts[box] = amountsWithin(digits, area).at(-1);
     }
   });
-  const premiums = frames.slice(0, 5).flatMap(frame => (frame ? frame.y - frame.height : []));
-  return {amounts, premiumsTop: premiums.length > 0 ? Math.max(...premiums) : top + 0.6 * pitch};
+  const tops = premiums.flatMap(frame => (frame ? frame.y - frame.height : []));
+  return {
+    amounts,
+    unseen: SIDE_BOXES.flatMap(([, box], n) => (frames[n] ? [] : box)),
+    premiumsTop: tops.length > 0 ? Math.max(...tops) : top + 0.6 * pitch,
+  };
 }
 
 /** A count's box, and that of the inner figure to its left. その他 heads two boxes. */
@@ -181,6 +196,7 @@ export function readBoxes(asRead: Sheet): Boxes | null {
       spouseDeductionYen,
     },
     counts,
+    unseen: side.unseen,
     remarks: sheet.map(row =>
       row.filter(({frame}) => isWithin(frame, strip(remarksTop, side.premiumsTop))),
     ),

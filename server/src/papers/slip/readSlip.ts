@@ -5,6 +5,7 @@ import {checkSlip, showsAdjustment} from '@choba/core/deductions/slipCheck';
 import {readRemarks} from '@choba/core/deductions/slipRemarks';
 import type {PaperField, PaperReading} from '@choba/core/documents/paperReading';
 import {slipSchema, type WithholdingSlip} from '@choba/core/records/slip';
+import {text} from '@choba/core/text';
 import {check, fitWords} from '@choba/core/validation';
 import {tidyName} from '../../reading/parties/names';
 import {leftOf, rightOf} from '../../reading/text/frames';
@@ -27,9 +28,15 @@ const MAIN_BOXES: readonly SlipBox[] = ['grossPayYen', 'withheldTaxYen', 'social
 const UNCHECKED_BOXES: readonly SlipBox[] = [
   'unpaidTaxYen',
   'mutualAidYen',
+  'nationalPensionYen',
   'oldLongTermYen',
   'housingCreditAvailableYen',
 ];
+
+const SPOUSE_INCOME_UNREAD = text(
+  '「配偶者の合計所得」の欄を読み取れませんでした。記載があれば入力してください',
+  'The box for your spouse’s income (配偶者の合計所得) could not be read. Copy it if it is filled in',
+);
 
 function printedYear(layer: TextLayer): number | null {
   const [, year] = /(?<!\d)(20\d\d|\d\d?)年分/.exec(wordingOf(layer)) ?? [];
@@ -45,7 +52,9 @@ async function wordsBeside(layer: TextLayer, sheet: Sheet, label: RegExp): Promi
     .filter(
       ({frame}) => at && leftOf(frame) > rightOf(at) && Math.abs(frame.y - at.y) < 1.3 * at.height,
     )
-    .filter(({text, frame}) => frame.width > 2 * frame.height && !/^.?電話|^[\d() -]+$/.test(text));
+    .filter(
+      ({line, frame}) => frame.width > 2 * frame.height && !/^.?電話|^[\d() -]+$/.test(line.text),
+    );
   const [words] = await layer.readKana(beside.slice(0, 1).map(({line}) => line));
   return fitWords(words?.text.replace(/^[^\p{L}\p{N}(]+/u, '') ?? '', 100);
 }
@@ -53,8 +62,8 @@ async function wordsBeside(layer: TextLayer, sheet: Sheet, label: RegExp): Promi
 async function remarksOf(layer: TextLayer, box: Sheet): Promise<string> {
   const rows = box
     .map(row => rowOf(row.map(({line}) => line)))
-    .filter(({text}) => text.length > '(摘要)'.length);
-  const words = (await withKanaLabels(layer, rows)).map(({text}) => text).join(' ');
+    .filter(row => row.text.length > '(摘要)'.length);
+  const words = (await withKanaLabels(layer, rows)).map(row => row.text).join(' ');
   // A picture's reading has no spaces, and often a point for a comma.
   const plain = words
     .replace(/^.?摘要.?/, '')
@@ -103,7 +112,7 @@ async function mended(layer: TextLayer, wording: Wording, first: Boxes): Promise
   if (faults(first) === 0 || isExact(layer)) {
     return first;
   }
-  const figured = layer.rows.filter(({text}) => /\d/.test(text));
+  const figured = layer.rows.filter(row => /\d/.test(row.text));
   const fresh = await layer.lookAgain(figured);
   const second =
     readBoxes(sheetOf(layer.rows.map(row => fresh[figured.indexOf(row)] ?? row))) ?? first;
@@ -118,10 +127,10 @@ async function mended(layer: TextLayer, wording: Wording, first: Boxes): Promise
 }
 
 /** Of a picture, whatever no arithmetic vouches for. */
-function unprovenIn(slip: WithholdingSlip): PaperField[] {
+function unprovenIn(slip: WithholdingSlip, {unseen}: Boxes): PaperField[] {
   return [
     ...(slip.yearEndAdjusted ? [] : MAIN_BOXES),
-    ...UNCHECKED_BOXES.filter(box => slip[box]),
+    ...UNCHECKED_BOXES.filter(box => slip[box] || unseen.includes(box)),
     ...(slip.remarks ? (['remarks'] as const) : []),
     ...(slip.formerJobs.length > 0 ? (['formerJobs'] as const) : []),
   ];
@@ -157,7 +166,9 @@ export async function readSlip(layer: TextLayer, origin: Origin): Promise<PaperR
   const unsure = new Set<PaperField>([
     ...(['taxYear', 'payer', 'withheldTaxYen'] as const).filter(field => unread[field]),
     ...doubtsOf(slip),
-    ...(isExact(layer) ? [] : unprovenIn(slip)),
+    ...(isExact(layer) ? [] : unprovenIn(slip, boxes)),
   ]);
-  return {...NOTHING_READ, slips: [slip], unsure: [...unsure]};
+  const notes =
+    slip.spouse && boxes.unseen.includes('spouseIncomeYen') ? [SPOUSE_INCOME_UNREAD] : [];
+  return {...NOTHING_READ, slips: [slip], unsure: [...unsure], notes};
 }

@@ -6,6 +6,8 @@ import {type Area, findLabels, isWithin, type Label, type Sheet} from '../sheet'
 /** A row of equally wide boxes, each under its heading. `pitch` is the width of one. */
 export type Band = {y: number; pitch: number; slope: number; box(column: number): Area};
 
+export type Heading = string | RegExp;
+
 const WHOLE_PAGE: Area = {left: -Infinity, right: Infinity, top: -Infinity, bottom: Infinity};
 /** A box's depth below the middle of its heading, as a share of its width. */
 const BOX_DEPTH = 0.4;
@@ -21,7 +23,7 @@ function overlap(a: Frame, b: Frame): boolean {
 
 type Sighting = Label & {n: number};
 
-function sightingsOf(sheet: Sheet, headings: readonly string[]): Sighting[] {
+function sightingsOf(sheet: Sheet, headings: readonly Heading[]): Sighting[] {
   return headings.flatMap((heading, n) => findLabels(sheet, heading).map(label => ({...label, n})));
 }
 
@@ -41,7 +43,7 @@ function bestOf(sightings: readonly Sighting[], area: Area): Sighting[] {
 /** Where each heading stands within the area, if it could be read. */
 export function findHeadings(
   sheet: Sheet,
-  headings: readonly string[],
+  headings: readonly Heading[],
   area: Area,
 ): (Frame | undefined)[] {
   const placed = bestOf(sightingsOf(sheet, headings), area);
@@ -68,7 +70,7 @@ export function evenlySpaced(frames: readonly (Frame | undefined)[]): (Frame | u
 /** Two headings that could be read fix the places of all the band's boxes. */
 export function findBand(
   sheet: Sheet,
-  headings: readonly string[],
+  headings: readonly Heading[],
   area = WHOLE_PAGE,
 ): Band | null {
   const sightings = sightingsOf(sheet, headings).filter(({frame}) => isWithin(frame, area));

@@ -4,7 +4,7 @@ import type {WithholdingSlip} from '@choba/core/records/slip';
 import {rightOf} from '../../reading/text/frames';
 import {type Area, findLabels, isWithin, partOf, type Print, type Sheet} from '../sheet';
 import {amountsWithin, digitsOn} from './figures';
-import {type Band, evenlySpaced, findBand, findHeadings, strip} from './layout';
+import {type Band, evenlySpaced, findBand, findHeadings, type Heading, strip} from './layout';
 
 type Counts = Partial<WithholdingSlip['dependantCounts']>;
 export type Amounts = Partial<Record<SlipBox | 'spouseIncomeYen', number>>;
@@ -37,14 +37,15 @@ const INSURANCE_BAND: readonly Column[] = [
 
 /**
  * Boxes to the right of a heading that is set in several lines: one of those lines, and how far
- * below it the box ends. Distances in this file are in widths of the pay box.
+ * below it the box ends. Distances in this file are in widths of the pay box. One character tells
+ * 新 from 旧, so those must be read exactly.
  */
-const SIDE_BOXES: readonly [heading: string, box: keyof Amounts, depth: number][] = [
-  ['新生命', 'newGeneralYen', 0.26],
-  ['旧生命', 'oldGeneralYen', 0.26],
+const SIDE_BOXES: readonly [heading: Heading, box: keyof Amounts, depth: number][] = [
+  [/新生命/g, 'newGeneralYen', 0.26],
+  [/旧生命/g, 'oldGeneralYen', 0.26],
   ['介護医', 'careYen', 0.26],
-  ['新個人', 'newAnnuityYen', 0.26],
-  ['旧個人', 'oldAnnuityYen', 0.26],
+  [/新個人/g, 'newAnnuityYen', 0.26],
+  [/旧個人/g, 'oldAnnuityYen', 0.26],
   ['除可能額', 'housingCreditAvailableYen', 0.1],
   ['合計所得', 'spouseIncomeYen', 0.2],
   ['国民年金', 'nationalPensionYen', 0.15],

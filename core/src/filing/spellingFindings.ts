@@ -1,5 +1,6 @@
 import type {Finding, Place} from '../place';
 import {atQuestion} from '../return/facts/figures';
+import {blocking, warning} from '../return/findings/finding';
 import {LAST_YEAR_WITH_HOUSEHOLDER} from '../return/inputs/filer';
 import type {WorkedReturn} from '../return/worked';
 import {text} from '../text';
@@ -39,17 +40,23 @@ function ownNames({particulars, taxYear}: WorkedReturn, tax: TaxKind): Named[] {
   ];
 }
 
+function partyNames({books: {clients, suppliers, landlords}}: WorkedReturn): Named[] {
+  return [...clients, ...suppliers, ...landlords].map(({name}) => [
+    name,
+    {at: 'journal', filter: {counterparty: name}},
+  ]);
+}
+
 /** Payers, payees and the like, whose names may be spread over hundreds of records. */
-function otherNames({computed, items, books, particulars}: WorkedReturn): Named[] {
-  const {clients, suppliers, landlords, staff} = books;
-  const parties = particulars.attachedStatement ? [...clients, ...suppliers, ...landlords] : [];
+function otherNames(worked: WorkedReturn): Named[] {
+  const {computed, items, books, particulars} = worked;
   return [
     ...computed.tax.withheld.byPayer.map(({payer, gross}): Named => [payer, gross.origin]),
     ...items.flatMap(({id, payee, patient}) =>
       [payee, patient].map((name): Named => [name, {at: 'deductionItem', id}]),
     ),
-    ...parties.map(({name}): Named => [name, {at: 'journal', filter: {counterparty: name}}]),
-    ...staff.map(({name}): Named => [name, {at: 'yearEnd'}]),
+    ...(particulars.attachedStatement ? partyNames(worked) : []),
+    ...books.staff.map(({name}): Named => [name, {at: 'yearEnd'}]),
   ];
 }
 
@@ -62,33 +69,43 @@ function misspelt(names: readonly Named[]) {
   })).filter(({faults}) => faults);
 }
 
+function askToRespell(names: readonly Named[]): Finding[] {
+  return misspelt(names).map(({words, fix, faults}) => {
+    const proposed = etaxSpelling(words);
+    const advice = proposed.includes(NO_SPELLING)
+      ? text('近い文字か、かなに書き換えてください', 'Use a similar character or kana instead')
+      : text(
+          `「${proposed}」などに書き換えてください`,
+          `Change it to “${proposed}” or another spelling`,
+        );
+    const message = text(
+      `「${words}」の「${faults}」はe-Taxで使えない文字です。${advice.ja}`,
+      `e-Tax cannot take “${faults}” in “${words}”. ${advice.en}`,
+    );
+    return blocking(`etax:spelling:${words}`, message, fix);
+  });
+}
+
+function showSpellings(names: readonly Named[]): Finding[] {
+  return misspelt(names).map(({words, fix, faults}) => {
+    const sent = etaxSpelling(words);
+    const message = text(
+      `「${faults}」はe-Taxで使えないため、「${words}」は「${sent}」として送信します`,
+      `e-Tax cannot take “${faults}”, so “${words}” will be sent as “${sent}”`,
+    );
+    return warning(`etax:spelling:${words}`, message, fix);
+  });
+}
+
 /** Nothing is respelt unseen: the filer's own names block, and anyone else's is shown first. */
 export function spellingFindings(worked: WorkedReturn, tax: TaxKind): Finding[] {
-  const own = misspelt(ownNames(worked, tax));
-  const others = misspelt(tax === 'incomeTax' ? otherNames(worked) : []).filter(
-    other => !own.some(({words}) => words === other.words),
-  );
-  return [
-    ...own.map(({words, fix, faults}): Finding => {
-      const proposed = etaxSpelling(words);
-      const advice = proposed.includes(NO_SPELLING)
-        ? text('近い文字か、かなに書き換えてください', 'Use a similar character or kana instead')
-        : text(
-            `「${proposed}」などに書き換えてください`,
-            `Change it to “${proposed}” or another spelling`,
-          );
-      const message = text(
-        `「${words}」の「${faults}」はe-Taxで使えない文字です。${advice.ja}`,
-        `e-Tax cannot take “${faults}” in “${words}”. ${advice.en}`,
-      );
-      return {id: `etax:spelling:${words}`, severity: 'blocking', message, fix};
-    }),
-    ...others.map(({words, fix, faults}): Finding => {
-      const message = text(
-        `「${faults}」はe-Taxで使えないため、「${words}」は「${etaxSpelling(words)}」として送信します`,
-        `e-Tax cannot take “${faults}”, so “${words}” will be sent as “${etaxSpelling(words)}”`,
-      );
-      return {id: `etax:spelling:${words}`, severity: 'warning', message, fix};
-    }),
-  ];
+  const own = ownNames(worked, tax);
+  const asked = new Map(own);
+  const others = tax === 'incomeTax' ? otherNames(worked) : [];
+  return [...askToRespell(own), ...showSpellings(others.filter(([words]) => !asked.has(words)))];
+}
+
+/** For the consumption tax refund schedule, which lists clients and suppliers. */
+export function partySpellings(worked: WorkedReturn): Finding[] {
+  return showSpellings(partyNames(worked));
 }

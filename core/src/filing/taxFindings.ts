@@ -6,6 +6,7 @@ import type {ConsumptionTax} from '../tax/consumption/prepare';
 import {text} from '../text';
 import {etaxFindings} from './etaxFindings';
 import {offeredTaxes} from './printouts';
+import {partySpellings} from './spellingFindings';
 
 /** What the income tax return finds that stops the consumption tax return as well. */
 const SHARED = [
@@ -62,5 +63,6 @@ export function consumptionTaxFindings(prepared: PreparedReturn, tax: Consumptio
     ...tax.findings,
     ...(consumptionBalanceYen(tax) < 0 && !prepared.record.refundAccount ? [NO_ACCOUNT] : []),
     ...etaxFindings(prepared, 'consumptionTax'),
+    ...(tax.filing?.refundStatement ? partySpellings(prepared) : []),
   ]);
 }

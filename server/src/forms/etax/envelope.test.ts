@@ -1,5 +1,6 @@
 import {XMLParser} from 'fast-xml-parser';
 import {describe, expect, test} from 'vitest';
+import {shopConsumptionReturn} from '../../../../dev/filers/consumptionAnswers';
 import {
   medicalNoticeXml,
   siteCertificateXml,
@@ -41,6 +42,19 @@ test.each([
     expect(targets.filter(id => !new RegExp(` id="${id}"`, 'i').test(xml))).toEqual([]);
   },
 );
+
+test('the operator’s consumption tax version applies to 2026 alone', () => {
+  const versionIn = (taxYear: number) => {
+    const profile = {taxYear, mode: 'business', consumptionTaxLiable: true} as const;
+    const year = {
+      profile,
+      consumption: shopConsumptionReturn,
+      consumptionVersion2026: '26.0.0',
+    } as const;
+    return /<RSH0010 VR="(.*?)"/.exec(xtxOf(year, 'consumptionTax'))?.[1];
+  };
+  expect([2025, 2026].map(versionIn)).toEqual(['23.2.0', '26.0.0']);
+});
 
 test('dates change era on the right day', () => {
   expect(eraDate('2019-04-30')).toEqual({'gen:era': 4, 'gen:yy': 31, 'gen:mm': 4, 'gen:dd': 30});

@@ -77,13 +77,14 @@ describe('characters', () => {
 });
 
 describe('a form whose version we lack', () => {
-  const items = [aGift(50_000, {donationKind: 'npo'})];
+  const items = [aGift(50_000, {donationKind: 'npo', donationDate: null})];
   const housingLoan = {
     movedInDate: '2022-04-01',
     balanceYen: 20_000_000,
     costYen: 30_000_000,
     condition: 'new',
     grade: 'other',
+    purchase: 'plain',
   } as const;
 
   test('blocks a donation credit in 2026, and offers the deduction', () => {

@@ -47,7 +47,16 @@ export function renderForms(
   return renderPdf(title, mark, pdf => forms.forEach(form => form.draw(pdf)));
 }
 
-function sentPrintouts({prepared}: FilingYear, tax: TaxKind): FormPrintout[] {
+/** A filed return's PDF, also where there is no e-Tax data, as with one sent on paper. */
+export function copyOf(
+  year: FilingYear,
+  printout: FormPrintout,
+  forms: readonly FilledForm[] = fillForms(year, printout),
+): Promise<Buffer> {
+  return renderForms(titleOf(year.prepared.taxYear, printout), 'copy', forms);
+}
+
+export function sentPrintouts({prepared}: FilingYear, tax: TaxKind): FormPrintout[] {
   const statement = prepared.particulars.attachedStatement;
   return tax === 'incomeTax' && statement ? [tax, `${statement}Statement`] : [tax];
 }
@@ -73,7 +82,7 @@ function contentOf(year: FilingYear, tax: TaxKind): FilingContent {
       Promise.all(
         sent.map(async ({printout, forms}) => ({
           printout,
-          bytes: await renderForms(titleOf(taxYear, printout), 'copy', forms),
+          bytes: await copyOf(year, printout, forms),
         })),
       ),
   };

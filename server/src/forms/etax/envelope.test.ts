@@ -1,6 +1,9 @@
 import {XMLParser} from 'fast-xml-parser';
 import {describe, expect, test} from 'vitest';
-import {shopConsumptionReturn} from '../../../../dev/filers/consumptionAnswers';
+import {
+  designerConsumptionReturn,
+  shopConsumptionReturn,
+} from '../../../../dev/filers/consumptionAnswers';
 import {
   medicalNoticeXml,
   siteCertificateXml,
@@ -48,7 +51,10 @@ test('the operator’s consumption tax version applies to 2026 alone', () => {
     const profile = {taxYear, mode: 'business', consumptionTaxLiable: true} as const;
     const year = {
       profile,
-      consumption: shopConsumptionReturn,
+      consumption: {
+        method: null,
+        answers: {...designerConsumptionReturn.answers, ...shopConsumptionReturn.answers},
+      },
       consumptionVersion2026: '26.0.0',
     } as const;
     return /<RSH0010 VR="(.*?)"/.exec(xtxOf(year, 'consumptionTax'))?.[1];

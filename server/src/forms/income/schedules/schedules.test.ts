@@ -102,7 +102,7 @@ test('only the claimed half of a combined earthquake contract is itemised', () =
 
 test('a donation credit has its worksheet, its statute and its own list of receipts', () => {
   const items = times(4, n =>
-    aGift(10_000, {id: `gift-${n}`, donationKind: 'npo', payee: `法人${n}`}),
+    aGift(10_000, {id: `gift-${n}`, donationKind: 'npo', donationDate: null, payee: `法人${n}`}),
   );
   const filled = boxes({
     profile: {taxYear: 2025},

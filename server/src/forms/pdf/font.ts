@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import {join} from 'node:path';
+import {sumBy} from '@choba/core/money';
 import {create, type Font, type Glyph} from 'fontkit';
 
 // The package exports no path to its font files.
@@ -10,33 +11,35 @@ const FILE = join(
 );
 
 let parsed: Font | undefined;
-const glyphs = new Map<string, Glyph>();
+const glyphs = new Map<number, {glyph: Glyph; ems: number}>();
 
 function notoSans(): Font {
   parsed ??= create(readFileSync(FILE)) as Font;
   return parsed;
 }
 
-function glyphOf(character: string): Glyph {
-  let glyph = glyphs.get(character);
-  if (!glyph) {
-    glyph = notoSans().glyphForCodePoint(character.codePointAt(0) ?? 0);
-    glyphs.set(character, glyph);
+function measure(character: string): {glyph: Glyph; ems: number} {
+  const codePoint = character.codePointAt(0) ?? 0;
+  let known = glyphs.get(codePoint);
+  if (!known) {
+    const glyph = notoSans().glyphForCodePoint(codePoint);
+    known = {glyph, ems: glyph.advanceWidth / notoSans().unitsPerEm};
+    glyphs.set(codePoint, known);
   }
-  return glyph;
+  return known;
 }
 
 /** In ems. */
 export function widthOf(words: string): number {
-  let units = 0;
+  let ems = 0;
   for (const character of words) {
-    units += glyphOf(character).advanceWidth;
+    ems += measure(character).ems;
   }
-  return units / notoSans().unitsPerEm;
+  return ems;
 }
 
 function layout(words: string) {
-  const run = Array.from(words, glyphOf);
+  const run = [...words].map(character => measure(character).glyph);
   return {
     glyphs: run,
     positions: run.map(glyph => ({
@@ -45,7 +48,7 @@ function layout(words: string) {
       xOffset: 0,
       yOffset: 0,
     })),
-    advanceWidth: widthOf(words) * notoSans().unitsPerEm,
+    advanceWidth: sumBy(run, glyph => glyph.advanceWidth),
   };
 }
 

@@ -37,7 +37,6 @@ export async function renderPdf(
     autoFirstPage: false,
     lang: 'ja',
     displayTitle: true,
-    fontLayoutCache: false,
     info: {Title: title, Creator: 'Choba'},
   });
   // PDFKit takes a parsed font, though its published types don't say so yet.

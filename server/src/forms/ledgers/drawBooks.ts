@@ -18,6 +18,20 @@ export async function drawJournal(
   await drawPages(pdf, source, await collectPages(pages));
 }
 
+function byAccount(journal: readonly JournalEntry[]): Map<string, JournalEntry[]> {
+  const entries = new Map<string, JournalEntry[]>();
+  for (const entry of journal) {
+    for (const {accountId} of entry.lines) {
+      const own = entries.get(accountId) ?? [];
+      if (own.at(-1) !== entry) {
+        own.push(entry);
+      }
+      entries.set(accountId, own);
+    }
+  }
+  return entries;
+}
+
 /** 総勘定元帳: an index, then every account that was used. */
 export async function drawGeneralLedger(
   pdf: Pdf,
@@ -27,7 +41,7 @@ export async function drawGeneralLedger(
 ): Promise<void> {
   const {chart} = source.books;
   const numbers = new Map(journal.map((entry, n) => [entry, n + 1]));
-  const ledger = {journal, numbers, chart, taxClass: taxClassFor(source, tax)};
+  const ledger = {entries: byAccount(journal), numbers, chart, taxClass: taxClassFor(source, tax)};
   const accounts = [];
   for (const balance of source.closed.trialBalance) {
     const pages = await collectPages(accountPages(chart.get(balance.accountId), ledger));

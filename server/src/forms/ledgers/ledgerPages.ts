@@ -32,7 +32,8 @@ const INDEX_COLUMNS: BookColumn<string>[] = [
 ];
 
 export type LedgerSource = {
-  journal: readonly JournalEntry[];
+  /** The entries that touch each account, in the journal's order. */
+  entries: ReadonlyMap<string, readonly JournalEntry[]>;
   /** Each entry's number in the 仕訳帳. */
   numbers: ReadonlyMap<JournalEntry, number>;
   chart: Chart;
@@ -51,8 +52,8 @@ function totalRow(summary: string, rows: readonly LedgerRow[]): BookRow<Key> {
 }
 
 function* rowsOf(account: Account, source: LedgerSource): Generator<BookRow<Key>> {
-  const {journal, numbers, chart, taxClass} = source;
-  const ledger = ledgerOf(account, journal);
+  const {entries, numbers, chart, taxClass} = source;
+  const ledger = ledgerOf(account, entries.get(account.id) ?? []);
   let carried = {summary: '前頁より繰越', balance: ''};
   for (const [period, rows] of groupBy(ledger, periodOf)) {
     for (const {entry, line, otherAccountId, balanceYen} of rows) {

@@ -1,5 +1,5 @@
 import {caption} from './cells';
-import {across, boxed, down, layered} from './layout';
+import {across, boxed, down, layered, padded} from './layout';
 import {inset, type Part} from './sheet';
 
 /** `top` takes that many points, and `rest` what is left. */
@@ -33,5 +33,5 @@ export function boxName(words: string, size: number = 7.5): Part {
 
 /** Small print in the top left corner of a box. */
 export function noted(note: string, part: Part): Part {
-  return layered(part, caption(note, {size: 5.5, valign: 'top'}));
+  return layered(part, padded(0, 0.5, caption(note, {size: 5.5, valign: 'top'})));
 }

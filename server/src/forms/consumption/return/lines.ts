@@ -1,9 +1,6 @@
-import type {Figure} from '@choba/core/figure';
 import {evenZero} from '../../etax/elements';
 import type {Line, LineNumber} from '../../numberedLines';
-import {signedAmount} from '../signedAmount';
-
-type Amount = Pick<Figure, 'amountYen'>;
+import {type Amount, signedAmount} from '../signedAmount';
 
 export function figureLine(number: LineNumber, name: string, tag: string, figure?: Amount): Line {
   return {

@@ -3,7 +3,7 @@ import {BUSINESS_TYPE_NUMBERS} from '@choba/core/tax/consumption/rules';
 import {code, type Elements, evenZero, ticked} from '../../etax/elements';
 import {gathered, tagAfter} from '../../pagedForm';
 import {blank, centred, entry, label, mark, spread, upright} from '../../pdf/cells';
-import {boxName, flanked} from '../../pdf/headings';
+import {boxName, flanked, noted} from '../../pdf/headings';
 import {across, down, gap, heavy, type Share} from '../../pdf/layout';
 import type {Part} from '../../pdf/sheet';
 import {BANK_KINDS, BRANCH_KINDS, DEPOSIT_KINDS, type RefundAccount} from '../../taxpayer';
@@ -98,8 +98,14 @@ function accountPart(account: RefundAccount | null): Part {
   const bank = account?.to === 'bank' ? account : null;
   const post = account?.to === 'postBank' && `${account.symbol} － ${account.number}`;
   const names = across(
-    entry(bank && bank.bank + (bank.bankKind ? BANK_KINDS[bank.bankKind] : '')),
-    entry(bank && bank.branch + (bank.branchKind ? BRANCH_KINDS[bank.branchKind] : '')),
+    noted(
+      '金融機関名',
+      entry(bank && bank.bank + (bank.bankKind ? BANK_KINDS[bank.bankKind] : '')),
+    ),
+    noted(
+      '本支店名',
+      entry(bank && bank.branch + (bank.branchKind ? BRANCH_KINDS[bank.branchKind] : '')),
+    ),
   );
   const deposit = bank ? centred(`${DEPOSIT_KINDS[bank.depositKind]}預金`) : label('預金');
   const rows = down(

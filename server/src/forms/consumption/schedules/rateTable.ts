@@ -1,5 +1,4 @@
 import {isoDate} from '@choba/core/dates';
-import type {Figure} from '@choba/core/figure';
 import type {Columns} from '@choba/core/tax/consumption/forms/columns';
 import {type Elements, ref} from '../../etax/elements';
 import {type Line, type LineNumber, type Lines, linesPart, rowsIn} from '../../numberedLines';
@@ -10,7 +9,7 @@ import {across, down, gap, heavy, type Share} from '../../pdf/layout';
 import type {Part, Sheet} from '../../pdf/sheet';
 import {eraDateWords} from '../../pdf/wording';
 import type {FormSource} from '../../source';
-import {signedAmount} from '../signedAmount';
+import {type Amount, signedAmount} from '../signedAmount';
 
 /** 納税者等部, which every 付表 begins with. */
 export function scheduleHead(tag: string): Elements {
@@ -34,7 +33,7 @@ export function rateElements(tag: string, row: Columns | undefined): Elements {
   };
 }
 
-export function figureCell(figure: Figure | undefined): Part {
+export function figureCell(figure: Amount | undefined): Part {
   return signedAmount(figure?.amountYen ?? 0);
 }
 
@@ -64,7 +63,7 @@ export function totalLine(
   number: LineNumber,
   name: string,
   tag: string,
-  figure: Figure | undefined,
+  figure: Amount | undefined,
   carriedTo: string = '',
 ): Line {
   const total = noted(carried(carriedTo), figureCell(figure));

@@ -3,7 +3,7 @@ import type {PurchaseRow, RefundStatement} from '@choba/core/tax/consumption/fil
 import {code, type Elements, eraDate} from '../../etax/elements';
 import {type Line, lineElements, type Lines, linesPart, lineSums} from '../../numberedLines';
 import {gathered, type Page, tagAfter} from '../../pagedForm';
-import {blank, caption, label, struck} from '../../pdf/cells';
+import {blank, caption, label} from '../../pdf/cells';
 import {flanked, titled, topped} from '../../pdf/headings';
 import {across, heavy} from '../../pdf/layout';
 import {eraYearWords} from '../../pdf/wording';
@@ -11,7 +11,7 @@ import type {FormSource} from '../../source';
 import {signedAmount} from '../signedAmount';
 import {dealTable, REGULAR, WITH_TAX} from './dealColumns';
 import type {MainDeals} from './mainDeals';
-import {unusedLine} from './rateTable';
+import {totalLine, unusedLine} from './rateTable';
 
 const SIZES = {number: 19, cells: 300};
 const HEADINGS = [
@@ -44,10 +44,6 @@ function incomeLines(first: number, tag: string, rows: RefundStatement['purchase
     purchaseLine(first + 2, '固定資産等の取得価額', tagAfter(tag, 8), rows?.assets),
     purchaseLine(first + 3, '小計', tagAfter(tag, 12), rows?.total),
   ];
-}
-
-function totalLine(number: number, name: string, tag: string, yen: number): Line {
-  return {number, name, tag, content: yen, cells: across(struck, struck, signedAmount(yen))};
 }
 
 function boughtElements({goods, assets}: MainDeals): Elements {
@@ -91,8 +87,10 @@ export function purchasesSide(
   );
   const other = incomeLines(8, 'CJD00350', sideWork ? purchases : null);
   const totals = [
-    totalLine(12, '課税仕入高の合計額（④＋⑦＋⑪）', 'CJD00510', purchases.total.taxedYen),
-    totalLine(13, '課税仕入れ等の税額の合計額', 'CJD00520', purchaseTaxYen),
+    totalLine(12, '課税仕入高の合計額（④＋⑦＋⑪）', 'CJD00510', {
+      amountYen: purchases.total.taxedYen,
+    }),
+    totalLine(13, '課税仕入れ等の税額の合計額', 'CJD00520', {amountYen: purchaseTaxYen}),
   ];
   const lines = [
     {name: '事業所得', lines: business},

@@ -10,6 +10,7 @@ import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {useLoad} from '../../hooks/useLoad';
 import {usePullToSync} from '../../hooks/usePullToSync';
+import {useWhileInFront} from '../../hooks/useWhileInFront';
 import type {ScreenProps} from '../../navigation/routes';
 import {selectStatementAccounts} from '../../store/accounts';
 import {useOnline, useProfile, useWorkspace} from '../../store/hooks';
@@ -19,7 +20,6 @@ import {AccountCard} from './AccountCard';
 import {AddAccountButtons} from './AddAccountButtons';
 import {ImportsCard} from './ImportsCard';
 import {useLinking} from './useLinking';
-import {useWhileInFront} from './useWhileInFront';
 
 const selectCursor = (state: RootState) => state.data.marks.cursor;
 

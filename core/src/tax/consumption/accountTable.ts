@@ -22,7 +22,12 @@ export type Treatment = {
   uninvoicedPercent?: number;
 };
 
-export type Cell = Figure & {treatment: Treatment; origin: Extract<Place, {at: 'journal'}>};
+export type Cell = Figure & {
+  treatment: Treatment;
+  /** What the entries at `origin` add up to, with any private share. */
+  enteredYen: number;
+  origin: Extract<Place, {at: 'journal'}>;
+};
 /** Returns and refunds are negative, so that a section adds up. */
 export type AccountRow = {account: Account; totalYen: number; cells: readonly Cell[]};
 /** 課税取引金額計算表: the business's amounts by account and tax treatment. */
@@ -65,8 +70,12 @@ export function accountTable(
   const entered = groupsOf(lines.entered, settings);
   const groups = groupBy(groupsOf(lines.business, settings), ([, group]) => group.account.id);
   const rows = settings.chart.accounts.flatMap((account): AccountRow[] => {
-    const cells = (groups.get(account.id) ?? [])
-      .map(([key, group]) => cellOf(group, entered.get(key)?.amountYen, settings))
+    const own = groups.get(account.id) ?? [];
+    const severalTypes = own.some(([, group]) => group.treatment.businessType);
+    const cells = own
+      .map(([key, group]) =>
+        cellOf(group, filterFor(group, severalTypes, settings), entered.get(key)?.amountYen),
+      )
       .filter(cell => cell.amountYen !== 0);
     const totalYen = sumBy(cells, cell => cell.amountYen);
     return cells.length > 0 ? [{account, totalYen, cells: sortBy(cells, cellOrder)}] : [];
@@ -150,27 +159,35 @@ function refundedPurchase(
   return sortBy(candidates, likeliness).at(-1) ?? refund;
 }
 
-function cellOf(group: Group, enteredYen: number | undefined, settings: TableSettings): Cell {
+function cellOf(group: Group, filter: JournalFilter, enteredYen = group.amountYen): Cell {
   const {treatment, amountYen} = group;
-  const whole = formatYen(enteredYen ?? amountYen);
+  const whole = formatYen(enteredYen);
   return {
     label: treatmentName(treatment),
     amountYen,
     how:
-      (enteredYen ?? amountYen) === amountYen
+      enteredYen === amountYen
         ? text('確定した仕訳の合計です', 'The total of your confirmed entries')
         : text(`記帳した${whole}のうち事業の分です`, `The business share of the ${whole} entered`),
     treatment,
-    origin: {at: 'journal', filter: filterFor(group, settings)},
+    enteredYen,
+    origin: {at: 'journal', filter},
   };
 }
 
-function filterFor({account, treatment, months}: Group, settings: TableSettings): JournalFilter {
+function filterFor(
+  {account, treatment, months}: Group,
+  severalTypes: boolean,
+  settings: TableSettings,
+): JournalFilter {
   const {taxYear, from, smallPurchaseRule} = settings;
   const {taxRate, rate, uninvoicedPercent} = treatment;
   const filter: JournalFilter = {accountIds: [account.id], taxRate, status: 'confirmed'};
   if (from > isoDate(taxYear, 1, 1)) {
     filter.from = from;
+  }
+  if (rate && severalTypes) {
+    filter.businessType = treatment.businessType ?? null;
   }
   if (rate && account.kind !== 'revenue') {
     filter.qualifiedInvoice = uninvoicedPercent === undefined;

@@ -1,4 +1,5 @@
-import {dayOf, type IsoDate, isoDate, monthOf} from '../../dates';
+import {type IsoDate, isoDate} from '../../dates';
+import {shortDate} from '../../dateWords';
 import {formatYen, sumBy} from '../../money';
 import type {ConsumptionAnswers} from '../../records/consumptionReturn';
 import {type Text, text} from '../../text';
@@ -122,8 +123,8 @@ export function groundClause(ground: Ground, year: number, answers: ConsumptionA
     case 'registered':
       return registeredOn
         ? text(
-            `${monthOf(registeredOn)}月${dayOf(registeredOn)}日にインボイス発行事業者になった`,
-            `You became a registered invoice issuer on ${registeredOn}`,
+            `${shortDate(registeredOn).ja}にインボイス発行事業者になった`,
+            `You became a registered invoice issuer on ${shortDate(registeredOn).en}`,
           )
         : text('インボイス発行事業者として登録している', 'You are a registered invoice issuer');
   }

@@ -10,7 +10,10 @@ import {
   SMALL_ISSUER,
 } from '../../../../test/support/consumptionTax';
 import {anEntry, credit, debit} from '../../../../test/support/records';
+import {chartOf} from '../../books/chart';
+import {searchJournal} from '../../books/searchJournal';
 import type {GeneralSchedule} from './forms/generalSchedule';
+import {savingOf} from './outline';
 import type {ConsumptionTax} from './prepare';
 
 const SALE = aSale('2026-05-01', 11_000_000);
@@ -286,3 +289,22 @@ test.each([
     );
   },
 );
+
+test('sales of two business types in one account each open their own entries', () => {
+  const entries = [SALE, aSale('2026-06-01', 550_000, {businessType: 2})];
+  const {table} = consumptionTaxOf({answers: SMALL_ISSUER, entries});
+  const opened = table.sales[0]!.cells.map(
+    ({origin}) => searchJournal(entries, origin.filter, chartOf([])).sumYen,
+  );
+  expect(opened).toEqual([11_000_000, 550_000]);
+});
+
+test('a saving is claimed only against an open method that costs more', () => {
+  const year = {entries: [SALE], answers: {...SMALL_ISSUER, simplifiedElected: true}};
+  expect(savingOf(consumptionTaxOf(year))).toMatchObject({
+    against: {ja: '簡易課税'},
+    yen: 300_000,
+  });
+  expect(savingOf(consumptionTaxOf({...year, method: 'simplified'}))).toBeNull();
+  expect(savingOf(consumptionTaxOf({...year, answers: LARGE_ISSUER}))).toBeNull();
+});

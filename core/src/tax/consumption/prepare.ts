@@ -17,6 +17,8 @@ import {YEAR_RULES} from './rules';
 export type ConsumptionTax = Comparison & {
   steps: readonly Step[];
   liability: Liability;
+  /** Until the answers settle it, this follows the profile. */
+  presumedLiable: boolean;
   /** Null while a finding blocks, and when no return is due. */
   filing: ConsumptionFiling | null;
   /** A blocking one stops this return, not the income tax return. */
@@ -46,6 +48,7 @@ export function prepareConsumptionTax(
     ...comparison,
     steps: year.interview.steps,
     liability: year.liability,
+    presumedLiable: year.presumedLiable,
     filing: findings.some(({severity}) => severity === 'blocking') ? null : filingOf(year),
     findings,
     table: year.table,

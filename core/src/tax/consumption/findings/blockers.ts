@@ -1,4 +1,5 @@
 import {formatYen, sumBy} from '../../../money';
+import type {Finding} from '../../../place';
 import {type Text, text} from '../../../text';
 import {RATES} from '../rates';
 import {YEAR_RULES} from '../rules';
@@ -30,8 +31,12 @@ const profileDisagrees: Check = ({books: {profile}, liability: {status, reason}}
           `${reason.ja}。免税事業者になっている設定を直してください`,
           `${reason.en}. Your profile says that you are exempt: correct it`,
         ),
-    {at: 'profile'},
   );
+
+/** Whether it only asks for an answer or for the profile's correction. */
+export function awaitsFiler({id}: Finding): boolean {
+  return id === 'consumptionTax:unanswered' || id === 'consumptionTax:profileDisagrees';
+}
 
 function elsewhere({ja, en}: Text): Text {
   return text(

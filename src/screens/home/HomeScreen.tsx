@@ -1,7 +1,38 @@
 import type {ReactElement} from 'react';
+import {Guarded} from '../../components/Guarded';
 import {Screen} from '../../components/Screen';
+import {usePullToSync} from '../../hooks/usePullToSync';
+import {useWhileInFront} from '../../hooks/useWhileInFront';
+import {selectHome} from '../../store/home';
+import {useProfile} from '../../store/hooks';
 import {RelinkBanner} from '../accounts/RelinkBanner';
+import {DeductionsSummary} from '../deductions/DeductionsSummary';
+import {CategoriesCard} from './CategoriesCard';
+import {EarningsCard} from './EarningsCard';
+import {NoRecords, QuickActions} from './QuickActions';
+import {TaxCard} from './TaxCard';
+import {ToReview} from './ToReview';
 
 export function HomeScreen(): ReactElement {
-  return <Screen top={<RelinkBanner />}>{null}</Screen>;
+  const {mode} = useProfile();
+  const {earnings, outlook, hasEntries, toReview} = useWhileInFront(selectHome);
+  const keepsBooks = mode !== 'deductionsOnly';
+  return (
+    <Screen top={<RelinkBanner />} refresh={usePullToSync()}>
+      {!keepsBooks && <DeductionsSummary />}
+      {keepsBooks && (hasEntries ? <QuickActions /> : <NoRecords />)}
+      {toReview > 0 && <ToReview count={toReview} />}
+      {keepsBooks && hasEntries && (
+        <Guarded>
+          <EarningsCard earnings={earnings} />
+        </Guarded>
+      )}
+      <TaxCard outlook={outlook} />
+      {mode === 'business' && hasEntries && earnings && (
+        <Guarded>
+          <CategoriesCard earnings={earnings} />
+        </Guarded>
+      )}
+    </Screen>
+  );
 }

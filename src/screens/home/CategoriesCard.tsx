@@ -1,0 +1,65 @@
+import type {YearEarnings} from '@choba/core/home/earnings';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Amount} from '../../components/Amount';
+import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {Rows} from '../../components/Rows';
+import {Touchable} from '../../components/Touchable';
+import {Txt} from '../../components/Txt';
+import {useText} from '../../i18n/useText';
+import {useGoTo} from '../../navigation/useGoTo';
+import {usePalette} from '../../theme/theme';
+import {Donut} from './charts/Donut';
+import {Swatch} from './charts/Swatch';
+
+const percent = (share: number) => (share < 0.01 ? '<1%' : `${Math.round(share * 100)}%`);
+
+/** The donut and its legend. It draws nothing until something has been spent. */
+export function CategoriesCard({earnings}: {earnings: YearEarnings}): ReactElement | null {
+  const {t} = useTranslation('home');
+  const say = useText();
+  const goTo = useGoTo();
+  const colors = usePalette();
+  const categories = earnings.categories.map(({name, filter, ...figures}, n) => ({
+    ...figures,
+    name: say(name),
+    color: colors.slices[n] ?? colors.outline,
+    onPress: () => goTo({at: 'journal', filter}),
+  }));
+  const slices = categories.filter(({share}) => share > 0);
+  if (slices.length === 0) {
+    return null;
+  }
+  const spoken = slices.map(({name, share}) => `${name} ${percent(share)}`).join(', ');
+  return (
+    <Card title={t('categories')} icon="chart-donut">
+      <Donut slices={slices} label={t('donut', {slices: spoken})}>
+        <Txt kind="caption" tone="muted">
+          {t('total')}
+        </Txt>
+        <Amount yen={earnings.total.expensesYen} kind="title" />
+      </Donut>
+      <Rows>
+        {categories.map(({name, amountYen, share, color, onPress}) => (
+          <Touchable key={color} onPress={onPress} style={styles.row}>
+            <Swatch color={color} />
+            <Txt style={styles.name}>{name}</Txt>
+            <Amount yen={amountYen} />
+            <Txt kind="caption" tone="muted" style={styles.share}>
+              {share > 0 && percent(share)}
+            </Txt>
+            <Icon name="chevron-right" size={20} tone="muted" />
+          </Touchable>
+        ))}
+      </Rows>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 8},
+  name: {flex: 1},
+  share: {minWidth: 32, textAlign: 'right'},
+});

@@ -8,15 +8,17 @@ import {documents} from './documents/feature';
 import type {Feature} from './feature';
 import {filing} from './filing/feature';
 import {forms} from './forms/feature';
+import {costlyRoutes} from './http/costlyRoutes';
 import {health} from './http/health';
 import {imports} from './imports/feature';
 import {portal} from './portal/feature';
 import {returns} from './returns/feature';
 import {sync} from './sync/feature';
 
-/** `sync` is last because its general record routes yield to a feature's own. */
+/** Limits come before what they guard, and `sync` last: its general routes yield to a feature's own. */
 export const FEATURES: readonly Feature[] = [
   health,
+  costlyRoutes,
   auth,
   consent,
   account,

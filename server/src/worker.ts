@@ -18,7 +18,8 @@ export function taskList(services: Services): TaskList {
             return;
           }
           services.log.error({err, task: name}, 'job failed');
-          throw err;
+          // The queue stores and logs what is thrown, and a message can quote the user's data.
+          throw new Error('See the log');
         }),
     ]),
   );
@@ -29,6 +30,8 @@ export function startWorker(services: Services): Promise<Runner> {
     pgPool: services.db.pool,
     concurrency: CONCURRENT_JOBS,
     noHandleSignals: true,
+    // Only in batches does the queue keep trying to record an outcome, and wait for it on stopping.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
     logger: jobLogger(services.log),
     taskList: taskList(services),
     parsedCronItems: parseCrontab(FEATURES.flatMap(feature => feature.schedule ?? []).join('\n')),

@@ -2,7 +2,7 @@ import {codeRequestSchema, refreshSchema, signInSchema, signOutSchema} from '@ch
 import {parse} from '@choba/core/validation';
 import type {RequestHandler} from 'express';
 import type {Feature} from '../feature';
-import {spend} from '../http/rateLimit';
+import {networkOf, spend} from '../http/rateLimit';
 import type {Services} from '../services';
 import {callerOf} from './caller';
 import {redeemCode, sendCode} from './codes';
@@ -11,7 +11,7 @@ import {endAllSessions, endSession, refreshSession, startSession} from './sessio
 function limitByIp(services: Services): RequestHandler {
   const limit = {name: 'sign-in requests', most: services.signInRequestsPerIpHour, minutes: 60};
   return async (req, _res, next) => {
-    await spend(services, limit, req.ip ?? '');
+    await spend(services, limit, networkOf(req));
     next();
   };
 }

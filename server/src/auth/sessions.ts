@@ -61,22 +61,6 @@ export async function refreshSession(services: Services, token: string): Promise
   return issue(services, row);
 }
 
-/** The user behind an access token. Asks the database, so that signing out takes effect at once. */
-export async function sessionOwner(services: Services, claims: Claims): Promise<string> {
-  const [session] = await services.db.rows<{userId: string}>(
-    `WITH noted AS (
-       UPDATE sessions SET first_used_at = $3
-       WHERE id = $1 AND generation = $2 AND first_used_at IS NULL
-     )
-     SELECT user_id AS "userId" FROM sessions WHERE id = $1`,
-    [claims.sessionId, claims.generation, services.now()],
-  );
-  if (!session) {
-    throw signedOut();
-  }
-  return session.userId;
-}
-
 export async function endSession({db}: Services, sessionId: string): Promise<void> {
   await db.rows('DELETE FROM sessions WHERE id = $1', [sessionId]);
 }

@@ -7,7 +7,7 @@ type TokenKind = keyof typeof TOKEN_SECONDS;
 
 export type Claims = {sessionId: string; generation: number};
 
-export function signToken(
+export async function signToken(
   {now, secrets}: Services,
   kind: TokenKind,
   claims: Claims,
@@ -16,7 +16,7 @@ export function signToken(
     .setProtectedHeader({alg: 'HS256'})
     .setAudience(kind)
     .setExpirationTime(new Date(now().getTime() + TOKEN_SECONDS[kind] * 1000))
-    .sign(secrets.tokenKey);
+    .sign(await secrets.tokenKey);
 }
 
 export async function readToken(
@@ -25,7 +25,7 @@ export async function readToken(
   token: string,
 ): Promise<Claims> {
   const options = {algorithms: ['HS256'], audience: kind, currentDate: now()};
-  const {payload} = await jwtVerify<Claims>(token, secrets.tokenKey, options).catch(() => {
+  const {payload} = await jwtVerify<Claims>(token, await secrets.tokenKey, options).catch(() => {
     throw signedOut();
   });
   return payload;

@@ -1,9 +1,15 @@
+import {createHash} from 'node:crypto';
 import pg from 'pg';
 import type {Logger} from 'pino';
 
+type Statement = string | {name: string; text: string};
+
 /** Runs parameterised SQL, on the pool or inside a transaction. */
 export type Sql = {
-  rows<Row = Record<string, unknown>>(text: string, values?: readonly unknown[]): Promise<Row[]>;
+  rows<Row = Record<string, unknown>>(
+    statement: Statement,
+    values?: readonly unknown[],
+  ): Promise<Row[]>;
 };
 
 export type Database = Sql & {
@@ -14,7 +20,36 @@ export type Database = Sql & {
   close(): Promise<void>;
 };
 
+/** The connection failed and the statement is not at fault, so the same request may work later. */
+export class DatabaseUnavailable extends Error {
+  override readonly name = 'DatabaseUnavailable';
+  readonly code: string | undefined;
+
+  constructor(cause: Error & {code?: string}) {
+    super(cause.message, {cause});
+    this.code = cause.code;
+  }
+}
+
 const CONNECT_TIMEOUT_MS = 10_000;
+/** Frees the locks of a process whose machine vanished without closing its connections. */
+const IDLE_TRANSACTION_MS = 10 * 60_000;
+/** The SQLSTATE classes of a broken connection, exhausted resources and a shutdown. */
+const SERVER_TROUBLE = /^(08|53|57P)/;
+
+/**
+ * A statement that each connection plans once. Keep it for those that every request runs and that
+ * have one sensible plan: a plan made while a table was small is kept as it grows.
+ */
+export function prepared(text: string): Statement {
+  return {name: createHash('sha256').update(text).digest('base64url'), text};
+}
+
+function rethrow(error: Error): never {
+  const blamesStatement =
+    error instanceof pg.DatabaseError && !SERVER_TROUBLE.test(error.code ?? '');
+  throw blamesStatement || error instanceof TypeError ? error : new DatabaseUnavailable(error);
+}
 
 function typeParsers(): pg.TypeOverrides {
   const {INT8, DATE, TIMESTAMPTZ} = pg.types.builtins;
@@ -28,7 +63,12 @@ function typeParsers(): pg.TypeOverrides {
 }
 
 function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
-  return {rows: async (text, values = []) => (await client.query(text, [...values])).rows};
+  return {
+    async rows(statement, values = []) {
+      const query = typeof statement === 'string' ? {text: statement} : statement;
+      return (await client.query({...query, values: [...values]}).catch(rethrow)).rows;
+    },
+  };
 }
 
 export function openDatabase(url: string, log: Logger): Database {
@@ -36,6 +76,8 @@ export function openDatabase(url: string, log: Logger): Database {
     connectionString: url,
     types: typeParsers(),
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_MS,
+    keepAlive: true,
   });
   // A dropped connection fails the query that was using it. Unheard, it would end the process.
   const noteDrop = (err: Error) => log.warn({err}, 'database connection lost');
@@ -43,12 +85,16 @@ export function openDatabase(url: string, log: Logger): Database {
   pool.on('connect', client => client.on('error', noteDrop));
 
   async function within<T>(begin: string, work: (sql: Sql) => Promise<T>): Promise<T> {
-    const client = await pool.connect();
+    const client = await pool.connect().catch(rethrow);
     let broken = false;
     try {
-      await client.query(begin);
+      await client.query(begin).catch(rethrow);
       const result = await work(sqlOn(client));
-      await client.query('COMMIT');
+      // After a failed statement PostgreSQL answers COMMIT with ROLLBACK, and reports no error.
+      const {command} = await client.query('COMMIT').catch(rethrow);
+      if (command !== 'COMMIT') {
+        throw new Error('The transaction was rolled back');
+      }
       return result;
     } catch (error) {
       await client.query('ROLLBACK').catch(() => (broken = true));

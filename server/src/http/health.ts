@@ -1,8 +1,4 @@
-import {Refusal} from '@choba/core/refusal';
-import {text} from '@choba/core/text';
 import type {Feature} from '../feature';
-
-const NO_DATABASE = text('データベースに接続できません', 'The database cannot be reached');
 
 export const health: Feature = {
   publicRoutes(router, {db}) {
@@ -11,9 +7,7 @@ export const health: Feature = {
       res.status(204).end();
     });
     router.get('/health/ready', async (_req, res) => {
-      await db.rows('SELECT').catch(() => {
-        throw new Refusal('unavailable', NO_DATABASE);
-      });
+      await db.rows('SELECT');
       res.status(204).end();
     });
   },

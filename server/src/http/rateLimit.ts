@@ -1,6 +1,7 @@
-import {Refusal} from '@choba/core/refusal';
-import {text} from '@choba/core/text';
+import type {Request} from 'express';
+import ipaddr from 'ipaddr.js';
 import type {Services} from '../services';
+import {TooMany} from './errors';
 
 export type Limit = {name: string; most: number; minutes: number};
 
@@ -23,12 +24,14 @@ export async function spend(
     [secrets.digest(limit.name, who), now(), limit.minutes, limit.most],
   );
   if (over) {
-    throw new Refusal(
-      'tooMany',
-      text(
-        `回数が多すぎます。${over.wait}分後にもう一度お試しください`,
-        `Too many tries. Try again in ${over.wait} min`,
-      ),
-    );
+    throw new TooMany(over.wait);
   }
+}
+
+/** A subscriber holds at least a /64 of IPv6, and can send from any address in it. */
+const PREFIX_BYTES = 8;
+
+/** Whom to count a request against when no one is signed in: its IPv4 address or IPv6 prefix. */
+export function networkOf({ip = ''}: Request): string {
+  return ipaddr.isValid(ip) ? ipaddr.process(ip).toByteArray().slice(0, PREFIX_BYTES).join() : '';
 }

@@ -9,9 +9,10 @@ export function logRequests(log: Logger): RequestHandler {
   return (req, res, next) => {
     const requestId = randomUUID();
     const started = performance.now();
-    res.set(REQUEST_ID, requestId).on('finish', () => {
+    res.set(REQUEST_ID, requestId).on('close', () => {
       const ms = Math.round(performance.now() - started);
-      log.info({requestId, method: req.method, route: req.route?.path, status: res.statusCode, ms});
+      const status = res.writableFinished ? res.statusCode : 'broken off';
+      log.info({requestId, method: req.method, route: req.route?.path, status, ms});
     });
     next();
   };

@@ -1,7 +1,16 @@
 import {startWorker} from '../worker';
-import {runProcess} from './runProcess';
+import {runUntilSignal} from './runProcess';
 
-await runProcess('worker', async services => {
+await runUntilSignal('worker', async services => {
   const runner = await startWorker(services);
-  return () => runner.stop();
+  // The queue stops itself after a long outage. Exiting lets the supervisor start a fresh worker.
+  function giveUp() {
+    services.log.fatal('the job queue gave up');
+    process.exit(1);
+  }
+  runner.events.once('stop', giveUp);
+  return () => {
+    runner.events.off('stop', giveUp);
+    return runner.stop();
+  };
 });

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {createReadStream} from 'node:fs';
-import {mkdir, readFile, rename, rm, writeFile} from 'node:fs/promises';
+import {mkdir, open, readFile, rename, rm, writeFile} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 import type {Readable} from 'node:stream';
 
@@ -17,6 +17,15 @@ export function storageKey(userId: string, fileId: string): string {
   return `${userId}/${fileId}`;
 }
 
+/** A new name outlasts a power cut only once its folder has been flushed too. */
+async function flushFolder(path: string): Promise<void> {
+  // Windows cannot flush a folder.
+  if (process.platform !== 'win32') {
+    const folder = await open(path);
+    await folder.sync().finally(() => folder.close());
+  }
+}
+
 export function directoryFileStore(root: string): FileStore {
   function pathOf(key: string): string {
     if (!/^[\w-]+(\/[\w-]+)?$/.test(key)) {
@@ -28,9 +37,17 @@ export function directoryFileStore(root: string): FileStore {
     async put(key, bytes) {
       const path = pathOf(key);
       const partial = `${path}.${randomUUID()}.partial`;
-      await mkdir(dirname(path), {recursive: true, mode: 0o700});
-      await writeFile(partial, bytes, {mode: 0o600, flush: true});
-      await rename(partial, path);
+      if (await mkdir(dirname(path), {recursive: true, mode: 0o700})) {
+        await flushFolder(root);
+      }
+      try {
+        await writeFile(partial, bytes, {mode: 0o600, flush: true});
+        await rename(partial, path);
+      } catch (error) {
+        await rm(partial, {force: true});
+        throw error;
+      }
+      await flushFolder(dirname(path));
     },
     read: key => readFile(pathOf(key)),
     stream: key => createReadStream(pathOf(key)),

@@ -1,7 +1,15 @@
-import {createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes} from 'node:crypto';
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHmac,
+  hkdfSync,
+  randomBytes,
+  webcrypto,
+} from 'node:crypto';
 
 export type Secrets = {
-  tokenKey: Uint8Array;
+  /** Imported once. Given bytes, jose would import them again for every request. */
+  tokenKey: Promise<webcrypto.CryptoKey>;
   /** A keyed hash, for matching a value without storing it. */
   digest(...parts: string[]): string;
   /** Encrypts for storage. The result opens only for the same `userId`. */
@@ -22,7 +30,13 @@ export function createSecrets(tokenSecret: string, dataSecret: string): Secrets 
   const digestKey = deriveKey(tokenSecret, 'digest');
   const sealKey = deriveKey(dataSecret, 'seal');
   return {
-    tokenKey: deriveKey(tokenSecret, 'token'),
+    tokenKey: webcrypto.subtle.importKey(
+      'raw',
+      deriveKey(tokenSecret, 'token'),
+      {name: 'HMAC', hash: 'SHA-256'},
+      false,
+      ['sign', 'verify'],
+    ),
     digest: (...parts) =>
       createHmac('sha256', digestKey).update(JSON.stringify(parts)).digest('base64url'),
     seal(userId, plain) {

@@ -29,20 +29,21 @@ export async function changesAfter(
   scope: Scope,
   after: number,
   limit: number,
-): Promise<ChangePage> {
+): Promise<Omit<ChangePage, 'gaps'>> {
   const {sql, userId} = scope;
   const rows = await sql.rows<VersionRow>(
     `${VERSIONS} AND version > $2 ORDER BY version LIMIT $3`,
     [userId, after, limit],
   );
   const cursor = rows.at(-1)?.version ?? after;
-  const [rest] = await sql.rows<Pick<ChangePage, 'remaining' | 'gaps'>>(
-    `SELECT version_gaps AS gaps,
-       (SELECT count(*) FROM record_versions WHERE user_id = $1 AND version > $2) AS remaining
-     FROM users WHERE id = $1`,
-    [userId, cursor],
-  );
-  return {changes: await withContent(scope, rows), cursor, remaining: 0, gaps: [], ...rest};
+  const [rest] =
+    rows.length < limit
+      ? []
+      : await sql.rows<{count: number}>(
+          'SELECT count(*) FROM record_versions WHERE user_id = $1 AND version > $2',
+          [userId, cursor],
+        );
+  return {changes: await withContent(scope, rows), cursor, remaining: rest?.count ?? 0};
 }
 
 export async function currentState(

@@ -3,6 +3,7 @@ import type {Collection, RecordOf} from '@choba/core/api/collections';
 import {NEW_RECORD, type Stamp} from '@choba/core/api/sync';
 import {Refusal} from '@choba/core/refusal';
 import {text} from '@choba/core/text';
+import {prepared} from '../db/database';
 import {notFound, StaleVersion} from '../http/errors';
 import {currentState} from './changes';
 import {STORES} from './stores';
@@ -22,6 +23,8 @@ const KEY_REUSED = text(
   'This Idempotency-Key was used for a different request',
 );
 
+const KEEP_KEY = prepared('INSERT INTO applied_writes VALUES ($1, $2, $3, $4, $5)');
+
 /** Applies a save or delete once, however often it arrives, and only over the version it was based on. */
 export async function applyDeviceWrite<C extends Collection>(
   write: Write,
@@ -31,11 +34,16 @@ export async function applyDeviceWrite<C extends Collection>(
   const hash = createHash('sha256')
     .update(JSON.stringify([collection, id, record]))
     .digest('base64');
-  const [earlier] = await sql.rows<Stamp & {hash: string}>(
+  // One round trip for both: what the key led to before, and the record's version, which has no hash.
+  const found = await sql.rows<Stamp & {hash: string | null}>(
     `SELECT request_hash AS hash, version, updated_at AS "updatedAt"
-     FROM applied_writes WHERE user_id = $1 AND key = $2`,
-    [userId, key],
+     FROM applied_writes WHERE user_id = $1 AND key = $2
+     UNION ALL
+     SELECT NULL, version, updated_at
+     FROM record_versions WHERE user_id = $1 AND collection = $3 AND id = $4`,
+    [userId, key, collection, id],
   );
+  const earlier = found.find(row => row.hash !== null);
   if (earlier) {
     if (earlier.hash !== hash) {
       throw new Refusal('invalid', KEY_REUSED);
@@ -43,10 +51,7 @@ export async function applyDeviceWrite<C extends Collection>(
     return {version: earlier.version, updatedAt: earlier.updatedAt};
   }
 
-  const [held] = await sql.rows<{version: number}>(
-    'SELECT version FROM record_versions WHERE user_id = $1 AND collection = $2 AND id = $3',
-    [userId, collection, id],
-  );
+  const held = found.find(row => row.hash === null);
   if ((held?.version ?? NEW_RECORD) !== basedOn) {
     throw new StaleVersion(await currentState(write, collection, id));
   }
@@ -57,12 +62,6 @@ export async function applyDeviceWrite<C extends Collection>(
   const version = await (record
     ? putRecords(write, store, [record])
     : removeRecords(write, store, [id]));
-  await sql.rows('INSERT INTO applied_writes VALUES ($1, $2, $3, $4, $5)', [
-    userId,
-    key,
-    hash,
-    version,
-    now,
-  ]);
+  await sql.rows(KEEP_KEY, [userId, key, hash, version, now]);
   return {version, updatedAt: now.toISOString()};
 }

@@ -1,4 +1,5 @@
 import {COLLECTION_NAMES} from '@choba/core/api/collections';
+import type {ChangePage} from '@choba/core/api/sync';
 import {parse} from '@choba/core/validation';
 import {z} from 'zod';
 import {callerOf} from '../auth/caller';
@@ -16,8 +17,12 @@ export const sync: Feature = {
   routes(router, services) {
     router.get('/sync', async (req, res) => {
       const {after, limit} = parse(feedQuery, req.query);
-      const {userId} = callerOf(res);
-      res.json(await withSnapshot(services, userId, scope => changesAfter(scope, after, limit)));
+      const {userId, latestVersion, gaps} = callerOf(res);
+      const page =
+        after < latestVersion
+          ? await withSnapshot(services, userId, scope => changesAfter(scope, after, limit))
+          : {changes: [], cursor: after, remaining: 0};
+      res.json({...page, gaps} satisfies ChangePage);
     });
     for (const collection of COLLECTION_NAMES) {
       addRecordRoutes(router, services, collection);

@@ -1,4 +1,5 @@
 import {type Collection, COLLECTIONS, type RecordOf} from '@choba/core/api/collections';
+import {prepared} from '../db/database';
 import type {RecordStore} from './write';
 
 const snakeCase = (name: string) => name.replace(/[A-Z]/g, capital => `_${capital.toLowerCase()}`);
@@ -15,9 +16,9 @@ export function tableStore<C extends Collection>(collection: C, table: string): 
   const columns = fields.map(({column}) => `"${column}"`);
   const select = `SELECT ${fields.map(({field, column}) => `"${column}" AS "${field}"`)}
     FROM ${table} WHERE user_id = $1`;
-  const upsert = `INSERT INTO ${table} (user_id, ${columns})
+  const upsert = prepared(`INSERT INTO ${table} (user_id, ${columns})
     SELECT $1, ${columns} FROM json_populate_recordset(NULL::${table}, $2)
-    ON CONFLICT (user_id, id) DO UPDATE SET ${columns.map(column => `${column} = excluded.${column}`)}`;
+    ON CONFLICT (user_id, id) DO UPDATE SET ${columns.map(column => `${column} = excluded.${column}`)}`);
   const asRow = (record: RecordOf<C>) =>
     Object.fromEntries(fields.map(({field, column}) => [column, record[field]]));
 

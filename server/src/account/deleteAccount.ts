@@ -22,6 +22,8 @@ export async function deleteAccount(services: Services, userId: string): Promise
     // In case this process dies between the rows and the files.
     await enqueue(sql, 'removeUserFiles', {userId}, {delayMs: FILE_SWEEP_DELAY_MS});
   });
+  // The id now leads to no one. It lets `after-restore` erase what an older backup brings back.
+  services.log.warn({userId}, 'account deleted');
   await services.files.remove(userId);
   await cancelJobsOf(services.db, userId);
 }

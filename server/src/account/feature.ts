@@ -1,12 +1,22 @@
 import {deletionCodeSchema, deletionSchema} from '@choba/core/api/auth';
+import {japanDate} from '@choba/core/dates';
 import {parse} from '@choba/core/validation';
 import {callerOf} from '../auth/caller';
 import {redeemCode, sendCode} from '../auth/codes';
 import type {Feature} from '../feature';
+import {forgetSpentJobs} from '../support/jobs';
 import {deleteAccount, emailOf} from './deleteAccount';
+import {exportAccount} from './export/exportAccount';
+
+const STALLED_DOWNLOAD_MS = 60_000;
 
 export const account: Feature = {
   routes(router, services) {
+    router.get('/account/export', async (_req, res) => {
+      res.attachment(`choba-${japanDate(services.now())}.zip`).setTimeout(STALLED_DOWNLOAD_MS);
+      await exportAccount(services, callerOf(res).userId, res);
+    });
+
     router.post('/account/deletion-code', async (req, res) => {
       const {language} = parse(deletionCodeSchema, req.body ?? {});
       const email = await emailOf(services, callerOf(res).userId);
@@ -23,5 +33,9 @@ export const account: Feature = {
     });
   },
 
-  tasks: {removeUserFiles: ({files}, {userId}: {userId: string}) => files.remove(userId)},
+  tasks: {
+    removeUserFiles: ({files}, {userId}: {userId: string}) => files.remove(userId),
+    forgetSpentJobs: ({db}) => forgetSpentJobs(db),
+  },
+  schedule: ['25 * * * * forgetSpentJobs'],
 };

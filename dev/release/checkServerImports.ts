@@ -5,7 +5,7 @@ import {join} from 'node:path';
 import {build, type Plugin} from 'esbuild';
 import {assertNoTooling, ROOT} from './shippedFiles';
 
-const ENTRY_POINTS = ['server/src/main/api.ts', 'server/src/main/worker.ts'];
+const ENTRY_POINTS = ['api', 'worker', 'afterRestore'].map(name => `server/src/main/${name}.ts`);
 
 const {dependencies} = JSON.parse(readFileSync(join(ROOT, 'server/package.json'), 'utf8'));
 

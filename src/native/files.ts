@@ -5,6 +5,7 @@ import {
   exists,
   mkdir,
   moveFile,
+  readdir,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import type {Files} from '../services/device';
@@ -68,6 +69,7 @@ export const files: Files = {
     return status;
   },
   uriOf: async path => ((await exists(absolute(path))) ? uriOfPath(absolute(path)) : null),
+  list: async folder => ((await exists(absolute(folder))) ? readdir(absolute(folder)) : []),
   remove: path => removeIfThere(absolute(path)),
   async appendTo(form, {uri, name, mime}) {
     // Android fails the whole request if a file part has no type.

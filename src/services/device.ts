@@ -22,6 +22,8 @@ export type Files = {
   download(url: string, headers: Record<string, string>, path: string): Promise<number>;
   /** Null if there is no such file. */
   uriOf(path: string): Promise<string | null>;
+  /** The names of the files in a folder, or none if it is not there. */
+  list(folder: string): Promise<string[]>;
   /** Removes a file or a whole folder, if it is there. */
   remove(path: string): Promise<void>;
   /** Adds the file to a multipart body as its `file` part. */

@@ -2,14 +2,13 @@ import {booksOf} from '@choba/core/books/books';
 import {closeYear} from '@choba/core/books/closeYear';
 import {totalEntries} from '@choba/core/books/totals';
 import {cutDateOf} from '@choba/core/records/consumptionReturn';
-import {yearId} from '@choba/core/records/profile';
 import {requireTaxYear, TAX_YEARS} from '@choba/core/taxYears';
 import {
   derive,
   sameItems,
   selectAll,
-  selectById,
   selectChart,
+  selectCounted,
   selectOpenYear,
   selectToday,
 } from './selectors';
@@ -18,19 +17,19 @@ import type {RootState} from './store';
 /** Each year is totalled apart, and again only when one of its own entries changes. */
 function totalsSelector(year: number) {
   const entries = derive(
-    [selectAll.entries],
+    [selectCounted.entries],
     all => all.filter(entry => entry.taxYear === year),
     sameItems,
   );
   const cutDate = (state: RootState) =>
-    cutDateOf(selectById.consumptionReturns(state).get(yearId(year)));
+    cutDateOf(selectCounted.consumptionReturns(state).find(record => record.taxYear === year));
   return derive([entries, selectChart, cutDate], totalEntries);
 }
 
 const selectTotals = derive(TAX_YEARS.map(totalsSelector), (...totals) => totals);
 
 export const selectBooks = derive(
-  [selectChart, selectAll.assets, selectAll.profiles, selectAll.yearEnds, selectTotals],
+  [selectChart, selectCounted.assets, selectAll.profiles, selectCounted.yearEnds, selectTotals],
   (chart, assets, profiles, yearEnds, totals) =>
     booksOf(
       {chart, assets, profiles, yearEnds},

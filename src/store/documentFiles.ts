@@ -15,9 +15,16 @@ export type DocumentFiles = {
   upload(document: StoredDocument): Promise<Stored<'documents'>>;
   /** The document's file, fetched first if the device doesn't have it. */
   uriOf(id: string): Promise<string>;
-  forget(id: string): Promise<void>;
+  /** The ids of the documents whose files are here. */
+  held(): Promise<string[]>;
+  /**
+   * Removes the files of documents that have gone since the last call. The first call removes all
+   * others too, such as one that was staged for a save that never happened.
+   */
+  follow(documentIds: ReadonlySet<string>): void;
   /** Fetches something that the server makes, such as a PDF, to show or share and then remove. */
   fetchTemporary(url: string, name: string, mime: string): Promise<TemporaryFile>;
+  close(): void;
 };
 
 const FILE_GONE = text(
@@ -26,15 +33,30 @@ const FILE_GONE = text(
 );
 
 export function documentFiles(files: Files, api: Api, folder: string): DocumentFiles {
-  const pathOf = (id: string) => `${folder}documents/${id}`;
+  const shelf = `${folder}documents/`;
+  const pathOf = (id: string) => shelf + id;
+  const held = () => files.list(shelf);
   const fetching = new Map<string, Promise<string>>();
-  // What a killed app left behind. If that fails, the next launch tries again.
-  const swept = files.remove(`${folder}temporary/`).catch(() => {});
+  let followed: ReadonlySet<string> | null = null;
+  let closed = false;
+  // It starts with what a killed app left behind. If tidying fails, the next launch tries again.
+  let tidied = files.remove(`${folder}temporary/`).catch(() => {});
+
+  async function download(url: string, path: string): Promise<string> {
+    await tidied;
+    const uri = await api.download(url, path);
+    if (closed) {
+      // It arrived after the user signed out.
+      await files.remove(path);
+    }
+    return uri;
+  }
 
   return {
+    held,
     keep: (id, file) =>
-      files
-        .keep(file, pathOf(id))
+      tidied
+        .then(() => files.keep(file, pathOf(id)))
         .catch(() => Promise.reject(new Refusal('unavailable', NOT_STORED))),
     async upload(document) {
       const uri = await files.uriOf(pathOf(document.id));
@@ -49,21 +71,31 @@ export function documentFiles(files: Files, api: Api, folder: string): DocumentF
         fetching.get(id) ??
         files
           .uriOf(pathOf(id))
-          .then(held => held ?? api.download(`/documents/${id}/file`, pathOf(id)))
+          .then(here => here ?? download(`/documents/${id}/file`, pathOf(id)))
           .finally(() => fetching.delete(id));
       fetching.set(id, uri);
       return uri;
     },
-    forget: id => files.remove(pathOf(id)),
+    follow(documentIds) {
+      const before = followed;
+      followed = documentIds;
+      const removeGone = async () => {
+        const gone = [...(before ?? (await held()))].filter(id => !documentIds.has(id));
+        await Promise.all(gone.map(id => files.remove(pathOf(id))));
+      };
+      tidied = tidied.then(removeGone).catch(() => {});
+    },
     async fetchTemporary(url, name, mime) {
-      await swept;
       const own = `${folder}temporary/${uuid()}/`;
       return {
-        uri: await api.download(url, own + name),
+        uri: await download(url, own + name),
         name,
         mime,
         remove: () => files.remove(own),
       };
+    },
+    close() {
+      closed = true;
     },
   };
 }

@@ -1,44 +1,17 @@
 import {randomUUID} from 'node:crypto';
-import {expect, onTestFinished, test} from 'vitest';
-import {codeMailedTo, httpClient} from '../../test/support/apiUser';
-import {emptyDisk, memoryPlatform} from '../../test/support/memoryPlatform';
+import {expect, test} from 'vitest';
+import {headlessPhones} from '../../test/support/headlessPhones';
 import {PHOTO_BYTES, PICKED_PHOTO} from '../../test/support/photo';
-import {anEntry, aProfile} from '../../test/support/records';
 import {serverForFile} from '../../test/support/serverForFile';
-import {createRuntime} from './runtime';
-import {selectAll} from './selectors';
 
 const server = await serverForFile();
+const {aFiler, aPhone} = headlessPhones(server);
 
-async function aFiler() {
-  const user = await server.signIn();
-  await user.save('profiles', aProfile());
-  return {...user, email: user.session.user.email};
-}
-
-async function aPhone(disk = emptyDisk(), faultFor?) {
-  const runtime = createRuntime(memoryPlatform(disk, faultFor));
-  onTestFinished(() => runtime.workspace()?.close());
-  await runtime.start();
-  const sync = () =>
-    runtime
-      .workspace()
-      ?.sync()
-      .catch(() => {});
-  return {
-    ...runtime,
-    disk,
-    sync,
-    state: runtime.store.getState,
-    descriptions: () => selectAll.entries(runtime.store.getState()).map(entry => entry.description),
-    add: changes => runtime.workspace().save('entries', {...anEntry(changes), version: 0}),
-    async signInAs({email}) {
-      await httpClient(server.url).post('/auth/code', {email});
-      await runtime.signIn(server.url, email, codeMailedTo(server.mailbox, email));
-      await sync();
-    },
-  };
-}
+const leftOn = ({disk}) => [
+  [...disk.values.keys()].filter(key => key !== 'persist:preferences'),
+  disk.files.size,
+  disk.secret,
+];
 
 test('unsent work outlives an ended sign-in, and is never shown to or sent by anyone else', async () => {
   const [owner, other, phone] = await Promise.all([aFiler(), aFiler(), aPhone()]);
@@ -99,6 +72,32 @@ test('a second device fetches a photo, and signing out leaves nothing of the use
   expect(await phone.workspace().files.uriOf(details.id)).toBe(PICKED_PHOTO.uri);
 
   await phone.leave();
-  const keys = [...phone.disk.values.keys()].filter(key => key !== 'persist:preferences');
-  expect([keys, phone.disk.files.size, phone.disk.secret]).toEqual([[], 0, null]);
+  expect(leftOn(phone)).toEqual([[], 0, null]);
+});
+
+test('signing out with an expired token ends the sign-in on the server, and stores no new one', async () => {
+  const [user, phone] = await Promise.all([aFiler(), aPhone()]);
+  await user.http.post('/auth/signout');
+  await phone.signInAs(user);
+  const {keychain} = phone.platform;
+  const {clear} = keychain;
+  // The renewed tokens arrive while the keychain is still busy.
+  keychain.clear = () => clear().then(() => new Promise(done => setTimeout(done, 500)));
+  server.advanceClock(20 * 60_000);
+
+  await phone.signOut('here');
+  const sessions = () =>
+    server.services.db.rows('SELECT FROM sessions WHERE user_id = $1', [user.session.user.id]);
+  await expect.poll(sessions, {timeout: 20_000}).toEqual([]);
+  expect(leftOn(phone)).toEqual([[], 0, null]);
+});
+
+test('leaving erases the data even if a sync has just found the sign-in ended', async () => {
+  const [user, phone] = await Promise.all([aFiler(), aPhone()]);
+  await phone.signInAs(user);
+  await user.http.post('/auth/signout', {everywhere: true});
+  await phone.sync();
+
+  await phone.leave();
+  expect([phone.state().session, leftOn(phone)]).toEqual([{phase: 'signedOut'}, [[], 0, null]]);
 });

@@ -32,6 +32,8 @@ export type Runtime = {
   signIn(serverUrl: string, email: string, code: string): Promise<void>;
   /** Forgets the tokens and erases the user's data and files on this device, unsent work included. */
   leave(): Promise<void>;
+  /** Ends the sign-in on the server, and leaves. Only `everywhere` needs the server to answer. */
+  signOut(where: 'here' | 'everywhere'): Promise<void>;
   /** Null unless signed in. */
   workspace(): Workspace | null;
 };
@@ -47,7 +49,17 @@ export function createRuntime(platform: Platform): Runtime {
   const store = createStore(platform.storage, today());
   const preferencesRead = new Promise<void>(resolve => persistStore(store, null, resolve));
   /** Callbacks of a session that is over see that it is no longer this one, and do nothing. */
-  let current: {credentials: Credentials; workspace?: Workspace} | null = null;
+  let current: {workspace?: Workspace} | null = null;
+  /** Outlives its session, which the server may end while the user is on the way out. */
+  let lastFolder: string | null = null;
+  let keychainIdle = Promise.resolve();
+
+  /** One at a time, so that tokens renewed during a sign-out cannot be stored after it. */
+  function inTurn(work: () => Promise<void>): Promise<void> {
+    const done = keychainIdle.then(work);
+    keychainIdle = done.catch(() => {});
+    return done;
+  }
 
   const keep = (credentials: Credentials) =>
     keepCredentials(keychain, credentials).catch(() =>
@@ -63,12 +75,13 @@ export function createRuntime(platform: Platform): Runtime {
 
   async function open(credentials: Credentials): Promise<void> {
     const {serverUrl, user} = credentials;
-    const session: typeof current = {credentials};
+    const session: typeof current = {};
     const isCurrent = () => current === session;
     const dispatch = (action: UnknownAction) => isCurrent() && store.dispatch(action);
     current = session;
+    lastFolder = ownerFolder(credentials);
     const api = createApi(credentials, platform.files, {
-      onRenewed: async renewed => (isCurrent() ? keep(renewed) : undefined),
+      onRenewed: renewed => inTurn(async () => (isCurrent() ? keep(renewed) : undefined)),
       onEnded() {
         if (isCurrent()) {
           // The data stays for when this person signs in again. Dead tokens left behind do no harm.
@@ -97,9 +110,19 @@ export function createRuntime(platform: Platform): Runtime {
     }
   }
 
+  async function leave(): Promise<void> {
+    const folder = lastFolder;
+    await inTurn(() => keychain.clear().then(() => close()));
+    store.dispatch(preferred({openYear: null}));
+    if (folder) {
+      await eraseFolder(platform, folder);
+    }
+  }
+
   return {
     store,
     start,
+    leave,
     workspace: () => current?.workspace ?? null,
     async signIn(serverUrl, email, code) {
       const credentials = await redeemCode(serverUrl, email, code);
@@ -108,14 +131,18 @@ export function createRuntime(platform: Platform): Runtime {
       await eraseOtherFolders(platform, ownerFolder(credentials)).catch(() => {});
       await start();
     },
-    async leave() {
-      if (current) {
-        const folder = ownerFolder(current.credentials);
-        await keychain.clear();
-        await close();
-        store.dispatch(preferred({openYear: null}));
-        await eraseFolder(platform, folder);
+    async signOut(where) {
+      const api = current?.workspace?.api;
+      const everywhere = where === 'everywhere';
+      const tell = async () => api?.post('/auth/signout', {everywhere});
+      if (everywhere) {
+        return tell().then(leave);
       }
+      const left = leave();
+      // This outlasts the session, and renews an expired token in memory alone. Offline, the erased
+      // tokens just run out on the server.
+      tell().catch(() => {});
+      return left;
     },
   };
 }

@@ -9,7 +9,7 @@ import type {IsoDate} from '@choba/core/dates';
 import {sortBy} from '@choba/core/lists';
 import {defaultTaxYear} from '@choba/core/taxYears';
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
-import {type Pending, refKey} from './replica/data';
+import {isRefused, type Pending, refKey} from './replica/data';
 import {type Local, overlay} from './replica/view';
 import type {RootState} from './store';
 
@@ -36,25 +36,49 @@ function each<Name extends string>(names: readonly Name[], make: (name: Name) =>
   return Object.fromEntries(names.map(name => [name, make(name)])) as never;
 }
 
-/** Each collection by id, as the user sees it: the server's records under the outbox. */
-export const selectById: {[C in Collection]: Selector<ReadonlyMap<string, Local<C>>>} = each(
+const selectPending: Record<Collection, Selector<readonly Pending[]>> = each(
   COLLECTION_NAMES,
-  collection => {
-    const pending = derive(
+  collection =>
+    derive(
       [(state: RootState) => state.data.outbox],
       outbox => outbox.filter(change => change.collection === collection),
       sameItems,
-    );
-    return derive(
-      [(state: RootState) => state.data.records[collection], pending],
+    ),
+);
+
+/** Each collection by id, as the user sees it: the server's records under the outbox. */
+export const selectById: {[C in Collection]: Selector<ReadonlyMap<string, Local<C>>>} = each(
+  COLLECTION_NAMES,
+  collection =>
+    derive(
+      [(state: RootState) => state.data.records[collection], selectPending[collection]],
       overlay<Collection>,
-    );
-  },
+    ),
 );
 
 export const selectAll: {[C in Collection]: Selector<readonly Local<C>[]>} = each(
   COLLECTION_NAMES,
   collection => derive([selectById[collection]], records => [...records.values()]),
+);
+
+/**
+ * What figures are worked out from. A change that the server refused is listed but does not count,
+ * so that a filed year keeps the figures that were filed.
+ */
+export const selectCounted: typeof selectAll = each(COLLECTION_NAMES, collection =>
+  derive(
+    [
+      selectAll[collection],
+      (state: RootState) => state.data.records[collection],
+      selectPending[collection],
+    ],
+    (all, records, pending) => {
+      const standing = pending.filter(change => !isRefused(change));
+      return standing.length < pending.length
+        ? [...overlay<Collection>(records, standing).values()]
+        : all;
+    },
+  ),
 );
 
 /** The open year's profile: the one that the user chose, or else the earliest still to be filed. */

@@ -32,7 +32,6 @@ const AT_REST: SyncStatus = {
   syncing: false,
   progress: null,
   failure: null,
-  lastSyncedAt: null,
 };
 
 const leaves = (action: UnknownAction) =>

@@ -6,22 +6,29 @@ import {type PreparedReturn, prepareReturn} from '@choba/core/return/prepare';
 import {useCallback} from 'react';
 import {selectBooks} from './books';
 import {useAppSelector, useWorkspace} from './hooks';
-import {derive, selectAll, selectInYear, selectOpenYear, selectToday} from './selectors';
+import {derive, selectAll, selectCounted, selectOpenYear, selectToday} from './selectors';
 
 /** Kept apart from the answers, so that answering never closes the books again. */
 const selectPapers = derive(
-  [selectBooks, selectAll.slips, selectAll.deductionItems, selectOpenYear, selectToday],
+  [selectBooks, selectCounted.slips, selectCounted.deductionItems, selectOpenYear, selectToday],
   gatherPapers,
 );
 
 const selectEntriesToReview = derive(
-  [selectInYear.entries],
-  entries => entries.filter(entry => entry.status === 'toReview').length,
+  [selectCounted.entries, selectOpenYear],
+  (entries, year) =>
+    entries.filter(entry => entry.taxYear === year && entry.status === 'toReview').length,
 );
 
 /** The open year's income tax return, as the records stand now. */
 export const selectReturn = derive(
-  [selectPapers, selectAll.returns, selectEntriesToReview, selectAll.numberHolders, selectToday],
+  [
+    selectPapers,
+    selectCounted.returns,
+    selectEntriesToReview,
+    selectAll.numberHolders,
+    selectToday,
+  ],
   (papers, returns, entriesToReview, holders, today) =>
     prepareReturn(
       {papers, returns, entriesToReview, numbersHeld: holders.map(({id}) => id)},

@@ -13,7 +13,7 @@ import type {Api} from '../services/api';
 import type {Credentials} from '../services/credentials';
 import type {PickedFile, Platform} from '../services/device';
 import {type DocumentFiles, documentFiles} from './documentFiles';
-import type {Data, Patch, RecordRef} from './replica/data';
+import {type Data, documentIdsIn, type Patch, type RecordRef} from './replica/data';
 import {ownerFolder} from './replica/ownerFolder';
 import {openReplica} from './replica/replica';
 import {type Local, localRecord} from './replica/view';
@@ -40,7 +40,9 @@ export type Workspace = {
   ): Promise<void>;
   /** Copies a picked file in, and gives the edit that adds it as a document. */
   stageDocument(file: PickedFile, details: Omit<Upload, 'id'>): Promise<Edit>;
-  resend(ref: RecordRef): Promise<void>;
+  /** Tries refused changes again, or settles a conflict for this device's copy. */
+  resend(...refs: RecordRef[]): Promise<void>;
+  /** Gives up this device's unsent changes to the record, which settles a conflict for the other copy. */
   discard(ref: RecordRef): Promise<void>;
   /** Sends what waits and fetches what changed. Call it around a request that reads or writes records. */
   sync(): Promise<void>;
@@ -65,19 +67,23 @@ export async function openWorkspace(
   {onData, onStatus}: WorkspaceEvents,
 ): Promise<Workspace> {
   const folder = ownerFolder(credentials);
-  const replica = await openReplica(platform.storage, folder, onData);
   const files = documentFiles(platform.files, api, folder);
+  const show = (data: Data) => {
+    files.follow(documentIdsIn(data));
+    onData(data);
+  };
+  const replica = await openReplica(platform.storage, folder, show);
   const {push, lineage} = createPusher(replica, api, files);
-  onData(replica.data());
+  show(replica.data());
 
   async function round(): Promise<void> {
-    const documentIds = [...replica.data().records.documents.keys()];
     await push();
-    await pull(replica, api, progress => onStatus({progress}));
+    await pull(replica, api, files, progress => onStatus({progress}));
     // Making up for a restored server queues more.
     await push();
-    const gone = documentIds.filter(id => !replica.data().records.documents.has(id));
-    await Promise.all(gone.map(files.forget));
+    const syncedAt = platform.now().toISOString();
+    // The round did its work even if a full disk cannot take the time.
+    await replica.commit(({marks}) => ({marks: {...marks, syncedAt}})).catch(() => {});
   }
   const scheduler = startScheduler(platform, credentials.serverUrl, round, onStatus);
   scheduler.soon();
@@ -107,13 +113,14 @@ export async function openWorkspace(
       const document = newDocument({...details, id}, fitWords(file.name, 200), file.mime);
       return {save: 'documents', record: {...document, version}};
     },
-    resend: ref => commit(data => planResend(data, ref)),
+    resend: (...refs) => commit(data => planResend(data, refs)),
     discard: ref => commit(data => planDiscard(data, ref)),
     sync: scheduler.now,
     api,
     files,
     close() {
       scheduler.stop();
+      files.close();
       return replica.close();
     },
   };

@@ -47,6 +47,10 @@ function filesOn({files}: Disk, guard: Guard): Files {
       return reply.status;
     },
     uriOf: async path => files.get(path) ?? null,
+    list: async folder =>
+      [...files.keys()]
+        .filter(path => path.startsWith(folder))
+        .map(path => path.slice(folder.length)),
     remove: async path => files.forEach((_, held) => held.startsWith(path) && files.delete(held)),
     appendTo: async (form, {uri, name}) =>
       form.append('file', new Blob([Buffer.from(uri.split(',')[1] ?? '', 'base64')]), name),

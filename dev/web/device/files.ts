@@ -20,6 +20,11 @@ export const browserFiles: Files = {
     const held = await (await disk()).match(addressOf(path));
     return held ? URL.createObjectURL(await held.blob()) : null;
   },
+  async list(folder) {
+    const prefix = addressOf(folder);
+    const inside = (await (await disk()).keys()).filter(({url}) => url.startsWith(prefix));
+    return inside.map(({url}) => decodeURIComponent(url.slice(prefix.length)));
+  },
   async remove(path) {
     const files = await disk();
     const doomed = (await files.keys()).filter(({url}) => url.startsWith(addressOf(path)));

@@ -1,7 +1,24 @@
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components/Confirm';
 import {useRuntime} from '../../store/hooks';
+import type {Runtime} from '../../store/runtime';
 import {selectUnsent} from '../../store/selectors';
+
+const LAST_SYNC_MS = 4000;
+
+/** What was saved a moment ago is usually on its way, and worth no question. */
+async function countUnsent({store, workspace}: Runtime): Promise<number> {
+  const {status, data} = store.getState();
+  if (status.online && data.outbox.some(pending => !pending.problem)) {
+    await new Promise<void>(resolve => {
+      setTimeout(resolve, LAST_SYNC_MS);
+      workspace()
+        ?.sync()
+        .then(resolve, () => resolve());
+    });
+  }
+  return selectUnsent(store.getState()).size;
+}
 
 /** Signs out, asking first if unsent work would be lost. Gives false if the user stays. */
 export function useSignOut(): (where?: 'here' | 'everywhere') => Promise<boolean> {
@@ -9,7 +26,11 @@ export function useSignOut(): (where?: 'here' | 'everywhere') => Promise<boolean
   const runtime = useRuntime();
   const confirm = useConfirm();
   return async (where = 'here') => {
-    const n = selectUnsent(runtime.store.getState()).size;
+    const n = await countUnsent(runtime);
+    if (!runtime.workspace()) {
+      // That sync found the sign-in already ended, which keeps unsent work for the next one.
+      return true;
+    }
     const question = {
       title: t('unsentTitle'),
       message: t('unsentMessage', {n}),
@@ -19,16 +40,7 @@ export function useSignOut(): (where?: 'here' | 'everywhere') => Promise<boolean
     if (n > 0 && !(await confirm(question))) {
       return false;
     }
-    const told = runtime
-      .workspace()
-      ?.api.post('/auth/signout', {everywhere: where === 'everywhere'});
-    if (where === 'everywhere') {
-      await told;
-    } else {
-      // Leaving this device works offline too: its tokens are erased, and expire on the server.
-      told?.catch(() => {});
-    }
-    await runtime.leave();
+    await runtime.signOut(where);
     return true;
   };
 }

@@ -15,7 +15,8 @@ import {Sheet} from '../../components/Sheet';
 import {Stats} from '../../components/Stats';
 import {Txt} from '../../components/Txt';
 import {useText} from '../../i18n/useText';
-import {useChart, useProfile, useYearRecords} from '../../store/hooks';
+import {useAppSelector, useChart, useProfile} from '../../store/hooks';
+import {selectCounted} from '../../store/selectors';
 import type {Period} from './useJournalView';
 
 type Props = Period & {onChange(period: Period): void};
@@ -25,12 +26,13 @@ export const CalendarCard = memo(function MonthWithTotals({month, day, onChange}
   const {t} = useTranslation('journal');
   const say = useText();
   const chart = useChart();
-  const all = useYearRecords('entries');
+  const {taxYear} = useProfile();
+  const all = useAppSelector(selectCounted.entries);
   const [picking, setPicking] = useState(false);
   const {days, incomeYen, expenseYen} = useMemo(() => {
-    const entries = all.filter(entry => monthOf(entry.date) === month);
+    const entries = all.filter(entry => entry.taxYear === taxYear && monthOf(entry.date) === month);
     return {days: dayTotals(entries, chart), ...entryTotals(entries, chart)};
-  }, [all, month, chart]);
+  }, [all, taxYear, month, chart]);
   const choose = useCallback((date: IsoDate) => onChange({month, day: date}), [month, onChange]);
   const turnTo = (next: number) => {
     setPicking(false);
@@ -42,7 +44,7 @@ export const CalendarCard = memo(function MonthWithTotals({month, day, onChange}
       <View style={styles.calendar}>
         <MonthCalendar
           withinYear
-          month={isoDate(useProfile().taxYear, month, 1)}
+          month={isoDate(taxYear, month, 1)}
           onMonthChange={first => turnTo(monthOf(first))}
           onTitlePress={() => setPicking(true)}
           renderDay={date => (

@@ -22,7 +22,9 @@ export function FirstSyncScreen(): ReactElement {
       <Card>
         <ProgressBar
           label={t('firstTitle')}
-          share={progress ? progress.received / (progress.received + progress.remaining) : 0}
+          share={
+            progress?.received ? progress.received / (progress.received + progress.remaining) : 0
+          }
         />
         {progress && (
           <Txt tone="muted" centred>

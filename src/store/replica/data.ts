@@ -27,6 +27,8 @@ export type Marks = {
   complete: boolean;
   /** The `resumedAt` of the latest server restore that this device has made up for. */
   recoveredThrough: number;
+  /** When a round last finished, by the device's clock. It is only shown, and orders nothing. */
+  syncedAt: string | null;
 };
 
 /** One user's data on this device: the server's records, and the outbox that lies over them. */
@@ -48,11 +50,21 @@ export type Patch = {
 export const EMPTY_DATA: Data = {
   records: Object.fromEntries(COLLECTION_NAMES.map(name => [name, new Map()])) as never,
   outbox: [],
-  marks: {cursor: 0, complete: false, recoveredThrough: 0},
+  marks: {cursor: 0, complete: false, recoveredThrough: 0, syncedAt: null},
 };
 
 export function refKey({collection, id}: RecordRef): string {
   return `${collection}/${id}`;
+}
+
+export function isRefused({problem}: Pending): boolean {
+  return problem?.kind === 'refused';
+}
+
+/** The documents that the server has, and those on their way to it. */
+export function documentIdsIn({records, outbox}: Data): Set<string> {
+  const unsent = outbox.filter(({collection}) => collection === 'documents').map(({id}) => id);
+  return new Set([...records.documents.keys(), ...unsent]);
 }
 
 export function applyPatch(

@@ -15,8 +15,9 @@ export function ownerFolder({serverUrl, user}: Credentials): string {
 }
 
 export async function eraseFolder({storage, files}: Platform, folder: string): Promise<void> {
-  await removeStored(storage, folder);
+  // Files first: if this stops half way, the next sign-in finds the folder by its stored keys.
   await files.remove(folder);
+  await removeStored(storage, folder);
 }
 
 /** Clears what ended sign-ins left behind, apart from unsent work that its owner can still send. */

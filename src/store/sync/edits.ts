@@ -8,10 +8,19 @@ import {
 import {groupBy} from '@choba/core/lists';
 import {YEAR_LOCKED, YEAR_NOT_OPEN, yearId} from '@choba/core/records/profile';
 import {Refusal, refuseField} from '@choba/core/refusal';
+import {type Text, text} from '@choba/core/text';
 import {parse} from '@choba/core/validation';
 import {v4 as uuid} from 'uuid';
-import {type Data, type Patch, type Pending, type RecordRef, refKey} from '../replica/data';
+import {
+  type Data,
+  isRefused,
+  type Patch,
+  type Pending,
+  type RecordRef,
+  refKey,
+} from '../replica/data';
 import {localRecord} from '../replica/view';
+import {withUnknownFields} from './unknownFields';
 
 /** `version` is that of the record that the user was looking at, or `NEW_RECORD`. */
 export type Versioned<C extends Collection> = InputOf<C> & {id: string; version: number};
@@ -24,17 +33,29 @@ export type Edit = {
 /** Follows a version through this device's own sent changes, which are no conflict. */
 export type Lineage = (ref: RecordRef, version: number) => number;
 
+/** Documents are listed across all years, so this one says which. */
+function documentLocked(year: number): Text {
+  return text(
+    `この書類は申告済みの${year}年分で使われています。削除するには${year}年分のロックを解除してください`,
+    `This document is used in ${year}, which is filed and locked. Unlock that year to delete it`,
+  );
+}
+
 function requireOpenYears(
   data: Data,
   years: ReadonlySet<number>,
-  opening: ReadonlySet<string>,
+  queued: readonly Pending[],
 ): void {
   for (const year of years) {
     const profile = localRecord(data, 'profiles', yearId(year));
     if (profile?.locked) {
-      throw new Refusal('invalid', YEAR_LOCKED);
+      const unlinking = queued.some(
+        ({collection, record}) => collection === 'documents' && !record,
+      );
+      throw new Refusal('invalid', unlinking ? documentLocked(year) : YEAR_LOCKED);
     }
-    if (!profile && !opening.has(yearId(year))) {
+    const opensIt = ({collection, id}: Pending) => collection === 'profiles' && id === yearId(year);
+    if (!profile && !queued.some(opensIt)) {
       throw refuseField('taxYear', YEAR_NOT_OPEN);
     }
   }
@@ -61,8 +82,11 @@ export function planEdits(data: Data, edits: readonly Edit[], lineage: Lineage):
     const record = 'save' in edit ? parse(schemaOf(ref.collection), edit.record) : null;
     const chain = chains.get(refKey(ref)) ?? [];
     const earlier = chain.at(-1);
-    const before = earlier?.record ?? data.records[ref.collection].get(ref.id);
-    yearsOf(ref.collection, before, record).forEach(year => years.add(year));
+    const held = data.records[ref.collection].get(ref.id);
+    const before = earlier?.record ?? held;
+    // A refused change never entered its year, so it may leave one that is locked.
+    const leaving = earlier && isRefused(earlier) ? held : before;
+    yearsOf(ref.collection, leaving, record).forEach(year => years.add(year));
 
     // Only the first of a chain can be on its way. A later one may be replaced, as long as nothing
     // is queued behind it that could depend on it.
@@ -74,12 +98,11 @@ export function planEdits(data: Data, edits: readonly Edit[], lineage: Lineage):
       key: uuid(),
       order: (last?.order ?? 0) + 1 + n,
       basedOn: earlier?.basedOn ?? lineage(ref, edit.record.version),
-      record,
+      record: record && withUnknownFields(ref.collection, record, before),
       problem: earlier?.problem?.kind === 'conflict' ? earlier.problem : undefined,
     };
   });
 
-  const opening = queued.filter(pending => pending.collection === 'profiles');
-  requireOpenYears(data, years, new Set(opening.map(pending => pending.id)));
+  requireOpenYears(data, years, queued);
   return {queued, dropped};
 }

@@ -1,8 +1,8 @@
-import {schemaOf} from '@choba/core/api/collections';
 import type {Change} from '@choba/core/api/sync';
 import {groupBy} from '@choba/core/lists';
 import isEqual from 'fast-deep-equal';
 import {type Data, type Patch, type Pending, type Problem, refKey} from '../replica/data';
+import {knownPart} from './unknownFields';
 
 /** What came of sending one pending change. */
 export type Outcome = {sent: Pending} & ({taken: Change} | {rebaseOn: number} | {problem: Problem});
@@ -23,20 +23,46 @@ export function nextBatch(outbox: readonly Pending[]): Pending[] {
   return [...batch.values()];
 }
 
+function agree({collection, record}: Pending, theirs: Change): boolean {
+  // Through JSON, in which a field that is undefined and one that is absent are the same.
+  const [a, b] = [record, theirs.record].map(
+    each => each && JSON.parse(JSON.stringify(knownPart(collection, each))),
+  );
+  return isEqual(a, b);
+}
+
 /** Only a real disagreement between two edits is left for the user. */
 export function judgeConflict(sent: Pending, theirs: Change): Outcome {
-  const content = (record: unknown) =>
-    record &&
-    JSON.parse(JSON.stringify(schemaOf(sent.collection).safeParse(record).data ?? record));
-  if (isEqual(content(sent.record), content(theirs.record))) {
+  // An upload is stale only if it arrived before, and the user has since deleted that very file.
+  const uploadedBefore = sent.collection === 'documents' && sent.record !== null;
+  if (uploadedBefore || agree(sent, theirs)) {
     return {sent, taken: theirs};
   }
   const serverWasRestored = theirs.version < sent.basedOn;
-  // No one edits a document: its version moves when the server finishes reading it.
-  const onlyReadSince = sent.collection === 'documents' && !sent.record;
+  // A draft's version also moves when the server finishes reading it, which is nobody's edit.
+  const onlyReadSince =
+    theirs.record !== null && 'awaitingReview' in theirs.record && theirs.record.awaitingReview;
   return serverWasRestored || onlyReadSince
     ? {sent, rebaseOn: theirs.version}
     : {sent, problem: {kind: 'conflict', theirs}};
+}
+
+/** Takes in the feed's changes. An open conflict follows them, so that the user chooses from the latest. */
+export function planPulled(data: Data, changes: readonly Change[]): Patch {
+  const latest = new Map(changes.map(change => [refKey(change), change]));
+  const queued: Pending[] = [];
+  const dropped: Pending[] = [];
+  for (const pending of data.outbox) {
+    const theirs = latest.get(refKey(pending));
+    if (theirs && pending.problem?.kind === 'conflict') {
+      if (agree(pending, theirs)) {
+        dropped.push(pending);
+      } else {
+        queued.push({...pending, problem: {kind: 'conflict', theirs}});
+      }
+    }
+  }
+  return {changes, queued, dropped};
 }
 
 export function planOutcomes(data: Data, outcomes: readonly Outcome[]): Patch {

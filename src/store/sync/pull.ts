@@ -1,10 +1,23 @@
-import {COLLECTIONS} from '@choba/core/api/collections';
+import {COLLECTION_NAMES, COLLECTIONS} from '@choba/core/api/collections';
 import type {Change, ChangePage} from '@choba/core/api/sync';
+import {sumBy} from '@choba/core/money';
 import type {Api} from '../../services/api';
+import type {DocumentFiles} from '../documentFiles';
+import type {Data} from '../replica/data';
 import type {Replica} from '../replica/replica';
+import {planPulled} from './outcomes';
 import {planRecovery} from './recovery';
 
 export type Progress = {received: number; remaining: number};
+
+/** Counted from what is stored, so that a resumed sync shows how far the last one got. */
+function receivedSoFar({records, marks}: Data): number {
+  return sumBy(COLLECTION_NAMES, name =>
+    sumBy<{version: number}>(records[name].values(), ({version}) =>
+      Number(version <= marks.cursor),
+    ),
+  );
+}
 
 /**
  * Fetches what changed after the cursor. A first sync stores each page, so that it can resume.
@@ -13,28 +26,30 @@ export type Progress = {received: number; remaining: number};
 export async function pull(
   replica: Replica,
   api: Api,
+  files: DocumentFiles,
   onProgress: (progress: Progress) => void,
 ): Promise<void> {
   const {marks} = replica.data();
   let {cursor} = marks;
-  let received = 0;
   let changes: Change[] = [];
   for (let remaining = Infinity; remaining > 0;) {
     const page = await api.get<ChangePage>('/sync', {after: cursor});
     const gaps = page.gaps.filter(gap => gap.resumedAt > marks.recoveredThrough);
     if (gaps.length > 0) {
-      await replica.commit(data => planRecovery(data, gaps));
-      return pull(replica, api, onProgress);
+      const filesHeld = new Set(await files.held());
+      await replica.commit(data => planRecovery(data, gaps, filesHeld));
+      return pull(replica, api, files, onProgress);
     }
     ({cursor, remaining} = page);
-    received += page.changes.length;
     // A newer server may have kinds of record that this app does not know.
     changes = changes.concat(page.changes.filter(change => change.collection in COLLECTIONS));
     if (!marks.complete || (remaining === 0 && cursor !== marks.cursor)) {
-      const patch = {changes, marks: {...marks, cursor, complete: remaining === 0}};
-      await replica.commit(() => patch);
+      const [pulled, next] = [changes, {...marks, cursor, complete: remaining === 0}];
+      await replica.commit(data => ({...planPulled(data, pulled), marks: next}));
       changes = [];
-      onProgress({received, remaining});
+    }
+    if (!marks.complete) {
+      onProgress({received: receivedSoFar(replica.data()), remaining});
     }
   }
 }

@@ -11,7 +11,6 @@ export type SyncStatus = {
   progress: Progress | null;
   /** Why the latest round stopped short. */
   failure: Text | null;
-  lastSyncedAt: string | null;
 };
 
 export type Scheduler = {
@@ -43,7 +42,7 @@ export function startScheduler(
     report({syncing: true});
     try {
       await round();
-      report({syncing: false, failure: null, lastSyncedAt: platform.now().toISOString()});
+      report({syncing: false, failure: null});
     } catch (error) {
       const refusal = asRefusal(error);
       report({syncing: false, failure: refusal.reason});

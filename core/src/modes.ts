@@ -29,7 +29,7 @@ export type FinderQuestion = {
   when?(answers: FinderAnswers): boolean;
 };
 
-const QUESTIONS: readonly FinderQuestion[] = [
+export const FINDER_QUESTIONS: readonly FinderQuestion[] = [
   {
     id: 'businessIncome',
     ask: text('事業の収入はありますか？', 'Do you have business income?'),
@@ -85,7 +85,7 @@ const QUESTIONS: readonly FinderQuestion[] = [
 ];
 
 export const NO_FINDER_ANSWERS = Object.fromEntries(
-  QUESTIONS.map(({id}) => [id, null]),
+  FINDER_QUESTIONS.map(({id}) => [id, null]),
 ) as FinderAnswers;
 
 /** The questions that the answers so far call for, and the answers without any that no longer apply. */
@@ -95,7 +95,7 @@ export function followFinder(given: FinderAnswers): {
 } {
   const answers = {...NO_FINDER_ANSWERS};
   const asked = [];
-  for (const question of QUESTIONS) {
+  for (const question of FINDER_QUESTIONS) {
     if (question.when?.(answers) ?? true) {
       asked.push(question);
       answers[question.id] = given[question.id];

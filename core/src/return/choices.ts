@@ -28,20 +28,20 @@ export type ChoiceOption = Omit<Option<unknown>, 'choice'> & {
 /** Lawful ways to file the same year. The options keep their order whichever is the cheapest. */
 export type Choice = {id: keyof ReturnChoices; title: Text; options: ChoiceOption[]};
 
-const TITLES: Record<Choice['id'], Text> = {
+export const CHOICE_TITLES: Record<Choice['id'], Text> = {
   medicalClaim: text('医療費の控除の受け方', 'Medical costs or self-medication'),
   giftsAsCredit: text('寄附の控除の受け方', 'Donations: deduction or credit'),
   filingWay: text('提出方法', 'How you file'),
 };
 
-const NAMES = {
+export const OPTION_NAMES = {
   medical: text('医療費控除', 'Medical costs'),
   selfMedication: text('セルフメディケーション税制', 'Self-medication'),
   eFiling: text('e-Taxで送信', 'E-filing'),
   paper: text('紙で提出', 'On paper'),
 };
 
-function creditName(kinds: readonly CreditableGift[]): Text {
+export function creditName(kinds: readonly CreditableGift[]): Text {
   const names = kinds.map(kind => GIFTS[kind]);
   return kinds.length === 0
     ? text('すべて所得控除', 'All as a deduction')
@@ -73,7 +73,10 @@ function decide<Id extends Choice['id'], Value extends NonNullable<ReturnChoices
     recommended: choice === best.choice,
     change: {[id]: choice},
   }));
-  return {inForce, choice: {id, title: TITLES[id], options: sortBy(options, ({key}) => key)}};
+  return {
+    inForce,
+    choice: {id, title: CHOICE_TITLES[id], options: sortBy(options, ({key}) => key)},
+  };
 }
 
 function creditCaveat(year: Circumstances): Caveat<CreditableGift[]> {
@@ -116,7 +119,12 @@ export function settleChoices(
     bills.length > 0 || claim === medicalClaim;
   if (isInPlay('medical', medicalBills) && isInPlay('selfMedication', selfMedication)) {
     const options = medicalOptions(facts);
-    const {inForce, choice} = decide('medicalClaim', options, medicalClaim, claim => NAMES[claim]);
+    const {inForce, choice} = decide(
+      'medicalClaim',
+      options,
+      medicalClaim,
+      claim => OPTION_NAMES[claim],
+    );
     facts.medicalClaim = inForce;
     choices.unshift(choice);
   }
@@ -124,7 +132,7 @@ export function settleChoices(
   const blue = blueFilingOf(year, answers);
   if (blue) {
     const options = filingOptions(facts, blue);
-    choices.push(decide('filingWay', options, filingWayOf(year), way => NAMES[way]).choice);
+    choices.push(decide('filingWay', options, filingWayOf(year), way => OPTION_NAMES[way]).choice);
   }
   return {facts, choices};
 }

@@ -45,7 +45,7 @@ export type PreparedReturn = WorkedReturn & {
 const CHECKS = [...BLOCKERS, missingDetails, missingNumbers, ...ADVICE];
 const SEVERITIES: Finding['severity'][] = ['blocking', 'warning', 'notice'];
 
-function circumstancesOf(
+export function circumstancesOf(
   papers: Papers,
   returns: readonly TaxReturn[],
   today: IsoDate,

@@ -32,7 +32,7 @@ export type Interview = {
   answers: Answers;
 };
 
-function questionsOf(year: Circumstances): [QuestionSection, Question[]][] {
+export function questionsOf(year: Circumstances): [QuestionSection, Question[]][] {
   // Prepaid tax and losses are everyday matters for a business, and rare for anyone else.
   const inBusiness = year.profile.mode === 'business';
   const fromEarlier = earlierYearQuestions(year);

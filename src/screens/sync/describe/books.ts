@@ -1,0 +1,145 @@
+import {STEP_TEXTS} from '@choba/core/books/closing/checklist';
+import {longDate} from '@choba/core/dateWords';
+import {
+  alike,
+  asYear,
+  type Field,
+  type Fields,
+  fields,
+  inDigits,
+  inPercent,
+  inYen,
+  joined,
+  listOf,
+  NOT_ENTERED,
+  oneOf,
+  UNANSWERED,
+  written,
+  yesNo,
+} from '@choba/core/describe/telling';
+import type {FixedAsset} from '@choba/core/records/asset';
+import type {
+  BusinessShare,
+  FamilyWorker,
+  OpeningBalance,
+  PartyDetails,
+  Worker,
+  YearEnd,
+} from '@choba/core/records/yearEnd';
+import {TREATMENT_NAMES} from '@choba/core/tax/depreciation';
+import {commonWords as common} from '../../../i18n/catalogs/common';
+import {journalWords as journal} from '../../../i18n/catalogs/journal';
+import {returnWords} from '../../../i18n/catalogs/return';
+import {fieldWords as own} from '../../../i18n/catalogs/sync/fields';
+import type {Kind} from './kind';
+
+const laterShares = listOf<FixedAsset['laterShares'][number]>(
+  ({fromYear}) => asYear(fromYear),
+  ({percent}) => inPercent(percent),
+);
+
+const chosenCharges = listOf<FixedAsset['chosenCharges'][number]>(
+  ({taxYear}) => asYear(taxYear),
+  ({amountYen}) => inYen(amountYen),
+);
+
+const broughtIn = fields<NonNullable<FixedAsset['broughtIn']>>({
+  taxYear: [common.taxYear, asYear],
+  bookValueYen: [own.bookValue, inYen, journal.automatic],
+});
+
+const retirement = fields<NonNullable<FixedAsset['retirement']>>({
+  date: [journal.date, longDate],
+  how: [own.retiredHow, how => own[`retired_${how}`]],
+  priceYen: [own.salePrice, inYen],
+});
+
+export const assets: Kind<FixedAsset> = {
+  heading: ({name, acquiredOn, costYen}) => ({
+    name: written(name),
+    kind: own.asset,
+    when: longDate(acquiredOn),
+    amountYen: costYen,
+  }),
+  parts: (asset, names) =>
+    fields<FixedAsset>({
+      id: null,
+      name: [journal.accountName, written],
+      accountId: [journal.account, names.account],
+      quantity: [own.quantity, written],
+      costYen: [own.cost, inYen],
+      acquiredOn: [own.acquiredOn, longDate],
+      inServiceOn: [own.inServiceOn, longDate],
+      treatment: [own.treatment, oneOf({...TREATMENT_NAMES, startup: own.startup})],
+      lifeYears: [own.life, inDigits],
+      businessPercent: [own.businessShare, inPercent],
+      laterShares: [own.laterShares, laterShares],
+      chosenCharges: [own.chosenCharges, chosenCharges],
+      entryId: [own.fromEntry, yesNo, common.no],
+      broughtIn: [own.broughtIn, broughtIn, common.no],
+      retirement: [own.retirement, retirement],
+    })(asset),
+};
+
+const byName = ({name}: {name: string}) => written(name);
+
+const worker: Fields<Worker> = {
+  name: [returnWords.name, written],
+  birthDate: [returnWords.birthDate, longDate],
+  months: [own.monthsWorked, inDigits],
+  payYen: [own.wages, inYen],
+  bonusYen: [own.bonus, inYen],
+  withheldYen: [journal.withheld, inYen],
+};
+
+const familyWorker = fields<FamilyWorker>({
+  ...worker,
+  relation: [returnWords.relation, written],
+  spouse: [returnWords.spouse, yesNo],
+});
+
+const party = fields<PartyDetails>({
+  name: [journal.accountName, written],
+  address: [returnWords.address, written],
+  registrationNo: [own.registrationNo, written],
+  property: [own.rented, written],
+  keyMoneyYen: [own.keyMoney, inYen],
+  renewalYen: [own.renewalFee, inYen],
+});
+
+const checklist = fields<YearEnd['checklist']>(
+  alike(STEP_TEXTS, (step): Field<'done' | 'none'> => [
+    STEP_TEXTS[step].title,
+    oneOf({done: common.done, none: own.stepNone}),
+    UNANSWERED,
+  ]),
+);
+
+export const yearEnds: Kind<YearEnd> = {
+  heading: ({taxYear}) => ({kind: own.yearEndAnswers, when: asYear(taxYear)}),
+  parts(yearEnd, names) {
+    const balances = listOf<OpeningBalance>(
+      ({accountId, counterparty}) =>
+        joined([names.account(accountId), counterparty !== '' && written(counterparty)]),
+      ({amountYen}) => inYen(amountYen),
+    );
+    const shares = listOf<BusinessShare>(
+      ({accountId}) => names.account(accountId),
+      ({percent}) => inPercent(percent),
+    );
+    return fields<YearEnd>({
+      id: null,
+      taxYear: [common.taxYear, asYear],
+      checklist: [journal.page_YearEnd, checklist],
+      openedOn: [own.openedOn, longDate],
+      closedOn: [own.closedOn, longDate],
+      openingBalances: [STEP_TEXTS.opening.title, balances, own.carriedForward],
+      closingStockYen: [STEP_TEXTS.stock.title, inYen, NOT_ENTERED],
+      businessShares: [STEP_TEXTS.homeOffice.title, shares],
+      familyWorkers: [STEP_TEXTS.family.title, listOf<FamilyWorker>(byName, familyWorker)],
+      staff: [own.staff, listOf<Worker>(byName, fields<Worker>(worker))],
+      parties: [own.parties, listOf<PartyDetails>(byName, party)],
+      remarks: [own.remarks, written],
+    })(yearEnd);
+  },
+};

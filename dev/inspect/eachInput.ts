@@ -23,13 +23,14 @@ export async function* eachFile(
   }
 }
 
-/** One result per case in a JSON array of cases. */
+/** One result per case in a JSON array of cases. A malformed case fails alone. */
 export async function* eachCase<Case extends {id: string}>(
   file: string,
   solve: (given: Case) => object,
 ): AsyncIterable<object> {
   const cases: Case[] = JSON.parse(await readFile(file, 'utf8'));
   for (const given of cases) {
-    yield {id: given.id, ...(await orRefusal(() => solve(given)))};
+    const result = await orRefusal(() => solve(given)).catch(error => ({error: String(error)}));
+    yield {id: given.id, ...result};
   }
 }

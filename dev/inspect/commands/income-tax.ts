@@ -86,15 +86,11 @@ function returnLines({household, incomes, deductions, tax}: IncomeTax): object {
 function residentTax(taxYear: number, inputs: ResidentInputs): object {
   // A lump of unnamed deductions goes in as one that is deducted in full.
   const mutualAid = (inputs.mutualAid ?? 0) + (inputs.otherResidentDeductions ?? 0);
-  const {incomes, residentTax: resident} = computeIncomeTax(
-    factsOf(taxYear, {...inputs, mutualAid}),
-  );
+  const resident = computeIncomeTax(factsOf(taxYear, {...inputs, mutualAid})).residentTax;
   const {hometown} = resident;
   return {
+    ...returnLines(computeIncomeTax(factsOf(taxYear, inputs))),
     ...amounts({
-      salaryIncome: incomes.employment,
-      aggregateIncome: incomes.aggregate,
-      totalIncome: incomes.total,
       residentDeductions: resident.deductions,
       residentTaxable: resident.taxableIncome,
       personalGap: resident.personalGap,

@@ -86,6 +86,16 @@ describe('a patient written another way than on the notice', () => {
     expect(net([line, receipt])).toBe(yen);
   });
 
+  test('妻 is one person, and the one whom the slip names', () => {
+    const daughters = aNoticeLine(3, 2_000, {patient: '佐藤 陽菜'});
+    expect(net([daughters, hers, aBill(13_000, {patient: '妻'})])).toBe(15_000);
+
+    const slips = [aSlip({spouse: {name: '佐藤　美咲'}})];
+    const receipt = aBill(1_500, {patient: '妻'});
+    expect(net([daughters, receipt], slips)).toBe(3_500);
+    expect(net([{...hers, patient: 'サトウ ミサキ'}, receipt], slips)).toBe(10_000);
+  });
+
   test('each person is offered once, by name', () => {
     const written = ['佐藤　美咲', '本人', '妻', '', '美咲', '健太', 'さくら'];
     expect(patientNames(HOLDER, written)).toEqual([HOLDER, '佐藤　美咲', 'さくら']);

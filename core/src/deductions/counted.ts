@@ -5,6 +5,7 @@ import type {WithholdingSlip} from '../records/slip';
 import {type Text, text} from '../text';
 import {comparables, dateOf, samePayment, takeMatch} from './likeness';
 import {coverByNotice} from './noticeOverlap';
+import {patientOf} from './patients';
 import {countedSlips, coverBySlips} from './slipOverlap';
 import type {Tally} from './tally';
 
@@ -48,8 +49,9 @@ function tallyItems(
     const {amountYen, reimbursedYen} = each.item;
     return {...each, amountYen, reimbursedYen, coveredBy: null};
   });
+  const spouseName = slips.map(slip => slip.spouse?.name).find(Boolean) ?? '';
   coverCopies(tallies);
-  coverByNotice(tallies);
+  coverByNotice(tallies, patientOf(spouseName, filerName));
   coverBySlips(tallies, slips);
   return tallies;
 }

@@ -2,7 +2,7 @@ import {monthOf} from '../dates';
 import {groupBy, sortBy} from '../lists';
 import {sumBy} from '../money';
 import {sameName} from './likeness';
-import {maybeSamePatient, samePatient} from './patients';
+import {isUnnamedSpouse, maybeSamePatient, type Patient, samePatient} from './patients';
 import type {Tally} from './tally';
 
 /** A counter rounds to ¥10 (健康保険法 第75条), and the notice does not. */
@@ -30,15 +30,26 @@ function lineOf(tally: Tally): Line {
 }
 
 /** Of a provider's lines, those for the patient of one month's receipts, the likeliest first. */
-function patientLines(visits: readonly Tally[], listed: readonly Line[]): Line[] {
+function patientLines(visits: readonly Tally[], listed: readonly Line[], spouse: Patient): Line[] {
   const {patient} = visits[0]!;
   const paidYen = sumBy(visits, visit => visit.amountYen);
   const addsUp = ({tally}: Line) =>
     Math.abs(tally.amountYen - paidYen) < ROUNDING_YEN * visits.length;
-  const own = listed.filter(line =>
+  const possible = isUnnamedSpouse(patient)
+    ? listed.filter(line => maybeSamePatient(line.tally.patient, spouse))
+    : listed;
+  const own = possible.filter(line =>
     (addsUp(line) ? maybeSamePatient : samePatient)(line.tally.patient, patient),
   );
-  return sortBy(own, line => (addsUp(line) ? 0 : 1));
+  return sortBy(own, line => (addsUp(line) ? -Infinity : -line.openYen));
+}
+
+/** 妻 or 長男 may fit the lines of several people, but is only one of them. */
+function ofOnePerson({patient}: Tally, lines: Line[]): Line[] {
+  const [likeliest] = lines;
+  return likeliest && patient.relation
+    ? lines.filter(line => samePatient(line.tally.patient, likeliest.tally.patient))
+    : lines;
 }
 
 /** Of one patient's lines at one provider, those that a receipt can be part of. */
@@ -79,7 +90,7 @@ function absorb(receipt: Tally, line: Line): void {
  * The notice's lines count in full. Receipts for the same patient, provider and month count only
  * for what they add up to beyond it, such as meals and room charges, which it does not list.
  */
-export function coverByNotice(tallies: readonly Tally[]): void {
+export function coverByNotice(tallies: readonly Tally[], spouse: Patient): void {
   // A receipt with no date fits any month, so it takes what the dated ones leave.
   const bills = sortBy(
     tallies.filter(({item}) => item.kind === 'medical'),
@@ -93,9 +104,10 @@ export function coverByNotice(tallies: readonly Tally[]): void {
     const listed = providers.flatMap(([name, own]) => (sameName(name, payee) ? own : []));
     const months = groupBy(group, ({item}) => `${item.paidDate?.slice(0, 7)} ${item.patient}`);
     for (const visits of months.values()) {
-      const own = patientLines(visits, listed);
+      const own = patientLines(visits, listed, spouse);
       for (const receipt of visits) {
-        linesFor(receipt, own, lastMonth).forEach(line => absorb(receipt, line));
+        const fitting = linesFor(receipt, own, lastMonth);
+        ofOnePerson(receipt, fitting).forEach(line => absorb(receipt, line));
       }
     }
   }

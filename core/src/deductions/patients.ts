@@ -12,11 +12,13 @@ export type Patient = {
 const wordsOf = (list: string) => new Set(list.split(' ').map(searchKey));
 
 const SELF = wordsOf('本人 自分 私 わたし me self myself');
-const RELATIONS = wordsOf(
-  '妻 夫 配偶者 家内 嫁 奥 主人 旦那 家族 被扶養者 子 子供 子ども こども 息子 娘 孫 ' +
+const SPOUSES = wordsOf('妻 夫 配偶者 家内 嫁 奥 主人 旦那 wife husband spouse');
+const OTHER_RELATIONS = wordsOf(
+  '家族 被扶養者 子 子供 子ども こども 息子 娘 孫 ' +
     '長男 次男 二男 三男 長女 次女 二女 三女 父 母 父親 母親 お父 お母 義父 義母 祖父 祖母 兄 姉 弟 妹 ' +
-    'wife husband spouse child son daughter father mother',
+    'child son daughter father mother',
 );
+const RELATIONS = new Set([...SPOUSES, ...OTHER_RELATIONS]);
 const SEPARATORS = /[\s()・/:]+/;
 const HONORIFIC = /(?:様|殿|さま|さん|ちゃん|くん)$/;
 
@@ -66,6 +68,10 @@ function scriptOf({name}: Patient): string {
 /** サトウ ミサキ cannot be held against 佐藤 美咲, so ask this only where the amounts agree too. */
 export function maybeSamePatient(a: Patient, b: Patient): boolean {
   return samePatient(a, b) || (a.name !== '' && b.name !== '' && scriptOf(a) !== scriptOf(b));
+}
+
+export function isUnnamedSpouse({name, relation}: Patient): boolean {
+  return name === '' && SPOUSES.has(relation);
 }
 
 /** The names to offer for a bill: each person once, as first written, and no bare 妻. */

@@ -84,3 +84,9 @@ test('boxes that were not copied are asked for', () => {
     '¥380,000 of 所得控除の額の合計額 (Total deductions) is not accounted for. Copy any insurance and family boxes too',
   );
 });
+
+test('a housing credit that took all of the tax asks for the whole credit', () => {
+  const boxes = {...AGENCY_EXAMPLE, taxYear: 2026, withheldTaxYen: 0, housingCreditYen: 117_100};
+  expect(checkSlip(aSlip(boxes))).toMatchObject([{box: 'housingCreditAvailableYen'}]);
+  expect(checkSlip(aSlip({...boxes, housingCreditAvailableYen: 210_000}))).toEqual([]);
+});

@@ -79,13 +79,39 @@ function flatCuts({flatCutGivenYen}: WithholdingSlip, {fixedReduction}: IncomeTa
   return [...heads, 0].map(count => count * fixedReduction.perPersonYen);
 }
 
-/** 年調年税額, which unlike the return's is cut to ¥100 (復興財源確保法 第30条). */
-const taxFollowsFromIncome: Check = (slip, [rules]) => {
-  if (slip.employmentIncomeYen === null || slip.deductionsTotalYen === null) {
+/** 算出所得税額, or null while a box that it needs is blank. */
+function taxBeforeCredits(
+  {employmentIncomeYen, deductionsTotalYen}: WithholdingSlip,
+  rules: IncomeTaxRules,
+): number | null {
+  if (employmentIncomeYen === null || deductionsTotalYen === null) {
     return null;
   }
-  const taxableYen = floorTo(Math.max(0, slip.employmentIncomeYen - slip.deductionsTotalYen), 1000);
-  const taxYen = applyFormula(lookUp(rules.rates, taxableYen), taxableYen) - slip.housingCreditYen;
+  const taxableYen = floorTo(Math.max(0, employmentIncomeYen - deductionsTotalYen), 1000);
+  return applyFormula(lookUp(rules.rates, taxableYen), taxableYen);
+}
+
+/** An employer gives no more than the tax, and prints the whole credit in a box of its own. */
+const housingCreditIsWhole: Check = (slip, [rules]) => {
+  const {ja, en} = SLIP_BOXES.housingCreditAvailableYen;
+  const message = text(
+    `住宅ローン控除で税額が0円になっています。「${ja}」に記載があれば入力してください`,
+    `The housing loan credit took all of the tax. Copy ${en} too, if it is filled in`,
+  );
+  const tookAll =
+    slip.housingCreditYen > 0 && slip.housingCreditYen === taxBeforeCredits(slip, rules);
+  return tookAll && slip.housingCreditAvailableYen === 0
+    ? {box: 'housingCreditAvailableYen', expectedYen: null, from: [], message}
+    : null;
+};
+
+/** 年調年税額, which unlike the return's is cut to ¥100 (復興財源確保法 第30条). */
+const taxFollowsFromIncome: Check = (slip, [rules]) => {
+  const computedYen = taxBeforeCredits(slip, rules);
+  if (computedYen === null) {
+    return null;
+  }
+  const taxYen = computedYen - slip.housingCreditYen;
   const possible = flatCuts(slip, rules).map(cutYen =>
     floorTo(shareFloor(Math.max(0, taxYen - cutYen), 1000 + rules.surtax.perMille, 1000), 100),
   );
@@ -187,6 +213,7 @@ const PLAIN_SLIP = [withinPay('withheldTaxYen'), withinPay('socialInsuranceYen')
 const ADJUSTED_SLIP = [
   incomeFollowsFromPay,
   taxFollowsFromIncome,
+  housingCreditIsWhole,
   lifeFollowsFromPremiums,
   deductionsAddUp,
 ];

@@ -7,20 +7,30 @@ import {INSURANCE} from '../tax/income/rules/standing';
 import {nameKey, sameName, takeMatch} from './likeness';
 import type {Tally} from './tally';
 
+function fitsInside(later: WithholdingSlip, slip: WithholdingSlip): boolean {
+  return !slip.yearEndAdjusted && slip.grossPayYen < later.grossPayYen;
+}
+
+/** Those of `slips` whose pay `later` could include. Pay under 乙欄 is never carried over. */
+export function possibleFormerJobs(
+  later: WithholdingSlip,
+  slips: readonly WithholdingSlip[],
+): WithholdingSlip[] {
+  return slips.filter(slip => fitsInside(later, slip) && !slip.marks.includes('secondJob'));
+}
+
 /** One year's slips, less those of former jobs that a later employer's slip already includes. */
 export function countedSlips(slips: readonly WithholdingSlip[]): WithholdingSlip[] {
   const counted = [...slips];
   for (const later of slips) {
-    const isEarlier = (slip: WithholdingSlip) =>
-      !slip.yearEndAdjusted && slip.grossPayYen < later.grossPayYen;
     for (const job of later.formerJobs) {
       const samePay = (slip: WithholdingSlip) =>
-        isEarlier(slip) && slip.grossPayYen === job.grossPayYen;
+        fitsInside(later, slip) && slip.grossPayYen === job.grossPayYen;
       const named = (slip: WithholdingSlip) => sameName(nameKey(slip.payer), nameKey(job.payer));
       const found =
         takeMatch(counted, slip => samePay(slip) && named(slip)) ?? takeMatch(counted, samePay);
-      // Several former jobs are often noted as one sum. Pay under 乙欄 is not among them.
-      const rest = counted.filter(slip => isEarlier(slip) && !slip.marks.includes('secondJob'));
+      // Several former jobs are often noted as one sum.
+      const rest = possibleFormerJobs(later, counted);
       if (!found && sumBy(rest, slip => slip.grossPayYen) === job.grossPayYen) {
         rest.forEach(folded => takeMatch(counted, slip => slip === folded));
       }

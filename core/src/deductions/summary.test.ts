@@ -12,6 +12,8 @@ const summary = given => {
     computed: computeIncomeTax(facts),
     hasIncome: !!facts.pay,
     slips: [],
+    items: [],
+    answers: {},
   });
 };
 

@@ -1,5 +1,6 @@
 import type {Figure} from '../figure';
 import {formatYen, sumBy} from '../money';
+import type {DeductionItem} from '../records/deductionItem';
 import type {WithholdingSlip} from '../records/slip';
 import type {WorkedReturn} from '../return/worked';
 import {medicalOptions} from '../tax/income/choices';
@@ -10,6 +11,7 @@ import {heading, total, yenOf} from '../tax/income/explain';
 import type {IncomeTaxFacts, MedicalClaim} from '../tax/income/facts';
 import {rulesFor} from '../tax/income/rules/byYear';
 import {type Text, text} from '../text';
+import {medicinesAsBills} from './medicines';
 import {slipPremiums} from './slipOverlap';
 import type {ItemTopic} from './topics';
 
@@ -93,13 +95,29 @@ function premiumRemarks(slips: readonly WithholdingSlip[]): Text[] {
   );
 }
 
+function medicineRemarks(items: readonly DeductionItem[]): Text[] {
+  return remarkOn(
+    sumBy(medicinesAsBills(items), item => item.amountYen - item.reimbursedYen),
+    amount =>
+      text(
+        `治療のために買った市販薬${amount}を含みます。`,
+        `This includes ${amount} of medicines bought for treatment.`,
+      ),
+  );
+}
+
 /** The figures of the Deductions cards. */
 export function summariseDeductions({
   facts,
   computed,
   hasIncome,
   slips,
-}: Pick<WorkedReturn, 'facts' | 'computed' | 'hasIncome' | 'slips'>): DeductionFigures {
+  items,
+  answers,
+}: Pick<
+  WorkedReturn,
+  'facts' | 'computed' | 'hasIncome' | 'slips' | 'items' | 'answers'
+>): DeductionFigures {
   const rules = rulesFor(facts.taxYear);
   const provisional = !hasIncome;
   const income = provisional ? null : computed.incomes.total;
@@ -133,7 +151,7 @@ export function summariseDeductions({
       applied,
       provisional: provisional && claim === 'medical',
       saving,
-      remarks: [],
+      remarks: claim === 'medical' && answers.medicinesForTreatment ? medicineRemarks(items) : [],
     };
   };
 

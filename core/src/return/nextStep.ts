@@ -27,7 +27,7 @@ export function nextStepOf(
   sections: readonly Section[],
   findings: readonly Finding[],
 ): NextStep | null {
-  if (profile.locked) {
+  if (profile.locked || record.filedOn) {
     return step('提出した申告を見る', 'See your filing', {at: 'filing'});
   }
   if (entriesToReview > 0) {

@@ -30,6 +30,7 @@ function personOf(kin: Kin, taxYear: number): Relative {
     disability: disabilityOf(kin),
     abroad: home === 'abroad',
     abroadGround: abroadGround === 'none' ? undefined : abroadGround,
+    notChild: relation !== null && relation !== 'child',
     parentAtHome: home === 'together' && ANCESTORS.includes(relation),
     familyWorker: kin.worker !== null,
     claimedByOther: kin.claimedByOther,

@@ -1,6 +1,6 @@
 import {yearOf} from '../../dates';
 import type {WithholdingSlip} from '../../records/slip';
-import type {HousingCertificate, HousingLoan} from '../../tax/income/facts';
+import type {HomePurchase, HousingCertificate, HousingLoan} from '../../tax/income/facts';
 import {text} from '../../text';
 import type {Circumstances} from '../circumstances';
 import type {HousingLoanDetails} from '../inputs/amounts';
@@ -10,6 +10,23 @@ import {atQuestion, entered, labelled} from './figures';
 /** The second box shows only what the employer could use, so the first wins where it is filled in. */
 export function slipCreditYen(slip: WithholdingSlip): number {
   return slip.housingCreditAvailableYen || slip.housingCreditYen;
+}
+
+/** By what follows 住 or 認 in brackets (国税庁「法定調書の作成と提出の手引」). */
+const CATEGORY_MARKS: Readonly<Record<string, Partial<HomePurchase>>> = {
+  特: {purchase: 'taxed'},
+  特特: {purchase: 'extended'},
+  特特特: {purchase: 'extended', smallHome: true},
+  特家: {smallHome: true},
+};
+
+/** What a slip prints of the home. We hold no key to the XML's two-digit categories. */
+export function homeOnSlip({housingLoans: [loan]}: WithholdingSlip): Partial<HomePurchase> {
+  const [mark = ''] = loan?.category.match(/特+家?/) ?? [];
+  return {
+    ...CATEGORY_MARKS[mark],
+    movedInYear: loan?.movedInDate ? yearOf(loan.movedInDate) : undefined,
+  };
 }
 
 function fromCertificate(loan: HousingLoanDetails): HousingCertificate {
@@ -40,7 +57,6 @@ export function housingFacts(
     return fromCertificate(record.housingLoan);
   }
   const slip = slips.find(slipCreditYen);
-  const movedIn = slip?.housingLoans[0]?.movedInDate;
   return (
     slip && {
       from: 'slip',
@@ -49,8 +65,8 @@ export function housingFacts(
         slipCreditYen(slip),
         {at: 'slip', id: slip.id},
       ),
-      movedInYear: movedIn ? yearOf(movedIn) : undefined,
-      smallHome: answers.smallHome,
+      ...homeOnSlip(slip),
+      ...(answers.smallHome !== undefined && {smallHome: answers.smallHome}),
     }
   );
 }

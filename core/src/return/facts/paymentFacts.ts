@@ -1,5 +1,6 @@
 import {shortDate} from '../../dateWords';
 import {dateOf, nameKey, sameName} from '../../deductions/likeness';
+import {medicinesAsBills} from '../../deductions/medicines';
 import {slipPremiums} from '../../deductions/slipOverlap';
 import type {Figure} from '../../figure';
 import {
@@ -92,13 +93,21 @@ function casualtyOf({record: {casualty}}: Circumstances): IncomeTaxFacts['casual
   };
 }
 
+export function billOf(item: DeductionItem): Bill {
+  return {paid: itemFigure(item), reimbursedYen: item.reimbursedYen};
+}
+
+/** All that counts toward the ordinary medical deduction. */
+export function medicalItems(items: readonly DeductionItem[], answers: Answers): DeductionItem[] {
+  const bills = items.filter(item => item.kind === 'medical');
+  return answers.medicinesForTreatment ? [...bills, ...medicinesAsBills(items)] : bills;
+}
+
 /** What the filer paid that earns a deduction. */
 export function paymentFacts(year: Circumstances, answers: Answers): Partial<IncomeTaxFacts> {
   const contract = answers.sameQuakeContract ? quakePair(year.items) : undefined;
   const items = year.items.filter(item => !contract?.includes(item));
   const ofKind = (kind: ItemKind) => items.filter(item => item.kind === kind);
-  const bills = (kind: ItemKind) =>
-    ofKind(kind).map((item): Bill => ({paid: itemFigure(item), reimbursedYen: item.reimbursedYen}));
   const giftsTo = (kind: DonationKind) =>
     ofKind('donation')
       .filter(item => item.donationKind === kind)
@@ -110,8 +119,8 @@ export function paymentFacts(year: Circumstances, answers: Answers): Partial<Inc
       earthquake: itemFigure(contract[0]),
       oldLongTerm: itemFigure(contract[1]),
     },
-    medicalBills: bills('medical'),
-    selfMedication: qualifies ? bills('selfMedication') : [],
+    medicalBills: medicalItems(items, answers).map(billOf),
+    selfMedication: qualifies ? ofKind('selfMedication').map(billOf) : [],
     medicalClaim: qualifies ? (year.record.choices.medicalClaim ?? undefined) : 'medical',
     gifts: Object.fromEntries(
       DONATION_KINDS.map(kind => [kind, total({label: GIFTS[kind]}, giftsTo(kind))]),

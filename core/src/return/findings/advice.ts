@@ -104,6 +104,7 @@ const costlierChoice: Check = ({choices}) =>
 
 const noHealthCheck: Check = ({answers}) =>
   answers.healthCheck === false &&
+  !answers.medicinesForTreatment &&
   notice(
     'noHealthCheck',
     text(

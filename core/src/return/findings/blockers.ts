@@ -1,3 +1,4 @@
+import {nameKey} from '../../deductions/likeness';
 import {groupBy} from '../../lists';
 import {formatYen, groupDigits} from '../../money';
 import {searchKey, text} from '../../text';
@@ -76,6 +77,22 @@ const enteredTwice: Check = ({particulars: {family}}) => {
   return name !== undefined && blocking('enteredTwice', message, atQuestion('dependants'));
 };
 
+const slipTwice: Check = ({slips}) => {
+  const alike = groupBy(
+    slips,
+    slip => `${nameKey(slip.payer)} ${slip.grossPayYen} ${slip.withheldTaxYen}`,
+  );
+  return [...alike.values()].flatMap(([, ...copies]) =>
+    copies.map(({id, payer}) => {
+      const message = text(
+        `${payer}の同じ源泉徴収票が2回入力されています。片方を削除してください`,
+        `The same slip from ${payer} is entered twice. Delete one`,
+      );
+      return blocking(`slipTwice:${id}`, message, {at: 'slip', id});
+    }),
+  );
+};
+
 /** An imported journal can bring a 専従者控除 of its own, without the people that the return names. */
 const familyDeductionDiffers: Check = ({books, computed}) => {
   const booked = formatYen(books.figures.familyDeduction.amountYen);
@@ -100,9 +117,11 @@ const veryHighIncome: Check = ({taxYear, computed}) =>
 
 const fromBooks: Check = worked => (booksIncome(worked) ? worked.books.findings : []);
 
-/** The questions already ask for each birth date, and lead to the person. */
+/** The questions already ask for the family's birth dates, and a forecast asks for no details. */
 const fromComputation: Check = ({computed}) =>
-  computed.findings.filter(({id}) => !id.startsWith('incomeTax:birthDate'));
+  computed.findings.filter(({id}) =>
+    id === 'incomeTax:birthDate:filer' ? !computed.forecast : !id.startsWith('incomeTax:birthDate'),
+  );
 
 export const BLOCKERS: readonly Check[] = [
   toReview,
@@ -112,6 +131,7 @@ export const BLOCKERS: readonly Check[] = [
   unanswered,
   byAnswer,
   enteredTwice,
+  slipTwice,
   statementWithoutBooks,
   veryHighIncome,
   fromComputation,

@@ -1,6 +1,7 @@
 /** `questions/` has the wording behind each, and when it is asked. */
 export const QUESTION_KEYS = [
   'employed',
+  'formerJobIncluded',
   'sideWork',
   'pension',
   'dividends',
@@ -40,6 +41,7 @@ export const QUESTION_KEYS = [
   'sameQuakeContract',
   'medical',
   'selfMedication',
+  'medicinesForTreatment',
   'healthCheck',
   'donations',
   'housingLoan',

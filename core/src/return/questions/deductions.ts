@@ -1,10 +1,10 @@
-import {formatYen, sumBy} from '../../money';
+import type {ItemKind} from '../../records/deductionItem';
 import {steps} from '../../tax/income/explain';
-import {text} from '../../text';
+import {type Text, text} from '../../text';
 import type {Circumstances} from '../circumstances';
 import {quakePair} from '../facts/paymentFacts';
-import {HEALTH_CHECK_NAMES} from '../inputs/amounts';
 import {amountNeeded, formDetail, itemDetail} from './details';
+import {healthQuestions} from './health';
 import {housingQuestions} from './housing';
 import type {Question} from './question';
 
@@ -13,7 +13,13 @@ const BESIDES_SLIP = text(
   'What is on your slip is already counted.',
 );
 
+const BESIDES_PENSION = text(
+  '年金から天引きされた分は計算済みなので、含めません。',
+  'Leave out what was taken from your pension, which is already counted.',
+);
+
 function premiums(year: Circumstances): Question[] {
+  const fromPension = year.record.incomes.some(income => income.socialInsuranceYen > 0);
   const onSlip = year.slips.length > 0 && BESIDES_SLIP;
   const adjusted = year.slips.some(slip => slip.yearEndAdjusted);
   const paid = (ja: string, en: string) =>
@@ -24,16 +30,29 @@ function premiums(year: Circumstances): Question[] {
         )
       : text(`${ja}を自分で支払いましたか？`, `Did you pay any ${en} yourself?`);
   const help = (ja: string, en: string) => steps(text(ja, en), onSlip);
+  // Unless it is marked as separate, a premium is taken to be one that the slip already holds.
+  const detail = (kinds: [ItemKind, ...ItemKind[]], topic: Text, add: Text) =>
+    adjusted
+      ? itemDetail(
+          year,
+          kinds,
+          topic,
+          text(`源泉徴収票にない${add.ja}`, `${add.en} not on the slip`),
+          {countSeparately: true},
+        )
+      : itemDetail(year, kinds, topic, add);
   return [
     {
       key: 'socialInsurance',
       ask: paid('国民年金や国民健康保険の保険料', 'national pension or health premiums'),
-      help: help(
-        '家族の分も含みます。年金は控除証明書、健康保険は市区町村の納付額のお知らせを見ます。',
-        'Your family’s count too. See the pension certificate (控除証明書) and your municipality’s notice of premiums paid.',
+      help: steps(
+        help(
+          '家族の分も含みます。年金は控除証明書、健康保険は市区町村の納付額のお知らせを見ます。',
+          'Your family’s count too. See the pension certificate (控除証明書) and your municipality’s notice of premiums paid.',
+        ),
+        fromPension && BESIDES_PENSION,
       ),
-      ...itemDetail(
-        year,
+      ...detail(
         ['socialInsurance'],
         text('社会保険料', 'Social insurance'),
         text('社会保険料を追加', 'Add social insurance'),
@@ -46,8 +65,7 @@ function premiums(year: Circumstances): Question[] {
         '秋ごろに届く「掛金払込証明書」の合計金額です。',
         'The total on the certificate (掛金払込証明書) sent in the autumn.',
       ),
-      ...itemDetail(
-        year,
+      ...detail(
         ['mutualAid'],
         text('iDeCo・共済の掛金', 'iDeCo and mutual aid'),
         text('掛金を追加', 'Add a contribution'),
@@ -60,8 +78,7 @@ function premiums(year: Circumstances): Question[] {
         '「生命保険料控除証明書」の、12月までの申告額です。',
         'The amount to December (申告額) on the insurer’s certificate.',
       ),
-      ...itemDetail(
-        year,
+      ...detail(
         ['newGeneral', 'oldGeneral', 'care', 'newAnnuity', 'oldAnnuity'],
         text('生命保険料', 'Life insurance'),
         text('生命保険料を追加', 'Add life insurance'),
@@ -74,8 +91,7 @@ function premiums(year: Circumstances): Question[] {
         '「地震保険料控除証明書」を見ます。火災保険だけの契約は対象外です。',
         'See the insurer’s certificate (地震保険料控除証明書). Fire cover alone does not count.',
       ),
-      ...itemDetail(
-        year,
+      ...detail(
         ['earthquake', 'oldLongTerm'],
         text('地震保険料', 'Earthquake insurance'),
         text('地震保険料を追加', 'Add earthquake insurance'),
@@ -97,85 +113,24 @@ function premiums(year: Circumstances): Question[] {
   ];
 }
 
-function healthCheck({taxYear, rules, items, record}: Circumstances): Question {
-  const boughtYen = sumBy(items, item => (item.kind === 'selfMedication' ? item.amountYen : 0));
-  const taken = record.healthCheck;
-  const which = formDetail(
-    {name: 'healthCheck'},
-    text('受けた健康診断や予防接種を入力してください', 'Enter which health check you had'),
-    taken ? [{title: HEALTH_CHECK_NAMES[taken.kind], note: text(taken.issuer, taken.issuer)}] : [],
-  );
+function donations(year: Circumstances): Question {
   return {
-    key: 'healthCheck',
+    key: 'donations',
     ask: text(
-      `${taxYear}年に健康診断や予防接種を受けましたか？`,
-      `Did you have a health check or vaccination in ${taxYear}?`,
+      'ふるさと納税や寄附をしましたか？',
+      'Did you make hometown donations or other gifts?',
     ),
     help: text(
-      '市販薬の控除を受ける条件です。勤務先の健診やがん検診も含みます。結果通知や領収書は5年間保管してください。',
-      'Self-medication requires one. A workplace check or cancer screening counts. Keep its result or receipt for five years.',
+      '寄附金受領証明書を見ます。確定申告をするとワンストップ特例は無効になるので、申請済みの分もすべて入れてください。',
+      'See each receipt (寄附金受領証明書). Filing voids one-stop forms, so include the gifts you sent one for.',
     ),
-    when: () => boughtYen > rules.selfMedication.thresholdYen,
-    deliberate: true,
-    detail: record.choices.medicalClaim === 'medical' ? undefined : which,
+    ...itemDetail(
+      year,
+      ['donation'],
+      text('寄附', 'Donations'),
+      text('寄附を追加', 'Add a donation'),
+    ),
   };
-}
-
-function healthAndGifts(year: Circumstances): Question[] {
-  const {rules} = year;
-  const usual = formatYen(rules.medical.thresholdYen);
-  const medicines = formatYen(rules.selfMedication.thresholdYen);
-  return [
-    {
-      key: 'medical',
-      ask: text('医療費が多くかかりましたか？', 'Did you have high medical costs?'),
-      help: text(
-        `家族の分と合わせて${usual}（所得が少なければその${rules.medical.thresholdPercent}%）を超えた分が対象です。領収書や「医療費のお知らせ」を見ます。`,
-        `Your household’s costs count above ${usual}, or above ${rules.medical.thresholdPercent}% of a low income. See your receipts or your insurer’s notice.`,
-      ),
-      ...itemDetail(
-        year,
-        ['medical'],
-        text('医療費', 'Medical costs'),
-        text('医療費を追加', 'Add a medical bill'),
-      ),
-    },
-    {
-      key: 'selfMedication',
-      ask: text(
-        `対象の市販薬を${medicines}より多く買いましたか？`,
-        `Did you spend over ${medicines} on qualifying medicines?`,
-      ),
-      help: text(
-        'レシートに「セルフメディケーション税制対象」の印がある薬です。医療費控除とは、どちらか一方を選びます。',
-        'The receipt marks them for the self-medication system. You claim either this or medical costs.',
-      ),
-      ...itemDetail(
-        year,
-        ['selfMedication'],
-        text('市販薬の購入費', 'Self-medication'),
-        text('市販薬を追加', 'Add a purchase'),
-      ),
-    },
-    healthCheck(year),
-    {
-      key: 'donations',
-      ask: text(
-        'ふるさと納税や寄附をしましたか？',
-        'Did you make hometown donations or other gifts?',
-      ),
-      help: text(
-        '寄附金受領証明書を見ます。確定申告をするとワンストップ特例は無効になるので、申請済みの分もすべて入れてください。',
-        'See each receipt (寄附金受領証明書). Filing voids one-stop forms, so include the gifts you sent one for.',
-      ),
-      ...itemDetail(
-        year,
-        ['donation'],
-        text('寄附', 'Donations'),
-        text('寄附を追加', 'Add a donation'),
-      ),
-    },
-  ];
 }
 
 function casualtyLoss({record: {casualty}}: Circumstances): Question {
@@ -200,7 +155,8 @@ function casualtyLoss({record: {casualty}}: Circumstances): Question {
 export function deductionQuestions(year: Circumstances): Question[] {
   return [
     ...premiums(year),
-    ...healthAndGifts(year),
+    ...healthQuestions(year),
+    donations(year),
     ...housingQuestions(year),
     casualtyLoss(year),
   ];

@@ -47,6 +47,7 @@ export function itemDetail(
   kinds: readonly [ItemKind, ...ItemKind[]],
   topic: Text,
   addLabel: Text,
+  start: {countSeparately?: boolean} = {},
 ): Backing {
   const own = items.filter(item => kinds.includes(item.kind));
   const summed: DetailRow = {
@@ -64,6 +65,6 @@ export function itemDetail(
             form: {name: 'item', kind, id},
           })),
     needed: amountNeeded(topic),
-    add: {label: addLabel, form: {name: 'item', kind: kinds[0]}},
+    add: {label: addLabel, form: {name: 'item', kind: kinds[0], ...start}},
   });
 }

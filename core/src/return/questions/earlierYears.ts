@@ -8,7 +8,7 @@ const PREPAID = text('予定納税', 'Prepaid tax');
 
 /** What earlier returns leave to this one: tax billed in advance, and losses. */
 export function earlierYearQuestions(year: Circumstances): Question[] {
-  const {taxYear, record, carried} = year;
+  const {taxYear, record, last, carried} = year;
   return [
     {
       key: 'prepaid',
@@ -17,6 +17,7 @@ export function earlierYearQuestions(year: Circumstances): Question[] {
         `前の年の税額が15万円以上だと、${taxYear}年6月ごろに「予定納税額の通知書」が届きます。`,
         `If the year before’s tax was ¥150,000 or more, a notice (予定納税額の通知書) came in about June ${taxYear}.`,
       ),
+      deliberate: last?.answers.prepaid,
       detail: formDetail(
         {name: 'prepaid'},
         amountNeeded(PREPAID),
@@ -35,6 +36,7 @@ export function earlierYearQuestions(year: Circumstances): Question[] {
       ),
       // Books that were never filed may be only part of a year, so their loss is no answer.
       known: knownFrom(FROM_LAST_YEAR, carried?.filed ? carried.losses.length > 0 : null),
+      deliberate: lossesOf(year).length > 0,
       detail: formDetail(
         {name: 'losses'},
         amountNeeded(text('繰り越した赤字', 'Loss brought forward')),

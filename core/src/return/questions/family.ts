@@ -107,7 +107,10 @@ function unmarried(year: Circumstances): Question[] {
         '年末に結婚しておらず、事実婚の相手もいない方です。年末調整で申告していれば、源泉徴収票の「ひとり親」に印があります。',
         'Unmarried at the year’s end, with no de facto partner. If your employer knows, your slip is ticked at ひとり親.',
       ),
-      when: earlier => earlier.dependants && mayQualify(earlier),
+      when: earlier =>
+        earlier.dependants &&
+        mayQualify(earlier) &&
+        soFar(year, earlier).household.hasQualifyingChild,
       known: standing(year, 'singleParent', 'singleParent'),
     },
     {

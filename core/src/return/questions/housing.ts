@@ -2,7 +2,7 @@ import {housingIncomeLimitYen} from '../../tax/income/rules/housingLoan';
 import {text} from '../../text';
 import type {Circumstances} from '../circumstances';
 import {soFar} from '../facts/factsOf';
-import {slipCreditYen} from '../facts/housingFacts';
+import {homeOnSlip, slipCreditYen} from '../facts/housingFacts';
 import {
   type DetailRow,
   FROM_LAST_YEAR,
@@ -71,6 +71,10 @@ export function housingQuestions(year: Circumstances): Question[] {
         onSlip &&
         !record.housingLoan &&
         soFar(year, earlier).incomes.aggregate.amountYen > housingIncomeLimitYen({smallHome: true}),
+      known: yesFrom(
+        FROM_SLIP,
+        slips.some(slip => homeOnSlip(slip).smallHome),
+      ),
     },
   ];
 }

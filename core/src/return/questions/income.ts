@@ -1,4 +1,5 @@
-import {formatYen, sumBy} from '../../money';
+import {possibleFormerJobs} from '../../deductions/slipOverlap';
+import {formatYen} from '../../money';
 import {yenOf} from '../../tax/income/explain';
 import {text} from '../../text';
 import type {Circumstances} from '../circumstances';
@@ -32,6 +33,40 @@ function employed({taxYear, slips, profile}: Circumstances): Question {
       add: {label: text('源泉徴収票を追加', 'Add a withholding slip'), form: {name: 'slip'}},
     }),
   };
+}
+
+/** An adjusted slip includes the year's former jobs, and only its remarks say so. */
+function formerJobIncluded({slips}: Circumstances): Question[] {
+  const later = slips.find(slip => slip.yearEndAdjusted);
+  const payers = later ? possibleFormerJobs(later, slips).map(slip => slip.payer) : [];
+  if (!later || payers.length === 0) {
+    return [];
+  }
+  return [
+    {
+      key: 'formerJobIncluded',
+      ask: text(
+        `${later.payer}の源泉徴収票に、${payers.join('や')}の給与は含まれていますか？`,
+        `Does the slip from ${later.payer} include your pay from ${payers.join(' or ')}?`,
+      ),
+      help: text(
+        '「摘要」欄に前職として書かれていれば「はい」です。同じ給与を二重に数えないために確認します。かけもちの仕事なら「いいえ」です。',
+        'Yes if its remarks (摘要) name it as a former job, so that the pay is not counted twice. No for a job that you held alongside.',
+      ),
+      deliberate: true,
+      detail: {
+        rows: [],
+        needed: text(
+          '摘要にある前職の金額を、源泉徴収票の「前職分・摘要」に入力してください',
+          'Copy the former job’s figures into “Former jobs and remarks” on that slip',
+        ),
+        add: {
+          label: text('前職分を入力する', 'Enter the former job'),
+          form: {name: 'slip', id: later.id},
+        },
+      },
+    },
+  ];
 }
 
 function sideWork(year: Circumstances): Question {
@@ -71,8 +106,8 @@ function otherIncomes(year: Circumstances): Question[] {
         'Any dividends on Japanese shares to declare?',
       ),
       help: text(
-        '配当金計算書を見ます。NISAの配当は含めず、上場株式の配当は申告しないことも選べます。',
-        'See the dividend statement (配当金計算書). NISA dividends do not count, and those on listed shares may be left out.',
+        '配当金計算書を見ます。NISAの配当や、投資信託・ETF・REIT・外国株の分は含めません。上場株式の配当は、申告しないことも選べます。',
+        'See the dividend statement (配当金計算書). Leave out NISA, funds, ETFs, REITs and foreign shares. Dividends on listed shares need not be declared.',
       ),
       ...incomeDetail(year, 'dividends'),
     },
@@ -121,8 +156,9 @@ function aboutIncomes(year: Circumstances): Question[] {
         `Home piecework, collecting and canvassing are examples. Up to ${minimum} then counts as expenses, even if you spent less. A shop or class open to anyone does not qualify.`,
       ),
       when: earlier => {
-        const {homeWorkerExpenses} = soFar(year, {...earlier, homeWorker: true}).incomes;
-        return sumBy(Object.values(homeWorkerExpenses), yenOf) > 0;
+        const {facts, incomes} = soFar(year, {...earlier, homeWorker: true});
+        const works = [facts.business?.revenue, facts.sideWork?.revenue].some(yenOf);
+        return works && Object.values(incomes.homeWorkerExpenses).some(yenOf);
       },
     },
     {
@@ -158,5 +194,11 @@ function aboutIncomes(year: Circumstances): Question[] {
 }
 
 export function incomeQuestions(year: Circumstances): Question[] {
-  return [employed(year), sideWork(year), ...otherIncomes(year), ...aboutIncomes(year)];
+  return [
+    employed(year),
+    ...formerJobIncluded(year),
+    sideWork(year),
+    ...otherIncomes(year),
+    ...aboutIncomes(year),
+  ];
 }

@@ -6,7 +6,7 @@ import type {Answers, QuestionKey} from '../inputs/answers';
 /** A form that a question leads to. Without an `id`, it adds a record. */
 export type Form =
   | {name: 'slip' | 'relative'; id?: string}
-  | {name: 'item'; kind: ItemKind; id?: string}
+  | {name: 'item'; kind: ItemKind; id?: string; countSeparately?: boolean}
   | {name: 'income'; kind: TypedIncomeKind; id?: string}
   | {
       name:

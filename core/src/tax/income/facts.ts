@@ -110,6 +110,8 @@ export type Person = {
 };
 
 export type Relative = Person & {
+  /** A parent, sibling, grandchild or the like, who does not make the filer a single parent. */
+  notChild?: boolean;
   /** A parent or grandparent of the filer or spouse who lives with either. */
   parentAtHome?: boolean;
   /** Abroad at 30 to 69, a relative must study there, be sent ¥380,000 a year, or be disabled. */

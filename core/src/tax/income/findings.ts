@@ -22,19 +22,16 @@ function aboutYear({rules: {forecast, taxYear}}: Situation): Found {
   return forecast && {id: 'incomeTax:forecast', severity: 'blocking', message};
 }
 
-function aboutPeople({facts, household, incomes, rules}: Situation): Found[] {
-  const needsBirthDate = (id: string, ja: string, en: string) =>
+function aboutPeople({facts, household, incomes}: Situation): Found[] {
+  const needsBirthDate = (id: string, ja: string, en: string, fix?: Place) =>
     blocking(
       `birthDate:${id}`,
       text(
         `${ja}の生年月日を入力してください。年齢によって控除額が変わります。`,
         `Enter ${en} date of birth. The deduction depends on age.`,
       ),
+      fix,
     );
-  const hasChild = household.relatives.some(
-    ({supported, status, income}) =>
-      supported || (status === 'familyWorker' && income.amountYen <= rules.familyIncomeLimitYen),
-  );
   const {unmarried} = facts.filer ?? {};
   const noChild = text(
     'ひとり親控除には、所得が上限以下で、ほかの人の扶養に入っていない子が必要です。家族の入力を確認してください。',
@@ -43,14 +40,14 @@ function aboutPeople({facts, household, incomes, rules}: Situation): Found[] {
   return [
     incomes.grossPension.amountYen > 0 &&
       household.filerAge === null &&
-      needsBirthDate('filer', 'あなた', 'your'),
+      needsBirthDate('filer', 'あなた', 'your', {at: 'wizard', step: 'details'}),
     ...[facts.spouse, ...(facts.relatives ?? [])].map(
       (person, n) =>
         person && !person.birthDate && needsBirthDate(String(n), person.name, `${person.name}’s`),
     ),
     unmarried &&
       unmarried !== 'widow' &&
-      !hasChild &&
+      !household.hasQualifyingChild &&
       blocking('singleParentChild', noChild, {at: 'wizard', step: 'singleParent'}),
   ];
 }
@@ -90,6 +87,19 @@ function aboutHousing({facts: {housingLoan: home}, incomes, rules}: Situation): 
       ),
       home.balance.origin,
     )
+  );
+}
+
+/** The whole credit is a multiple of ¥100, so any other amount is only what the employer could use. */
+function aboutSlipCredit({facts: {housingLoan: home}}: Situation): Found {
+  const message = text(
+    '住宅ローン控除は100円単位です。源泉徴収票の「住宅借入金等特別控除可能額」を入力してください。',
+    'The housing loan credit is a multiple of ¥100. Copy 住宅借入金等特別控除可能額 (Housing credit available) from your slip.',
+  );
+  return (
+    home?.from === 'slip' &&
+    home.credit.amountYen % 100 !== 0 &&
+    blocking('housingCreditPart', message, home.credit.origin)
   );
 }
 
@@ -142,6 +152,7 @@ export function findingsOf(situation: Situation, deductions: Deductions): Findin
     aboutYear(situation),
     ...aboutPeople(situation),
     aboutHousing(situation),
+    aboutSlipCredit(situation),
     aboutCasualty(situation, deductions),
     ...aboutLosses(situation),
   ].filter(found => !!found);

@@ -39,6 +39,8 @@ export type Household = {
   /** The spouse and relatives who are `supported`. */
   supported: Member[];
   hasYoungDependant: boolean;
+  /** A child such as ひとり親控除 needs. Unlike a dependant, they may work in the business. */
+  hasQualifyingChild: boolean;
   earnsIncomeAdjustment: boolean;
 };
 
@@ -154,6 +156,12 @@ export function householdOf(facts: IncomeTaxFacts, rules: IncomeTaxRules): House
     relatives,
     supported: members.filter(member => member.supported),
     hasYoungDependant: members.some(member => member.youngDependant),
+    hasQualifyingChild: relatives.some(
+      ({person, supported, status, income}) =>
+        !person.notChild &&
+        (supported ||
+          (status === 'familyWorker' && income.amountYen <= rules.familyIncomeLimitYen)),
+    ),
     earnsIncomeAdjustment:
       isSevere(facts.filer?.disability) || members.some(member => member.groundsAdjustment),
   };

@@ -31,7 +31,13 @@ const ONE_KIND = text(
   'A contract with both kinds of premium counts for only one, so the better one is used.',
 );
 
-export type LifeDeduction = Figure & {general: Figure; care: Figure; annuity: Figure};
+export type LifeDeduction = Figure & {
+  general: Figure;
+  care: Figure;
+  annuity: Figure;
+  /** The scale for a dependant under 23 was used, so the return must name one. */
+  raised: boolean;
+};
 
 /** The premiums are those that were counted, as 第二表 wants them. */
 export type EarthquakeDeduction = Figure & {earthquakePaid: Figure; oldLongTermPaid: Figure};
@@ -80,7 +86,7 @@ export function lifeDeduction(
   const care = scaled(CARE, premiums.care, rules.newPolicy.scale);
   const annuity = classOf(ANNUITY, rules.newPolicy, newAnnuity, oldAnnuity);
   const all = capped(total(LIFE, [general, care, annuity]), rules.lifeCapYen);
-  return {...all, general, care, annuity};
+  return {...all, general, care, annuity, raised: raised !== null};
 }
 
 export function earthquakeDeduction(

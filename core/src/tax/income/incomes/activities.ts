@@ -38,7 +38,7 @@ export type ActivityIncomes = {
   /** On a white return only. */
   familyWorkerDeduction: FamilyWorkerDeduction<WorkingRelative>;
   /** What 家内労働者等の特例 adds to each activity's real expenses. */
-  homeWorkerExpenses: {business: Figure; sideWork: Figure};
+  homeWorkerExpenses: {business: Figure; sideWork: Figure; otherMisc: Figure};
 };
 
 function profitYen(activity: Activity | undefined): number {
@@ -71,7 +71,10 @@ function whiteFamilyWorkers(facts: IncomeTaxFacts): WorkingRelative[] {
   );
 }
 
-/** Tops expenses up to the year's minimum, less what the allowance on any pay already gave. */
+/**
+ * Tops expenses up to the year's minimum, less what the allowance on any pay already gave. The
+ * difference goes to 雑所得 first (タックスアンサー No.1810).
+ */
 function homeWorker(
   facts: IncomeTaxFacts,
   payDeductionYen: number,
@@ -82,8 +85,10 @@ function homeWorker(
   const spentYen = sumBy(activities, activity => yenOf(activity?.expenses)) + familyWorkersYen;
   const roomYen = facts.homeWorker ? rules.homeWorkerExpensesYen - payDeductionYen - spentYen : 0;
   const sideWork = upToProfit(HOME_WORKER, roomYen, profitYen(facts.sideWork));
-  const businessProfit = profitYen(facts.business) - familyWorkersYen;
-  return {sideWork, business: upToProfit(HOME_WORKER, roomYen - yenOf(sideWork), businessProfit)};
+  const otherMisc = upToProfit(HOME_WORKER, roomYen - yenOf(sideWork), profitYen(facts.otherMisc));
+  const leftYen = roomYen - sumBy([sideWork, otherMisc], yenOf);
+  const business = upToProfit(HOME_WORKER, leftYen, profitYen(facts.business) - familyWorkersYen);
+  return {sideWork, otherMisc, business};
 }
 
 function occasionalIncome(activity: Activity | undefined, rules: IncomeTaxRules): Figure {
@@ -118,7 +123,7 @@ export function activityIncomes(
     business: incomeOf(BUSINESS, facts.business, family, home.business, businessBlue),
     rental: incomeOf(RENTAL, facts.rental, rentalBlue),
     sideWork: incomeOf(SIDE_WORK, facts.sideWork, home.sideWork),
-    otherMisc: incomeOf(OTHER_MISC, facts.otherMisc),
+    otherMisc: incomeOf(OTHER_MISC, facts.otherMisc, home.otherMisc),
     occasional: occasionalIncome(facts.occasional, rules),
     blueDeduction: {
       ...blue,

@@ -41,7 +41,7 @@ const USED_FROM_2026: Ceilings = {
 /** After its tenth year, a 1% credit only gives back 2% of the building's price over three years. */
 export const EXTENSION = {afterYears: 10, pricePercent: 2, years: 3};
 
-function isOnePercent({movedInYear, purchase}: Partial<HomePurchase>): boolean {
+export function isOnePercent({movedInYear, purchase}: Partial<HomePurchase>): boolean {
   return movedInYear !== undefined && movedInYear <= (purchase === 'extended' ? 2022 : 2021);
 }
 

@@ -1,0 +1,96 @@
+import {medicinesAsBills} from '../../deductions/medicines';
+import {formatYen, sumBy} from '../../money';
+import {medicalDeduction} from '../../tax/income/deductions/medical';
+import {text} from '../../text';
+import type {Circumstances} from '../circumstances';
+import {soFar} from '../facts/factsOf';
+import {billOf, medicalItems} from '../facts/paymentFacts';
+import {HEALTH_CHECK_NAMES} from '../inputs/amounts';
+import type {Answers} from '../inputs/answers';
+import {formDetail, itemDetail} from './details';
+import type {Question} from './question';
+
+function medicinesForTreatment(year: Circumstances): Question {
+  const passesThreshold = (earlier: Answers) => {
+    const bills = medicalItems(year.items, {medicinesForTreatment: true}).map(billOf);
+    return medicalDeduction(bills, soFar(year, earlier).incomes.total, year.rules).amountYen > 0;
+  };
+  return {
+    key: 'medicinesForTreatment',
+    ask: text(
+      'その市販薬は、病気やけがの治療のために買いましたか？',
+      'Did you buy those medicines to treat an illness or injury?',
+    ),
+    help: text(
+      'かぜ薬や痛み止めなど、治療のための薬は医療費控除の医療費にも数えられます。予防のために買ったなら「いいえ」です。',
+      'Medicines for treatment, such as cold remedies and painkillers, count as medical costs too. Answer no if they were for prevention.',
+    ),
+    when: earlier => medicinesAsBills(year.items).length > 0 && passesThreshold(earlier),
+    deliberate: true,
+  };
+}
+
+function healthCheck({taxYear, rules, items, record}: Circumstances): Question {
+  const boughtYen = sumBy(items, item => (item.kind === 'selfMedication' ? item.amountYen : 0));
+  const taken = record.healthCheck;
+  const which = formDetail(
+    {name: 'healthCheck'},
+    text('受けた健康診断や予防接種を入力してください', 'Enter which health check you had'),
+    taken ? [{title: HEALTH_CHECK_NAMES[taken.kind], note: text(taken.issuer, taken.issuer)}] : [],
+  );
+  return {
+    key: 'healthCheck',
+    ask: text(
+      `${taxYear}年に健康診断や予防接種を受けましたか？`,
+      `Did you have a health check or vaccination in ${taxYear}?`,
+    ),
+    help: text(
+      '市販薬の控除を受ける条件です。勤務先の健診やがん検診も含みます。結果通知や領収書は5年間保管してください。',
+      'Self-medication requires one. A workplace check or cancer screening counts. Keep its result or receipt for five years.',
+    ),
+    when: () => boughtYen > rules.selfMedication.thresholdYen,
+    deliberate: true,
+    detail: record.choices.medicalClaim === 'medical' ? undefined : which,
+  };
+}
+
+export function healthQuestions(year: Circumstances): Question[] {
+  const {rules} = year;
+  const usual = formatYen(rules.medical.thresholdYen);
+  const medicines = formatYen(rules.selfMedication.thresholdYen);
+  return [
+    {
+      key: 'medical',
+      ask: text('医療費が多くかかりましたか？', 'Did you have high medical costs?'),
+      help: text(
+        `家族の分と合わせて${usual}（所得が少なければその${rules.medical.thresholdPercent}%）を超えた分が対象です。領収書や「医療費のお知らせ」を見ます。`,
+        `Your household’s costs count above ${usual}, or above ${rules.medical.thresholdPercent}% of a low income. See your receipts or your insurer’s notice.`,
+      ),
+      ...itemDetail(
+        year,
+        ['medical'],
+        text('医療費', 'Medical costs'),
+        text('医療費を追加', 'Add a medical bill'),
+      ),
+    },
+    {
+      key: 'selfMedication',
+      ask: text(
+        `対象の市販薬を${medicines}より多く買いましたか？`,
+        `Did you spend over ${medicines} on qualifying medicines?`,
+      ),
+      help: text(
+        'レシートに「セルフメディケーション税制対象」の印がある薬です。医療費控除とは、どちらか一方を選びます。',
+        'The receipt marks them for the self-medication system. You claim either this or medical costs.',
+      ),
+      ...itemDetail(
+        year,
+        ['selfMedication'],
+        text('市販薬の購入費', 'Self-medication'),
+        text('市販薬を追加', 'Add a purchase'),
+      ),
+    },
+    medicinesForTreatment(year),
+    healthCheck(year),
+  ];
+}

@@ -5,6 +5,7 @@ import type {FamilyLine} from '@choba/core/return/particulars';
 import type {WorkedReturn} from '@choba/core/return/worked';
 import type {ReturnSource} from '../../source';
 import type {MyNumber} from '../../taxpayer';
+import {eitherOrBoth} from './lines';
 
 type Person = {
   name: string;
@@ -25,7 +26,10 @@ export type RelativeRow = Person & {
   /** 同一 for a spouse who earns no deduction, and 16 for a child: both count for resident tax. */
   residentTaxOnly: boolean;
   livesApart: boolean;
-  /** その他: 1 for a ground of 所得金額調整控除 whom someone else claims, 2 for 2024's 定額減税. */
+  /**
+   * その他. In 2024, 2 marks 定額減税. For someone whom another taxpayer claims, 1 is a ground of
+   * 所得金額調整控除 and, from 2026, 2 of the raised life insurance scale.
+   */
   other: number;
 };
 
@@ -56,7 +60,10 @@ function otherCodeOf(person: FamilyLine, {computed}: WorkedReturn): number {
   if (person.supported) {
     return computed.tax.fixedReduction.people > 0 && person.home !== 'abroad' ? 2 : 0;
   }
-  return Number(person.groundsAdjustment && computed.incomes.adjustment.forFamilyYen > 0);
+  return eitherOrBoth(
+    person.groundsAdjustment && computed.incomes.adjustment.forFamilyYen > 0,
+    person.youngDependant && computed.deductions.life.raised,
+  );
 }
 
 /** Naming someone whom another taxpayer claims, with no reason given, would read as a second claim. */

@@ -3,7 +3,7 @@ import {sumBy} from '@choba/core/money';
 import type {FamilyLine} from '@choba/core/return/particulars';
 import type {WorkedReturn} from '@choba/core/return/worked';
 import {yenOf} from '@choba/core/tax/income/explain';
-import type {Line} from './lines';
+import {eitherOrBoth, type Line} from './lines';
 
 type Amounts = Partial<Record<Line, number>>;
 
@@ -39,8 +39,6 @@ function incomeAmounts(worked: WorkedReturn): Amounts {
     facts,
     computed: {incomes},
   } = worked;
-  // With 第四表, earlier losses come off there instead.
-  const lossesDeducted = carriesLoss(worked) ? 0 : yenOf(incomes.losses.deducted);
   return {
     businessRevenue: yenOf(facts.business?.revenue),
     rentalRevenue: yenOf(facts.rental?.revenue),
@@ -49,7 +47,6 @@ function incomeAmounts(worked: WorkedReturn): Amounts {
     grossPension: yenOf(incomes.grossPension),
     sideWorkRevenue: yenOf(facts.sideWork?.revenue),
     otherMiscRevenue: yenOf(facts.otherMisc?.revenue),
-    occasionalGains: incomes.offset.occasionalAfterYen,
     business: yenOf(incomes.business),
     rental: yenOf(incomes.rental),
     dividends: yenOf(incomes.dividends),
@@ -58,11 +55,20 @@ function incomeAmounts(worked: WorkedReturn): Amounts {
     sideWork: yenOf(incomes.sideWork),
     otherMisc: yenOf(incomes.otherMisc),
     misc: yenOf(incomes.misc),
-    occasional: yenOf(incomes.occasionalHalved),
-    totalIncome: incomes.offset.netYen - lossesDeducted,
     withoutPension: yenOf(incomes.grossPension) && yenOf(incomes.withoutPension),
     blueDeduction: yenOf(incomes.blueDeduction),
     familyWages: sumBy(worked.books.familyWorkers, worker => worker.deductedYen),
+  };
+}
+
+/** ㋚, ⑪, ⑫, taxable income and earlier losses. 第四表 takes their place (手引き 損失申告用). */
+function totalAmounts({computed: {incomes, tax}}: WorkedReturn): Amounts {
+  const lossesDeducted = yenOf(incomes.losses.deducted);
+  return {
+    occasionalGains: incomes.offset.occasionalAfterYen,
+    occasional: yenOf(incomes.occasionalHalved),
+    totalIncome: incomes.offset.netYen - lossesDeducted,
+    taxableIncome: yenOf(tax.taxableIncome),
     lossesDeducted,
   };
 }
@@ -97,7 +103,6 @@ function deductionAmounts({computed: {deductions}, particulars}: WorkedReturn): 
 function taxAmounts({computed: {tax}, particulars}: WorkedReturn): Amounts {
   const balanceYen = yenOf(tax.balance);
   return {
-    taxableIncome: yenOf(tax.taxableIncome),
     computedTax: yenOf(tax.computed),
     dividendCredit: yenOf(tax.dividendCredit),
     housingCredit: yenOf(tax.housingCredit),
@@ -116,9 +121,6 @@ function taxAmounts({computed: {tax}, particulars}: WorkedReturn): Amounts {
     unpaidWithheld: particulars.unpaidWithheldYen,
   };
 }
-
-/** 1 for the first, 2 for the second and 3 for both. */
-const eitherOrBoth = (first: unknown, second: unknown) => (first ? 1 : 0) + (second ? 2 : 0);
 
 function classesOf(worked: WorkedReturn): Classes {
   const {facts, record, particulars} = worked;
@@ -155,7 +157,12 @@ export function fillFirstPage(worked: WorkedReturn): FirstPage {
   return {
     blue: worked.profile.returnType === 'blue',
     carriesLoss: carriesLoss(worked),
-    amounts: {...incomeAmounts(worked), ...deductionAmounts(worked), ...taxAmounts(worked)},
+    amounts: {
+      ...incomeAmounts(worked),
+      ...(!carriesLoss(worked) && totalAmounts(worked)),
+      ...deductionAmounts(worked),
+      ...taxAmounts(worked),
+    },
     classes: classesOf(worked),
   };
 }

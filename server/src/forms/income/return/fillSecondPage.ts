@@ -6,6 +6,7 @@ import type {Particulars} from '@choba/core/return/particulars';
 import type {WorkedReturn} from '@choba/core/return/worked';
 import {yenOf} from '@choba/core/tax/income/explain';
 import type {CreditableGift} from '@choba/core/tax/income/facts';
+import {isOnePercent} from '@choba/core/tax/income/rules/housingLoan';
 import {eraDateWords} from '../../pdf/wording';
 import type {ReturnSource} from '../../source';
 import {andOthers, copiesFor, type Leaf, leafOf} from '../rows';
@@ -69,10 +70,10 @@ function schemeRows(rows: readonly SchemeRow[]): SchemeRow[] {
 }
 
 function housingProvision({particulars, facts, computed}: WorkedReturn): string {
-  const {amountYen, worksheet} = computed.tax.housingCredit;
-  const {purchase, smallHome} = facts.housingLoan ?? {};
+  const {amountYen} = computed.tax.housingCredit;
+  const {movedInYear, purchase, smallHome} = facts.housingLoan ?? {};
   const kinds = {taxed: '（特定）', extended: smallHome ? '（特例特別特例）' : '（特別特定）'};
-  const kind = purchase && worksheet?.ratePerMille === 10 ? kinds[purchase] : '';
+  const kind = purchase && isOnePercent({movedInYear, purchase}) ? kinds[purchase] : '';
   const movedIn = particulars.housing?.movedInDate;
   return amountYen > 0 && movedIn ? `${eraDateWords(movedIn)}居住開始${kind}` : '';
 }

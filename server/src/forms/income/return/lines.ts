@@ -96,3 +96,8 @@ const IN_SEQUENCE = [...RECEIPTS, ...NUMBERED].filter(line => !(line in OUT_OF_S
 export function fieldCodeOf(line: Line): string {
   return OUT_OF_SEQUENCE[line] ?? `G${28 + IN_SEQUENCE.indexOf(line)}`;
 }
+
+/** How the form codes two grounds in one box: 1 for the first, 2 for the second and 3 for both. */
+export function eitherOrBoth(first: unknown, second: unknown): number {
+  return (first ? 1 : 0) + (second ? 2 : 0);
+}

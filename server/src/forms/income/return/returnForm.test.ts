@@ -110,6 +110,15 @@ test('a fourth kind of premium is summed with its own deduction', () => {
   });
 });
 
+test('a housing credit from the slip gives the day of moving in, with its category', () => {
+  const housingLoans = [{movedInDate: '2019-04-01', category: '住（特）'}];
+  expect(boxes({slips: [aSlip({housingCreditYen: 50_000, housingLoans})]})).toMatchObject({
+    ABB00647: '1',
+    ABB00650: '50000',
+    ABF00000: '平成31年4月1日居住開始（特定）',
+  });
+});
+
 describe('the family', () => {
   test('a fifth relative continues on another sheet', () => {
     const relatives = [2010, 2012, 2014, 2016, 2018].map(year =>
@@ -153,6 +162,23 @@ describe('the family', () => {
       ABY00283: '1',
     });
   });
+
+  test('or for the raised life insurance scale', () => {
+    const insured = (taxYear: number, grossPayYen: number) =>
+      boxes({
+        profile: {taxYear},
+        slips: [aSlip({grossPayYen, newGeneralYen: 120_000})],
+        yes: ['dependants'],
+        taxReturn: {relatives: [relative('帳場 一', '2008-05-05', {claimedByOther: true})]},
+      });
+    expect(insured(2025, 5_000_000)).not.toHaveProperty('ABY00160');
+    expect(insured(2026, 5_000_000)).toMatchObject({
+      ABB00470: '60000',
+      ABY00160: '帳場 一',
+      ABY00283: '2',
+    });
+    expect(insured(2026, 9_000_000).ABY00283).toBe('3');
+  });
 });
 
 describe('losses', () => {
@@ -166,7 +192,7 @@ describe('losses', () => {
     expect(boxes(business(1_000_000, 1_800_000))).toMatchObject({
       ABA00253: '1',
       ABB00300: '-800000',
-      ABB00580: '0',
+      ABB00590: '0',
       ABN00030: '-800000',
       ABN01520: '-800000',
       ABP00020: '-800000',
@@ -188,5 +214,17 @@ describe('losses', () => {
       ABP01445: '0',
     });
     expect(filled).not.toHaveProperty('ABB00830');
+  });
+
+  test('beside 第四表, 第一表 leaves occasional, total and taxable income blank', () => {
+    const prize = {id: 'prize', kind: 'occasional', payer: '懸賞', grossYen: 900_000} as const;
+    const filled = boxes({
+      ...broughtForward(0),
+      taxReturn: {losses: [{year: 2024, amountYen: 1_400_000}], incomes: [prize]},
+    });
+    expect(filled).toMatchObject({ABN01470: '200000', ABN01520: '1200000', ABB00590: '0'});
+    expect(['ABB00230', 'ABB00400', 'ABB00410', 'ABB00580'].filter(tag => tag in filled)).toEqual(
+      [],
+    );
   });
 });

@@ -1,6 +1,7 @@
 import {chunk, groupBy, sortBy} from '@choba/core/lists';
 import {clamp, sumBy} from '@choba/core/money';
 import type {DeductionItem, MedicalKind} from '@choba/core/records/deductionItem';
+import {medicalItems} from '@choba/core/return/facts/paymentFacts';
 import type {MedicalDeduction} from '@choba/core/tax/income/deductions/medical';
 import {searchKey} from '@choba/core/text';
 import {evenZero, ref, ticked} from '../../etax/elements';
@@ -187,7 +188,7 @@ function billRows(bills: readonly DeductionItem[], filerName: string): BillRow[]
 
 /** 医療費控除の明細書 and its further sheets. */
 export function medicalForms(source: ReturnSource): FilledForm[] {
-  const {items, computed} = source.worked;
+  const {items, answers, computed} = source.worked;
   const deduction = computed.deductions.medical;
   if (deduction.claim !== 'medical' || deduction.amountYen === 0) {
     return [];
@@ -195,10 +196,7 @@ export function medicalForms(source: ReturnSource): FilledForm[] {
   // An original is the insurer's paper or its signed file. Lines from any other file are itemised.
   const isOnOriginal = ({notice, importKey, documentId}: DeductionItem) =>
     notice !== null && (importKey === null || source.attachedIds.has(documentId));
-  const bills = groupBy(
-    items.filter(item => item.kind === 'medical'),
-    isOnOriginal,
-  );
+  const bills = groupBy(medicalItems(items, answers), isOnOriginal);
   const lines = bills.get(true) ?? [];
   const rows = billRows(bills.get(false) ?? [], source.taxpayer.name);
   return [

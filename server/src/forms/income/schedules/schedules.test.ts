@@ -56,6 +56,16 @@ test('medical bills are summed by person and provider, and continue on further s
   });
 });
 
+test('medicines bought for treatment are itemised among the medical costs', () => {
+  const items = [aBill(150_000), aBill(30_000, {kind: 'selfMedication', payee: '薬局'})];
+  expect(boxes({items, yes: ['medicinesForTreatment']})).toMatchObject({
+    DHC00050: '中央病院|薬局',
+    DHC00240: '1',
+    DHD00010: '180000',
+    ABB00440: '80000',
+  });
+});
+
 test('costs under the threshold send no schedule', () => {
   expect(boxes({items: [aBill(5000)]})).not.toHaveProperty('DHC00050');
 });

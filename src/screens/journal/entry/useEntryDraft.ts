@@ -28,11 +28,16 @@ export type EntryDraft = Draft<EntryValues> & {
   problems: FieldErrors;
 };
 
-/** `held` is the entry being edited, and `copied` one that a new entry starts from. */
-export type EntryStart = {held?: Local<'entries'>; copied?: JournalEntry; date: IsoDate};
+/** `held` is the entry being edited, and a new one starts from `copied` or else from `preset`. */
+export type EntryStart = {
+  held?: Local<'entries'>;
+  copied?: JournalEntry;
+  preset?: EntryForm;
+  date: IsoDate;
+};
 
 export function useEntryDraft(
-  {held, copied, date}: EntryStart,
+  {held, copied, preset, date}: EntryStart,
   onSaved: (entry: JournalEntry) => Promise<void>,
 ): EntryDraft {
   const {mode} = useProfile();
@@ -46,7 +51,7 @@ export function useEntryDraft(
   const [first] = useState((): EntryValues => {
     const model = held ?? copied;
     return {
-      form: model ? formOf(model.lines, mode, chart) : blankForm(mode),
+      form: model ? formOf(model.lines, mode, chart) : (preset ?? blankForm(mode)),
       date,
       description: model?.description ?? '',
       counterparty: model?.counterparty ?? '',

@@ -32,6 +32,8 @@ CREATE TABLE year_ends (
   family_workers jsonb NOT NULL,
   staff jsonb NOT NULL,
   parties jsonb NOT NULL,
+  paid_private_lender boolean,
+  paid_adviser boolean,
   remarks text NOT NULL,
   PRIMARY KEY (user_id, id),
   FOREIGN KEY (user_id, tax_year) REFERENCES tax_profiles (user_id, tax_year) ON DELETE CASCADE

@@ -51,6 +51,14 @@ export function booksOf(records: BookRecords, totalsOf: (taxYear: number) => Yea
   return {chart: records.chart, assets, years};
 }
 
+/** The books as they would be with these answers saved. Later years keep their own. */
+export function withYearEnd(books: Books, answers: YearEnd): Books {
+  const years = books.years.map(year =>
+    year.taxYear === answers.taxYear ? {...year, yearEnd: inForce(answers)} : year,
+  );
+  return {...books, years};
+}
+
 export function yearIn({years}: Books, taxYear: number): YearBooks {
   const year = years.find(each => each.taxYear === taxYear);
   if (!year) {

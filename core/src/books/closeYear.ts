@@ -11,6 +11,7 @@ import type {DerivedEntry} from './closing/derivedEntry';
 import {type FamilyRow, familyRows} from './closing/familyDeduction';
 import type {OpeningSource} from './closing/opening';
 import type {AssetYear} from './closing/register';
+import {unfilledParts} from './closing/unfilledParts';
 import {type OpenSale, receivablesOf} from './receivables';
 import {type BalanceSheet, balanceSheetOf} from './statements/balanceSheet';
 import {type BlueStatement, blueStatementOf, isPurchases} from './statements/blueStatement';
@@ -78,6 +79,7 @@ export function closeYear(books: Books, taxYear: number, today: IsoDate): Closed
   const profitAndLoss = profitAndLossOf(balances, chart, profile);
   const white = whiteStatementOf(year);
   const clients = clientRows(year, receivables);
+  const landlords = landlordRows(year);
   const checklist = checklistOf(year);
   return {
     taxYear,
@@ -96,15 +98,16 @@ export function closeYear(books: Books, taxYear: number, today: IsoDate): Closed
     clients,
     unpaidSales: receivables.unpaid,
     suppliers: supplierRows(year),
-    landlords: landlordRows(year),
+    landlords,
     staff: yearEnd.staff,
     familyWorkers: familyRows(yearEnd.familyWorkers, profile, white.profitBeforeFamilyYen),
     remarks: yearEnd.remarks,
     figures: figuresOf(year, profitAndLoss, clients),
     checklist,
     findings: [
-      ...answerFindings(year, checklist),
+      ...answerFindings(year, checklist, landlords),
       ...assetFindings(year, books.assets),
+      ...unfilledParts(year),
       ...bookFindings(year, receivables, today),
     ],
   };

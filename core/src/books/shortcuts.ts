@@ -109,18 +109,32 @@ export function ownerLines(
   return transferLines({fromId, toId, amountYen}, chart);
 }
 
-/** `settledYen` of what is owed is cleared, and arrives less the bank's charge. */
-export type Settlement = {receivedInId: string; settledYen: number; chargeYen?: number};
+/** `settledYen` of what is owed is cleared, and arrives less the bank's charge and any tax withheld. */
+export type Settlement = {
+  receivedInId: string;
+  settledYen: number;
+  chargeYen?: number;
+  /** Only what the sale did not book already. */
+  withheldYen?: number;
+  receivableId?: string;
+};
 
 /** The entry must name the client, which is how it finds the sales that it pays. */
 export function settlementLines(
-  {receivedInId, settledYen, chargeYen = 0}: Settlement,
+  {
+    receivedInId,
+    settledYen,
+    chargeYen = 0,
+    withheldYen = 0,
+    receivableId = 'receivable',
+  }: Settlement,
   chart: Chart,
 ): JournalLine[] {
   return linesOf(
     chart,
-    ['debit', receivedInId, settledYen - chargeYen],
+    ['debit', receivedInId, settledYen - chargeYen - withheldYen],
     ['debit', 'fees', chargeYen],
-    ['credit', 'receivable', settledYen],
+    ['debit', 'withheldTax', withheldYen],
+    ['credit', receivableId, settledYen],
   );
 }

@@ -1,14 +1,8 @@
 import {yearOf} from '../dates';
-import {
-  asDepreciable,
-  type AssetAccount,
-  type AssetFacts,
-  type FixedAsset,
-  isAssetAccount,
-} from '../records/asset';
+import {sumBy} from '../money';
+import {asDepreciable, type AssetAccount, type FixedAsset, isAssetAccount} from '../records/asset';
 import type {JournalLine} from '../records/entry';
 import {
-  depreciationSchedule,
   smallAssetsOverCap,
   TREATMENT_LAWS,
   TREATMENT_NAMES,
@@ -19,7 +13,7 @@ import {type Books, periodOf} from './books';
 import type {Chart} from './chart';
 import {overCapReason} from './closing/assetFindings';
 import {ASSET_FROM_YEN} from './closing/bookFindings';
-import {businessPart} from './closing/register';
+import {expensedYen, scheduleOf} from './closing/register';
 
 /** Statutory lives of what sole proprietors most often buy (耐用年数省令 別表第一). */
 export const COMMON_ASSETS: readonly {name: Text; accountId: AssetAccount; lifeYears: number}[] = [
@@ -85,9 +79,9 @@ export function likelyAssetLine(
   });
 }
 
-/** Each way to expense a purchase, quickest first. Give its `id` if it is already in the register. */
+/** Each way to expense a purchase, quickest first. It may be in the register already. */
 export function treatmentChoices(
-  purchase: AssetFacts & Pick<FixedAsset, 'businessPercent'> & {id?: string},
+  purchase: Omit<FixedAsset, 'treatment'>,
   {assets, years}: Books,
 ): TreatmentChoice[] {
   const firstYear = yearOf(purchase.inServiceOn);
@@ -112,10 +106,22 @@ export function treatmentChoices(
       note: NOTES[treatment],
       law: TREATMENT_LAWS[treatment],
       problem,
-      years: (problem ? [] : depreciationSchedule(item)).map(({year, amountYen}) => ({
-        year,
-        expenseYen: businessPart(amountYen, purchase.businessPercent),
+      years: (problem ? [] : scheduleOf({...purchase, treatment})).map(row => ({
+        year: row.year,
+        expenseYen: expensedYen(row),
       })),
     };
   });
+}
+
+/** What a choice makes an expense in that year, and in all the years after it. */
+export function nowAndLater(
+  {years}: TreatmentChoice,
+  taxYear: number,
+): {nowYen: number; laterYen: number; lastYear: number} {
+  return {
+    nowYen: sumBy(years, ({year, expenseYen}) => (year === taxYear ? expenseYen : 0)),
+    laterYen: sumBy(years, ({year, expenseYen}) => (year > taxYear ? expenseYen : 0)),
+    lastYear: years.at(-1)?.year ?? taxYear,
+  };
 }

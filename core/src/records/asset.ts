@@ -29,7 +29,8 @@ export function isAssetAccount(id: string): id is AssetAccount {
 
 const percent = z.int().min(1).max(100);
 
-const fields = z.object({
+/** Each field by itself. `assetSchema` also checks them against each other and the law. */
+export const assetFields = z.object({
   id: recordId,
   name: words(50).min(1),
   accountId: z.enum(ASSET_ACCOUNTS),
@@ -63,7 +64,7 @@ const fields = z.object({
     .nullable()
     .default(null),
 });
-export type FixedAsset = z.infer<typeof fields>;
+export type FixedAsset = z.infer<typeof assetFields>;
 
 export type AssetFacts = Pick<
   FixedAsset,
@@ -139,7 +140,7 @@ function problemWith(asset: FixedAsset): [path: string, reason: Text | null] {
   return unlawful ? ['treatment', unlawful] : ['broughtIn.bookValueYen', bookValueProblem(asset)];
 }
 
-export const assetSchema = fields.superRefine(
+export const assetSchema = assetFields.superRefine(
   (asset, context) => {
     const [path, reason] = problemWith(asset);
     if (reason) {

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {yearOf} from '../dates';
 import {MAX_YEN} from '../money';
+import {isRegistrationNumber, parseRegistrationNumber} from '../registrationNumber';
 import {OUTSIDE_YEAR} from '../taxYears';
 import {text} from '../text';
 import {calendarDate, recordId, rule, taxYear, words, yen} from '../validation';
@@ -26,6 +27,9 @@ const openingBalanceSchema = z.object({
 });
 export type OpeningBalance = z.infer<typeof openingBalanceSchema>;
 
+export const MAX_FAMILY_WORKERS = 8;
+export const MAX_STAFF = 200;
+
 const workerSchema = z.object({
   name: words(30).min(1),
   birthDate: calendarDate,
@@ -49,9 +53,10 @@ const partySchema = z.object({
   address: words(100).default(''),
   registrationNo: z
     .string()
+    .overwrite(typed => parseRegistrationNumber(typed) ?? typed)
     .refine(
-      typed => /^(T\d{13})?$/.test(typed),
-      rule(text('Tと13桁の数字で入力してください', 'Enter T and 13 digits')),
+      typed => !typed || isRegistrationNumber(typed),
+      rule(text('Tと13桁の数字を確認してください', 'Check the number: T and 13 digits')),
     )
     .default(''),
   /** 賃借物件: what a landlord lets. */
@@ -87,9 +92,12 @@ export const yearEndSchema = z
         rule(text('同じ科目が2回あります', 'An account is listed twice')),
       )
       .default([]),
-    familyWorkers: z.array(familyWorkerSchema).max(8).default([]),
-    staff: z.array(workerSchema).max(200).default([]),
+    familyWorkers: z.array(familyWorkerSchema).max(MAX_FAMILY_WORKERS).default([]),
+    staff: z.array(workerSchema).max(MAX_STAFF).default([]),
     parties: z.array(partySchema).max(200).default([]),
+    /** Whether the statement needs 利子割引料の内訳, or 税理士・弁護士等の報酬・料金の内訳. Null is unanswered. */
+    paidPrivateLender: z.boolean().nullable().default(null),
+    paidAdviser: z.boolean().nullable().default(null),
     /** 本年中における特殊事情 */
     remarks: words(275).default(''),
   })

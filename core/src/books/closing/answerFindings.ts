@@ -3,10 +3,18 @@ import type {Finding} from '../../place';
 import type {Worker} from '../../records/yearEnd';
 import {text} from '../../text';
 import {BUILT_IN_ACCOUNTS} from '../builtInAccounts';
+import type {LandlordRow} from '../statements/parties';
 import {closingIn} from '../statements/trialBalance';
 import type {AdjustedYear} from './adjustYear';
 import {type ChecklistStep, STEP_TEXTS} from './checklist';
 import {familyAccount, qualifies} from './familyDeduction';
+
+const UNANSWERED = 'yearEnd:';
+
+/** Whether it says no more than that a step is still to do. */
+export function isReminder({id}: Finding): boolean {
+  return id.startsWith(UNANSWERED);
+}
 
 function unanswered(checklist: readonly ChecklistStep[]): Finding[] {
   return checklist
@@ -14,7 +22,7 @@ function unanswered(checklist: readonly ChecklistStep[]): Finding[] {
     .map(({step}) => {
       const {title} = STEP_TEXTS[step];
       return {
-        id: `yearEnd:${step}`,
+        id: UNANSWERED + step,
         severity: 'blocking',
         message: text(
           `決算の「${title.ja}」に答えてください`,
@@ -60,8 +68,26 @@ function payDiffers(
   return booked === listed ? [] : [finding];
 }
 
+function feesOverRent(landlords: readonly LandlordRow[]): Finding[] {
+  return landlords
+    .filter(({keyMoneyYen, renewalYen, paidYen}) => keyMoneyYen + renewalYen > Math.max(0, paidYen))
+    .map(({name, paidYen}, index) => ({
+      id: `feesOverRent:${index}`,
+      severity: 'blocking',
+      message: text(
+        `${name}への権利金と更新料が、地代家賃に記録した${formatYen(paidYen)}を超えています`,
+        `Key money and renewal fees to ${name} are more than the ${formatYen(paidYen)} booked as rent`,
+      ),
+      fix: {at: 'yearEnd', step: 'details'},
+    }));
+}
+
 /** What is missing from the year-end answers, or at odds with the books. */
-export function answerFindings(year: AdjustedYear, checklist: readonly ChecklistStep[]): Finding[] {
+export function answerFindings(
+  year: AdjustedYear,
+  checklist: readonly ChecklistStep[],
+  landlords: readonly LandlordRow[],
+): Finding[] {
   const {familyWorkers, staff} = year.yearEnd;
   const onWages = familyAccount(year.profile) === 'familyWages' ? familyWorkers : [];
   return [
@@ -69,5 +95,6 @@ export function answerFindings(year: AdjustedYear, checklist: readonly Checklist
     ...unqualifiedFamily(year),
     ...payDiffers(year, 'familyWages', onWages),
     ...payDiffers(year, 'wages', staff),
+    ...feesOverRent(landlords),
   ];
 }

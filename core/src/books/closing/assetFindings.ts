@@ -1,7 +1,12 @@
 import {yearOf} from '../../dates';
 import {formatYen, sumBy} from '../../money';
 import type {Finding, Place} from '../../place';
-import {asDepreciable, ASSET_ACCOUNTS, type FixedAsset} from '../../records/asset';
+import {
+  asDepreciable,
+  ASSET_ACCOUNTS,
+  type AssetAccount,
+  type FixedAsset,
+} from '../../records/asset';
 import {smallAssetCapYen, smallAssetsOverCap, treatmentProblem} from '../../tax/depreciation';
 import {type Text, text} from '../../text';
 import {periodOf} from '../books';
@@ -41,7 +46,18 @@ function unlawfulWriteOffs({register, profile, yearEnd}: AdjustedYear): Finding[
   });
 }
 
-function registerDiffers({register, balances}: AdjustedYear): Finding[] {
+/** Then the purchase is either missing from the balance sheet, or expensed twice. */
+function lacksPurchase({register, balances, taxYear}: AdjustedYear, role: AssetAccount): boolean {
+  const boughtYen = sumBy(register, ({asset}) =>
+    asset.accountId === role && !asset.broughtIn && yearOf(asset.acquiredOn) === taxYear
+      ? asset.costYen
+      : 0,
+  );
+  return boughtYen > sumBy(balances, row => (row.role === role ? row.debitYen : 0));
+}
+
+function registerDiffers(year: AdjustedYear): Finding[] {
+  const {register, balances} = year;
   return ASSET_ACCOUNTS.flatMap((role): Finding[] => {
     const bookedYen = closingIn(balances, role);
     const listedYen = sumBy(register, row => (row.asset.accountId === role ? row.closingYen : 0));
@@ -57,9 +73,10 @@ function registerDiffers({register, balances}: AdjustedYear): Finding[] {
             `固定資産台帳の${name.ja}が帳簿より${gap}多くなっています。購入の記録もれや、経費との二重計上がないか確認してください`,
             `The register holds ${gap} more ${name.en} than the books. Check that the purchase is booked, and not as an expense too`,
           );
+    const severity = bookedYen < listedYen && lacksPurchase(year, role) ? 'blocking' : 'warning';
     return bookedYen === listedYen
       ? []
-      : [{id: `register:${role}`, severity: 'warning', message, fix: REGISTER}];
+      : [{id: `register:${role}`, severity, message, fix: REGISTER}];
   });
 }
 

@@ -1,6 +1,8 @@
-import type {AdjustmentKind} from '../../records/entry';
-import {YEAR_END_STEPS, type YearEndStep} from '../../records/yearEnd';
+import type {Mode} from '../../records/profile';
+import {YEAR_END_STEPS, type YearEnd, type YearEndStep} from '../../records/yearEnd';
 import {type Text, text} from '../../text';
+import {growthIn} from '../statements/months';
+import {type AccountBalance, closingIn} from '../statements/trialBalance';
 import type {AdjustedYear} from './adjustYear';
 
 export const STEP_TEXTS: Record<YearEndStep, {title: Text; question: Text}> = {
@@ -60,7 +62,78 @@ export type ChecklistStep = {
   step: YearEndStep;
   state: 'unanswered' | 'done' | 'none';
   required: boolean;
+  /** The books already hold something for it, so "doesn't apply" is no answer. */
+  inBooks: boolean;
+  /** What it adds to the profit. Null for a step that only records facts. */
+  effectYen: number | null;
 };
+
+export const UNPAID_COST_ROLES = ['payable', 'accrued'] as const;
+
+/** What clients owed, and what the business owed for its costs, on 31 December. */
+export function unpaidAtClose(balances: readonly AccountBalance[]): {
+  salesYen: number;
+  costsYen: number;
+} {
+  return {
+    salesYen: closingIn(balances, 'receivable'),
+    costsYen: closingIn(balances, ...UNPAID_COST_ROLES),
+  };
+}
+
+function isInBooks(step: YearEndStep, year: AdjustedYear): boolean {
+  const {opening, totals, chart, balances, register} = year;
+  switch (step) {
+    case 'opening':
+      return opening === 'carried' || opening === 'imported';
+    case 'unpaid':
+      return Object.values(unpaidAtClose(balances)).some(yen => yen > 0);
+    case 'stock':
+      return totals.lines.some(({accountId, adjustment, side}) => {
+        const {role} = chart.get(accountId);
+        return (
+          role === 'closingStock' ||
+          (role === 'stock' && adjustment === 'stock' && side === 'debit')
+        );
+      });
+    case 'homeOffice':
+      return totals.lines.some(line => line.adjustment === 'homeOffice');
+    case 'assets':
+      return register.length > 0;
+    case 'family':
+      return closingIn(balances, 'familyWages') > 0;
+    case 'details':
+      return false;
+  }
+}
+
+function effectOf(step: YearEndStep, {balances, postings, chart}: AdjustedYear): number | null {
+  switch (step) {
+    case 'stock':
+      return 0 - closingIn(balances, 'openingStock', 'closingStock');
+    case 'homeOffice': {
+      const shares = postings.filter(posting => posting.adjustment === 'homeOffice');
+      return 0 - growthIn(shares, chart, ({kind}) => kind === 'expense');
+    }
+    case 'assets':
+      return 0 - closingIn(balances, 'depreciation', 'assetRetirement');
+    case 'family':
+      return 0 - closingIn(balances, 'familyWages', 'familyDeduction');
+    case 'opening':
+    case 'unpaid':
+    case 'details':
+      return null;
+  }
+}
+
+function stateOf(step: YearEndStep, yearEnd: YearEnd, inBooks: boolean): ChecklistStep['state'] {
+  const answer = yearEnd.checklist[step];
+  if (inBooks) {
+    return answer || step === 'opening' || step === 'homeOffice' ? 'done' : 'unanswered';
+  }
+  const uncounted = step === 'stock' && yearEnd.closingStockYen === null;
+  return answer && !uncounted ? answer : 'unanswered';
+}
 
 /** Side work is asked only about what its books give a reason to ask. */
 function concernsSideWork(step: YearEndStep, {balances, yearEnd}: AdjustedYear): boolean {
@@ -69,29 +142,22 @@ function concernsSideWork(step: YearEndStep, {balances, yearEnd}: AdjustedYear):
     : step === 'homeOffice' && yearEnd.businessShares.length > 0;
 }
 
+const STEPS_BY_MODE: Record<Mode, readonly YearEndStep[]> = {
+  business: YEAR_END_STEPS,
+  sideJob: YEAR_END_STEPS.filter(step => step !== 'family'),
+  deductionsOnly: [],
+};
+
 export function checklistOf(year: AdjustedYear): ChecklistStep[] {
-  const {profile, yearEnd, totals, opening} = year;
-  const imported = (kind: AdjustmentKind) => totals.lines.some(line => line.adjustment === kind);
-  const answeredByBooks: Partial<Record<YearEndStep, boolean>> = {
-    opening: opening === 'carried' || opening === 'imported',
-    homeOffice: imported('homeOffice'),
-  };
-  const steps: Record<typeof profile.mode, readonly YearEndStep[]> = {
-    business: YEAR_END_STEPS,
-    sideJob: YEAR_END_STEPS.filter(step => step !== 'family'),
-    deductionsOnly: [],
-  };
-  return steps[profile.mode].map(step => {
-    const answer = yearEnd.checklist[step] ?? (answeredByBooks[step] ? 'done' : 'unanswered');
-    const uncounted =
-      step === 'stock' &&
-      yearEnd.closingStockYen === null &&
-      !imported('stock') &&
-      !year.balances.some(({role}) => role === 'closingStock');
+  const {profile, yearEnd} = year;
+  return STEPS_BY_MODE[profile.mode].map(step => {
+    const inBooks = isInBooks(step, year);
     return {
       step,
-      state: uncounted ? 'unanswered' : answer,
+      state: stateOf(step, yearEnd, inBooks),
       required: profile.mode === 'business' || concernsSideWork(step, year),
+      inBooks,
+      effectYen: effectOf(step, year),
     };
   });
 }

@@ -115,6 +115,23 @@ export function assetYear(asset: FixedAsset, year: number): AssetYear | null {
   };
 }
 
+/** Each year from its first on the books, until it is retired or only its last yen is left. */
+export function scheduleOf(asset: FixedAsset): AssetYear[] {
+  const rows: AssetYear[] = [];
+  let row = assetYear(asset, firstYearOnBooks(asset));
+  while (row && (row.amountYen > 0 || row.openingYen > 1)) {
+    rows.push(row);
+    row = assetYear(asset, row.year + 1);
+  }
+  return rows;
+}
+
+/** The year's depreciation with the loss on scrapping, each at the business share. */
+export function expensedYen({asset, expenseYen, retiredYen, businessPercent}: AssetYear): number {
+  const scrapped = asset.retirement?.how === 'scrapped';
+  return expenseYen + (scrapped ? businessPart(retiredYen, businessPercent) : 0);
+}
+
 export function registerOf(assets: readonly FixedAsset[], year: number): AssetYear[] {
   return assets.flatMap(asset => assetYear(asset, year) ?? []);
 }

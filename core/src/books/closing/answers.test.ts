@@ -1,0 +1,87 @@
+import {expect, test} from 'vitest';
+import {anAsset, aYearEnd, booksFrom, closed} from '../../../../test/support/books';
+import {anEntry, aProfile, credit, debit} from '../../../../test/support/records';
+import {answerStep, findingsAt, previewStep, skipStep} from './answers';
+import {openingRows, partyRows} from './stepRows';
+
+const moved = (to, from, yen, facts = {}) =>
+  anEntry({lines: [debit(to, yen), credit(from, yen)], ...facts});
+const severityOf = (id, entries, answers = {}) =>
+  closed({entries, yearEnds: [aYearEnd(answers)]}).findings.find(finding => finding.id === id)
+    ?.severity;
+
+test("a preview is what saving gives, also after “doesn't apply”", () => {
+  const entries = [moved('rent', 'bank', 1_200_000)];
+  const record = skipStep(aYearEnd(), 'homeOffice');
+  const now = {books: booksFrom({entries, yearEnds: [record]}), record, today: '2027-02-20'};
+  const shares = percent => ({
+    businessShares: [
+      {accountId: 'utilities', percent: 100},
+      {accountId: 'rent', percent},
+    ],
+  });
+  const saved = answerStep(record, 'homeOffice', shares(30));
+  const preview = previewStep(now, 'homeOffice', shares(30));
+  expect(saved.businessShares).toEqual([{accountId: 'rent', percent: 30}]);
+  expect(preview).toEqual(closed({entries, yearEnds: [saved]}));
+  expect(preview.checklist[3]).toMatchObject({
+    step: 'homeOffice',
+    state: 'done',
+    effectYen: 840_000,
+  });
+  expect(previewStep(now, 'homeOffice', shares(101))).toBeNull();
+});
+
+test("typing one's own opening balances starts from last year's, by client and without the register", () => {
+  const last = {date: '2025-12-01', counterparty: '青空'};
+  const records = {
+    profiles: [aProfile({taxYear: 2025}), aProfile()],
+    entries: [
+      moved('receivable', 'sales', 50_000, last),
+      moved('equipment', 'card', 480_000, last),
+    ],
+    assets: [anAsset({acquiredOn: last.date})],
+  };
+  const rows = openingRows(aYearEnd(), closed(records), booksFrom(records).chart);
+  expect(rows.filter(row => row.amountYen)).toEqual([
+    {accountId: 'receivable', counterparty: '青空', amountYen: 50_000},
+    {accountId: 'card', counterparty: '', amountYen: 480_000},
+  ]);
+});
+
+test('a client who is also the landlord has one address, and key money cannot pass the rent', () => {
+  const party = {name: '青空', keyMoneyYen: 80_001, registrationNo: '７０００-０１２０-５０００２'};
+  const record = aYearEnd({parties: [party]});
+  const entries = [
+    moved('bank', 'sales', 500_000, {counterparty: '株式会社青空'}),
+    moved('rent', 'bank', 80_000, {counterparty: '㈱青空'}),
+  ];
+  const year = closed({entries, yearEnds: [record]});
+  expect(partyRows(record, year)).toMatchObject({
+    parties: [{name: '青空', registrationNo: 'T7000012050002'}],
+    listed: {clients: [{index: 0, amountYen: 500_000}], landlords: [{index: 0, amountYen: 80_000}]},
+  });
+  expect(findingsAt('details', year)).toMatchObject([{id: 'feesOverRent:0', severity: 'blocking'}]);
+});
+
+test("adding to the bad-debt reserve blocks filing, and so does keeping last year's", () => {
+  const added = [moved('reserveAdded', 'badDebtReserve', 5_500)];
+  const opened = {openingBalances: [{accountId: 'badDebtReserve', amountYen: 3_000}]};
+  expect(severityOf('reserveAdded', added)).toBe('blocking');
+  expect(severityOf('reserveKept', added)).toBeUndefined();
+  expect(severityOf('reserveKept', [], opened)).toBe('blocking');
+  expect(
+    severityOf('reserveKept', [moved('badDebtReserve', 'reserveReleased', 3_000)], opened),
+  ).toBeUndefined();
+});
+
+test.each([
+  ['paidPrivateLender', 'interest', 1, null, 'notice'],
+  ['paidPrivateLender', 'interest', 1, true, 'warning'],
+  ['paidPrivateLender', 'interest', 1, false, undefined],
+  ['paidAdviser', 'fees', 9_999, null, undefined],
+  ['paidAdviser', 'fees', 10_000, null, 'notice'],
+  ['paidAdviser', 'outsourcing', 55_000, true, 'warning'],
+])('%s with %s of ¥%i and the answer %s gives %s', (list, account, yen, answer, severity) => {
+  expect(severityOf(list, [moved(account, 'bank', yen)], {[list]: answer})).toBe(severity);
+});

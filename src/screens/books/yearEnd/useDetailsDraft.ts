@@ -1,0 +1,33 @@
+import type {PartyDetails, YearEnd} from '@choba/core/records/yearEnd';
+import {filledIn, type Typed, zerosBlank} from '../../return/forms/useReturnForm';
+import {type StepDraft, type StepRules, useStepDraft} from './useStepDraft';
+import type {TypedWorker} from './WorkerFields';
+
+type Plain = 'openedOn' | 'closedOn' | 'paidAdviser' | 'paidPrivateLender' | 'remarks';
+type Values = Pick<YearEnd, Plain> & {
+  parties: Typed<PartyDetails, 'keyMoneyYen' | 'renewalYen'>[];
+  staff: TypedWorker[];
+};
+export type DetailsDraft = StepDraft<Values>;
+
+const RULES: StepRules<Values> = {
+  step: 'details',
+  answersOf: ({parties, staff, ...plain}) => ({
+    ...plain,
+    parties: parties.map(filledIn),
+    staff: staff.map(filledIn),
+  }),
+};
+
+export function useDetailsDraft(record: YearEnd): DetailsDraft {
+  const {openedOn, closedOn, paidAdviser, paidPrivateLender, remarks} = record;
+  return useStepDraft(RULES, {
+    openedOn,
+    closedOn,
+    paidAdviser,
+    paidPrivateLender,
+    remarks,
+    parties: record.parties.map(zerosBlank),
+    staff: record.staff.map(zerosBlank),
+  });
+}

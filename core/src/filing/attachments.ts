@@ -1,5 +1,15 @@
 import type {WorkedReturn} from '../return/worked';
 import {yenOf} from '../tax/income/explain';
+import type {TaxKind} from './printouts';
+
+/** The documents that make up one tax's return. */
+export function sentPrintouts(
+  {particulars}: WorkedReturn,
+  tax: TaxKind,
+): (TaxKind | 'blueStatement' | 'whiteStatement')[] {
+  const statement = particulars.attachedStatement;
+  return tax === 'incomeTax' && statement ? [tax, `${statement}Statement`] : [tax];
+}
 
 export function usesHomeWorkerRule({computed}: WorkedReturn): boolean {
   return Object.values(computed.incomes.homeWorkerExpenses).some(yenOf);

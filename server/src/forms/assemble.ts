@@ -1,4 +1,5 @@
 import {createHash} from 'node:crypto';
+import {sentPrintouts} from '@choba/core/filing/attachments';
 import {PRINTOUT_NAMES, type Printout, type TaxKind} from '@choba/core/filing/printouts';
 import {
   consumptionTaxFindings,
@@ -56,14 +57,9 @@ export function copyOf(
   return renderForms(titleOf(year.prepared.taxYear, printout), 'copy', forms);
 }
 
-export function sentPrintouts({prepared}: FilingYear, tax: TaxKind): FormPrintout[] {
-  const statement = prepared.particulars.attachedStatement;
-  return tax === 'incomeTax' && statement ? [tax, `${statement}Statement`] : [tax];
-}
-
 function contentOf(year: FilingYear, tax: TaxKind): FilingContent {
   const {taxYear, today, deadline} = year.prepared;
-  const sent = sentPrintouts(year, tax).map(printout => ({
+  const sent = sentPrintouts(year.prepared, tax).map(printout => ({
     printout,
     forms: fillForms(year, printout),
   }));

@@ -1,0 +1,56 @@
+import type {TaxKind} from '@choba/core/filing/printouts';
+import {isBlocking} from '@choba/core/filing/taxFindings';
+import type {SubmissionWay} from '@choba/core/records/submission';
+import {Refusal} from '@choba/core/refusal';
+import {precheck, UNDER_WAY} from '@choba/core/submission/precheck';
+import {type FilingFacts, standingOf, type WaitingDraft} from '@choba/core/submission/standing';
+import {text} from '@choba/core/text';
+import {type FilingYear, loadFilingYear} from '../forms/filingYear';
+import type {Services} from '../services';
+import type {Scope} from '../sync/write';
+import {submissionStore} from './submissionStore';
+
+export type LoadedFiling = FilingYear & FilingFacts;
+
+const FILED_MEANWHILE = text(
+  'この申告の提出状況が変わっています。前の画面に戻って確認してください',
+  'This return’s filing has changed meanwhile. Go back to see where it stands',
+);
+
+/** Call it in a snapshot or a write. */
+export async function loadFiling(
+  services: Services,
+  scope: Scope,
+  taxYear: number,
+): Promise<LoadedFiling> {
+  return {
+    ...(await loadFilingYear(services, scope, taxYear)),
+    submissions: await submissionStore.list(scope, taxYear),
+    drafts: await scope.sql.rows<WaitingDraft>(
+      `SELECT kind, tax_year AS "taxYear", date FROM documents
+       WHERE user_id = $1 AND awaiting_review`,
+      [scope.userId],
+    ),
+    unsynced: 0,
+  };
+}
+
+/** The pre-check again, on the server's own data. The refusal's fields hold every reason, by id. */
+export function requireUnblocked(filing: FilingFacts, tax: TaxKind, way: SubmissionWay): void {
+  const blockers = precheck(filing, tax, way).filter(isBlocking);
+  if (blockers[0]) {
+    const reasons = Object.fromEntries(blockers.map(({id, message}) => [id, message]));
+    throw new Refusal('invalid', blockers[0].message, reasons);
+  }
+}
+
+/** Refuses a second tap or a second device, which has not yet seen what the first one did. */
+export function requireUpToDate(filing: FilingFacts, tax: TaxKind, replaces: string | null): void {
+  const {underWay, filed} = standingOf(filing, tax);
+  if (underWay) {
+    throw new Refusal('conflict', UNDER_WAY);
+  }
+  if ((filed?.id ?? null) !== replaces) {
+    throw new Refusal('conflict', FILED_MEANWHILE);
+  }
+}

@@ -15,6 +15,7 @@ export const returnWords = {
   standingForecast: text('所得税・ここまでの記録での予測', 'Income tax, forecast so far'),
   standingReady: text('所得税・提出の準備ができました', 'Income tax, ready to file'),
   standingFiled: text('所得税・申告済み', 'Income tax, filed'),
+  standingUnlocked: text('所得税・いまの記録での計算', 'Income tax, by your records now'),
 
   steps: text('申告までの手順', 'Steps to filing'),
   progress: text('{{all}}項目中{{done}}項目が完了', '{{done}} of {{all}} done'),

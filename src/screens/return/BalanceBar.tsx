@@ -9,9 +9,12 @@ import {Row} from '../../components/Row';
 import {useText} from '../../i18n/useText';
 import {themedStyles} from '../../theme/theme';
 
-function standingOf({profile, computed, ready}: PreparedReturn) {
+function standingOf({profile, record, computed, ready}: PreparedReturn) {
   if (profile.locked) {
     return 'standingFiled';
+  }
+  if (record.filedOn) {
+    return 'standingUnlocked';
   }
   if (computed.forecast) {
     return 'standingForecast';

@@ -9,6 +9,7 @@ import {Screen} from '../../components/Screen';
 import {usePullToSync} from '../../hooks/usePullToSync';
 import {useText} from '../../i18n/useText';
 import {useGoTo} from '../../navigation/useGoTo';
+import {SubmissionsCard} from '../filing/SubmissionsCard';
 import {BalanceBar} from './BalanceBar';
 import {ChoiceCard} from './ChoiceCard';
 import {FigureCards} from './tab/FigureCards';
@@ -23,7 +24,8 @@ export function ReturnScreen(): ReactElement {
   const prepared = useReturnInView();
   const answering = useAnswering();
   const {next, choices, computed, hasIncome, hasEntries, profile} = prepared;
-  const findings = profile.locked ? [] : prepared.findings.filter(each => !isToldBySections(each));
+  const isFinal = profile.locked || (prepared.record.filedOn && prepared.today > prepared.deadline);
+  const findings = isFinal ? [] : prepared.findings.filter(each => !isToldBySections(each));
   const urgent = findings[0]?.severity === 'blocking';
   const toCheck = findings.length > 0 && (
     <Card title={t('toCheck')} icon="clipboard-alert-outline">
@@ -38,6 +40,7 @@ export function ReturnScreen(): ReactElement {
   );
   return (
     <Screen top={<BalanceBar prepared={prepared} />} footer={footer} refresh={usePullToSync()}>
+      <SubmissionsCard />
       {urgent && toCheck}
       <StepsCard prepared={prepared} />
       {!urgent && toCheck}

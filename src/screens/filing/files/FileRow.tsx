@@ -1,0 +1,58 @@
+import {NOTICE_MIME, PDF_MIME} from '@choba/core/api/filing';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Failure} from '../../../components/Failure';
+import {IconButton} from '../../../components/IconButton';
+import {Row} from '../../../components/Row';
+import {Touchable} from '../../../components/Touchable';
+import {useAppNavigation} from '../../../navigation/routes';
+import {useOnline} from '../../../store/hooks';
+import {useHandOver} from './useHandOver';
+import type {ServerFile} from './useServerFiles';
+
+/** A file with its share and save buttons. One that can be shown opens on a tap. */
+export function FileRow({file}: {file: ServerFile}): ReactElement {
+  const {t} = useTranslation('filing');
+  const navigation = useAppNavigation();
+  const handOver = useHandOver(file);
+  const online = useOnline();
+  const disabled = !online || handOver.busy;
+  const {title, about, mime} = file;
+  const opens = mime === PDF_MIME || mime === NOTICE_MIME;
+  return (
+    <View>
+      <View style={styles.row}>
+        <Touchable
+          style={styles.name}
+          disabled={!online}
+          onPress={() => (opens ? navigation.navigate('File', {file}) : handOver.run('save'))}>
+          <Row
+            strong
+            icon={opens ? 'file-eye-outline' : 'file-code-outline'}
+            title={title}
+            subtitle={handOver.busy ? t('preparing') : about}
+          />
+        </Touchable>
+        <IconButton
+          icon="share-variant-outline"
+          label={t('shareFile', {title})}
+          disabled={disabled}
+          onPress={() => handOver.run('share')}
+        />
+        <IconButton
+          icon="tray-arrow-down"
+          label={t('saveFile', {title})}
+          disabled={disabled}
+          onPress={() => handOver.run('save')}
+        />
+      </View>
+      <Failure of={handOver} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', marginRight: -12},
+  name: {flex: 1},
+});

@@ -1,6 +1,7 @@
 import type {JournalFilter} from '@choba/core/books/journalFilter';
 import type {Figure} from '@choba/core/figure';
 import type {IsoDate} from '@choba/core/dates';
+import type {TaxKind} from '@choba/core/filing/printouts';
 import type {ItemKind} from '@choba/core/records/deductionItem';
 import type {Text} from '@choba/core/text';
 import {type NavigatorScreenParams, useNavigation} from '@react-navigation/native';
@@ -24,7 +25,7 @@ export interface Routes {
   /** With no `id`, each of these four forms adds a record. */
   Entry: {id?: string; date?: IsoDate; copyOf?: string} | undefined;
   Slip: {id?: string} | undefined;
-  DeductionItem: {id?: string; kind?: ItemKind};
+  DeductionItem: {id?: string; kind?: ItemKind; countSeparately?: boolean};
   Asset: {id?: string; fromEntry?: string} | undefined;
   /** The filtered Journal on the stack, so that Back returns to the figure that led to it. */
   Entries: {filter: JournalFilter};
@@ -46,7 +47,7 @@ export interface Routes {
   Figure: {figure: Figure};
   ConsumptionTax: {step?: string} | undefined;
   Documents: undefined;
-  Filing: undefined;
+  Filing: {tax?: TaxKind} | undefined;
   Profile: undefined;
   /** With a `taxYear` it starts that year, or goes over it again. */
   ModeFinder: {taxYear?: number} | undefined;

@@ -5,7 +5,7 @@ import {TextField, type TextFieldExtras} from './TextField';
 import {useTypedValue} from './useTypedValue';
 
 /** Null is an empty field, and NaN is text that is not a whole number; the schemas refuse both. */
-type Props = FieldProps<number | null> & TextFieldExtras;
+type Props = FieldProps<number | null> & Omit<TextFieldExtras, 'onBlur'>;
 
 const read = (typed: string) => (typed.trim() === '' ? null : (parseYen(typed) ?? NaN));
 const printing = (digits: (value: number) => string) => (value: number | null) =>

@@ -12,7 +12,7 @@ import {useTypedValue} from './useTypedValue';
 
 /** Null is an empty field. Text that is not a date is passed on as it is, for the schema to refuse. */
 type Props = FieldProps<IsoDate | null> &
-  TextFieldExtras & {
+  Omit<TextFieldExtras, 'onBlur'> & {
     /** Where the calendar opens while the field is empty. Null offers no calendar, as for a birth date. */
     calendarFrom?: IsoDate | null;
   };

@@ -11,7 +11,7 @@ import {Txt} from '../../components/Txt';
 import type {ScreenProps} from '../../navigation/routes';
 import {selectTaxFilings} from '../../store/filing';
 import {useProfile} from '../../store/hooks';
-import {useWhileInFront} from '../accounts/useWhileInFront';
+import {useWhileInFront} from '../../hooks/useWhileInFront';
 import {FilesCard} from './files/FilesCard';
 import {useServerFiles} from './files/useServerFiles';
 

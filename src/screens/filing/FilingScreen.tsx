@@ -12,7 +12,7 @@ import {useText} from '../../i18n/useText';
 import {selectTaxFilings} from '../../store/filing';
 import {useOnline, usePreferences, useProfile, useWorkspace} from '../../store/hooks';
 import {themedStyles} from '../../theme/theme';
-import {useWhileInFront} from '../accounts/useWhileInFront';
+import {useWhileInFront} from '../../hooks/useWhileInFront';
 import {Sent} from './Sent';
 import {ToFile} from './ToFile';
 

@@ -18,7 +18,7 @@ import {useAction} from '../../hooks/useAction';
 import type {ScreenProps} from '../../navigation/routes';
 import {selectFilingFacts} from '../../store/filing';
 import {useChangeReturn} from '../../store/taxReturn';
-import {useWhileInFront} from '../accounts/useWhileInFront';
+import {useWhileInFront} from '../../hooks/useWhileInFront';
 import {MarkFiledCard} from './cards/MarkFiledCard';
 import {Precheck} from './cards/Precheck';
 import {FilesCard} from './files/FilesCard';

@@ -8,7 +8,7 @@ import {Txt} from '../../components/Txt';
 import {useText} from '../../i18n/useText';
 import {useAppNavigation} from '../../navigation/routes';
 import {selectTaxFilings} from '../../store/filing';
-import {useWhileInFront} from '../accounts/useWhileInFront';
+import {useWhileInFront} from '../../hooks/useWhileInFront';
 import {StatusBadge} from './StatusBadge';
 import {useBalanceStat} from './useBalanceStat';
 

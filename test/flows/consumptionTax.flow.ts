@@ -69,9 +69,13 @@ test('the shop pays ¥263,800, and follows it down to its entries', async ({app,
 
   await phone.tap(/^What the books do not show/);
   await phone.choose(/interim consumption tax/, 'Yes');
+  await phone.type(/interim national tax/, 3_000);
+  await phone.group('Consumption tax to pay').sees('¥260,800');
   await phone.type(/interim national tax/, 300_050);
-  await phone.type(/interim local tax/, 84_600);
   await phone.sees('Interim tax is a multiple of ¥100. Check the amount on the notice');
+  // What was valid on the way to a mistake must not stay as the answer.
+  await phone.group('Consumption tax to pay').sees('¥263,800', 'General method, estimate');
+  await phone.type(/interim local tax/, 84_600);
   await phone.type(/interim national tax/, 300_000);
   await phone.group('Consumption tax refund').sees('¥120,800');
   await phone.tap('Done');

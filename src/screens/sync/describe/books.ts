@@ -27,9 +27,9 @@ import type {
   YearEnd,
 } from '@choba/core/records/yearEnd';
 import {TREATMENT_NAMES} from '@choba/core/tax/depreciation';
+import {booksWords as form} from '../../../i18n/catalogs/books';
 import {commonWords as common} from '../../../i18n/catalogs/common';
 import {journalWords as journal} from '../../../i18n/catalogs/journal';
-import {returnWords} from '../../../i18n/catalogs/return';
 import {fieldWords as own} from '../../../i18n/catalogs/sync/fields';
 import type {Kind} from './kind';
 
@@ -50,14 +50,14 @@ const broughtIn = fields<NonNullable<FixedAsset['broughtIn']>>({
 
 const retirement = fields<NonNullable<FixedAsset['retirement']>>({
   date: [journal.date, longDate],
-  how: [own.retiredHow, how => own[`retired_${how}`]],
-  priceYen: [own.salePrice, inYen],
+  how: [form.retiredHow, how => form[`retired_${how}`]],
+  priceYen: [form.price, inYen],
 });
 
 export const assets: Kind<FixedAsset> = {
   heading: ({name, acquiredOn, costYen}) => ({
     name: written(name),
-    kind: own.asset,
+    kind: form.asset,
     when: longDate(acquiredOn),
     amountYen: costYen,
   }),
@@ -66,51 +66,51 @@ export const assets: Kind<FixedAsset> = {
       id: null,
       name: [journal.accountName, written],
       accountId: [journal.account, names.account],
-      quantity: [own.quantity, written],
-      costYen: [own.cost, inYen],
-      acquiredOn: [own.acquiredOn, longDate],
-      inServiceOn: [own.inServiceOn, longDate],
-      treatment: [own.treatment, oneOf({...TREATMENT_NAMES, startup: own.startup})],
-      lifeYears: [own.life, inDigits],
-      businessPercent: [own.businessShare, inPercent],
+      quantity: [form.quantity, written],
+      costYen: [form.cost, inYen],
+      acquiredOn: [form.acquiredOn, longDate],
+      inServiceOn: [form.inServiceOn, longDate],
+      treatment: [form.treatment, oneOf({...TREATMENT_NAMES, startup: own.startup})],
+      lifeYears: [form.lifeYears, inDigits],
+      businessPercent: [form.businessPercent, inPercent],
       laterShares: [own.laterShares, laterShares],
       chosenCharges: [own.chosenCharges, chosenCharges],
       entryId: [own.fromEntry, yesNo, common.no],
       broughtIn: [own.broughtIn, broughtIn, common.no],
-      retirement: [own.retirement, retirement],
+      retirement: [form.retirement, retirement],
     })(asset),
 };
 
 const byName = ({name}: {name: string}) => written(name);
 
 const worker: Fields<Worker> = {
-  name: [returnWords.name, written],
-  birthDate: [returnWords.birthDate, longDate],
-  months: [own.monthsWorked, inDigits],
-  payYen: [own.wages, inYen],
-  bonusYen: [own.bonus, inYen],
-  withheldYen: [journal.withheld, inYen],
+  name: [form.workerName, written],
+  birthDate: [form.birthDate, longDate],
+  months: [form.monthsWorked, inDigits],
+  payYen: [form.payYen, inYen],
+  bonusYen: [form.bonusYen, inYen],
+  withheldYen: [form.withheldYen, inYen],
 };
 
 const familyWorker = fields<FamilyWorker>({
   ...worker,
-  relation: [returnWords.relation, written],
-  spouse: [returnWords.spouse, yesNo],
+  relation: [form.relation, written],
+  spouse: [form.isSpouse, yesNo],
 });
 
 const party = fields<PartyDetails>({
   name: [journal.accountName, written],
-  address: [returnWords.address, written],
-  registrationNo: [own.registrationNo, written],
-  property: [own.rented, written],
-  keyMoneyYen: [own.keyMoney, inYen],
-  renewalYen: [own.renewalFee, inYen],
+  address: [form.address, written],
+  registrationNo: [form.registrationNo, written],
+  property: [form.property, written],
+  keyMoneyYen: [form.keyMoneyYen, inYen],
+  renewalYen: [form.renewalYen, inYen],
 });
 
 const checklist = fields<YearEnd['checklist']>(
   alike(STEP_TEXTS, (step): Field<'done' | 'none'> => [
     STEP_TEXTS[step].title,
-    oneOf({done: common.done, none: own.stepNone}),
+    oneOf({done: common.done, none: form.doesNotApply}),
     UNANSWERED,
   ]),
 );
@@ -131,15 +131,17 @@ export const yearEnds: Kind<YearEnd> = {
       id: null,
       taxYear: [common.taxYear, asYear],
       checklist: [journal.page_YearEnd, checklist],
-      openedOn: [own.openedOn, longDate],
-      closedOn: [own.closedOn, longDate],
-      openingBalances: [STEP_TEXTS.opening.title, balances, own.carriedForward],
+      openedOn: [form.openedOn, longDate],
+      closedOn: [form.closedOn, longDate],
+      openingBalances: [STEP_TEXTS.opening.title, balances, form.carryOpening],
       closingStockYen: [STEP_TEXTS.stock.title, inYen, NOT_ENTERED],
       businessShares: [STEP_TEXTS.homeOffice.title, shares],
       familyWorkers: [STEP_TEXTS.family.title, listOf<FamilyWorker>(byName, familyWorker)],
-      staff: [own.staff, listOf<Worker>(byName, fields<Worker>(worker))],
+      staff: [form.staff, listOf<Worker>(byName, fields<Worker>(worker))],
       parties: [own.parties, listOf<PartyDetails>(byName, party)],
-      remarks: [own.remarks, written],
+      paidPrivateLender: [form.paidPrivateLender, yesNo, UNANSWERED],
+      paidAdviser: [form.paidAdviser, yesNo, UNANSWERED],
+      remarks: [form.remarks, written],
     })(yearEnd);
   },
 };

@@ -4,6 +4,7 @@ import {employee} from '../../dev/filers/people/employee';
 import {partTimer} from '../../dev/filers/people/partTimer';
 import {sideJob} from '../../dev/filers/people/sideJob';
 import {enterAnswers, enterPapers, sampleMyNumber} from '../../dev/filers/sampleYear';
+import {aSlip} from '../certificates/records';
 import {anEntry, credit, debit} from '../support/records';
 import {fillItem, fillSlip} from './support/deductions';
 import {expect, test} from './support/fixtures';
@@ -289,4 +290,40 @@ test('a loss, a theft and self-medication each lower the tax, and My Numbers wai
   await phone.setOffline(true);
   await phone.tap(/^My Number/);
   await phone.sees('Connect to the internet to continue');
+});
+
+test('a job changer’s former pay counts once, and a forgotten premium in full', async ({
+  newFiler,
+  openPhone,
+}) => {
+  const user = await newFiler({mode: 'deductionsOnly'});
+  await user.save('slips', aSlip({withheldTaxYen: 90_000, newGeneralYen: 20_000}));
+  const former = {
+    payer: '北斗精機',
+    grossPayYen: 900_000,
+    withheldTaxYen: 0,
+    socialInsuranceYen: 0,
+  };
+  await user.save('slips', aSlip({...former, yearEndAdjusted: false}));
+  const phone = await openPhone(user);
+  await startWizard(phone);
+  await phone.choose(/include your pay from 北斗精機/, 'Yes');
+  await phone.audit('former-job');
+  await phone.tap('Enter the former job');
+  await phone.tap(/^Former jobs and remarks/);
+  await phone.tap(/^Add a former job/);
+  await phone.page
+    .getByRole('textbox', {name: /Gross pay/})
+    .last()
+    .fill('900000');
+  await phone.tap('Save');
+  await seesBalance(phone, 'Refund', '¥663');
+
+  await noToTheRestOf(phone, 'Income', 'Less common cases', 'You and your family');
+  await phone.choose(/^Any life, medical or annuity premiums left out/, 'Yes');
+  await phone.tap('Add life insurance not on the slip');
+  await fillItem(phone, {kind: 'newGeneral', payee: '見本生命', amountYen: 20_000});
+  await phone.tap('Save');
+  await seesBalance(phone, 'Refund', '¥1,173');
+  await phone.audit('forgotten-premium');
 });

@@ -105,7 +105,7 @@ const housingCreditIsWhole: Check = (slip, [rules]) => {
     : null;
 };
 
-/** 年調年税額, which unlike the return's is cut to ¥100 (復興財源確保法 第30条). */
+/** 年調年税額, which unlike the return's is cut to ¥100. */
 const taxFollowsFromIncome: Check = (slip, [rules]) => {
   const computedYen = taxBeforeCredits(slip, rules);
   if (computedYen === null) {

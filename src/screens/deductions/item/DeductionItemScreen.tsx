@@ -16,11 +16,13 @@ export function DeductionItemScreen({
   route,
 }: ScreenProps<'DeductionItem'>): ReactElement {
   const {t} = useTranslation('deductions');
-  const {id, kind = 'medical'} = route.params;
+  const {id, kind = 'medical', countSeparately = false} = route.params;
   const [held] = useState(useRecord('deductionItems', id));
   const goesOn = useRef(false);
-  const draft = useItemDraft(held ?? {kind}, saved =>
-    goesOn.current ? navigation.replace('DeductionItem', {kind: saved.kind}) : navigation.goBack(),
+  const draft = useItemDraft(held ?? {kind, countSeparately}, saved =>
+    goesOn.current
+      ? navigation.replace('DeductionItem', {kind: saved.kind, countSeparately})
+      : navigation.goBack(),
   );
   const saveAndGoOn = async () => {
     goesOn.current = true;

@@ -18,7 +18,11 @@ export function useOpenForm(): (form: Form) => void {
       case 'slip':
         return navigation.navigate('Slip', {id: form.id});
       case 'item':
-        return navigation.navigate('DeductionItem', {id: form.id, kind: form.kind});
+        return navigation.navigate('DeductionItem', {
+          id: form.id,
+          kind: form.kind,
+          countSeparately: form.countSeparately,
+        });
       case 'allItems':
         return goTo({at: 'deductions'});
       case 'income':

@@ -100,7 +100,7 @@ test('a new blue filer takes the equipment offer and closes the year', async ({
   await finish('Done', 5, '¥4,860,000');
   await finish("Doesn't apply", 6, '¥4,860,000');
 
-  await phone.tap('Fill in');
+  await phone.tap('Go over it');
   await phone.tap(/^Keyaki Estate/);
   await phone.type('Address', '東京都杉並区高円寺北9-3-3');
   await phone.audit('details');
@@ -229,7 +229,7 @@ test('a receivable is settled in part, and the rest next year less a bank charge
   await phone.type('Amount that arrived', 49_350);
   await phone.sees("It goes in 2027's books. The sale stays in 2026.");
   await phone.audit('deposit');
-  await phone.tap("It's the bank charge");
+  await phone.tap('Set as charge');
   await phone.tap('Save');
   await owed.sees('¥22,000');
   await phone.setOffline(false);
@@ -278,5 +278,42 @@ test('a year opens from a filed one, which an asset cannot change', async ({
   await phone.type('Business use (%)', 50);
   await phone.tap('Save');
   await phone.group('Effect on profit').sees('−¥60,000');
-  await onServer(user).toMatchObject({blue: {profitYen: -60_000}});
+
+  await phone.tap('Add an asset or start-up costs');
+  await phone.select('What is it?', 'Car');
+  await phone.type('Cost, with tax', 1_200_000);
+  await phone.type('Bought on', '2024/1/15');
+  await phone.tap(/^Second-hand/);
+  await phone.type(/^Age in months/, 24);
+  await phone.sees('Its useful life becomes 4 years.');
+  await phone.choose('How to expense it', /^Straight line/);
+  await phone.choose('How does it enter the books?', /^Take it over/);
+  await phone.type('Value on 1 January 2026', 600_000);
+  await phone.audit('asset-origin');
+  await phone.tap('Save');
+  await onServer(user).toMatchObject({blue: {profitYen: -360_000}});
+});
+
+test('blue family wages must agree with the books', async ({newFiler, openPhone}) => {
+  const user = await newFiler();
+  const phone = await openPhone(user);
+  const differs = /^Family wages come to ¥0 in the books, but to ¥960,000/;
+  await openBooks(phone, 'Year end');
+  await phone.tap(/^Family workers/);
+  await phone.tap('Add a family member');
+  await phone.type('Name', '帳場 太郎');
+  await phone.type('Relation', '夫');
+  await phone.choose('Is this your spouse?', 'Yes');
+  await phone.type('Date of birth', '1988/6/1');
+  await phone.type('Pay for the year', 960_000);
+  await phone.sees(differs);
+
+  await phone.tap('Record a wage payment');
+  await phone.type('Amount', 960_000);
+  await pickAccount(phone, 'Paid with', 'Private money');
+  await saveEntry(phone);
+  await phone.group('Effect on profit').sees('−¥960,000');
+  await phone.seesNo(differs);
+  await phone.tap('Save');
+  await onServer(user).toMatchObject({familyWorkers: [{spouse: true, deductedYen: 960_000}]});
 });

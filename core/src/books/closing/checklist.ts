@@ -103,7 +103,7 @@ function isInBooks(step: YearEndStep, year: AdjustedYear): boolean {
     case 'family':
       return closingIn(balances, 'familyWages') > 0;
     case 'details':
-      return false;
+      return closingIn(balances, 'rent', 'wages') > 0;
   }
 }
 

@@ -1,3 +1,4 @@
+import {sortBy} from '../../lists';
 import {sumBy} from '../../money';
 import type {TaxProfile} from '../../records/profile';
 import type {BuiltInId} from '../builtInAccounts';
@@ -64,8 +65,9 @@ export function profitAndLossOf(
   chart: Chart,
   profile: TaxProfile,
 ): ProfitAndLoss {
+  const inPrintedOrder = sortBy(balances, ({role}) => COST_OF_SALES_ROLES.indexOf(role));
   function section(name: SectionName): Section {
-    const rows = balances.flatMap(({accountId, closingYen}) => {
+    const rows = inPrintedOrder.flatMap(({accountId, closingYen}) => {
       const account = chart.get(accountId);
       if (closingYen === 0 || !affectsProfit(account) || sectionOf(account, profile) !== name) {
         return [];

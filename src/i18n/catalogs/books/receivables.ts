@@ -14,7 +14,7 @@ export const receivableWords = {
   ),
   noClient: text('取引先の記載なし', 'No client named'),
   fromLastYear: text('前年からの繰り越し', 'From the opening balance'),
-  partlyPaid: text('{{amount, yen}}のうち一部は入金済み', 'Part of {{amount, yen}} is paid'),
+  partlyPaid: text('一部入金済み', 'Partly paid'),
 
   recordDeposit: text('入金を記録', 'Record a payment'),
   depositDescription: text('売上の入金', 'Payment received'),
@@ -27,7 +27,7 @@ export const receivableWords = {
   chargeYen: text('差し引かれた振込手数料', 'Bank charge taken off'),
   withheldFromDeposit: text('差し引かれた源泉所得税', 'Tax withheld from it'),
   shortBy: text('{{amount, yen}}足りません。', '{{amount, yen}} short.'),
-  shortIsCharge: text('手数料にする', "It's the bank charge"),
+  shortIsCharge: text('手数料にする', 'Set as charge'),
   receivedIn: text('入金先', 'Received in'),
   owesNow: text('未入金', 'Owes now'),
   settled: text('今回の分', 'This payment'),

@@ -16,7 +16,11 @@ const checklist = {
   toCheck: text('確認してください', 'To check'),
   allDone: text(
     '決算ができました。あとで取引を直しても、数字は自動で計算し直されます。',
-    'The books are closed. If you edit an entry later, the figures follow.',
+    'Year end is done. If you edit an entry later, the figures follow.',
+  ),
+  noneRequired: text(
+    '必須の項目は残っていません。当てはまるものがあれば開いてください。',
+    'Nothing more is required. Open a step only if it applies to you.',
   ),
   onToReturn: text('申告へ進む', 'Go on to the return'),
   seeReports: text('レポートを見る', 'See the reports'),

@@ -88,7 +88,7 @@ function SaleRow({sale}: {sale: OpenSale}) {
   const {entryId, date, owedYen, billedYen} = sale;
   const entry = useRecord('entries', entryId);
   const opening = !entry || entry.adjustment === 'opening';
-  const facts = [entry?.description, owedYen < billedYen && t('partlyPaid', {amount: billedYen})];
+  const facts = [entry?.description, owedYen < billedYen && t('partlyPaid')];
   return (
     <View style={styles.sale}>
       <Row

@@ -10,4 +10,4 @@ export function TotalRow({amountYen, ...words}: Props): ReactElement {
   return <Row strong {...words} end={<Amount yen={amountYen} style={styles.amount} />} />;
 }
 
-const styles = StyleSheet.create({amount: {marginRight: 30}});
+const styles = StyleSheet.create({amount: {marginRight: 20}});

@@ -92,7 +92,7 @@ function AssetRow({asset, year}: {asset: FixedAsset; year?: AssetYear}) {
     <Row
       strong
       title={name}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={facts.filter(fact => fact && fact !== name).join(' · ')}
       end={year && <Amount yen={expensedYen(year)} />}
       onPress={() => navigation.navigate('Asset', {id})}>
       <SyncBadge collection="assets" id={id} />

@@ -1,12 +1,12 @@
 import {isReminder} from '@choba/core/books/closing/answerFindings';
 import {formatYen} from '@choba/core/money';
 import {yearId} from '@choba/core/records/profile';
+import type {YearEndStep} from '@choba/core/records/yearEnd';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
-import {Findings} from '../../../components/Findings';
 import {Notice} from '../../../components/Notice';
 import {OfflineBanner} from '../../../components/Offline';
 import {ProgressBar} from '../../../components/ProgressBar';
@@ -22,13 +22,14 @@ import {useAppSelector, useProfile} from '../../../store/hooks';
 import {LockedNotice} from '../../deductions/LockedNotice';
 import {signedYen} from '../signedYen';
 import {StepRow} from './StepRow';
+import {ToCheckCard} from './ToCheckCard';
 
 export function Checklist(): ReactElement {
   const {t} = useTranslation('books');
   const navigation = useAppNavigation();
   const refresh = usePullToSync();
   const {locked} = useProfile();
-  const {checklist, findings, taxYear, profitAndLoss, monthly} = useAppSelector(selectClosedYear);
+  const {checklist, findings} = useAppSelector(selectClosedYear);
   if (checklist.length === 0) {
     return (
       <Screen>
@@ -41,49 +42,21 @@ export function Checklist(): ReactElement {
     );
   }
 
-  const open = checklist.filter(({state}) => state === 'unanswered');
-  const next = locked ? undefined : (open.find(({required}) => required) ?? open[0]);
-  const done = checklist.length - open.length;
-  const progress = t('progress', {done, all: checklist.length});
-  const toCheck = findings.filter(finding => !isReminder(finding));
-  const ready = findings.every(({severity}) => severity !== 'blocking');
-  const {profitYen} = profitAndLoss;
-  const changeYen = monthly.adjustments.profitYen;
+  const next = checklist.find(({state, required}) => required && state === 'unanswered');
+  const ready = !locked && findings.every(({severity}) => severity !== 'blocking');
+  const answered = checklist.every(({state}) => state !== 'unanswered');
+  const toCheck = <ToCheckCard findings={findings.filter(finding => !isReminder(finding))} />;
   const onward = (
     <Button title={t('onToReturn')} onPress={() => navigation.popTo('Tabs', {screen: 'Return'})} />
   );
   return (
-    <Screen top={<OfflineBanner />} refresh={refresh} footer={ready && !locked && onward}>
+    <Screen top={<OfflineBanner />} refresh={refresh} footer={ready && onward}>
       <LockedNotice />
-      {ready && !locked && !next && <Notice tone="good" message={t('allDone')} />}
-      <Card>
-        <Stats
-          stats={[
-            {label: t('asBooked'), value: formatYen(profitYen - changeYen)},
-            {label: t('adjustments'), value: signedYen(changeYen)},
-            {label: t('profit'), value: formatYen(profitYen), tone: 'link'},
-          ]}
-        />
-      </Card>
-      <Card
-        title={t('checklist', {year: taxYear})}
-        icon="clipboard-check-outline"
-        corner={<SyncBadge collection="yearEnds" id={yearId(taxYear)} />}>
-        <ProgressBar share={done / checklist.length} label={progress} />
-        <Txt kind="caption" tone="muted">
-          {progress}
-        </Txt>
-        <Rows>
-          {checklist.map(item => (
-            <StepRow key={item.step} item={item} next={item === next} />
-          ))}
-        </Rows>
-      </Card>
-      {toCheck.length > 0 && (
-        <Card title={t('toCheck')} icon="alert-outline">
-          <Findings findings={toCheck} />
-        </Card>
-      )}
+      {ready && <Notice tone="good" message={t(answered ? 'allDone' : 'noneRequired')} />}
+      <ProfitCard />
+      {!next && toCheck}
+      <StepsCard next={locked ? undefined : next?.step} />
+      {next && toCheck}
       <Button
         look="clear"
         icon="chart-box-outline"
@@ -91,5 +64,46 @@ export function Checklist(): ReactElement {
         onPress={() => navigation.navigate('Reports')}
       />
     </Screen>
+  );
+}
+
+function ProfitCard() {
+  const {t} = useTranslation('books');
+  const {profitAndLoss, monthly} = useAppSelector(selectClosedYear);
+  const {profitYen} = profitAndLoss;
+  const changeYen = monthly.adjustments.profitYen;
+  return (
+    <Card>
+      <Stats
+        stats={[
+          {label: t('asBooked'), value: formatYen(profitYen - changeYen)},
+          {label: t('adjustments'), value: signedYen(changeYen)},
+          {label: t('profit'), value: formatYen(profitYen), tone: 'link'},
+        ]}
+      />
+    </Card>
+  );
+}
+
+function StepsCard({next}: {next?: YearEndStep}) {
+  const {t} = useTranslation('books');
+  const {checklist, taxYear} = useAppSelector(selectClosedYear);
+  const done = checklist.filter(({state}) => state !== 'unanswered').length;
+  const progress = t('progress', {done, all: checklist.length});
+  return (
+    <Card
+      title={t('checklist', {year: taxYear})}
+      icon="clipboard-check-outline"
+      corner={<SyncBadge collection="yearEnds" id={yearId(taxYear)} />}>
+      <ProgressBar share={done / checklist.length} label={progress} />
+      <Txt kind="caption" tone="muted">
+        {progress}
+      </Txt>
+      <Rows>
+        {checklist.map(item => (
+          <StepRow key={item.step} item={item} next={item.step === next} />
+        ))}
+      </Rows>
+    </Card>
   );
 }

@@ -8,7 +8,6 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Failure} from '../../../components/Failure';
-import {Findings} from '../../../components/Findings';
 import {FormScreen} from '../../../components/form/FormScreen';
 import {OfflineBanner} from '../../../components/Offline';
 import {Screen} from '../../../components/Screen';
@@ -22,6 +21,7 @@ import {useAppSelector, useProfile} from '../../../store/hooks';
 import {useChangeYearEnd} from '../../../store/yearEnd';
 import {LockedNotice} from '../../deductions/LockedNotice';
 import {signedYen} from '../signedYen';
+import {ToCheckCard} from './ToCheckCard';
 
 type Props = {item: ChecklistStep; children: ReactNode};
 
@@ -102,7 +102,6 @@ function Purpose({item: {step, inBooks}, skipLabel, onSkip}: PurposeProps) {
 function Outcome({step, year}: {step: YearEndStep; year: ClosedYear}) {
   const {t} = useTranslation('books');
   const effectYen = year.checklist.find(item => item.step === step)?.effectYen ?? null;
-  const findings = findingsAt(step, year);
   return (
     <>
       {effectYen !== null && (
@@ -115,11 +114,7 @@ function Outcome({step, year}: {step: YearEndStep; year: ClosedYear}) {
           />
         </Card>
       )}
-      {findings.length > 0 && (
-        <Card title={t('toCheck')} icon="alert-outline">
-          <Findings findings={findings} />
-        </Card>
-      )}
+      <ToCheckCard findings={findingsAt(step, year)} />
     </>
   );
 }

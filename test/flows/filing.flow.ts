@@ -1,11 +1,25 @@
+import {employee} from '../../dev/filers/people/employee';
 import {partTimer} from '../../dev/filers/people/partTimer';
 import {REJECTIONS} from '../standIn/gateway';
 import {anEntry, aProfile} from '../support/records';
 import {reportOf, sampleFiler} from '../support/submitting';
-import {addItem, addSlip} from './support/deductions';
-import {handOver, holdsNoTemporaryFile, seesAccepted, seesPdf, sendReturn} from './support/filing';
+import {addItem, addSlip, importEmployeeFromPortal} from './support/deductions';
+import {
+  countTaps,
+  handOver,
+  holdsNoTemporaryFile,
+  seesAccepted,
+  seesPdf,
+  sendReturn,
+} from './support/filing';
 import {expect, test} from './support/fixtures';
-import {enterDetails, noToTheRestOf, seesBalance, startWizard} from './support/wizard';
+import {
+  answerAsEmployee,
+  enterDetails,
+  noToTheRestOf,
+  seesBalance,
+  startWizard,
+} from './support/wizard';
 
 async function openFiling(phone) {
   await phone.tab('Return');
@@ -75,12 +89,11 @@ test('the part-timer signs up, enters her year, sees ¥22,133, and files it', as
   await enterDetails(phone, partTimer);
   await seesBalance(phone, 'Refund', '¥22,133');
 
-  await phone.page.evaluate("window.taps = 0; addEventListener('pointerdown', () => taps++, true)");
+  const taps = await countTaps(phone);
   await phone.tap('Go on to filing');
   await sendReturn(phone);
   await seesAccepted(phone);
-  const onCardPage = 1;
-  expect((await phone.page.evaluate('taps')) + onCardPage).toBe(4);
+  expect(await taps({consents: 1})).toBe(4);
   await phone.group('Your refund').sees('¥22,133', 'Japan Post Bank ••••671');
   await phone.audit('accepted');
   await holdsNoTemporaryFile(phone);
@@ -91,6 +104,23 @@ test('the part-timer signs up, enters her year, sees ¥22,133, and files it', as
   await phone.tap('Back');
   await phone.tap(/^Income tax return/);
   await seesPdf(phone, 'Income tax return');
+});
+
+test('the employee gets from Home to a receipt number in at most 30 taps', async ({
+  newFiler,
+  openPhone,
+}) => {
+  const phone = await openPhone(await newFiler({...employee.profile, taxOffice: ''}));
+  const taps = await countTaps(phone);
+  await importEmployeeFromPortal(phone);
+  await startWizard(phone);
+  await answerAsEmployee(phone, employee);
+  await enterDetails(phone, employee);
+  await phone.tap('Go on to filing');
+  await sendReturn(phone);
+  await seesAccepted(phone);
+  await phone.group('Your refund').sees('¥5,949');
+  expect(await taps({consents: 2})).toBeLessThanOrEqual(30);
 });
 
 test('the designer files both taxes in Japanese, with next year already open', async ({

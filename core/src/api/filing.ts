@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {type Printout, TAXES, type TaxKind} from '../filing/printouts';
-import {type FiledPart, OWN_WAYS, type Submission} from '../records/submission';
+import {type FiledPart, NOTICES, OWN_WAYS, type Submission} from '../records/submission';
 import {calendarDate, recordId, words} from '../validation';
 import type {ConsentStart} from './consent';
 import {formFileName, PRINTOUT_SLUGS} from './forms';
@@ -55,9 +55,16 @@ export function filedPartPath({id}: Submission, part: FiledPart): string {
   return `/submissions/${id}/files/${part}`;
 }
 
+export type NoticeText = {text: string};
+
+/** `GET` gives a `NoticeText`. Null for a part that is not a notice. */
+export function noticePath({id}: Submission, part: FiledPart): string | null {
+  return NOTICES.some(notice => notice === part) ? `/submissions/${id}/notices/${part}` : null;
+}
+
 export const PDF_MIME = 'application/pdf';
 export const XTX_MIME = 'application/xml';
-export const NOTICE_MIME = 'text/plain';
+const NOTICE_MIME = 'text/plain';
 
 export function filedPartFile(
   {taxYear, tax: kind}: Submission,

@@ -2,6 +2,7 @@ import {consentResultSchema} from '@choba/core/api/consent';
 import {
   filedPartFile,
   markFiledSchema,
+  type NoticeText,
   previewPdfSchema,
   previewSchema,
   type SendResult,
@@ -9,6 +10,7 @@ import {
 } from '@choba/core/api/filing';
 import {formFileName} from '@choba/core/api/forms';
 import {PRINTOUTS} from '@choba/core/filing/printouts';
+import {NOTICES} from '@choba/core/records/submission';
 import {requireTaxYear} from '@choba/core/taxYears';
 import {parse, recordId} from '@choba/core/validation';
 import type {Request, Response, Router} from 'express';
@@ -19,6 +21,7 @@ import {notFound} from '../http/errors';
 import {type Limit, spend} from '../http/rateLimit';
 import type {Services} from '../services';
 import {withSnapshot} from '../sync/write';
+import {mailFilingFailure} from './failureMail';
 import {readFiledFile} from './filedFiles';
 import {followUpSubmission, resumeSubmissions} from './followUp';
 import {loadFiling} from './loadFiling';
@@ -92,6 +95,13 @@ function addSubmissionRoutes(router: Router, services: Services): void {
     res.status(204).end();
   });
 
+  router.get('/submissions/:id/notices/:notice', async (req, res) => {
+    const {userId, id} = refIn(req, res);
+    const notice = parse(z.enum(NOTICES), req.params.notice);
+    const bytes = await readFiledFile(scopeOf(userId), services.secrets, id, notice);
+    res.json({text: bytes.toString()} satisfies NoticeText);
+  });
+
   router.get('/submissions/:id/files/:part', async (req, res) => {
     const {userId, id} = refIn(req, res);
     const submission = await findSubmission(scopeOf(userId), id);
@@ -110,6 +120,6 @@ export const filing: Feature = {
     addReturnRoutes(router, services);
     addSubmissionRoutes(router, services);
   },
-  tasks: {followUpSubmission, resumeSubmissions},
+  tasks: {followUpSubmission, resumeSubmissions, mailFilingFailure},
   schedule: ['* * * * * resumeSubmissions ?jobKey=resumeSubmissions'],
 };

@@ -108,6 +108,13 @@ test.each(['rejectAtOnce', 'rejectLater'])(
       message: REJECTIONS[card],
     });
     expect(await reportOf(user)).toMatchObject({status: 'rejected', filedOn: null});
+    await server.runJobs();
+    expect(server.mailbox.at(-1)).toMatchObject({
+      to: user.session.user.email,
+      text: expect.stringContaining(
+        'income tax return that you sent for 2026 has not been confirmed',
+      ),
+    });
 
     await withholdMore(user);
     expect(await submissionOf(user, await file(user))).toMatchObject({

@@ -1,6 +1,7 @@
 import {japanDate} from '@choba/core/dates';
 import {awaitsGateway, NOTICES, type Submission} from '@choba/core/records/submission';
 import type {Services} from '../services';
+import {enqueue} from '../support/jobs';
 import {putRecords, withWrite} from '../sync/write';
 import {endDelivery, forgetToken, type SubmissionRef} from './deliveries';
 import {type FiledFile, keepFiledFiles} from './filedFiles';
@@ -51,6 +52,8 @@ export function recordOutcome(
     await (awaitsGateway(submission) ? forgetToken(write, id) : endDelivery(write, id));
     if (submission.filedOn) {
       await settleYear(services, write, submission.taxYear);
+    } else if (!awaitsGateway(submission)) {
+      await enqueue(write.sql, 'mailFilingFailure', {userId, id});
     }
   });
 }

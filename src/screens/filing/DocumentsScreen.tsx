@@ -8,10 +8,10 @@ import {Notice} from '../../components/Notice';
 import {OfflineNotice} from '../../components/Offline';
 import {Screen} from '../../components/Screen';
 import {Txt} from '../../components/Txt';
+import {useWhileInFront} from '../../hooks/useWhileInFront';
 import type {ScreenProps} from '../../navigation/routes';
 import {selectTaxFilings} from '../../store/filing';
 import {useProfile} from '../../store/hooks';
-import {useWhileInFront} from '../../hooks/useWhileInFront';
 import {FilesCard} from './files/FilesCard';
 import {useServerFiles} from './files/useServerFiles';
 

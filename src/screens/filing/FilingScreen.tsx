@@ -8,11 +8,12 @@ import {Button} from '../../components/Button';
 import {Segmented} from '../../components/form/Segmented';
 import {Screen} from '../../components/Screen';
 import {usePullToSync} from '../../hooks/usePullToSync';
+import {useWhileInFront} from '../../hooks/useWhileInFront';
 import {useText} from '../../i18n/useText';
+import type {ScreenProps} from '../../navigation/routes';
 import {selectTaxFilings} from '../../store/filing';
 import {useOnline, usePreferences, useProfile, useWorkspace} from '../../store/hooks';
 import {themedStyles} from '../../theme/theme';
-import {useWhileInFront} from '../../hooks/useWhileInFront';
 import {Sent} from './Sent';
 import {ToFile} from './ToFile';
 
@@ -20,14 +21,14 @@ const POLL_MS = 2000;
 
 const isToFile = ({filed, underWay}: TaxFiling) => !filed && !underWay;
 
-export function FilingScreen(): ReactElement {
+export function FilingScreen({route}: ScreenProps<'Filing'>): ReactElement {
   const {t} = useTranslation('filing');
   const say = useText();
   const styles = useStyles();
   const refresh = usePullToSync();
   const filings = useWhileInFront(selectTaxFilings);
   const next = filings.find(isToFile);
-  const [tax, setTax] = useState(next?.tax);
+  const [tax, setTax] = useState(route.params?.tax ?? next?.tax);
   const [correctedId, setCorrectedId] = useState<string>();
   const filing = filings.find(each => each.tax === tax) ?? filings[0]!;
   const {filed, underWay, correctable} = filing;

@@ -5,10 +5,10 @@ import {Card} from '../../components/Card';
 import {Row} from '../../components/Row';
 import {Rows} from '../../components/Rows';
 import {Txt} from '../../components/Txt';
+import {useWhileInFront} from '../../hooks/useWhileInFront';
 import {useText} from '../../i18n/useText';
 import {useAppNavigation} from '../../navigation/routes';
 import {selectTaxFilings} from '../../store/filing';
-import {useWhileInFront} from '../../hooks/useWhileInFront';
 import {StatusBadge} from './StatusBadge';
 import {useBalanceStat} from './useBalanceStat';
 
@@ -34,7 +34,7 @@ export function SubmissionsCard(): ReactElement | null {
               title={say(TAX_NAMES[tax])}
               subtitle={status === 'draft' ? undefined : `${label} ${value}`}
               end={<StatusBadge status={status} />}
-              onPress={() => navigation.navigate('Filing')}>
+              onPress={() => navigation.navigate('Filing', {tax})}>
               {outdated && (
                 <Txt kind="caption" tone="caution">
                   {t('outdatedShort')}

@@ -38,3 +38,11 @@ export function holdsNoTemporaryFile({page}: Phone): Promise<void> {
     .poll(async () => (await held()).filter(url => url.includes('temporary')))
     .toEqual([]);
 }
+
+/** Counts taps from now on. The one on each consent page is in a frame of its own, so say how many. */
+export async function countTaps({
+  page,
+}: Phone): Promise<(pages: {consents: number}) => Promise<number>> {
+  await page.evaluate("window.taps = 0; addEventListener('pointerdown', () => taps++, true)");
+  return async ({consents}) => (await page.evaluate<number>('taps')) + consents;
+}

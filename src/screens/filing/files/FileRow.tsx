@@ -1,4 +1,4 @@
-import {NOTICE_MIME, PDF_MIME} from '@choba/core/api/filing';
+import {PDF_MIME} from '@choba/core/api/filing';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -18,8 +18,8 @@ export function FileRow({file}: {file: ServerFile}): ReactElement {
   const handOver = useHandOver(file);
   const online = useOnline();
   const disabled = !online || handOver.busy;
-  const {title, about, mime} = file;
-  const opens = mime === PDF_MIME || mime === NOTICE_MIME;
+  const {title, about, mime, noticeUrl} = file;
+  const opens = mime === PDF_MIME || noticeUrl;
   return (
     <View>
       <View style={styles.row}>

@@ -1,4 +1,4 @@
-import {PDF_MIME} from '@choba/core/api/filing';
+import type {NoticeText} from '@choba/core/api/filing';
 import {type ReactElement, useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '../../../components/Button';
@@ -8,9 +8,9 @@ import {Loading} from '../../../components/Loading';
 import {OfflineNotice} from '../../../components/Offline';
 import {Screen} from '../../../components/Screen';
 import {Txt} from '../../../components/Txt';
-import {useLoad} from '../../../hooks/useLoad';
+import {useServerData} from '../../../hooks/useLoad';
 import type {ScreenProps} from '../../../navigation/routes';
-import {useOnline, useWorkspace} from '../../../store/hooks';
+import {useOnline} from '../../../store/hooks';
 import {PdfPreview} from './PdfPreview';
 import {useHandOver} from './useHandOver';
 
@@ -20,7 +20,6 @@ export function FileScreen({navigation, route}: ScreenProps<'File'>): ReactEleme
   const {file} = route.params;
   const handOver = useHandOver(file);
   const disabled = !useOnline() || handOver.busy;
-  const isPdf = file.mime === PDF_MIME;
   useLayoutEffect(() => navigation.setOptions({title: file.title}), [navigation, file.title]);
 
   const footer = (
@@ -45,21 +44,20 @@ export function FileScreen({navigation, route}: ScreenProps<'File'>): ReactEleme
     </>
   );
   return (
-    <Screen list={isPdf} footer={footer}>
-      {isPdf ? <PdfPreview file={file} /> : <NoticeText url={file.url} />}
+    <Screen list={!file.noticeUrl} footer={footer}>
+      {file.noticeUrl ? <NoticeCard url={file.noticeUrl} /> : <PdfPreview file={file} />}
     </Screen>
   );
 }
 
-function NoticeText({url}: {url: string}) {
-  const {api} = useWorkspace();
-  const notice = useLoad(url, () => api.request<string>({url, responseType: 'text'}));
+function NoticeCard({url}: {url: string}) {
+  const notice = useServerData<NoticeText>(url);
   if (notice.value === undefined) {
     return notice.failure ? <Failure of={notice} /> : <Loading />;
   }
   return (
     <Card>
-      <Txt selectable>{notice.value}</Txt>
+      <Txt selectable>{notice.value.text}</Txt>
     </Card>
   );
 }

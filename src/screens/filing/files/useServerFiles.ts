@@ -1,4 +1,4 @@
-import {filedPartFile, filedPartPath, PDF_MIME, XTX_MIME} from '@choba/core/api/filing';
+import {filedPartFile, filedPartPath, noticePath, PDF_MIME, XTX_MIME} from '@choba/core/api/filing';
 import {formFileName, pdfPath, xtxPath} from '@choba/core/api/forms';
 import {type Printout, PRINTOUT_NAMES, type TaxKind} from '@choba/core/filing/printouts';
 import type {FiledPart, Submission} from '@choba/core/records/submission';
@@ -7,7 +7,15 @@ import {useText} from '../../../i18n/useText';
 import {useProfile} from '../../../store/hooks';
 
 /** Something that the server makes or keeps. The device holds it only while it is in use. */
-export type ServerFile = {url: string; name: string; mime: string; title: string; about: string};
+export type ServerFile = {
+  url: string;
+  name: string;
+  mime: string;
+  title: string;
+  about: string;
+  /** Where a notice's text is read. */
+  noticeUrl?: string | null;
+};
 
 type ServerFiles = {
   /** These two are of the open year as it stands. */
@@ -42,6 +50,7 @@ export function useServerFiles(): ServerFiles {
     keptOf: submission =>
       submission.parts.map(part => ({
         url: filedPartPath(submission, part),
+        noticeUrl: noticePath(submission, part),
         ...filedPartFile(submission, part),
         ...wordsFor(part),
       })),

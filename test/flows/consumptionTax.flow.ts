@@ -34,8 +34,14 @@ test('the designer answers in Japanese, and pays ¥120,000 against ¥300,000', a
 
   await expect(phone.role('radio', '2割特例 ¥120,000 おすすめ')).toBeChecked();
   await expect(phone.role('radio', /^一般課税/)).toBeDisabled();
-  await phone.sees('簡易課税より¥180,000少なく済みます', '申告書を見る', '提出へ進む');
+  await phone.sees('簡易課税より¥180,000少なく済みます');
   await phone.audit('consumption-result');
+  await phone.tap('申告書を見る');
+  await phone.sees('消費税申告書');
+  await phone.tap('戻る');
+  await phone.tap('提出へ進む');
+  await expect(phone.role('heading', '提出')).toBeVisible();
+  await phone.tap('戻る');
 
   await phone.choose('計算方法ごとの税額', '簡易課税 ¥300,000 選べます');
   await phone.group('納める消費税').sees('¥300,000');

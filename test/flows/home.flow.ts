@@ -118,8 +118,10 @@ test('the designer sees her whole year in Japanese, and her filing once it is lo
   const [profile] = await user.list('profiles');
   await user.save('profiles', {...profile!, locked: true});
   await phone.page.reload();
-  await tax.sees('申告済み', '提出した申告を見る');
+  await tax.sees('申告済み');
   await tax.seesNo('あと23日');
+  await tax.tap('提出した申告を見る');
+  await expect(phone.role('heading', '提出')).toBeVisible();
 });
 
 test('a small side job gets the ¥200,000 notice, and no donut', async ({newFiler, openPhone}) => {

@@ -50,6 +50,11 @@ test.each([
   expect(outlook({entries, today}).deadline).toMatchObject({left: {en}, urgent});
 });
 
+test('income tax that is filed is not overdue while consumption tax keeps the year open', () => {
+  const {deadline} = outlook({entries, today: '2027-03-20', returns: [{filedOn: '2027-03-01'}]});
+  expect(deadline).toMatchObject({date: {en: 'Income tax filed on 1 Mar 2027'}, urgent: false});
+});
+
 test('room for hometown donations is offered only until the year ends', () => {
   const labelOn = today => line({entries, today}, 'hometown').label.en;
   expect(labelOn('2026-12-31')).toBe('Room left for hometown donations');

@@ -87,9 +87,9 @@ function daysLeft(days: number): Text {
 
 function deadlineOf(prepared: PreparedReturn): Outlook['deadline'] {
   const {profile, record, today, deadline, computed} = prepared;
-  if (profile.locked && record.filedOn) {
+  if (record.filedOn) {
     const {ja, en} = longDate(record.filedOn);
-    return {date: text(`${ja}に申告`, `Filed on ${en}`), urgent: false};
+    return {date: text(`所得税は${ja}に申告しました`, `Income tax filed on ${en}`), urgent: false};
   }
   const {ja, en} = longDate(deadline);
   const date = text(`申告期限 ${ja}`, `Due ${en}`);

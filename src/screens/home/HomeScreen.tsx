@@ -7,6 +7,7 @@ import {selectHome} from '../../store/home';
 import {useProfile} from '../../store/hooks';
 import {RelinkBanner} from '../accounts/RelinkBanner';
 import {DeductionsSummary} from '../deductions/DeductionsSummary';
+import {SubmissionsCard} from '../filing/SubmissionsCard';
 import {CategoriesCard} from './CategoriesCard';
 import {EarningsCard} from './EarningsCard';
 import {NoRecords, QuickActions} from './QuickActions';
@@ -22,6 +23,7 @@ export function HomeScreen(): ReactElement {
       {!keepsBooks && <DeductionsSummary />}
       {keepsBooks && (hasEntries ? <QuickActions /> : <NoRecords />)}
       {toReview > 0 && <ToReview count={toReview} />}
+      <SubmissionsCard />
       {keepsBooks && hasEntries && (
         <Guarded>
           <EarningsCard earnings={earnings} />

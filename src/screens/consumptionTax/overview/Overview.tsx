@@ -72,7 +72,10 @@ function WayOn({tax, pages}: Props) {
         title={t('preview')}
         onPress={() => navigation.navigate('Documents')}
       />
-      <Button title={t(locked ? 'seeFiling' : 'file')} onPress={() => goTo({at: 'filing'})} />
+      <Button
+        title={t(locked ? 'seeFiling' : 'file')}
+        onPress={() => navigation.navigate('Filing', {tax: 'consumptionTax'})}
+      />
     </ButtonRow>
   );
 }

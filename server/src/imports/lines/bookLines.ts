@@ -1,8 +1,7 @@
 import type {JournalEntry} from '@choba/core/records/entry';
 import {entryStore} from '../../journal/entryStore';
-import type {Write} from '../../sync/write';
+import {putRecords, removeRecords, type Write} from '../../sync/write';
 import {loadChoices} from '../loadChoices';
-import {putEntries, removeEntries} from './bulkEntries';
 import {newEntry, revisedEntry} from './lineEntries';
 import {replaceLines} from './lineTable';
 import type {ObstacleOn} from './openYears';
@@ -48,6 +47,6 @@ export async function bookHeldLines(
   });
 
   await replaceLines(write, settled);
-  await removeEntries(write, dropped);
-  await putEntries(write, saved);
+  await removeRecords(write, entryStore, dropped);
+  await putRecords(write, entryStore, saved);
 }

@@ -2,10 +2,9 @@ import {randomUUID} from 'node:crypto';
 import type {SourceFacts} from '@choba/core/api/imports';
 import {EMPTY_TALLY, type Tally} from '@choba/core/records/statementImport';
 import {entryStore} from '../../journal/entryStore';
-import type {Scope, Write} from '../../sync/write';
+import {putRecords, type Scope, type Write} from '../../sync/write';
 import {loadChoices} from '../loadChoices';
 import {bookHeldLines} from './bookLines';
-import {putEntries} from './bulkEntries';
 import {journalTwins} from './journalTwins';
 import {newEntry} from './lineEntries';
 import {insertLines, linesNear, replaceLines} from './lineTable';
@@ -120,8 +119,9 @@ export async function carryOut(write: Write, {steps, obstacleOn}: IngestPlan): P
     const choices = await loadChoices(write);
     await insertLines(write, fresh);
     const booked = fresh.filter(line => line.state === 'booked');
-    await putEntries(
+    await putRecords(
       write,
+      entryStore,
       booked.map(line => newEntry(line, choices)),
     );
   }

@@ -2,7 +2,7 @@ import type {BuiltInId} from '../books/builtInAccounts';
 import type {Account, Chart} from '../books/chart';
 import {groupBy, sortBy} from '../lists';
 import type {JournalEntry} from '../records/entry';
-import {likeKey} from './payeeKey';
+import {recognise} from './payeeKey';
 import {type Direction, type Posting, statementTypeOf, transactionOf} from './transaction';
 import {type Transfer, transferBetween} from './transfers';
 
@@ -46,7 +46,11 @@ function typedDirection({lines}: JournalEntry, chart: Chart): Direction | null {
     : null;
 }
 
-function lessonsOf(entry: JournalEntry, chart: Chart): {key: string; choice: PastChoice}[] {
+function lessonsOf(
+  entry: JournalEntry,
+  chart: Chart,
+  read: typeof recognise,
+): {key: string; choice: PastChoice}[] {
   const {direction = typedDirection(entry, chart), via = null} = transactionOf(entry, chart) ?? {};
   const chosen = entry.lines.filter(line => (line.side === 'debit') === (direction === 'out'));
   const largest = sortBy(chosen, line => -line.amountYen)[0];
@@ -74,16 +78,22 @@ function lessonsOf(entry: JournalEntry, chart: Chart): {key: string; choice: Pas
     choice.transfer?.movement === 'ownTransfer' ? ['in', 'out'] : [direction];
   const keys = [entry.description, entry.counterparty]
     .filter(Boolean)
-    .flatMap(description => directions.map(way => likeKey({description, direction: way, via})));
+    .flatMap(description =>
+      directions.map(way => read({description, direction: way, via}).likeKey),
+    );
   return [...new Set(keys)].map(key => ({key, choice}));
 }
 
 /** The commonest of the latest choices for each payee. Of equals, the newest wins. */
-export function learnChoices(entries: readonly JournalEntry[], chart: Chart): PastChoices {
+export function learnChoices(
+  entries: readonly JournalEntry[],
+  chart: Chart,
+  read = recognise,
+): PastChoices {
   const confirmed = entries.filter(entry => entry.status === 'confirmed' && !entry.adjustment);
   const lessons = sortBy(confirmed, entry => entry.date + entry.id)
     .reverse()
-    .flatMap(entry => lessonsOf(entry, chart));
+    .flatMap(entry => lessonsOf(entry, chart, read));
   const choices = new Map<string, PastChoice>();
   for (const [key, group] of groupBy(lessons, lesson => lesson.key)) {
     const recent = group.slice(0, RECENT_CHOICES).map(lesson => lesson.choice);

@@ -157,9 +157,13 @@ function unknownReceipt({via}: Transaction): Suggestion {
 }
 
 /** The account for a line: by the user's own past choices, then by built-in knowledge. */
-export function suggest(transaction: Transaction, choices = NO_CHOICES): Suggestion {
+export function suggest(
+  transaction: Transaction,
+  choices = NO_CHOICES,
+  read = recognise,
+): Suggestion {
   const {direction, via} = transaction;
-  const {wording, purpose, payee, likeKey} = recognise(transaction);
+  const {wording, purpose, payee, likeKey} = read(transaction);
   const past = choices.get(likeKey);
   // Both sides of a transfer must meet in one account, however the user paired the last one.
   if (past && !(past.transfer && purpose && isTransfer(purpose.movement))) {
@@ -173,7 +177,7 @@ export function suggest(transaction: Transaction, choices = NO_CHOICES): Suggest
   }
   // A shop that pays into a bank account is usually a client, as with royalties from Amazon.
   return via === 'card' || REFUND.test(wording) || DEBIT_CARD.test(wording)
-    ? refundOf(suggest({...transaction, direction: 'out'}, choices))
+    ? refundOf(suggest({...transaction, direction: 'out'}, choices, read))
     : unknownReceipt(transaction);
 }
 

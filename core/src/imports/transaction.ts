@@ -54,13 +54,19 @@ export function statementLineOf(entry: JournalEntry, chart: Chart): JournalLine 
   return lines.find(line => !chart.get(line.accountId).builtIn) ?? lines[0] ?? null;
 }
 
+/** The statement's line, or the owner's money where points or an outside card paid. */
+export function payingLineOf(entry: JournalEntry, chart: Chart): JournalLine | undefined {
+  return (
+    statementLineOf(entry, chart) ?? entry.lines.find(({accountId}) => accountId === 'ownerFunds')
+  );
+}
+
 /** An imported entry as its statement had it. Null for any other entry. */
 export function transactionOf(entry: JournalEntry, chart: Chart): Transaction | null {
   const {source: via, description} = entry;
   if (via !== 'bank' && via !== 'card' && via !== 'emoney') {
     return null;
   }
-  const line =
-    statementLineOf(entry, chart) ?? entry.lines.find(({accountId}) => accountId === 'ownerFunds');
+  const line = payingLineOf(entry, chart);
   return line ? {description, direction: line.side === 'debit' ? 'in' : 'out', via} : null;
 }

@@ -9,6 +9,7 @@ import type {Connection} from '@choba/core/records/connection';
 import {type JournalEntry, netDebit} from '@choba/core/records/entry';
 import {loadBooks} from '../books/loadBooks';
 import {connectionStore} from '../connections/connectionStore';
+import {dismissalStore} from '../journal/dismissalStore';
 import {entryStore} from '../journal/entryStore';
 import type {Scope} from '../sync/write';
 import {importStore} from './importStore';
@@ -41,6 +42,7 @@ function balanceOf(
   accountId: string,
   lines: readonly HeldLine[],
   journal: readonly JournalEntry[],
+  mergedInto: ReadonlyMap<string | null, string>,
 ): BalanceCheck {
   const isOpening = (entry: JournalEntry) => entry.adjustment === 'opening';
   const moves = movesOf(
@@ -52,11 +54,11 @@ function balanceOf(
   if (lines.some(({state, twinId}) => state === 'setAside' && twinId && !ownIds.has(twinId))) {
     return {status: 'noBalances'};
   }
+  const entryIdOf = ({id, state, twinId}: HeldLine) =>
+    (state === 'setAside' && twinId) || (!ownIds.has(id) && mergedInto.get(id)) || id;
   return checkBalance(
     sumBy(movesOf(accountId, journal.filter(isOpening)), move => move.amountYen),
-    lines
-      .filter(line => !line.fundedBy)
-      .map(line => (line.state === 'setAside' && line.twinId ? {...line, id: line.twinId} : line)),
+    lines.filter(line => !line.fundedBy).map(line => ({...line, id: entryIdOf(line)})),
     moves,
   );
 }
@@ -70,6 +72,8 @@ export async function checkAccounts(
   const journal = (await entryStore.list(scope, taxYear)).concat(derivedEntries);
   const files = await importStore.list(scope);
   const connections = await connectionStore.list(scope);
+  const dismissals = await dismissalStore.list(scope);
+  const mergedInto = new Map(dismissals.map(({absorbedId, entryId}) => [absorbedId, entryId]));
   const held = await scope.sql.rows<HeldLine>(
     `${USERS_LINES} AND account_id IS NOT NULL ORDER BY date, id`,
     [scope.userId],
@@ -88,7 +92,7 @@ export async function checkAccounts(
       return {
         accountId,
         coverage: coverageOf(periods, taxYear, today),
-        balance: balanceOf(accountId, ofYear, journal),
+        balance: balanceOf(accountId, ofYear, journal, mergedInto),
       };
     },
   );

@@ -22,14 +22,16 @@ function suggestedDraft(line: HeldLine, choices: PastChoices): EntryDraft {
   const [debit, credit] = direction === 'out' ? [posting, own] : [own, posting];
   const amountYen = Math.abs(line.amountYen);
   const isTrade = movement === 'purchase' || movement === 'sale' || movement === 'refund';
+  const lines: JournalLine[] = [
+    {side: 'debit', amountYen, ...debit},
+    {side: 'credit', amountYen, ...credit},
+  ];
   return {
     counterparty: counterparty || (isTrade ? fitWords(payeeName(description), 100) : ''),
     status: 'toReview',
     adjustment: null,
-    lines: [
-      {side: 'debit', amountYen, ...debit},
-      {side: 'credit', amountYen, ...credit},
-    ],
+    // Of two lines in one account, the first is read as the statement's own.
+    lines: direction === 'out' && posting.accountId === own.accountId ? lines.reverse() : lines,
   };
 }
 

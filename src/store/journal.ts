@@ -1,10 +1,12 @@
 import {NEW_RECORD} from '@choba/core/api/sync';
 import {habitsOf} from '@choba/core/books/entryForm/habits';
 import {firstMonthShown} from '@choba/core/books/journalList';
-import type {DocumentKind} from '@choba/core/records/document';
+import {yearOf} from '@choba/core/dates';
 import type {JournalEntry} from '@choba/core/records/entry';
+import {selectScanDrafts} from './documents';
 import {
   derive,
+  sameItems,
   selectAll,
   selectChart,
   selectInYear,
@@ -13,8 +15,6 @@ import {
 } from './selectors';
 import type {RootState} from './store';
 
-const SCANNED_FOR_BOOKS: readonly DocumentKind[] = ['receipt', 'invoice', 'bill'];
-
 export const selectHabits = derive([selectAll.entries, selectChart], habitsOf);
 
 export const selectFirstMonth = derive(
@@ -22,15 +22,18 @@ export const selectFirstMonth = derive(
   firstMonthShown,
 );
 
+/** Drafts scanned in the open year, so that a misread date hides none, and those dated in it. */
+export const selectDraftsOfYear = derive(
+  [selectScanDrafts, selectOpenYear],
+  (drafts, year) =>
+    drafts.filter(({taxYear, date}) => taxYear === year || (date && yearOf(date) === year)),
+  sameItems,
+);
+
 /** The open year's imports and scan drafts that wait in To review. */
 export const selectToReviewCount = derive(
-  [selectInYear.entries, selectAll.documents, selectOpenYear],
-  (entries, documents, year) =>
-    entries.filter(entry => entry.status === 'toReview').length +
-    documents.filter(
-      ({awaitingReview, taxYear, kind}) =>
-        awaitingReview && taxYear === year && SCANNED_FOR_BOOKS.includes(kind),
-    ).length,
+  [selectInYear.entries, selectDraftsOfYear],
+  (entries, drafts) => entries.filter(entry => entry.status === 'toReview').length + drafts.length,
 );
 
 /** The entry that was last added on this device, until the server has it. */

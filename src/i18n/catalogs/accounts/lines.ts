@@ -20,8 +20,8 @@ export const lineWords = {
     'Took out {{removed, counted(one: line; other: lines)}}',
   ),
   undoneInPart: text(
-    '{{removed, digits}}件を取り消しました。ほかのファイルや連携にもある明細と、書類を添付した取引（{{kept, digits}}件）は残しています。',
-    'Took out {{removed, counted(one: line; other: lines)}}. Kept {{kept, digits}} that another file or link also has, or with a document attached.',
+    '{{removed, digits}}件を取り消しました。ほかのファイルや連携にもある明細と、書類を添付したり入力分とまとめたりした取引（{{kept, digits}}件）は残しています。',
+    'Took out {{removed, counted(one: line; other: lines)}}. Kept {{kept, digits}} that another file or link also has, or that hold a document or an entry of your own.',
   ),
 
   setAsideLines: text('保留中の明細', 'Set-aside lines'),

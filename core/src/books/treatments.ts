@@ -1,6 +1,12 @@
 import {yearOf} from '../dates';
 import {sumBy} from '../money';
-import {asDepreciable, type AssetAccount, type FixedAsset, isAssetAccount} from '../records/asset';
+import {
+  asDepreciable,
+  type AssetAccount,
+  bookValueProblem,
+  type FixedAsset,
+  isAssetAccount,
+} from '../records/asset';
 import type {JournalLine} from '../records/entry';
 import {
   smallAssetsOverCap,
@@ -99,6 +105,7 @@ export function treatmentChoices(
     const item = asDepreciable(purchase, treatment);
     const problem =
       treatmentProblem(treatment, item, returnType) ??
+      bookValueProblem({...purchase, treatment}) ??
       (treatment === 'smallAsset' && overCap ? overCapReason(months) : null);
     return {
       treatment,

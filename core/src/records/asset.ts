@@ -88,7 +88,7 @@ export function asDepreciable(asset: AssetFacts, treatment: Treatment): Deprecia
 /** Other books may have rounded the other way: a yen a year, over the longest life. */
 const ROUNDING_SLACK_YEN = 50;
 
-function bookValueProblem(asset: FixedAsset): Text | null {
+export function bookValueProblem(asset: FixedAsset): Text | null {
   const {broughtIn, treatment, costYen} = asset;
   if (!broughtIn?.bookValueYen) {
     return null;

@@ -51,6 +51,17 @@ test('each way is compared for this year and later ones before the form is compl
   ]);
 });
 
+test('a way that could not have left the value brought in is not offered', () => {
+  const taken = {
+    acquiredOn: '2024-01-15',
+    lifeYears: 4,
+    origin: 'otherBooks',
+    bookValueYen: 600_000,
+  };
+  const open = outlookOf({...car, ...taken}, context).choices.filter(({problem}) => !problem);
+  expect(open.map(choice => choice.treatment)).toEqual(['straight']);
+});
+
 test.each([
   [{treatment: null}, ['treatment']],
   [{origin: null}, ['origin']],

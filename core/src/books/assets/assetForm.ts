@@ -9,6 +9,7 @@ import {
 } from '../../records/asset';
 import {type FieldErrors, Refusal, refuseField} from '../../refusal';
 import {usedAssetLife} from '../../tax/depreciation';
+import {text} from '../../text';
 import {check, CHOOSE, fitWords, REQUIRED} from '../../validation';
 import type {Books} from '../books';
 import type {Chart} from '../chart';
@@ -218,6 +219,8 @@ export function outlookOf(
   return {choices, asset: lawful ? asset : null};
 }
 
+const NO_TREATMENT = text('経費にする方法を選んでください', 'Choose how to expense it');
+const NO_ORIGIN = text('帳簿への載せ方を選んでください', 'Choose how it enters the books');
 const ageSchema = z.object({ageMonths: z.int().min(0).max(1200).nullable()});
 
 /** What the form needs beyond the record's own rules. */
@@ -226,7 +229,8 @@ function formProblems(form: AssetForm): FieldErrors {
   const age = check(ageSchema, form);
   return {
     ...(!age.ok && !isStartup(form) && age.fields),
-    ...(!origin && {origin: CHOOSE}),
+    ...(!form.treatment && !isStartup(form) && {treatment: NO_TREATMENT}),
+    ...(!origin && {origin: NO_ORIGIN}),
     ...(origin === 'unbooked' && !form.paidFromId && {paidFromId: CHOOSE}),
     ...(origin === 'private' && !form.inServiceOn && {inServiceOn: REQUIRED}),
     // Private use wore it down by rules of its own (所得税法施行令 第135条), so its cost will not do.

@@ -106,6 +106,10 @@ export const assetWords = {
     'Then {{laterYen, yen}} by {{lastYear}}',
   ),
   nothingLater: text('翌年以降の経費はありません', 'Nothing in later years'),
+  sameWayAsBefore: text(
+    'これまでの申告と同じ方法を選んでください。',
+    'Choose the way that you have filed it so far.',
+  ),
   closedWays: text('選べない方法', 'Ways that are not open'),
   startupCharge: text('{{year}}年の経費にする金額', 'Amount to expense in {{year}}'),
   startupChargeHelp: text(

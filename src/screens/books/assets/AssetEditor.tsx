@@ -43,8 +43,9 @@ export function AssetEditor(start: AssetStart): ReactElement {
     <FormScreen draft={draft} also={removal}>
       <LockedNotice />
       <FactsCard draft={draft} />
+      {!start.purchase && <PurchaseCard draft={draft} />}
       <TreatmentCard draft={draft} />
-      <PurchaseCard draft={draft} />
+      {start.purchase && <PurchaseCard draft={draft} />}
       {held && !isStartup(draft.values) && <RetirementCard draft={draft} />}
       {draft.asset && <ScheduleCard asset={draft.asset} />}
       {held && (

@@ -1,4 +1,4 @@
-import {isStartup} from '@choba/core/books/assets/assetForm';
+import {isFromEarlierYear, isStartup} from '@choba/core/books/assets/assetForm';
 import {nowAndLater} from '@choba/core/books/treatments';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -55,6 +55,7 @@ function Choices({draft, year}: {draft: AssetDraft; year: number}) {
         <ChoiceList
           label={t('treatment')}
           labelInside
+          help={isFromEarlierYear(draft.values, year) ? t('sameWayAsBefore') : undefined}
           options={options}
           {...draft.field('treatment')}
         />

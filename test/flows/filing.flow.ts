@@ -40,7 +40,8 @@ test('Acceptance check 10: Filing blocked by review queue', async ({app, openPho
   await phone.sees('You cannot file yet. 1 entry is waiting for review');
   await phone.audit('blocked');
   expect(await user.list('submissions')).toEqual([]);
-  await expect(phone.role('button', 'Review')).toBeVisible();
+  await phone.tap('Review');
+  await phone.sees('1 entry to open and check', 'コピー用紙');
 });
 
 test('Acceptance check 11: Document choice', async ({newFiler, openPhone}) => {

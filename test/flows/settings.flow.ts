@@ -1,3 +1,5 @@
+import {readFile} from 'node:fs/promises';
+import {unzipped} from '../operation/support/exported';
 import {codeMailedTo} from '../support/apiUser';
 import {anEntry} from '../support/records';
 import {expect, test} from './support/fixtures';
@@ -20,6 +22,21 @@ test('Acceptance check 12: Account deletion', async ({app, newFiler, openPhone})
   await phone.sees('Welcome to Choba');
   await expect(phone.role('textbox', 'Full name')).toHaveValue('');
   expect((await (await app.signIn(email)).http.get('/sync')).data.changes).toEqual([]);
+});
+
+test('Export data saves one ZIP that holds the books', async ({newFiler, openPhone}) => {
+  const user = await newFiler();
+  await user.save('entries', anEntry({description: 'インク'}));
+  const phone = await openPhone(user);
+  await phone.tab('Settings');
+  const [download] = await Promise.all([
+    phone.page.waitForEvent('download'),
+    phone.tap(/^Export data/),
+  ]);
+  await phone.sees('Exported');
+  expect(download.suggestedFilename()).toBe('choba-2027-02-20.zip');
+  const files = unzipped(await readFile(await download.path()));
+  expect(String(files['2026/journal.csv'])).toContain('インク');
 });
 
 test('mode and language are changed in Settings and outlast a restart', async ({

@@ -32,7 +32,7 @@ const openSnapshots = async () =>
     )
   ).length;
 
-test('every record is there as versioned JSON, with no token or My Number', async () => {
+test('every record, document and filed return is there, with no token or My Number', async () => {
   const user = await userOfEverything(server);
   const files = await exportOf(user);
   const listIn = name => JSON.parse(String(files[`records/${name}.json`]));
@@ -50,8 +50,14 @@ test('every record is there as versioned JSON, with no token or My Number', asyn
   const listed = JSON.parse(String(files['export.json'])).files;
   for (const {id} of await user.list('documents')) {
     const original = await user.http.get(`/documents/${id}/file`, {responseType: 'arraybuffer'});
-    expect(files[listed.find(file => file.id === id).path]).toEqual(original.data);
+    expect(files[listed.find(file => file.documentId === id).path]).toEqual(original.data);
   }
+  const [{id: sent}] = await user.list('submissions');
+  const pdf = await user.http.get(`/submissions/${sent}/files/incomeTax`, {
+    responseType: 'arraybuffer',
+  });
+  expect(files['filed/2026-income-tax-1-received/2026-income-tax.pdf'].equals(pdf.data)).toBe(true);
+
   const everything = Object.values(files).join();
   expect(everything).not.toContain(MY_NUMBER);
   expect(everything).not.toMatch(/accessToken|refreshToken|sealed/);
@@ -101,7 +107,7 @@ test('documents get safe names that differ, and one whose file is gone is listed
     PHOTO_BYTES,
   );
   const listed = JSON.parse(String(files['export.json'])).files;
-  expect(listed.filter(file => file.missing)).toMatchObject([{id: gone.id}]);
+  expect(listed.filter(file => file.missing)).toMatchObject([{documentId: gone.id}]);
 });
 
 test('a slow reader holds the export back, sees one moment, and frees the database by leaving', async () => {

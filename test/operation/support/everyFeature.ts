@@ -5,6 +5,7 @@ import {answerConsent} from '../../standIn/oauthProvider';
 import {accepted, type ApiUser} from '../../support/apiUser';
 import {importCsv, link} from '../../support/importing';
 import {anEntry} from '../../support/records';
+import {send} from '../../support/submitting';
 import type {TestServer} from '../../support/testServer';
 import {addReceipt} from './documents';
 
@@ -37,6 +38,7 @@ export async function userOfEverything(server: TestServer): Promise<ApiUser> {
   const user = await server.signIn();
   await enterPapers(user, designer);
   await enterAnswers(user, designer);
+  await send(user);
 
   const {id: documentId} = await addReceipt(user, {name: '内緒の買い物.png', awaitingReview: true});
   const entry = await user.save('entries', anEntry({documentId}));

@@ -9,13 +9,11 @@ export async function rowsMentioning(
     `SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
      WHERE schemaname NOT IN ('pg_catalog', 'information_schema')`,
   );
-  const found: Record<string, string[]> = {};
-  for (const {name} of tables) {
-    const rows = await sql.rows<{whole: string}>(
-      `SELECT held::text AS whole FROM ${name} AS held WHERE held::text LIKE ANY($1) ORDER BY 1`,
-      [strings.map(string => `%${string}%`)],
-    );
-    found[name] = rows.map(row => row.whole);
-  }
-  return found;
+  const columns = tables.map(
+    ({name}) =>
+      `array(SELECT held::text FROM ${name} AS held WHERE held::text LIKE ANY($1) ORDER BY 1) AS "${name}"`,
+  );
+  const patterns = strings.map(string => `%${string}%`);
+  const [found] = await sql.rows<Record<string, string[]>>(`SELECT ${columns}`, [patterns]);
+  return found!;
 }

@@ -24,14 +24,14 @@ async function addRecords(services: Services, add: AddFile, scope: Scope) {
 }
 
 /** A file can have been deleted since the snapshot. That must not keep the user from the rest. */
-async function addIfThere(add: AddFile, {id, path, read}: StoredFile) {
+async function addIfThere(add: AddFile, {documentId, path, read}: StoredFile) {
   const bytes = await read().catch(error =>
-    error.code === 'ENOENT' ? null : Promise.reject(error),
+    ['ENOENT', 'notFound'].includes(error.code) ? null : Promise.reject(error),
   );
   if (bytes) {
     await add(path, [bytes], {store: true});
   }
-  return {id, path, missing: !bytes};
+  return {documentId, path, missing: !bytes};
 }
 
 /** Writes everything that the user has, as of one moment, as the ZIP of docs/export.md. */

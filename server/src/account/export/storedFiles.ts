@@ -1,10 +1,11 @@
 import type {StoredDocument} from '@choba/core/records/document';
+import {listFiledFiles} from '../../filing/filedFiles';
 import type {Services} from '../../services';
 import {storageKey} from '../../support/fileStore';
 import type {Scope} from '../../sync/write';
 
-/** A file that is listed in the snapshot and read after it. `id` is that of its record. */
-export type StoredFile = {id: string; path: string; read(): Promise<Buffer>};
+/** A file that is listed in the snapshot and read after it. */
+export type StoredFile = {documentId?: string; path: string; read(): Promise<Buffer>};
 
 type Named = Pick<
   StoredDocument,
@@ -36,10 +37,7 @@ function documentPath({id, taxYear, fileName, mime, date, vendor, amountYen}: Na
   return `${taxYear}/documents/${parts.filter(Boolean).join('_')}.${EXTENSIONS[mime] ?? 'bin'}`;
 }
 
-export async function listStoredFiles(
-  {files}: Services,
-  {sql, userId}: Scope,
-): Promise<StoredFile[]> {
+async function listDocuments({files}: Services, {sql, userId}: Scope): Promise<StoredFile[]> {
   const documents = await sql.rows<Named>(
     `SELECT id, tax_year AS "taxYear", file_name AS "fileName", mime, date, vendor,
        amount_yen AS "amountYen"
@@ -47,8 +45,16 @@ export async function listStoredFiles(
     [userId],
   );
   return documents.map(document => ({
-    id: document.id,
+    documentId: document.id,
     path: documentPath(document),
     read: () => files.read(storageKey(userId, document.id)),
   }));
+}
+
+export async function listStoredFiles(services: Services, scope: Scope): Promise<StoredFile[]> {
+  const filed = await listFiledFiles(services, scope);
+  return [
+    ...filed.map(({name, read}) => ({path: `filed/${name}`, read})),
+    ...(await listDocuments(services, scope)),
+  ];
 }

@@ -34,7 +34,7 @@ export function summaryOf(...given: Parameters<typeof rowsIn>): string[] {
 
 export function questionIn(
   type: StatementType,
-  content: string,
+  content: string | Uint8Array,
   choices: StatementChoices = {},
 ): StatementQuestion {
   const reading = readStatement(csv(content), type, choices, TODAY);

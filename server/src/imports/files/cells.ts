@@ -44,11 +44,11 @@ export function yenIn(cell: string): number | null {
   return yen !== null && Math.abs(yen) <= MAX_YEN ? yen : null;
 }
 
-/** Undoes the number formats of spreadsheets: JPY 500, (500), 500-, 1.234.567 and 500,00. */
+/** Undoes the number formats of passbooks and spreadsheets: *500, JPY 500, (500), 500-, 1.234.567 and 500,00. */
 function inJapaneseStyle(cell: string): string {
   return cell
     .normalize('NFKC')
-    .replace(/JPY|JP(?=¥)|^'|\s/gi, '')
+    .replace(/JPY|JP(?=¥)|^'|^\*(?=\d)|\s/gi, '')
     .replace(/^[―ー‐–]/, '-')
     .replace(/^\((.+)\)$|^([\d,]+)-$/, '-$1$2')
     .replace(/^-?\d{1,3}((\.\d{3}){2,}|(\.\d{3})+,00)$/, grouped => grouped.replace(/\./g, ''))

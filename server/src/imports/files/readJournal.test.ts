@@ -61,6 +61,32 @@ describe("other products' journals", () => {
     ]);
   });
 
+  test('弥生 with the counterparties as columns 26 and 27', () => {
+    const line = '2000,,,R.08/03/02,雑費,,,,500,0,現金,,,,500,0,,,,0,,,0,0,no,港商店,';
+    expect(read(line).entries).toMatchObject([{counterparty: '港商店'}]);
+  });
+
+  test('弥生’s 汎用形式, with its totals and one column for the tax credit', () => {
+    const {entries, leftOut} = read(`帳票名,仕訳日記帳
+      [表題行],日付,借方勘定科目,借方税区分,借方金額,貸方勘定科目,貸方税区分,貸方金額,仕入税額控除,仕訳番号
+      [明細行],令和08年03月02日,雑費,課対仕入10%,1100,現金,対象外,1100,100%,1
+      [明細行],令和08年03月02日,外注工賃,課対仕入10%,2200,現金,対象外,2200,80%経過措置,2
+      [日次合計行],,,,3300,,,3300,,`);
+    expect(entries.map(entry => entry.lines.map(line => line.qualifiedInvoice))).toEqual([
+      [true, undefined],
+      [false, undefined],
+    ]);
+    expect(leftOut.map(line => line.reason)).toEqual(['heading', 'heading', 'total']);
+  });
+
+  test('a rate in columns of its own', () => {
+    const {entries} = read(`取引日,借方勘定,借方税区分,借方税率,借方軽減税率有無,貸方勘定,金額
+      2026/3/2,雑費,課対仕入,10,0,現金,110
+      2026/3/2,雑費,課対仕入,8,1,現金,108
+      2026/3/2,雑費,課対仕入,8,0,現金,108`);
+    expect(entries.map(entry => entry.lines[0].taxRate)).toEqual([10, 8, null]);
+  });
+
   test('freee, with the tax outside the amount', () => {
     const {format, entries} = read(`
       No,取引日,借方勘定科目,借方金額,借方税区分,借方税金額,借方取引先名,借方品目,貸方勘定科目,貸方金額,仕訳ID

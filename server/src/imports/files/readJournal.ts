@@ -1,11 +1,11 @@
 import {type IsoDate, japanDate} from '@choba/core/dates';
 import type {JournalFileEntry, JournalReading} from '@choba/core/imports/statementFile';
-import {sortBy} from '@choba/core/lists';
 import {refuseField} from '@choba/core/refusal';
 import {text} from '@choba/core/text';
 import {cellAt, oncePerCell} from './cells';
 import {bareDate, certainDate, dateInOrder, needsOrder, possibleOrders} from './dateCells';
 import {splitByAdjustment} from './journal/adjustments';
+import {withDealsAsEntries} from './journal/deals';
 import {entryReader} from './journal/entries';
 import {linesByEntry} from './journal/grouping';
 import {type JournalLayout, journalLayoutOf} from './journal/layout';
@@ -21,7 +21,8 @@ export function readJournal(
   bytes: Uint8Array,
   today: IsoDate = japanDate(new Date()),
 ): JournalReading {
-  const layout = journalLayoutOf(readTable(bytes));
+  const table = readTable(bytes);
+  const layout = journalLayoutOf(withDealsAsEntries(table));
   if (!layout) {
     throw refuseField('file', NOT_A_JOURNAL);
   }
@@ -29,13 +30,13 @@ export function readJournal(
   const entries: JournalFileEntry[] = [];
   const unknownAccounts = new Set<string>();
   const unknownTaxClasses = new Set<string>();
-  const leftOut = [...layout.leftOut];
+  const reasons = new Map(layout.leftOut.map(({line, reason}) => [line, reason]));
   let taxExclusive = false;
   for (const lines of linesByEntry(layout)) {
     const reading = readEntry(lines);
     taxExclusive ||= typeof reading === 'string' ? reading === 'taxTransfer' : reading.taxAdded;
     if (typeof reading === 'string') {
-      lines.forEach(line => leftOut.push(leaveOut(line, reading)));
+      lines.forEach(({line}) => reasons.set(line, reading));
     } else {
       entries.push(
         ...(layout.format === 'choba' ? [reading.entry] : splitByAdjustment(reading.entry)),
@@ -46,6 +47,10 @@ export function readJournal(
       reading.unknownTaxClasses.forEach(name => unknownTaxClasses.add(name));
     }
   }
+  const leftOut = table.flatMap(line => {
+    const reason = reasons.get(line.line);
+    return reason ? leaveOut(line, reason) : [];
+  });
   if (entries.length === 0) {
     refuseFirstFault(leftOut);
   }
@@ -55,7 +60,7 @@ export function readJournal(
     unknownAccounts: [...unknownAccounts],
     unknownTaxClasses: [...unknownTaxClasses],
     taxExclusive,
-    leftOut: sortBy(leftOut, ({line}) => line),
+    leftOut,
   };
 }
 

@@ -10,6 +10,7 @@ import {sortBy} from '@choba/core/lists';
 import {inDateOrder} from './statement/chronology';
 import {withDirections} from './statement/directions';
 import {type DatedDraft, draftsOf, type Situation} from './statement/drafts';
+import {withFeesApart} from './statement/fees';
 import {type Layout, layoutOf} from './statement/layout';
 import {Ambiguity} from './statement/questions';
 import {fundingOf} from './statement/vocabulary';
@@ -42,7 +43,7 @@ function readRows(
     parts.flatMap(part => part.drafts),
     situation,
   );
-  const rows = withSoundIds(withDirections(dated, situation).flatMap(rowsOf));
+  const rows = withSoundIds(withFeesApart(withDirections(dated, situation)).flatMap(rowsOf));
   const leftOut = sortBy(
     [...layout.leftOut, ...parts.flatMap(part => part.leftOut), ...undated],
     ({line}) => line,

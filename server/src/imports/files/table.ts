@@ -13,6 +13,7 @@ import {fitWords} from '@choba/core/validation';
 import {CsvError, parse} from 'csv-parse/sync';
 import Encoding from 'encoding-japanese';
 import {commonest} from './cells';
+import {withZenginSeparators} from './zengin';
 
 /** A row of the file that is not blank. `line` counts from 1, as a spreadsheet does. */
 export type TableLine = {line: number; cells: string[]};
@@ -59,8 +60,9 @@ export function readTable(bytes: Uint8Array): TableLine[] {
   if (GARBLED_TEXT.test(content)) {
     throw refuseField('file', GARBLED);
   }
-  checkLines(content);
-  return recordsOf(content.replace(/^\ufeff/, ''))
+  const separated = withZenginSeparators(content.replace(/^\ufeff/, ''));
+  checkLines(separated);
+  return recordsOf(separated)
     .map((record, index) => tableLine(record, index + 1))
     .filter(({cells}) => cells.some(Boolean));
 }

@@ -7,10 +7,10 @@ import {cellAt, oncePerCell, yenIn} from '../cells';
 import type {TableLine} from '../table';
 import {builtInNamed, refinedBy} from './accountNames';
 import {adjustmentOf} from './adjustments';
-import type {JournalColumns, JournalLayout} from './layout';
+import type {JournalColumns, JournalLayout, SideColumns} from './layout';
 import {ADJUSTMENT_NAMES, STATUS_NAMES, unguarded} from './ownFormat';
 import {isBalanced, type Posting, withoutClearing} from './postings';
-import {taxTreatmentOf} from './taxClasses';
+import {invoiceByCredit, taxTreatmentOf, withRate} from './taxClasses';
 import {taxIncluded} from './taxIncluded';
 
 export type EntryReading =
@@ -152,7 +152,9 @@ function postingOf(cells: string[], side: Side, reader: Reader): Posting | LeftO
     return 'noAccount';
   }
   const subAccount = wordsAt(cells, columns.subAccount, reader);
-  const taxClass = wordsAt(cells, columns.taxClass, reader);
+  const at = (fact: keyof SideColumns) => wordsAt(cells, columns[fact], reader);
+  const taxClass = withRate(at('taxClass'), at('rate'), at('reduced'));
+  const invoice = at('invoice') || invoiceByCredit(taxClass, at('taxCredit'));
   const named = reader.builtIn(account);
   return {
     line: {
@@ -161,7 +163,7 @@ function postingOf(cells: string[], side: Side, reader: Reader): Posting | LeftO
       builtInId: reader.own ? named : refinedBy(subAccount || cellAt(cells, columns.item), named),
       side: yen > 0 ? side : OTHER_SIDE[side],
       amountYen: Math.abs(yen),
-      ...reader.treatment(`${taxClass} ${cellAt(cells, columns.invoice)}`),
+      ...reader.treatment(`${taxClass} ${invoice}`),
     },
     taxYen: Math.abs(yenIn(cellAt(cells, columns.tax)) ?? 0),
     taxClass,

@@ -18,18 +18,24 @@ const ENTRY_HEADINGS = {
 
 /** Each follows 借方 or 貸方. */
 const SIDE_HEADINGS = {
-  account: ['勘定科目', '科目', '科目名', '勘定科目名'],
-  subAccount: ['補助科目', '補助科目名'],
+  account: ['勘定科目', '科目', '科目名', '勘定科目名', '勘定'],
+  subAccount: ['補助科目', '補助科目名', '補助'],
   amount: ['金額'],
   tax: ['税額', '税金額', '消費税額'],
   taxClass: ['税区分'],
+  rate: ['税率'],
+  reduced: ['軽減税率有無'],
   invoice: ['インボイス'],
+  taxCredit: ['仕入税額控除'],
   counterparty: ['取引先', '取引先名'],
   item: ['品目'],
   remark: ['備考', '摘要'],
 };
 
-type Found<Headings> = Record<keyof Headings, number | undefined>;
+/** One column may serve both sides: 金額 in a journal of simple entries, 仕入税額控除 in 弥生's. */
+const SHARED_BY_SIDES = ['amount', 'taxCredit'];
+
+export type Found<Headings> = Record<keyof Headings, number | undefined>;
 export type SideColumns = Found<typeof SIDE_HEADINGS>;
 export type JournalColumns = Found<typeof ENTRY_HEADINGS> & Record<Side, SideColumns>;
 export type JournalLayout = {
@@ -50,6 +56,8 @@ const YAYOI_HEADINGS = [
   ),
   '摘要',
 ];
+/** Newer versions add the counterparties as columns 26 and 27. */
+const YAYOI_COLUMNS = [...YAYOI_HEADINGS, ...Array<string>(8).fill(''), '借方取引先', '貸方取引先'];
 const YAYOI_FLAGS = [2000, 2111, 2110, 2100, 2101];
 
 /** A heading that only one product uses. */
@@ -62,7 +70,9 @@ const SIGNATURES = [
 
 const MOST_TITLE_LINES = 30;
 
-function keyOf(heading: string): string {
+export const TOTAL_CELL = /^(総?合計|小計|\[.{0,4}[合累]計行\]|total)$/i;
+
+export function keyOf(heading: string): string {
   return heading
     .normalize('NFKC')
     .toLowerCase()
@@ -73,11 +83,11 @@ function keyOf(heading: string): string {
 export function journalLayoutOf(table: TableLine[]): JournalLayout | null {
   for (const [index, {cells}] of table.slice(0, MOST_TITLE_LINES).entries()) {
     const yayoi = isYayoiRow(cells);
-    const keys = yayoi ? YAYOI_HEADINGS : cells.map(keyOf);
+    const keys = yayoi ? YAYOI_COLUMNS : cells.map(keyOf);
     const columns = {
-      ...find(ENTRY_HEADINGS, keys, ''),
-      debit: find(SIDE_HEADINGS, keys, '借方'),
-      credit: find(SIDE_HEADINGS, keys, '貸方'),
+      ...findColumns(ENTRY_HEADINGS, keys, ''),
+      debit: findColumns(SIDE_HEADINGS, keys, '借方'),
+      credit: findColumns(SIDE_HEADINGS, keys, '貸方'),
     };
     const {date, debit, credit} = columns;
     if (
@@ -112,7 +122,7 @@ function outsideEntries(
   if (/[\d０-９]/.test(cellAt(cells, date))) {
     return null;
   }
-  if (cells.some(cell => /^(総?合計|小計|total)$/i.test(cell))) {
+  if (cells.some(cell => TOTAL_CELL.test(cell))) {
     return 'total';
   }
   return cellAt(cells, debit.amount) || cellAt(cells, credit.amount) ? null : 'note';
@@ -126,14 +136,14 @@ function isYayoiRow(cells: string[]): boolean {
   );
 }
 
-function find<Headings extends Record<string, string[]>>(
+export function findColumns<Headings extends Record<string, string[]>>(
   headings: Headings,
   keys: string[],
   side: string,
 ): Found<Headings> {
   const entries = Object.entries(headings).map(([fact, names]) => {
-    // A journal of simple entries has one 金額 for both sides.
-    const candidates = [...names.map(name => side + name), ...(fact === 'amount' ? names : [])];
+    const shared = SHARED_BY_SIDES.includes(fact) ? names : [];
+    const candidates = [...names.map(name => side + name), ...shared];
     return [fact, candidates.map(name => keys.indexOf(name)).find(column => column >= 0)];
   });
   return Object.fromEntries(entries);

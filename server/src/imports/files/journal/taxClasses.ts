@@ -30,6 +30,23 @@ export function taxTreatmentOf(taxClass: string): TaxTreatment {
   };
 }
 
+/** freee can give the rate, and whether it is the reduced one, in columns beside a bare 課対仕入. */
+export function withRate(taxClass: string, rate: string, reduced: string): string {
+  const percent = parseInt(rate, 10);
+  if (!percent || !taxClass || /[%％]/.test(taxClass)) {
+    return taxClass;
+  }
+  return `${taxClass}${percent}%${/軽|^(有|あり|○|1|true)/i.test(reduced) ? '（軽）' : ''}`;
+}
+
+/** Reads 弥生's 仕入税額控除 (100%, 80%経過措置, 控除不可), which speaks of purchases alone. */
+export function invoiceByCredit(taxClass: string, credit: string): string {
+  if (!credit || !taxClass.includes('仕入')) {
+    return '';
+  }
+  return /^100|^1$/.test(credit.normalize('NFKC')) ? '適格' : '非適格';
+}
+
 function rateOf(name: string): TaxRate | null {
   // Import tax and the reverse charge have lines of their own on the return.
   if (/輸入|輸本|輸税|貨割|特定|非.{0,4}輸/.test(name)) {

@@ -8,6 +8,7 @@ export type AmountStyle = 'inIsPositive' | 'price' | 'unstated';
 export type Columns = {
   /** One column, or the year's, the month's and the day's. */
   date: number[];
+  inUtc: boolean;
   moneyIn: number[];
   moneyOut: number[];
   /** Amounts whose column does not give their direction. The first that is filled counts. */
@@ -22,10 +23,10 @@ export type Columns = {
   /** A card's interest or fee, charged on top of the amount. */
   interest: number[];
   status: number[];
-  /** In a household app's export: the row's account, or the paying and the receiving one. */
+  /** Where a file can mix accounts: the row's account, or the paying and the receiving one. */
   accounts: number[];
 } & Record<
-  'direction' | 'transfer' | 'balance' | 'id' | 'funding' | 'currency',
+  'direction' | 'transfer' | 'balance' | 'id' | 'funding' | 'currency' | 'fee' | 'gross',
   number | undefined
 >;
 
@@ -33,23 +34,31 @@ export function columnsOf(meanings: Meanings, type: StatementType): Columns {
   const all = finderIn(meanings);
   const has = (meaning: Meaning) => meanings.includes(meaning);
   const accounts =
-    has('fromAccount') && has('toAccount') ? all('fromAccount', 'toAccount') : all('account');
+    has('fromAccount') && has('toAccount')
+      ? all('fromAccount', 'toAccount')
+      : all('account', 'householdAccount');
   const priceIsOut = has('moneyIn') && !has('moneyOut');
   const amount = priceIsOut
     ? all('signedAmount', 'amount', 'billed')
     : all('signedAmount', 'price', 'amount', 'billed');
+  const date = has('datePart')
+    ? all('datePart')
+    : all('useDate', 'date', 'utcDate', 'otherDate').slice(0, 1);
   const unsignedStyle = has('price') || has('billed') ? 'price' : 'unstated';
   return {
-    date: has('datePart') ? all('datePart') : all('useDate', 'date', 'otherDate').slice(0, 1),
+    date,
+    inUtc: date.some(column => meanings[column] === 'utcDate'),
     moneyIn: all('moneyIn'),
     moneyOut: all(priceIsOut ? 'price' : 'moneyOut'),
     amount,
-    amountStyle: has('signedAmount') || has('account') ? 'inIsPositive' : unsignedStyle,
+    amountStyle: has('signedAmount') || has('householdAccount') ? 'inIsPositive' : unsignedStyle,
     ...wordColumns(meanings, type),
     remarks: all('detail', 'kind', 'memo'),
     plan: type === 'card' ? all('plan', 'method') : [],
     // What is billed has the interest in it.
     interest: meanings[amount[0] ?? -1] === 'billed' && !priceIsOut ? [] : all('interest'),
+    fee: all('fee')[0],
+    gross: has('signedAmount') ? all('amount')[0] : undefined,
     accounts,
     direction: all('direction')[0],
     transfer: accounts.length > 1 ? all('transfer')[0] : undefined,
@@ -77,20 +86,21 @@ function wordColumns(
 ): Pick<Columns, 'description' | 'kind'> {
   const all = finderIn(meanings);
   const fromTheLeft = (...wanted: Meaning[]) => all(...wanted).sort((a, b) => a - b);
-  const hasPayee = meanings.includes('payee');
+  // Beside a column for the shop, a bare 名前 is the holder's.
+  const payee = meanings.includes('payee') ? 'payee' : 'name';
   switch (type) {
     case 'bank':
-      return {description: fromTheLeft('payee', 'detail'), kind: all('kind')};
+      return {description: fromTheLeft(payee, 'detail'), kind: all('kind')};
     case 'card':
       return {
-        description: hasPayee ? all('payee') : all('detail').slice(0, 1),
+        description: meanings.includes(payee) ? all(payee) : all('detail').slice(0, 1),
         kind: all('kind', 'plan'),
       };
     case 'emoney': {
       // Transit card readers put 物販 and チャージ under メモ.
       const named = meanings.includes('kind') || meanings.includes('detail');
       return {
-        description: named ? fromTheLeft('kind', 'detail', 'payee') : fromTheLeft('payee', 'memo'),
+        description: named ? fromTheLeft('kind', 'detail', payee) : fromTheLeft(payee, 'memo'),
         kind: all('kind'),
       };
     }

@@ -16,10 +16,11 @@ const OUT = -1;
 const POSITIVE_MEANS = {positive: OUT, negative: IN};
 /** A card statement can hold this many refunds and little else without casting doubt on its signs. */
 const FEW_REFUNDS = 2;
+const CANCELLED = '取消';
 
 /** Moves every amount to `inYen` or `outYen`. The drafts are in the order in which they happened. */
 export function withDirections(printed: DatedDraft[], situation: Situation): DatedDraft[] {
-  const drafts = withPositiveWithdrawals(printed);
+  const drafts = withCancellationsTurned(withPositiveWithdrawals(printed), situation);
   const open = openRows(drafts, situation);
   const [first] = open;
   if (!first) {
@@ -49,6 +50,23 @@ function withPositiveWithdrawals(drafts: DatedDraft[]): DatedDraft[] {
   return (fit(turned) - fit(drafts) || sumBy(turned, ({outYen}) => Math.sign(outYen))) > 0
     ? turned
     : drafts;
+}
+
+/** A bank cancels a line by printing it again, under the same 入金 or 出金, marked 取消. */
+function withCancellationsTurned(drafts: DatedDraft[], {type}: Situation): DatedDraft[] {
+  const changes = balanceChanges(drafts);
+  return drafts.map((draft, index) => {
+    if (type !== 'bank' || !draft.kinds.includes(CANCELLED)) {
+      return draft;
+    }
+    const undone = draft.kinds
+      .map(kind => (kind === CANCELLED ? 0 : directionOf(kind, type)))
+      .find(Boolean);
+    const yen = Math.abs(draft.amountYen || draft.inYen - draft.outYen);
+    const change = changes[index] ?? 0;
+    const movedYen = Math.abs(change) === yen ? change : -(undone ?? 0) * yen;
+    return movedYen ? {...draft, amountYen: 0, inYen: movedYen, outYen: 0} : draft;
+  });
 }
 
 function openRows(drafts: DatedDraft[], {type}: Situation): Open[] {

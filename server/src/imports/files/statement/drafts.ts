@@ -9,13 +9,15 @@ import {formatYen, sumBy} from '@choba/core/money';
 import {fitWords} from '@choba/core/validation';
 import {cellAt, oncePerCell, yenIn} from '../cells';
 import {leaveOut, type TableLine} from '../table';
+import {accountsOn, accountToRead} from './accounts';
 import {alignerFor} from './alignment';
 import type {AmountStyle, Columns} from './columns';
 import type {Section} from './layout';
-import {whichAccount} from './questions';
 import {
+  AUTHORISATION,
   CARD_BILL,
   isInstalment,
+  isYen,
   movesOnlyPoints,
   NOT_COMPLETED,
   PLAIN_PAYMENT,
@@ -36,6 +38,9 @@ export type Draft = Amounts & {
   dateCell: string;
   description: string;
   amountStyle: AmountStyle;
+  /** A payment service's fee, without its sign, and the amount before it where that is printed too. */
+  feeYen: number;
+  grossYen: number;
   kinds: string[];
   balanceYen: number | null;
   id: string;
@@ -109,23 +114,6 @@ function interestOn(
   return {line, reason: 'interest', content: `${fitWords(facts.join(' '), 180)} ${formatYen(yen)}`};
 }
 
-function accountsOn(cells: string[], columns: Columns): string[] {
-  return columns.accounts.map(column => fitWords(cellAt(cells, column), 100));
-}
-
-function accountToRead({columns, lines}: Section, {account}: StatementChoices): string | undefined {
-  const accounts = [...new Set(lines.flatMap(({cells}) => accountsOn(cells, columns)))].filter(
-    Boolean,
-  );
-  if (accounts.length <= 1) {
-    return accounts[0];
-  }
-  if (!account || !accounts.includes(account)) {
-    throw whichAccount(accounts);
-  }
-  return account;
-}
-
 function draftOf(
   source: TableLine,
   reader: Reader,
@@ -134,10 +122,7 @@ function draftOf(
   const {cells} = source;
   const {columns, type} = reader;
   const wordsAt = (column: number | undefined) => reader.words(cellAt(cells, column));
-  const dateCell = columns.date
-    .map(column => cellAt(cells, column))
-    .filter(Boolean)
-    .join('/');
+  const dateCell = dateOn(cells, columns);
   const description =
     describe(columns.description.map(wordsAt)) || describe(columns.remarks.map(wordsAt));
   const funding = wordsAt(columns.funding);
@@ -178,6 +163,8 @@ function draftOf(
     outYen: amounts.outYen,
     amountYen: amounts.amountYen,
     amountStyle: columns.amountStyle,
+    feeYen: Math.abs(yenIn(cellAt(cells, columns.fee)) ?? 0),
+    grossYen: yenIn(cellAt(cells, columns.gross)) ?? 0,
     kinds: [DIRECTION_CODES.get(direction) ?? direction, ...columns.kind.map(wordsAt)].filter(
       Boolean,
     ),
@@ -186,6 +173,14 @@ function draftOf(
     instalment: columns.plan.some(column => isInstalment(wordsAt(column))),
     funding,
   };
+}
+
+function dateOn(cells: string[], {date, inUtc}: Columns): string {
+  const printed = date
+    .map(column => cellAt(cells, column))
+    .filter(Boolean)
+    .join('/');
+  return inUtc && /^[\d-]{10}[T ][\d:]+$/.test(printed) ? `${printed}Z` : printed;
 }
 
 function describe(parts: string[]): string {
@@ -206,10 +201,11 @@ function objectionTo(cells: string[], {columns, account, words}: Reader): LeftOu
   if (account && accounts.some(Boolean) && !accounts.includes(account)) {
     return 'otherAccount';
   }
-  if (columns.status.some(column => NOT_COMPLETED.test(words(cellAt(cells, column))))) {
+  const says = (pattern: RegExp) => (column: number) => pattern.test(words(cellAt(cells, column)));
+  if (columns.status.some(says(NOT_COMPLETED)) || columns.kind.some(says(AUTHORISATION))) {
     return 'notCompleted';
   }
-  return /^$|jpy|円/i.test(words(cellAt(cells, columns.currency))) ? null : 'badAmount';
+  return isYen(cellAt(cells, columns.currency)) ? null : 'badAmount';
 }
 
 /** Null where a cell that should hold yen holds something else. */

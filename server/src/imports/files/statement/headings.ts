@@ -6,11 +6,12 @@ import type {StatementType} from '@choba/core/imports/statementFile';
  */
 // prettier-ignore
 const MEANINGS = [
+  ['payee', /^利用(店名|先)(?!.*(コード|番号)$)/],
   ['foreignAmount', /(海外|外貨|現地|通貨|変換前).*額|^外貨$|(foreign|local|original).*amount/],
-  ['ignored', /ポイント|レート|繰越|調整|支店|取扱店|取引店$|店番|連絡先|利用者|会員|家族|小切手|資金化|コード$|rate$/],
+  ['ignored', /ポイント|レート|繰越|調整|支店|取扱店|取引店$|店番|連絡先|利用者|会員|家族|小切手|他店券|依頼人番号|資金化|コード$|rate$/],
   ['useDate', /^(カード)?(利用|取引)(年月日|日)|^trans(action)?date/],
   ['date', /^(取扱|操作|勘定|入出金|入払|購入|決済|注文|発生|売上|異動)?(年?月日|日付|日時|日)(時刻)?$|^date(time)?$/],
-  ['otherDate', /(日|日付|日時)$|date|^(created|completed)(on|at)$/],
+  ['otherDate', /(日|日付|日時)$|date|^(created|completed)(on|at)?$/],
   ['balance', /(残高|残額|現在高|残金)(金?額)?$|balance(?!impact)/],
   ['id', /^(取引|決済|.*明細|transaction)?id$|^(取引|決済)番号$/],
   ['direction', /^(入払|入出金?|受払|出入金?|収支)(区分|種別)$/],
@@ -21,22 +22,26 @@ const MEANINGS = [
   ['paid', /^(支払|引落)(金?額|高)?$/],
   ['paidBack', /^払戻(金?額|高)?$/],
   ['billed', /(請求|支払)(予定)?(金|総)?額/],
-  ['amount', /^(取引|異動|決済|合計|税込|円換算|円貨|確定)?金?額$|^合計$|^(transaction|billing)?amount(jpy)?$/],
+  ['amount', /^(取引|異動|決済|振替|合計|税込|円換算|円貨|確定)?金?額$|^合計$|^(transaction|billing)?amount(jpy)?$/],
   ['transfer', /^振替$/],
   ['currency', /^通貨$|^currency$/],
+  ['currencyOfNext', /^(取引|利用)通貨$/],
   ['status', /ステータス|^(取引|決済)?(状態|状況)$|^残高影響$|^status$|^state$|^balanceimpact$/],
-  ['account', /^保有金融機関$/],
+  ['account', /^(照会口座|口座名?)$/],
+  ['householdAccount', /^保有金融機関$/],
   ['fromAccount', /^支払元$/],
   ['toAccount', /^入金先$/],
   ['method', /^(取引|支払|決済)(方法|手段)$|method$/],
   ['plan', /支払(区分|種別|形態)|回数|何回目/],
   ['kind', /(区分|種別|種類|タイプ|type)$|^(取引名?|方法|処理)$/],
-  ['payee', /店|利用先|取引先|支払先|振込先|場所|箇所|駅|会社名|事業者|相手|依頼人|振込人|受取人|^名前$|merchant|payee|^name$|businessname/],
+  ['payee', /店|利用先|取引先|支払先|振込先|場所|箇所|駅|会社名|事業者|相手|依頼人|振込人|送金人|受取人|merchant|payee(?!account)|businessname/],
+  ['name', /^名前$|^name$/],
   ['detail', /摘要|適用|内容|詳細|明細$|商品|品目|品名|件名|説明|description|details|particulars/],
   ['memo', /メモ|備考|コメント|参考情報|memo|notes?$|remarks/],
 ] as const;
 
-export type Meaning = (typeof MEANINGS)[number][0] | 'datePart' | 'interest' | 'unknown';
+export type Meaning =
+  (typeof MEANINGS)[number][0] | 'datePart' | 'utcDate' | 'interest' | 'fee' | 'unknown';
 
 /** The meaning of each column, from the left. */
 export type Meanings = readonly Meaning[];
@@ -58,6 +63,9 @@ export function meaningOf(heading: string, type: StatementType): Meaning {
   }
   const key = headingKey(heading);
   const meaning = MEANINGS.find(([, words]) => words.test(key))?.[0] ?? 'unknown';
+  if (/date$/i.test(meaning) && /\(utc\)/i.test(heading)) {
+    return 'utcDate';
+  }
   // At a bank 支払 and 払戻 are both withdrawals. On a card they are this month's bill and a refund.
   if (meaning === 'paid') {
     return type === 'card' ? 'billed' : 'moneyOut';
@@ -65,12 +73,8 @@ export function meaningOf(heading: string, type: StatementType): Meaning {
   if (meaning === 'paidBack') {
     return type === 'bank' ? 'moneyOut' : 'moneyIn';
   }
-  if (
-    meaning === 'unknown' &&
-    type === 'card' &&
-    /(手数料|利息)(金?額|等)?$|interest|fees?$/.test(key)
-  ) {
-    return 'interest';
+  if (meaning === 'unknown' && /(手数料|利息)(金?額|等)?$|interest|fees?$/.test(key)) {
+    return type === 'card' ? 'interest' : 'fee';
   }
   return meaning;
 }

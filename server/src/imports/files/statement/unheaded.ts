@@ -19,7 +19,6 @@ export type DatedLines = {
   dateColumn: number;
   headings: string[];
   sample: string[][];
-  zengin: boolean;
 };
 
 type Column = {index: number; heading: string; filled: string[]; yen: (number | null)[]};
@@ -27,15 +26,6 @@ type Found = [Column | undefined, Meaning][];
 
 const SAMPLE_LINES = 300;
 const MOST_INSTALMENTS = 60;
-
-/** The data record of the 全銀協 format for 入出金取引明細, which all banks share. */
-const ZENGIN: Record<number, Meaning> = {
-  2: 'date',
-  4: 'direction',
-  6: 'amount',
-  14: 'payee',
-  17: 'detail',
-};
 
 const NO_TRANSACTIONS = text(
   '日付と円の金額が並んだ行が見つかりません。入出金明細や利用明細のCSVファイルを選んでください',
@@ -56,20 +46,20 @@ function dateLikeness(cell: string): number {
 
 export function findDatedLines(table: TableLine[]): DatedLines {
   const top = table.slice(0, SAMPLE_LINES).map(({cells}) => cells);
-  const zengin = /^1,0?3,[01],/.test(top[0]?.join() ?? '');
   const indexes = [...Array(Math.max(0, ...top.map(cells => cells.length))).keys()];
   // Of two date columns the day of use varies more than the day of payment.
   const byVariety = sortBy(indexes, index => -new Set(top.map(cells => cells[index])).size);
-  const [dateColumn = 0] = zengin
-    ? [2]
-    : sortBy(byVariety, index => -sumBy(top, cells => dateLikeness(cellAt(cells, index))));
+  const [dateColumn = 0] = sortBy(
+    byVariety,
+    index => -sumBy(top, cells => dateLikeness(cellAt(cells, index))),
+  );
   const sample = top.filter(cells => dateLikeness(cellAt(cells, dateColumn)));
   const width = commonest(sample.map(cells => cells.length).sort((a, b) => a - b));
   if (!sample[0] || !width) {
     throw refuseField('file', NO_TRANSACTIONS);
   }
   // A first row with a damaged date is still a row, to be reported as such.
-  const looksLikeRow = (cells: string[]) => !zengin && cells.length === width && cells.some(yenIn);
+  const looksLikeRow = (cells: string[]) => cells.length === width && cells.some(yenIn);
   const start = top.findIndex(cells => cells === sample[0] || looksLikeRow(cells));
   const above = top[start - 1] ?? [];
   return {
@@ -78,7 +68,6 @@ export function findDatedLines(table: TableLine[]): DatedLines {
     dateColumn,
     headings: countOf(above, Boolean) === width ? above : [],
     sample: sample.filter(cells => cells.length <= width),
-    zengin,
   };
 }
 
@@ -97,9 +86,6 @@ export function meaningsByContent(
       yen: cells.map(yenIn),
     };
   });
-  if (dated.zengin) {
-    return all.map(({index}) => ZENGIN[index] ?? 'ignored');
-  }
   const columns = all.filter(
     ({index, heading, filled}) =>
       index !== dateColumn &&

@@ -20,7 +20,7 @@ const REVERSAL = /取り?消|キャンセル|返品|返金|払い?戻|refund|rev
 const MONEY_IN =
   /入金|預け?入|預か?り|受け?入|受け?取|チャージ|^オート$|収入|給与|給料|利息|販売|還元|獲得|付与|キャッシュバック|ダウンロード|income|deposit|top.?up|received|^credit$|^cr$/i;
 const MONEY_OUT =
-  /出金|支払|払い?出|引き?出|引き?落|支出|利用|購入|買い?物|決済|物販|運賃|乗車|バス|改札|精算|送金|送った|手数料|請求書払|アップロード|payment|withdraw|purchase|expense|sent|^debit$|^dr$/i;
+  /出金|支払|払い?出|引き?出|引き?落|支出|利用|購入|買い?物|決済|物販|運賃|乗車|バス|改札|精算|送金|送った|手数料|請求書払|アップロード|^(鉄道|電車|交通|ショッピング|自販機)$|payment|withdraw|purchase|expense|sent|^debit$|^dr$/i;
 const BANK_SHORTHAND = new Map([
   ['入', 1],
   ['出', -1],
@@ -61,14 +61,21 @@ export const TOTAL_LABEL =
   /^[【<(]?(総?合 ?計|小 ?計|(前[月日頁回]?(より)?)?繰越(残高)?|(今回|当月)?ご?(請求|利用)(金?額)?合計(金?額)?|(sub)?total)[】>)]?$/i;
 
 export const CARD_BILL =
-  /前[回月]分?.{0,4}(振替|支払|引き?落|入金|請求)|^ご?(口座振替|自動引き?落と?し?|返済|入金)(金?額)?$|(支払い?|入金)ありがとう|弁済金|リボ.{0,6}(支払い?金?額|元金)|payment.{0,12}thank|payment received/i;
+  /^\P{L}*前[回月]分?.{0,4}(振替|支払|引き?落|入金|請求)|^お?(口座振替|(自動)?引き?落と?し?|振込み?)(による|での?| )?[おご]?(支払い?|入金|返済)$|^ご?(口座振替|自動引き?落と?し?|返済|入金)(金?額)?$|(支払い?|入金)ありがとう|弁済金|リボ.{0,6}(支払い?金?額|元金)|payment.{0,12}thank|payment received/iu;
 
 export const NOT_COMPLETED =
-  /失敗|拒否|[不未]成立|エラー|取り?消|キャンセル|failed|declined|denied|cancel|^(備考|メモ|memo)$/i;
+  /失敗|拒否|[不未]成立|エラー|取り?消|キャンセル|差し?戻|reverted|failed|declined|denied|cancel|^(備考|メモ|memo)$/i;
+
+/** Only holds an amount. The payment follows on a line of its own. */
+export const AUTHORISATION = /^((general|void of) authori[sz]ation|一般の?(承認|オーソリ.*))$/i;
+
+export function isYen(currency: string): boolean {
+  return currency === '' || /jpy|円/i.test(currency.normalize('NFKC'));
+}
 
 export function movesOnlyPoints(description: string, funding: string): boolean {
   return (
-    /ポイント.{0,6}(獲得|付与|進呈|失効|期限切れ|取消|運用)|points.{0,12}(earned|expired)/i.test(
+    /ポイント.{0,6}(獲得|付与|進呈|失効|期限切れ|取消|運用|ダウンロード)|points.{0,12}(earned|expired)/i.test(
       description,
     ) && !/残高|マネー|balance/i.test(funding)
   );

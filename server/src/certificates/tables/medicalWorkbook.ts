@@ -1,10 +1,11 @@
 import type {Proposals} from '@choba/core/api/certificates';
-import {yearOf} from '@choba/core/dates';
+import {type IsoDate, isoDate, yearOf} from '@choba/core/dates';
 import {groupBy} from '@choba/core/lists';
 import {type DeductionItem, MEDICAL_KINDS} from '@choba/core/records/deductionItem';
-import {searchKey} from '@choba/core/text';
+import {refuseField} from '@choba/core/refusal';
+import {searchKey, text} from '@choba/core/text';
 import {cellAt, yenIn} from '../../imports/files/cells';
-import {bareDate, certainDate} from '../../imports/files/dateCells';
+import {bareDate, certainDate, dateInOrder, monthAndDayOf} from '../../imports/files/dateCells';
 import type {TableLine} from '../../imports/files/table';
 import {undatedNote} from '../noticeLines';
 import {proposeItem} from '../proposals';
@@ -25,7 +26,9 @@ type Column = keyof typeof HEADINGS;
 type Bill = Pick<
   DeductionItem,
   'patient' | 'payee' | 'medicalKind' | 'amountYen' | 'reimbursedYen' | 'paidDate'
-> & {year: number | null};
+> & {line: number; year: number | null};
+
+const DITTO = /^(〃|々|同上)$/;
 
 function columnOf(row: readonly string[], column: Column): number {
   const heading = searchKey(HEADINGS[column]);
@@ -49,7 +52,40 @@ function columnsOf({line, cells}: TableLine): Record<Column, number> {
   return Object.fromEntries(entries);
 }
 
-function billOn({line, cells}: TableLine, at: Record<Column, number>): Bill[] {
+function withDittosFilled(rows: TableLine[]): TableLine[] {
+  let above: string[] = [];
+  return rows.map(({line, cells}) => {
+    const filled = cells.map((cell, column) => (DITTO.test(cell) ? (above[column] ?? '') : cell));
+    above = filled.some(Boolean) ? filled : above;
+    return {line, cells: filled};
+  });
+}
+
+/** 26/3/5 or 8.3.5. Since 3/5/26 looks the same, it counts only if that alone is in the open year. */
+function shortDate(bare: string, openYear: number): IsoDate | null {
+  const yearEnd = isoDate(openYear, 12, 31);
+  const [date, otherWay] = [dateInOrder(bare, 'ymd', yearEnd), dateInOrder(bare, 'mdy', yearEnd)];
+  const isOpen = (day: IsoDate | null) => day !== null && yearOf(day) === openYear;
+  return isOpen(date) && !isOpen(otherWay) ? date : null;
+}
+
+/** A day, a month, a day with no year, or the period of a row that sums up visits. Null if unreadable. */
+function whenPaid(typed: string, openYear: number): Pick<Bill, 'paidDate' | 'year'> | null {
+  const ends = typed.split(/[~～〜]/).map(end => {
+    const bare = bareDate(end);
+    const date = certainDate(bare) ?? shortDate(bare, openYear);
+    const rough = date ?? parseYearMonth(end);
+    const isRead = rough || monthAndDayOf(bare) || /^(\d\d?月)?$/.test(bare);
+    return {date, year: rough && yearOf(rough), isRead};
+  });
+  const [year = null, otherYear] = new Set(ends.flatMap(end => end.year || []));
+  if (otherYear || !ends.every(end => end.isRead)) {
+    return null;
+  }
+  return {paidDate: ends.length === 1 ? (ends[0]?.date ?? null) : null, year};
+}
+
+function billOn({line, cells}: TableLine, at: Record<Column, number>, openYear: number): Bill[] {
   const cell = (column: Column, offset = 0) => cellAt(cells, at[column] + offset);
   const fault = (column: Column) => unreadable([line, HEADINGS[column]], cell(column));
   const amountIn = (column: Column) => {
@@ -59,17 +95,16 @@ function billOn({line, cells}: TableLine, at: Record<Column, number>): Bill[] {
     }
     return amount;
   };
-  const isBlank = !cell('paid') && !cell('payee');
+  const isBlank = !cell('paid') && !cell('payee') && !yenIn(cell('reimbursed'));
   const isHeading = /桁以内|医療費/.test(cell('paid'));
   if (isBlank || isHeading || cells.some(each => /^(?:[合小総]?計|total)$/.test(searchKey(each)))) {
     return [];
   }
-  if (!cell('payee') || !cell('paid')) {
+  if (cell('paid') ? !cell('payee') : !amountIn('reimbursed')) {
     throw fault(cell('paid') ? 'payee' : 'paid');
   }
-  const paidDate = certainDate(bareDate(cell('date')));
-  const roughDate = paidDate ?? parseYearMonth(cell('date'));
-  if (cell('date') && !roughDate) {
+  const when = whenPaid(cell('date'), openYear);
+  if (!when) {
     throw fault('date');
   }
   const bill = {
@@ -78,10 +113,31 @@ function billOn({line, cells}: TableLine, at: Record<Column, number>): Bill[] {
     medicalKind: MEDICAL_KINDS.find((_, offset) => cell('kinds', offset)) ?? null,
     amountYen: amountIn('paid'),
     reimbursedYen: amountIn('reimbursed'),
-    paidDate,
-    year: roughDate ? yearOf(roughDate) : null,
+    line,
+    ...when,
   };
-  return bill.amountYen > 0 ? [bill] : [];
+  return bill.amountYen > 0 || bill.reimbursedYen > 0 ? [bill] : [];
+}
+
+/** A payout comes off the bill that it was for (タックスアンサー No.1120), so it needs that bill. */
+function withPayoutsJoined(rows: Bill[]): Bill[] {
+  const bills = rows.filter(row => row.amountYen > 0).map(bill => ({...bill}));
+  const visitOf = ({patient, payee}: Bill) => searchKey(`${patient}|${payee}`);
+  const visits = groupBy(bills, visitOf);
+  for (const payout of rows.filter(row => row.amountYen === 0)) {
+    const [bill, another] = visits.get(visitOf(payout)) ?? [];
+    if (!bill || another) {
+      throw refuseField(
+        'file',
+        text(
+          `${payout.line}行目の補填される金額が、どの医療費のものか分かりません。対象の医療費と同じ行に入力してください`,
+          `It is unclear which bill the reimbursement in row ${payout.line} is for. Put it on that bill’s row`,
+        ),
+      );
+    }
+    bill.reimbursedYen += payout.reimbursedYen;
+  }
+  return bills;
 }
 
 /** The National Tax Agency's 医療費集計フォーム. It names no year, and its dates are optional. */
@@ -91,7 +147,8 @@ export function readMedicalWorkbook(
   openYear: number,
 ): Partial<Proposals> {
   const columns = columnsOf(header);
-  const bills = rows.flatMap(row => (row.line > header.line ? billOn(row, columns) : []));
+  const filled = withDittosFilled(rows.filter(row => row.line > header.line));
+  const bills = withPayoutsJoined(filled.flatMap(row => billOn(row, columns, openYear)));
   limitRows(bills.length);
 
   const byYear = groupBy(bills, bill => bill.year);

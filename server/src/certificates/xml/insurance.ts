@@ -25,10 +25,16 @@ const CONVERTED = text(
   'The certificate shows a single premium from a converted policy. Check with the insurer’s guide that the amount includes it',
 );
 
-/** A group holds the premium, the dividend and what is left. Null when it is not filled in. */
-function netPremium(policy: XmlElement, group: number): number | null {
+type Premium = {grossYen: number; dividendYen: number; netYen: number};
+
+function premiumAt(policy: XmlElement, group: number): Premium {
   const at = (offset: number) => yenAt(policy, `WCE00${group + offset}`);
-  return at(30) || (at(10) ? Math.max(0, at(10) - at(20)) : null);
+  return {grossYen: at(10), dividendYen: at(20), netYen: at(30)};
+}
+
+/** Null when the group is not filled in. A dividend already paid counts even if it is not repeated. */
+function netPremium({grossYen, dividendYen, netYen}: Premium, paidDividendYen = 0): number | null {
+  return netYen || (grossYen ? Math.max(0, grossYen - (dividendYen || paidDividendYen)) : null);
 }
 
 /** TEG800: 生命保険料控除証明書. It is issued in autumn, so the year's figure is the expected one. */
@@ -36,8 +42,9 @@ export function readLifeInsurance(root: XmlElement): Partial<Proposals> {
   const payee = textAt(root, 'WCA00000');
   const parts = rowsAt(root, 'WCE00000').flatMap(policy => {
     const classes = LIFE_CLASSES.map(({kind, paid, expected}) => {
-      const paidYen = netPremium(policy, paid);
-      const amountYen = netPremium(policy, expected) ?? paidYen ?? 0;
+      const soFar = premiumAt(policy, paid);
+      const paidYen = netPremium(soFar);
+      const amountYen = netPremium(premiumAt(policy, expected), soFar.dividendYen) ?? paidYen ?? 0;
       if (amountYen <= 0) {
         return {};
       }

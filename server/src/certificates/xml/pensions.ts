@@ -70,6 +70,14 @@ function rebateNote(rebateYen: number): Text {
   );
 }
 
+function monthlyOnlyNote(monthlyYen: number): Text {
+  const monthly = formatYen(monthlyYen);
+  return text(
+    `証明書には掛金月額${monthly}しか載っていません。1年間に払った掛金を手で入力してください`,
+    `The certificate gives only the monthly contribution of ${monthly}. Enter what you paid in the year by hand`,
+  );
+}
+
 /** TEG850: 小規模企業共済等掛金払込証明書. */
 export function readMutualAid(root: XmlElement): Partial<Proposals> {
   const code = codeAt(root, 'WPB00000');
@@ -81,6 +89,10 @@ export function readMutualAid(root: XmlElement): Partial<Proposals> {
   const rebateYen = yenAt(root, 'WPJ00000');
   const netYen = Math.max(0, grossYen - rebateYen);
   const amountYen = yenAt(root, 'WPI00000') || netYen;
+  const monthlyYen = yenAt(root, 'WPK00020');
+  if (!amountYen && monthlyYen) {
+    return {notes: [monthlyOnlyNote(monthlyYen)]};
+  }
   const taxYear = requiredYearAt(root, 'WPA00000', 'WPF00000');
   const fields = {...plan, kind: 'mutualAid', taxYear, amountYen} as const;
   return {

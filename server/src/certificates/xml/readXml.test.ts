@@ -74,6 +74,11 @@ describe('withholding slips', () => {
     expect(handed.specificRelativeDeductionYen).toBe(630_000);
   });
 
+  test('TEG107 has the boxes of TEG108', () => {
+    const xml = slipXml('TEG108', 2024, '青葉', pay).replaceAll('TEG108', 'TEG107');
+    expect(read(xml).slips).toMatchObject([{grossPayYen: 1_200_000}]);
+  });
+
   test('zeros in the adjustment’s boxes are no adjustment', () => {
     const {slips} = read(slipXml('TEG109', 2026, '青葉', {...pay, _F00000: 0, _G00000: 0}));
     expect(slips).toMatchObject([{yearEndAdjusted: false, employmentIncomeYen: null}]);
@@ -161,6 +166,19 @@ describe('premiums', () => {
       ['care', 2026, 11_500],
       ['oldAnnuity', 2026, 100_000],
     ]);
+  });
+
+  test('a dividend comes off the year’s premiums though only the paid part shows it', () => {
+    const policy = {
+      WCE00190: {WCE00310: {WCE00320: {WCE00330: 18_000, WCE00340: 6_000}}},
+      WCE00440: {WCE00550: {WCE00560: {WCE00570: 24_000}}},
+    };
+    expect(amounts(read(lifeInsuranceXml(2026, [policy])))).toEqual([['newGeneral', 2026, 18_000]]);
+  });
+
+  test('mutual aid with only a monthly amount says what to do', () => {
+    const {notes} = read(mutualAidXml(2026, 1, {WPK00000: {WPK00020: 70_000}}));
+    expect(notes[0].en).toContain('only the monthly contribution of ¥70,000');
   });
 
   test('a policy with both kinds of earthquake cover counts as the better one', () => {

@@ -12,6 +12,7 @@ import {readEmployerSlip, readFiledSlip} from './slip';
 const CERTIFICATE_NAMESPACE = 'http://xml.e-tax.nta.go.jp/XSD/kyotsu';
 
 const READERS: Record<string, (root: XmlElement, openYear: number) => Partial<Proposals>> = {
+  TEG107: readEmployerSlip,
   TEG108: readEmployerSlip,
   TEG109: readEmployerSlip,
   TEG158: readFiledSlip,

@@ -65,7 +65,7 @@ const UNREAD_FORMER_JOB = text(
   'The slip’s remarks mention a former job, but its pay could not be read. Enter it on the slip so that it is not counted twice',
 );
 
-/** The four formats share their tags, after a two-letter prefix of their own. */
+/** The formats share their tags, after a two-letter prefix of their own. */
 function withoutPrefix(element: XmlElement): XmlElement {
   const name = element.name.replace(/^[A-Z]{2}/, '');
   return {...element, name, children: element.children.map(withoutPrefix)};
@@ -139,7 +139,7 @@ function slipOf(slip: XmlElement, specificRelativeBox: string): Partial<Proposal
   return {slips: [proposed], notes: unreadJob ? [UNREAD_FORMER_JOB] : []};
 }
 
-/** TEG108 and TEG109: 給与所得の源泉徴収票, as the employer hands it over. */
+/** TEG107 to TEG109: 給与所得の源泉徴収票, as the employer hands it over. */
 export function readEmployerSlip(root: XmlElement): Partial<Proposals> {
   return slipOf(withoutPrefix(root), 'L10000');
 }

@@ -46,10 +46,14 @@ const AMOUNT = new RegExp(
   'g',
 );
 
+/** The first cell of a row in a table by rate (税率別内訳). */
+const RATE_CELL = /^[^\t\d]{0,6}(10|8) ?%[^\t\d]{0,8}(?=\t.*\t)/;
+
 /** `headings` are the lines of the row above, where that has only words. */
 function amountsInRow(text: string, row: number, headings: string[]): Amount[] {
   const masked = text.replace(NOT_MONEY, found => '_'.repeat(found.length));
   const isUnderHeadings = headings.length === text.split('\t').length;
+  const rate = isUnderHeadings ? (RATE_CELL.exec(text)?.[0].replaceAll(' ', '') ?? '') : '';
   const amounts: Amount[] = [];
   let labelFrom = 0;
   for (const {0: found, index, groups = {}} of masked.matchAll(AMOUNT)) {
@@ -66,7 +70,7 @@ function amountsInRow(text: string, row: number, headings: string[]): Amount[] {
     const own = text.slice(labelFrom, index).replace(/\d+ ?[点個名]|\s/g, '');
     const column = text.slice(0, index).split('\t').length - 1;
     const inherited = (isUnderHeadings ? headings[column] : amounts.at(-1)?.label) ?? '';
-    const label = /\p{L}/u.test(own) ? own : inherited + own;
+    const label = rate ? rate + inherited : /\p{L}/u.test(own) ? own : inherited + own;
     const role = roleOf(label, after, Boolean(minus || sign?.endsWith('-')));
     amounts.push({
       yen: Number(digits),
@@ -90,7 +94,7 @@ export function amountsIn(rows: Transcript): Amount[] {
     const lines = text.replaceAll(' ', '').split('\t');
     const isHeading =
       !amounts.length && lines.every(line => line.length <= 14 && !/\d{3}/.test(line));
-    headings = isHeading ? lines : [];
+    headings = isHeading ? lines : RATE_CELL.test(text) ? headings : [];
     return amounts;
   });
 }

@@ -35,6 +35,12 @@ test.each([
   ['入庫 2026年3月4日 19:10', '精算 2026年3月5日 08:45'],
   ['2026年3月31日まで', '2026年3月5日'],
   ['2026年12月24日', '2026年3月5日'],
+  ['再発行日 2026年6月1日(月) 10:12', 'ご利用日 2026年3月5日'],
+  ['表示日 2026年6月1日(月) 10:12', '購入日 2026年3月5日'],
+  ['前回ご利用日 2026年1月20日', '2026/03/05'],
+  ['車検満了日 2026年6月1日(月)', '2026/03/05'],
+  ['2026年3月31日(火)23:59まで', '26/03/05 12:00'],
+  ['2026/3/1(日)10:00~2026/3/31(火)20:00', '2026/03/05'],
 ])('%s gives way to %s', (...rows) => {
   expect(pick(...rows)).toEqual({value: '2026-03-05', sure: true});
 });
@@ -43,5 +49,19 @@ test.each([
   ['the weekday is another day’s', ['2026年3月6日(木) 10:49']],
   ['it has not come yet', ['2026年8月5日 10:49']],
   ['two are as likely', ['2026年3月5日', '2026年3月9日']],
+  ['it stands under 有効期限', ['ポイント有効期限', '2026年5月31日']],
+  ['a later day below is spelt more fully', ['26-03-05 12:10', '2026年4月1日(水) 9:00 改定']],
   ['day and month could be swapped', ['Date 03/05/2026 10:49']],
 ])('a date is in doubt when %s', (_, rows) => expect(pick(...rows).sure).toBe(false));
+
+test('the day of the order is offered before the day of a download', () => {
+  expect(pick('発行日 2026年6月1日', '注文日 2026年3月5日')).toEqual({
+    value: '2026-03-05',
+    sure: false,
+  });
+});
+
+test('kana that only a later pass reads count against a date in every pass', () => {
+  const passes = ['', 'より'].map(kana => ['2026/03/05', `2026年4月1日(水)${kana}`]);
+  expect(pickDate(passes, '2026-06-30')).toEqual({value: '2026-03-05', sure: true});
+});

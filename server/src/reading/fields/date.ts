@@ -2,7 +2,15 @@ import {daysBetween, type IsoDate, parseDate} from '@choba/core/dates';
 import {groupBy, sortBy} from '@choba/core/lists';
 import type {Picked, Transcript} from './picked';
 
-type Sighting = {date: IsoDate; score: number; isDoubtful: boolean};
+type Sighting = {
+  date: IsoDate;
+  row: number;
+  /** How surely this is a date, and rightly read. */
+  reading: number;
+  /** How far the words around it speak for the day of the sale. */
+  context: number;
+  isDoubtful: boolean;
+};
 
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MONTH_NAME = `(?<month>${MONTHS.join('|')})[a-z]{0,6}`;
@@ -40,10 +48,15 @@ const SPELLINGS = (
   ] as const
 ).map(([source, score]) => ({pattern: new RegExp(source, 'gi'), score}));
 
-const DAY_OF_SALE =
-  /発行|領収|収年|用日|取引|取扱|精算|出庫|請求日|検針日|日付|購入|買上|売上|注文日|date|paid/i;
+/** A receipt that is downloaded later gives that day as its 発行日, so these rank above it. */
+const DAY_OF_ORDER = /注文日|購入日|請求日/;
+const DAY_OF_SALE = /発行|領収|収年|用日|取引|取扱|精算|出庫|検針日|日付|購入|買上|売上|date|paid/i;
 const OTHER_DAY =
-  /期限|期日|期間|有効|有.?期|失効|入庫|生年|予定|次回|開始|締|振替|チェックイン|due|~/i;
+  /期限|期日|期間|有効|有.?期|失効|満了|入庫|生年|予定|[次前]回|開始|締|振替|再発行|表示日|印刷日|出力日|チェックイン|due|~/i;
+/** Follows the first or last day of a period, perhaps after its weekday and time. */
+const BOUND = /^[^\d\t]{0,6}(分|(\d\d?[:時]\d\d[分 ]{0,2})?(まで|迄|から|より|以降|~))/;
+/** Offers end at 23:59. */
+const TIME_OF_SALE = /^\D{0,8}(?!23.?59)\d\d? ?[:時] ?\d\d/;
 const YEARS_KEPT = 8;
 
 function dateOf({era, year = '', month = '', day = ''}: Record<string, string | undefined>) {
@@ -54,16 +67,22 @@ function dateOf({era, year = '', month = '', day = ''}: Record<string, string | 
 }
 
 function contextScore(before: string, after: string): number {
-  const isOtherDay = OTHER_DAY.test(before) || /^[^\d\t]{0,6}(まで|迄|から|~|分)/.test(after);
-  return (
-    (/^\D{0,8}\d\d? ?[:時] ?\d\d/.test(after) ? 2 : 0) +
-    (isOtherDay ? -5 : DAY_OF_SALE.test(before) ? 2 : 0)
-  );
+  const byLabel = DAY_OF_ORDER.test(before) ? 2.5 : DAY_OF_SALE.test(before) ? 2 : 0;
+  const isOtherDay = OTHER_DAY.test(before) || BOUND.test(after);
+  return (TIME_OF_SALE.test(after) ? 2 : 0) + (isOtherDay ? -5 : byLabel);
 }
 
-function sightingsIn(row: string, today: IsoDate): Sighting[] {
+/** The words before a date or, if there are none, a heading such as 有効期限 just above it. */
+function labelOf(before: string, rowAbove: string): string {
+  const heading = rowAbove.split('\t')[before.split('\t').length - 1] ?? '';
+  const isUnderIt =
+    !/\p{L}/u.test(before) && !/[\dX*~]/.test(rowAbove) && OTHER_DAY.test(heading.slice(-5));
+  return isUnderIt ? heading : before.slice(-14);
+}
+
+function sightingsIn(rows: Transcript, row: number, today: IsoDate): Sighting[] {
   const sightings: Sighting[] = [];
-  let text = row
+  let text = (rows[row] ?? '')
     .replace(/(?<=[\d年月/])[Oo](?![a-zA-Z])|[Oo](?=\d)/g, '0')
     .replace(/(?<=[\d年月/])[lI|](?=[\d年月日/])/g, '1');
   for (const {pattern, score} of SPELLINGS) {
@@ -80,8 +99,10 @@ function sightingsIn(row: string, today: IsoDate): Sighting[] {
         (age < 0 || age > YEARS_KEPT * 366 ? -4 : 0) + (isWeekdayWrong ? -1 : weekday ? 2 : 0);
       sightings.push({
         date,
+        row,
         isDoubtful: isWeekdayWrong || score < 2 || age < 0,
-        score: score + plausibility + contextScore(before.slice(-14), after),
+        reading: score + plausibility,
+        context: contextScore(labelOf(before, rows[row - 1] ?? ''), after),
       });
       text = before + '_'.repeat(found.length) + after;
     }
@@ -89,28 +110,41 @@ function sightingsIn(row: string, today: IsoDate): Sighting[] {
   return sightings;
 }
 
+/** A date's best sighting, with a little more for each time that it is repeated. */
+function weigh(same: Sighting[], passes: number): Sighting & {score: number} {
+  // Only the pass that reads kana sees まで, and what it sees holds for the others too.
+  const scored = same.map(sighting => {
+    const {context} = same.find(each => each.row === sighting.row && each.context < 0) ?? sighting;
+    return {...sighting, context, score: sighting.reading + context};
+  });
+  const best = sortBy(scored, ({score}) => -score)[0]!;
+  return {...best, score: best.score + Math.min(2, (same.length - 1) / passes)};
+}
+
 /** The day of the sale or of issue, rather than a due date, an expiry or a campaign's. */
 export function pickDate(transcripts: readonly Transcript[], today: IsoDate): Picked<IsoDate> {
-  const sightings = transcripts.flat().flatMap(row => sightingsIn(row, today));
-  const [best, rival] = sortBy(
-    Array.from(
-      groupBy(
-        sortBy(sightings, ({score}) => -score),
-        ({date}) => date,
-      ).values(),
-      same => ({
-        ...same[0]!,
-        score: same[0]!.score + Math.min(2, (same.length - 1) / transcripts.length),
-      }),
+  const sightings = transcripts.flatMap(rows =>
+    rows.flatMap((_, row) => sightingsIn(rows, row, today)),
+  );
+  const [best, ...rivals] = sortBy(
+    Array.from(groupBy(sightings, ({date}) => date).values(), same =>
+      weigh(same, transcripts.length),
     ),
     ({score}) => -score,
   );
   if (!best) {
     return {value: null, sure: false};
   }
-  const leads = best.score - (rival?.score ?? 0) >= 1;
+  const leads = best.score - (rivals[0]?.score ?? 0) >= 1;
+  // A notice at the foot names a day soon after the sale, often spelt more fully than the sale's own.
+  const mayBeANotice = rivals.some(({date, row, context, isDoubtful}) => {
+    const daysAhead = daysBetween(date, best.date);
+    return (
+      !isDoubtful && row < best.row && context >= best.context && daysAhead > 0 && daysAhead <= 366
+    );
+  });
   return {
     value: best.date,
-    sure: best.score >= 4 && leads && !best.isDoubtful,
+    sure: best.score >= 4 && best.context >= 0 && leads && !best.isDoubtful && !mayBeANotice,
   };
 }

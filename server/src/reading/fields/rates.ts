@@ -22,7 +22,11 @@ function ratePattern(digits: string): RegExp {
 const PRINTED = {10: ratePattern('[1lI][0O]'), 8: ratePattern('0?8')};
 
 /** "※は軽減税率8%対象商品です" is printed whether or not anything was sold at that rate. */
-const FOOTNOTE = /[印は。「」]|マーク|です|ます|品目|[用象]商品|[飛で]寸/;
+const FOOTNOTE = {
+  8: /[印は。「」]|マーク|です|ます|品目|[用象]商品|[飛で]寸|場合|減税.*8/,
+  // A plain sentence about 10%, as on a taxi's receipt, does give the rate charged.
+  10: /場合|無印|以外|軽減.*8/,
+};
 const NOT_TAX = /引|OFF|オフ|還元|ポイント|サービス|奉仕|深夜|源泉|増量|果汁/i;
 
 /** The amounts printed with a rate, or null if the rate is not printed as charged. */
@@ -37,9 +41,11 @@ function amountsAt(rate: ChargedRate, rows: Transcript, amounts: Amount[]): Amou
     const beside = amounts.filter(
       each => each.row === row && (each.isMarked || /%|対|象/.test(each.label)),
     );
-    const isFootnote =
-      !beside.length && rate === 8 && (FOOTNOTE.test(text) || /減税.*8/.test(text));
-    return isFootnote ? [] : [beside];
+    if (beside.length) {
+      return [beside];
+    }
+    const below = amounts.filter(each => each.row === row + 1 && PRINTED[rate].test(each.label));
+    return FOOTNOTE[rate].test(text) ? [] : [below];
   });
   const printed = mentions.flat();
   const isUnused = printed.length > 0 && printed.every(({yen}) => yen === 0);
@@ -120,6 +126,11 @@ function ratesIn(rows: Transcript, total: number): PickedRates {
   if (standardYen && printed.length) {
     return split(standardYen, total, true);
   }
+  const [implied, alsoImplied] = [standard, reduced].filter(({taxesAll}) => taxesAll);
+  // The tax speaks against the only rate seen, which may be a drink's strength or a rate of points.
+  if (implied && !alsoImplied && printed.length && !implied.isPrinted) {
+    return result([{taxRate: implied.rate, amountYen: total}], false);
+  }
   const whole =
     printed.find(({parts, taxesAll}) => parts.includes(total) && taxesAll) ??
     printed.find(({parts}) => parts.includes(total)) ??
@@ -141,10 +152,9 @@ function ratesIn(rows: Transcript, total: number): PickedRates {
       !only.parts.length,
     );
   }
-  const implied = [standard, reduced].find(({taxesAll}) => taxesAll)?.rate ?? null;
-  return implied && (illegible.length || rows.some(row => PRINTED[implied].test(row)))
-    ? result([{taxRate: implied, amountYen: total}], true)
-    : {taxRate: implied, rates: [], sure: false};
+  return implied && (illegible.length || rows.some(row => PRINTED[implied.rate].test(row)))
+    ? result([{taxRate: implied.rate, amountYen: total}], true)
+    : {taxRate: implied?.rate ?? null, rates: [], sure: false};
 }
 
 /** The rates charged and their parts of `total`, from the first pass in which they add up. */

@@ -25,6 +25,8 @@ export type Role =
 const ROLES: [Role, RegExp][] = [
   ['withheld', /源泉(?!.*(後|対象))/],
   ['unrelated', /残|(入金|チャージ)[前後]|繰越|前回|前月|累計|獲得|付与|可能|上限|balance/i],
+  // A member's purchases so far, and the cost of treatment before insurance.
+  ['unrelated', /(年間|今年|年度|今月).{0,3}(買|購入)|総医療費|医療費総額|保険合計/],
   ['discount', /(ポイント|point).{0,2}(利用|値引|充当|支払)/i],
   [
     'unrelated',

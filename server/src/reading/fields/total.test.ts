@@ -43,6 +43,17 @@ describe('a total that the paper proves', () => {
     ['お預り合計 read as 合計', '合計|¥751 / (8%対象|¥751) / 書合計|¥1,001 / 釣|¥250', 751],
     ['illegible cash and change', '計|¥844 / 書|¥1,044 / 書|¥200', 844],
     ['a sum of taxes', '合計|¥495 / (税合計|¥45) / クレジット|¥495', 495],
+    ['a member’s purchases this year', '合計|¥980 / 現金|¥980 / 年間お買上合計|¥23,400', 980],
+    [
+      'a card slip for what a voucher left',
+      '合計|¥4,620 / (10%対象|¥4,620) / 商品券|¥3,050 / クレジット|¥1,570 / (内消費税|¥420) / 合計金額|¥1,570',
+      4620,
+    ],
+    [
+      'a table by rate',
+      '合計|¥1,640 / 税率|税抜|消費税|税込 / 10%|¥1,000|¥100|¥1,100 / 8%|¥500|¥40|¥540',
+      1640,
+    ],
     ['a larger balance', '合計|¥300 / 交通系支払|¥300 / 交通系残高|¥9,120', 300],
   ])('%s', (_, text, value) => expect(pick(text)).toEqual({value, sure: true}));
 });
@@ -55,6 +66,11 @@ describe('a total in doubt', () => {
     ['a larger amount is unexplained', '小計|¥1,700 / 合計|¥1,700 / ¥1,870'],
     ['it is in dollars', 'Subtotal|$120.00 / Total|$120.00 / Amount paid|$120.00'],
     ['it is a refund', '合計|-¥1,100 / クレジット|-¥1,100'],
+    ['it is in whole dollars', 'Subtotal|$200 / Total|$200 / Amount paid|$200'],
+    ['it is in won', 'Subtotal|₩15,000 / Total|₩15,000'],
+    ['it is a return', '小計|-2,990 / 合計金額|-¥2,990'],
+    ['it cancels a card sale', '取引内容|取消 / 金額|¥5,500 / 合計金額|¥5,500'],
+    ['it may be the cash tendered', '小計|¥780 / 10%対象|¥780 / 合計|¥1,000 / 現金|¥1,000'],
     ['¥ may have been read as 4', '金額|47,800'],
   ])('%s', (_, text) => expect(pick(text, text).sure).toBe(false));
 
@@ -68,6 +84,10 @@ describe('a total in doubt', () => {
   test('an illegible total is worked out from both rates, and left in doubt', () => {
     const text = '10%対象(税抜)|¥2,000 / 消費税|¥200 / 8%対象(税抜)|¥1,000 / 消費税|¥80';
     expect(pick(text, text)).toEqual({value: 3280, sure: false});
+  });
+
+  test('the cost before insurance is not what a patient paid', () => {
+    expect(pick('医療費総額|7,100円 / 患者負担金|2,130円').value).toBe(2130);
   });
 
   test('a paper with no amount has no total', () => {

@@ -7,9 +7,19 @@ import {type Candidate, totalCandidates} from './totalCandidates';
 
 const CLEAR_LEAD = 2;
 const PROVEN = 5;
+const OTHER_CURRENCY =
+  /\b(USD|EUR|GBP|AUD|CAD|CNY|HKD|KRW|SGD|THB|TWD)\b|(US|NT|HK)\$|[₩฿]|[$€£] ?[\d,]+\.\d\d/i;
+const NEGATIVE_TOTAL = /^(合 ?計(金額)?|total)\s*([-▲△]¥?\d|¥-)/i;
+const REFUND =
+  /返[品金](伝票|合計|金?額)|【返[品金]】|取消伝?票|(内容|区分|種別|売上)[\s:]*(取消|返品)/;
+
 /** A bill in another currency, or a refund, must not be booked as printed. */
-const NOT_A_YEN_SALE =
-  /\b(USD|EUR|GBP)\b|[$€£] ?[\d,]+\.\d\d|^(合 ?計|total)\s*[-▲△]¥?\d|^(合 ?計|total)\s*¥-|返[品金](伝票|合計|金?額)/i;
+function isYenSale(rows: Transcript): boolean {
+  const has = (pattern: RegExp) => rows.some(row => pattern.test(row));
+  // Among yen signs, a lone $ is one of them misread.
+  const isForeign = has(OTHER_CURRENCY) || (has(/[$€£] ?\d/) && !has(/[¥円]/));
+  return !isForeign && !has(NEGATIVE_TOTAL) && !has(REFUND);
+}
 
 /**
  * The figure with the most weight. It is sure when nothing rivals or contradicts it, and either the
@@ -33,8 +43,8 @@ export function pickTotal(transcripts: readonly Transcript[]): Picked<number> {
     passes.length > 1 &&
     sound.length === passes.length &&
     sound.some(({isWhole, witnesses}) => isWhole || witnesses > 1);
-  const isYenSale = !transcripts[0]?.some(row => NOT_A_YEN_SALE.test(row));
-  return {value: best[0].yen, sure: isYenSale && leads && (isProven || isUnanimous)};
+  const sure = isYenSale(transcripts[0] ?? []) && leads && (isProven || isUnanimous);
+  return {value: best[0].yen, sure};
 }
 
 /** An invoice asks for its total less the income tax withheld. The books need both. */

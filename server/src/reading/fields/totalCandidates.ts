@@ -104,6 +104,23 @@ function isOnlyAPart(paper: Paper, yen: number): boolean {
   );
 }
 
+/** What a gift voucher left of the total. A card slip below gives that as a 合計 of its own. */
+function isPartPayment({amounts, printed}: Paper, yen: number): boolean {
+  const firstRow = printed.get(yen)?.[0]?.row ?? 0;
+  const total = amounts.find(({role, isMarked}) => role === 'total' && isMarked);
+  const rest = total && printed.get(total.yen - yen)?.filter(({row}) => row > total.row);
+  return Boolean(
+    rest?.some(({row, role}) => row < firstRow && ['plain', 'payment'].includes(role)),
+  );
+}
+
+/** お預り合計 can come out as 合計, and the change be lost. A round sum is then all that shows it. */
+function looksTendered(paper: Paper, yen: number): boolean {
+  const sums = valuesOf(paper.amounts, 'subtotal', 'taxable').filter(Boolean);
+  const isUnexplained = !proofsOf(paper, yen).length && !holdsATax(paper, yen);
+  return yen % 1000 === 0 && sums.length > 0 && sums.every(sum => sum < yen) && isUnexplained;
+}
+
 function wasTendered({cash}: Paper, yen: number, isPaid: (paidYen: number) => boolean): boolean {
   return cash.some(
     ({tenderedYen, paidYen}) => tenderedYen === yen && paidYen < yen && isPaid(paidYen),
@@ -149,6 +166,7 @@ function isContradicted(paper: Paper, yen: number, witnesses: number): boolean {
     (!paper.printed.has(yen) ||
       changeSaysOtherwise ||
       isOutgrown ||
+      looksTendered(paper, yen) ||
       hasATwin ||
       taxFitsAnother ||
       (missesTheTax && witnesses < 2))
@@ -169,7 +187,7 @@ function weigh(paper: Paper, yen: number): Candidate {
     ...proofs,
     holdsATax(paper, yen) ? 2 : 0,
     isMisreadAsTotal ? 3 : 0,
-    isOnlyAPart(paper, yen) ? -4 : 0,
+    isOnlyAPart(paper, yen) || isPartPayment(paper, yen) ? -4 : 0,
     wasTendered(paper, yen, paidYen => paper.printed.has(paidYen)) ? -3 : 0,
     paper.taxes.length && paper.taxes.every(tax => tax > yen / 5) ? -2 : 0,
   ];
@@ -179,7 +197,7 @@ function weigh(paper: Paper, yen: number): Candidate {
     witnesses,
     isWhole:
       prints.some(({hasYenSign}) => hasYenSign) || proofs.length > 0 || holdsATax(paper, yen),
-    isContradicted: isContradicted(paper, yen, witnesses),
+    isContradicted: isContradicted(paper, yen, witnesses) || isPartPayment(paper, yen),
   };
 }
 

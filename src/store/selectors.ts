@@ -73,7 +73,10 @@ export const selectCounted: typeof selectAll = each(COLLECTION_NAMES, collection
       selectPending[collection],
     ],
     (all, records, pending) => {
-      const standing = pending.filter(change => !isRefused(change));
+      const refused = new Set(pending.filter(isRefused).map(refKey));
+      const standing = pending.filter(
+        change => !isRefused(change) && !change.replacedBy?.some(key => refused.has(key)),
+      );
       return standing.length < pending.length
         ? [...overlay<Collection>(records, standing).values()]
         : all;

@@ -133,3 +133,27 @@ test('a conflict shows the other device’s latest copy, and ends when the two a
   expect(await editElsewhere('theirs again')).toEqual(['theirs again']);
   expect(await editElsewhere('mine')).toEqual([]);
 });
+
+test('a merge deletes the twin only once the server has the entry that replaces it', async () => {
+  const {user, phone, workspace} = await signedIn();
+  const [a, a2, b, b2, c, c2] = await Promise.all(
+    ['a', 'a2', 'b', 'b2', 'c', 'c2'].map(id => user.save('entries', anEntry({id}))),
+  );
+  const merge = (survivor, twin) => [
+    {save: 'entries', record: {...survivor, description: 'merged'}},
+    {remove: 'entries', record: twin},
+  ];
+  async function afterSync() {
+    await phone.sync();
+    return (await user.list('entries')).map(({id}) => id);
+  }
+  await phone.sync();
+  await workspace.apply([...merge(a, a2), ...merge(b, b2), ...merge(c, c2)]);
+  await workspace.apply(merge(c2, c));
+  await Promise.all([user.remove('entries', a), user.remove('entries', b)]);
+  expect(await afterSync()).toEqual(['a2', 'b2', 'c2']);
+
+  await workspace.discard({collection: 'entries', id: 'a'});
+  await workspace.resend({collection: 'entries', id: 'b'});
+  expect([await afterSync(), phone.problems()]).toEqual([['a2', 'b', 'c2'], []]);
+});

@@ -30,7 +30,10 @@ import {startScheduler, type SyncStatus} from './sync/scheduler';
 export type Workspace = {
   save<C extends Collection>(collection: C, record: Versioned<C>): Promise<void>;
   remove(collection: Collection, record: {id: string; version: number}): Promise<void>;
-  /** Several edits, all stored or none. They are sent in this order. */
+  /**
+   * Several edits, all stored or none, and sent in this order. A deletion that follows saves of its
+   * own kind, as in a merge, waits until the server has taken them, and is discarded with them.
+   */
   apply(edits: readonly Edit[]): Promise<void>;
   /** Saves a change worked out from the record's very latest state, so quick taps lose nothing. */
   update<C extends Collection>(

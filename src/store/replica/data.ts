@@ -17,6 +17,8 @@ export type Pending = RecordRef & {
   basedOn: number;
   /** Null deletes. */
   record: RecordOf<Collection> | null;
+  /** On a deletion: the `refKey`s of the records that take its place, which must arrive first. */
+  replacedBy?: readonly string[];
   /** Set while it waits for the user. A record with a problem has no other pending change. */
   problem?: Problem;
 };

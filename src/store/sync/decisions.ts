@@ -51,7 +51,10 @@ function withoutDocument({problem, ...pending}: Pending): Pending {
   };
 }
 
-/** Gives up this device's unsent changes to one record, which returns to the server's copy. */
+/**
+ * Gives up this device's unsent changes to one record, which returns to the server's copy. What was
+ * deleted in its favour comes back.
+ */
 export function planDiscard(data: Data, ref: RecordRef): Patch {
   const own = data.outbox.filter(pending => refKey(pending) === refKey(ref));
   const vanishes = !data.records[ref.collection].has(ref.id);
@@ -64,5 +67,6 @@ export function planDiscard(data: Data, ref: RecordRef): Patch {
   if (users.length > 0 && (ref.collection === 'accounts' || ref.collection === 'profiles')) {
     throw new Refusal('invalid', ref.collection === 'accounts' ? ACCOUNT_IN_USE : YEAR_IN_USE);
   }
-  return {dropped: own};
+  const replaced = data.outbox.filter(({replacedBy}) => replacedBy?.includes(refKey(ref)));
+  return {dropped: [...own, ...replaced]};
 }

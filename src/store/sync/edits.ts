@@ -70,15 +70,35 @@ function yearsOf(
     : [];
 }
 
+const refOf = (edit: Edit): RecordRef => ({
+  collection: 'save' in edit ? edit.save : edit.remove,
+  id: edit.record.id,
+});
+
+/** For each deletion, the records of its kind among the saves that come just before it. */
+function replacementsIn(edits: readonly Edit[]): (string[] | undefined)[] {
+  let saves: RecordRef[] = [];
+  return edits.map((edit, n) => {
+    if ('save' in edit) {
+      saves = n > 0 && 'save' in edits[n - 1]! ? saves : [];
+      saves.push(refOf(edit));
+      return undefined;
+    }
+    const alike = saves.filter(({collection}) => collection === edit.remove);
+    return alike.length > 0 ? alike.map(refKey) : undefined;
+  });
+}
+
 /** Checks edits by the server's own rules and queues them, each for a different record. */
 export function planEdits(data: Data, edits: readonly Edit[], lineage: Lineage): Patch {
   const chains = groupBy(data.outbox, refKey);
   const last = data.outbox.at(-1);
+  const replacements = replacementsIn(edits);
   const years = new Set<number>();
   const dropped: Pending[] = [];
 
   const queued = edits.map((edit, n): Pending => {
-    const ref = {collection: 'save' in edit ? edit.save : edit.remove, id: edit.record.id};
+    const ref = refOf(edit);
     const record = 'save' in edit ? parse(schemaOf(ref.collection), edit.record) : null;
     const chain = chains.get(refKey(ref)) ?? [];
     const earlier = chain.at(-1);
@@ -99,6 +119,7 @@ export function planEdits(data: Data, edits: readonly Edit[], lineage: Lineage):
       order: (last?.order ?? 0) + 1 + n,
       basedOn: earlier?.basedOn ?? lineage(ref, edit.record.version),
       record: record && withUnknownFields(ref.collection, record, before),
+      replacedBy: replacements[n],
       problem: earlier?.problem?.kind === 'conflict' ? earlier.problem : undefined,
     };
   });

@@ -9,15 +9,19 @@ export type Outcome = {sent: Pending} & ({taken: Change} | {rebaseOn: number} | 
 
 const BATCH_SIZE = 50;
 
-/** The next changes to send, in order. A record's second change waits for its first's version. */
+/** The next changes to send, in order. It ends before one that needs the answer to another in it. */
 export function nextBatch(outbox: readonly Pending[]): Pending[] {
+  const latest = new Map(outbox.map(pending => [refKey(pending), pending]));
   const batch = new Map<string, Pending>();
   for (const pending of outbox) {
-    if (batch.size === BATCH_SIZE || batch.has(refKey(pending))) {
+    const own = refKey(pending);
+    // A deletion that was undone waits for nothing, or two records could wait for each other.
+    const awaited = (latest.get(own) === pending && pending.replacedBy) || [];
+    if (batch.size === BATCH_SIZE || [own, ...awaited].some(key => batch.has(key))) {
       break;
     }
-    if (!pending.problem) {
-      batch.set(refKey(pending), pending);
+    if (!pending.problem && !awaited.some(key => latest.has(key))) {
+      batch.set(own, pending);
     }
   }
   return [...batch.values()];

@@ -27,10 +27,16 @@ function linesOf(told: Told): Text[] {
   if (!Array.isArray(told)) {
     return [told];
   }
-  const lines = factsOf(told).map(({label, words}) =>
-    text(`${label.ja}：${words.ja}`, `${label.en}: ${words.en}`),
-  );
-  return lines.length > 0 ? lines : [told.length > 0 ? text('すべて空欄', 'All blank') : NONE];
+  const lines = told
+    .filter(isFilled)
+    .flatMap(({label, told: inner}) =>
+      Array.isArray(inner)
+        ? [label, ...linesOf(inner)]
+        : text(`${label.ja}：${inner.ja}`, `${label.en}: ${inner.en}`),
+    );
+  return lines.length > 0
+    ? lines
+    : [told.length > 0 ? text('すべて0・空欄', 'All zero or blank') : NONE];
 }
 
 const wordsOf = (lines: readonly Text[]) => joined(lines).en;

@@ -26,7 +26,12 @@ export const syncWords = {
   change_added: text('追加', 'Added'),
   change_edited: text('変更', 'Changed'),
   change_deleted: text('削除', 'Deleted'),
+  awaitsReplacement: text(
+    'まとめた先の取引が届いてから削除します',
+    'It goes once the entry that replaces it is synced',
+  ),
 
+  unlock: text('解除へ', 'Unlock'),
   refusedHelp: text(
     'サーバーが受け付けなかった変更です。この端末に残っていますが、集計には入りません。',
     'The server did not take this change. It stays on this device and is left out of your figures.',

@@ -1,3 +1,4 @@
+import {yearId} from '@choba/core/records/profile';
 import type {Text} from '@choba/core/text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,12 +10,29 @@ import {Notice} from '../../components/Notice';
 import {Txt} from '../../components/Txt';
 import {useAction} from '../../hooks/useAction';
 import {useText} from '../../i18n/useText';
-import {useOnline} from '../../store/hooks';
+import {useGoTo} from '../../navigation/useGoTo';
+import {useOnline, usePreferences, useRecord} from '../../store/hooks';
 import type {Unsent} from './unsent';
 import {UnsentRow, useNameOf} from './UnsentRow';
 import {useDiscard} from './useDiscard';
 import {useOpenForm} from './useOpenForm';
 import {useRetry} from './useRetry';
+
+/** While the record's year is locked, the way to where it can be unlocked. */
+function useUnlock({subject}: Unsent) {
+  const {t} = useTranslation('sync');
+  const goTo = useGoTo();
+  const [, prefer] = usePreferences();
+  const year = useRecord(
+    'profiles',
+    subject && 'taxYear' in subject ? yearId(subject.taxYear) : null,
+  );
+  const onPress = () => {
+    prefer({openYear: year?.taxYear});
+    goTo({at: 'filing'});
+  };
+  return year?.locked ? {label: t('unlock'), onPress} : undefined;
+}
 
 export function RefusalCard({unsent, reason}: {unsent: Unsent; reason: Text}): ReactElement {
   const {t} = useTranslation('sync');
@@ -28,7 +46,7 @@ export function RefusalCard({unsent, reason}: {unsent: Unsent; reason: Text}): R
     <View role="group" aria-label={useNameOf(unsent)}>
       <Card>
         <UnsentRow unsent={unsent} />
-        <Notice tone="caution" message={say(reason)} />
+        <Notice tone="caution" message={say(reason)} action={useUnlock(unsent)} />
         <Txt kind="caption" tone="muted">
           {t('refusedHelp')}
         </Txt>

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {Failure} from '../../components/Failure';
 import {IconButton} from '../../components/IconButton';
+import {Txt} from '../../components/Txt';
 import {useAction} from '../../hooks/useAction';
 import type {Unsent} from './unsent';
 import {UnsentRow, useNameOf} from './UnsentRow';
@@ -29,6 +30,11 @@ export function WaitingCard({unsent}: {unsent: Unsent}): ReactElement {
           onPress={() => discard.run()}
         />
       </View>
+      {unsent.replacedBy && (
+        <Txt kind="caption" tone="muted">
+          {t('awaitsReplacement')}
+        </Txt>
+      )}
       <Failure of={open} />
       <Failure of={discard} />
     </Card>

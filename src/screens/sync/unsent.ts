@@ -51,11 +51,12 @@ export const selectNames = derive(
   [
     selectChart,
     selectById.documents,
+    selectById.entries,
     selectProfile,
     selectAll.profiles,
     selectAll.slips,
     selectToday,
   ],
-  (chart, documents, profile, profiles, slips, today) =>
-    namesIn({chart, documents, profile: profile!, profiles, slips, today}),
+  (chart, documents, entries, profile, profiles, slips, today) =>
+    namesIn({chart, documents, entries, profile: profile!, profiles, slips, today}),
 );

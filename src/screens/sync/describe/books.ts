@@ -75,7 +75,7 @@ export const assets: Kind<FixedAsset> = {
       businessPercent: [form.businessPercent, inPercent],
       laterShares: [own.laterShares, laterShares],
       chosenCharges: [own.chosenCharges, chosenCharges],
-      entryId: [own.fromEntry, yesNo, common.no],
+      entryId: [own.fromEntry, names.entry],
       broughtIn: [own.broughtIn, broughtIn, common.no],
       retirement: [form.retirement, retirement],
     })(asset),

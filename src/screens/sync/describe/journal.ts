@@ -1,6 +1,7 @@
 import {longDate} from '@choba/core/dateWords';
 import {asYear, fields, inYen, joined, listOf, written, yesNo} from '@choba/core/describe/telling';
 import type {LedgerAccount} from '@choba/core/records/account';
+import type {Dismissal} from '@choba/core/records/dismissal';
 import type {Particulars, StoredDocument} from '@choba/core/records/document';
 import {type JournalEntry, type JournalLine, sideTotal} from '@choba/core/records/entry';
 import {BUSINESS_TYPES} from '@choba/core/tax/consumption/rules';
@@ -69,6 +70,18 @@ export const accounts: Kind<LedgerAccount> = {
       defaultTaxRate: [journal.usualRate, rate => journal[`rate_${rate}`]],
       archived: [journal.archived, yesNo],
     })(account),
+};
+
+export const dismissals: Kind<Dismissal> = {
+  heading: ({entryId}, names) => ({kind: own.dismissal, when: names.entry(entryId)}),
+  parts: (dismissal, names) =>
+    fields<Dismissal>({
+      id: null,
+      kind: [own.suggestedAs, kind => own[`pair_${kind}`]],
+      entryId: [own.entry, names.entry],
+      otherName: [own.pairedWith, written],
+      absorbedId: [own.absorbed, names.entry],
+    })(dismissal),
 };
 
 /** No device edits a document, so these parts need only say which one it is. */

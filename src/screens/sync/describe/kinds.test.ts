@@ -12,6 +12,7 @@ import {namesIn} from './names';
 const names = namesIn({
   chart: chartOf([]),
   documents: new Map(),
+  entries: new Map(),
   profile: aProfile(),
   profiles: [],
   slips: [],

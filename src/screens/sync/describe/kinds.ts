@@ -1,9 +1,8 @@
 import type {Collection, RecordOf} from '@choba/core/api/collections';
-import {fieldWords} from '../../../i18n/catalogs/sync/fields';
 import {assets, yearEnds} from './books';
 import {consumptionReturns} from './consumptionTax';
 import {deductionItems, slips} from './deductions';
-import {accounts, documents, entries} from './journal';
+import {accounts, dismissals, documents, entries} from './journal';
 import type {Kind} from './kind';
 import {profiles} from './profile';
 import {returns} from './taxReturn';
@@ -20,7 +19,7 @@ const KINDS: {[C in Collection]: Kind<RecordOf<C>> | null} = {
   returns,
   consumptionReturns,
   documents,
-  dismissals: {heading: () => ({kind: fieldWords.dismissal}), parts: () => []},
+  dismissals,
   connections: null,
   imports: null,
   numberHolders: null,

@@ -1,10 +1,10 @@
 import type {Chart} from '@choba/core/books/chart';
 import type {IsoDate} from '@choba/core/dates';
-import {dateAndTime} from '@choba/core/dateWords';
+import {dateAndTime, longDate} from '@choba/core/dateWords';
 import {questionWording} from '@choba/core/describe/questions';
 import {joined, written} from '@choba/core/describe/telling';
 import type {StoredDocument} from '@choba/core/records/document';
-import type {Side} from '@choba/core/records/entry';
+import type {JournalEntry, Side} from '@choba/core/records/entry';
 import type {TaxProfile} from '@choba/core/records/profile';
 import type {WithholdingSlip} from '@choba/core/records/slip';
 import type {QuestionKey} from '@choba/core/return/inputs/answers';
@@ -16,6 +16,7 @@ import {fieldWords} from '../../../i18n/catalogs/sync/fields';
 export type Names = {
   account(id: string): Text;
   document(id: string): Text;
+  entry(id: string): Text;
   side(side: Side): Text;
   questions(taxYear: number): Record<QuestionKey, Text>;
 };
@@ -23,6 +24,7 @@ export type Names = {
 type Surroundings = {
   chart: Chart;
   documents: ReadonlyMap<string, StoredDocument>;
+  entries: ReadonlyMap<string, JournalEntry>;
   /** The open year's. */
   profile: TaxProfile;
   profiles: readonly TaxProfile[];
@@ -31,7 +33,15 @@ type Surroundings = {
 };
 
 /** The other side of a conflict arrives ahead of the accounts and documents that it refers to. */
-export function namesIn({chart, documents, profile, profiles, slips, today}: Surroundings): Names {
+export function namesIn({
+  chart,
+  documents,
+  entries,
+  profile,
+  profiles,
+  slips,
+  today,
+}: Surroundings): Names {
   return {
     account: id => chart.accounts.find(each => each.id === id)?.name ?? fieldWords.unknownAccount,
     document(id) {
@@ -42,6 +52,12 @@ export function namesIn({chart, documents, profile, profiles, slips, today}: Sur
             document.addedAt ? dateAndTime(document.addedAt) : null,
           ])
         : fieldWords.unknownDocument;
+    },
+    entry(id) {
+      const entry = entries.get(id);
+      return entry
+        ? joined([longDate(entry.date), written(entry.description || entry.counterparty)])
+        : fieldWords.unknownEntry;
     },
     side: side =>
       journalWords[

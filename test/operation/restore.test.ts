@@ -3,7 +3,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {afterAll, expect, onTestFinished, test} from 'vitest';
 import {accepted, codeMailedTo} from '../support/apiUser';
-import {PHOTO_BYTES} from '../support/photo';
+import {PHOTO_BYTES, PICKED_PHOTO} from '../support/photo';
 import {asAdmin, ensureDatabase} from '../support/postgres';
 import {anEntry, aProfile} from '../support/records';
 import {newDeployment, runCommand} from './support/deployment';
@@ -59,7 +59,10 @@ test('after a restore, devices give back what was saved since the backup', async
 
   const [phone, tablet] = [await aDevice({...api, mailbox}), await aDevice({...api, mailbox})];
   await phone.signIn(email);
-  await add(phone, {description: 'added since'});
+  const attachment = {taxYear: 2026, kind: 'receipt', awaitingReview: false};
+  const photo = await phone.workspace().stageDocument(PICKED_PHOTO, attachment);
+  await phone.workspace().apply([photo]);
+  await add(phone, {description: 'added since', documentId: photo.record.id});
   await phone.workspace().save('profiles', {...aProfile({taxYear: 2025}), version: 0});
   await add(phone, {description: 'in a year opened since', date: '2025-05-05'});
   await reword(phone, edited, 'edited since');
@@ -111,6 +114,8 @@ test('after a restore, devices give back what was saved since the backup', async
   for (const entries of [await again.list('entries'), phone.entries(), tablet.entries()]) {
     expect(descriptionsOf(entries)).toEqual(expected);
   }
-  const file = await again.http.get(`/documents/${documentId}/file`, {responseType: 'arraybuffer'});
-  expect(file.data).toEqual(PHOTO_BYTES);
+  for (const id of [documentId, photo.record.id]) {
+    const file = await again.http.get(`/documents/${id}/file`, {responseType: 'arraybuffer'});
+    expect(file.data).toEqual(PHOTO_BYTES);
+  }
 });

@@ -44,7 +44,13 @@ export async function userOfEverything(server: TestServer): Promise<ApiUser> {
   const entry = await user.save('entries', anEntry({documentId}));
   await user.save('entries', {...entry, description: '内緒の買い物'});
   await user.remove('documents', await addReceipt(user));
-  await user.save('dismissals', {id: randomUUID()});
+  await user.save('dismissals', {
+    id: randomUUID(),
+    kind: 'duplicate',
+    entryId: entry.id,
+    otherName: 'ひだまり文具店',
+    absorbedId: null,
+  });
   await link(server.standIn, user, 'all');
   await importCsv(user, STATEMENT, {type: 'bank', newAccountName: 'こもれび銀行'});
   const accounts = {小道具費: {accountId: 'supplies'}};

@@ -38,6 +38,15 @@ const alreadySent: Check = ({underWay, filed, correctable, prepared}) => {
   return prepared.profile.locked && blocking('locked', YEAR_LOCKED);
 };
 
+const MAY_HAVE_ARRIVED = text(
+  '前回の送信結果がまだ分かりません。二重提出を防ぐため、分かるまで帳場からは送信しません。e-Taxのメッセージボックスを確認して、「ほかの方法で提出する」に進んでください',
+  'The result of your last attempt is still unknown. So that it is not filed twice, Choba sends nothing until it is known. Look in your e-Tax message box, then use “File another way”',
+);
+
+/** The other ways stay open, so that a silent gateway cannot cost anyone the deadline. */
+const mayHaveArrived: Check = ({unconfirmed, way}) =>
+  way === 'gateway' && unconfirmed && blocking('unconfirmed', MAY_HAVE_ARRIVED);
+
 const yearNotOver: Check = ({prepared: {taxYear, today, computed}}) => {
   const message = text(
     `${taxYear}年分は、${taxYear + 1}年になってから提出できます`,
@@ -123,6 +132,7 @@ const overlookedLiability: Check = ({prepared, consumption, tax}) => {
 
 const CHECKS = [
   alreadySent,
+  mayHaveArrived,
   yearNotOver,
   unsyncedChanges,
   scanDrafts,

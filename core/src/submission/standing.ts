@@ -31,6 +31,8 @@ export type Standing = {
   /** The one that the tax office goes by: the last that was filed. */
   filed: Submission | null;
   underWay: Submission | null;
+  /** The latest attempt, if nobody knows whether e-Tax took it. */
+  unconfirmed: Submission | null;
   /** Until the deadline a later return replaces an earlier one (所得税基本通達 120-4). */
   correctable: boolean;
   /** The records now give another amount than was filed. */
@@ -52,6 +54,7 @@ export function standingOf(facts: FilingFacts, tax: TaxKind): Standing {
   return {
     ...{tax, deadline, balanceYen, attempts, filed},
     underWay: attempts.find(isUnderWay) ?? null,
+    unconfirmed: attempts[0]?.state === 'unconfirmed' ? attempts[0] : null,
     correctable: filed !== null && prepared.today <= deadline,
     outdated: filed !== null && filed.balanceYen !== balanceYen,
   };

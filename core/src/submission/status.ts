@@ -21,8 +21,11 @@ export type TaxFiling = Standing & {
   findings: Finding[];
 };
 
-function statusOf({attempts, underWay, filed}: Standing, findings: Finding[]): ReturnStatus {
-  if (underWay) {
+function statusOf(
+  {attempts, underWay, unconfirmed, filed}: Standing,
+  findings: Finding[],
+): ReturnStatus {
+  if (underWay || unconfirmed) {
     return 'submitting';
   }
   if (attempts[0]?.state === 'rejected') {

@@ -71,6 +71,8 @@ test.each([
   [['received'], 'submitting', false],
   [['rejected'], 'rejected', false],
   [['undelivered'], 'ready', false],
+  [['unconfirmed'], 'submitting', false],
+  [['unconfirmed', 'marked'], 'submitted', true],
   [['rejected', 'accepted'], 'submitted', true],
   [['accepted', 'sending'], 'submitting', false],
   [['accepted', 'rejected'], 'rejected', true],

@@ -1,6 +1,6 @@
 import type {Sql} from '../db/database';
 import {enqueue} from '../support/jobs';
-import type {Write} from '../sync/write';
+import type {Scope, Write} from '../sync/write';
 
 export type SubmissionRef = {userId: string; id: string};
 
@@ -50,7 +50,7 @@ export async function forgetToken({sql, userId}: Write, id: string): Promise<voi
   await sql.rows(`UPDATE deliveries SET sealed_token = NULL WHERE ${ONE}`, [userId, id]);
 }
 
-export async function endDelivery({sql, userId}: Write, id: string): Promise<void> {
+export async function endDelivery({sql, userId}: Scope, id: string): Promise<void> {
   await sql.rows(`DELETE FROM deliveries WHERE ${ONE}`, [userId, id]);
 }
 

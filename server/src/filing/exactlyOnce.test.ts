@@ -188,7 +188,7 @@ describe('a gateway that', () => {
     expect([await stateOf(user, id), uploadsOf(id)]).toEqual(['accepted', 1]);
   });
 
-  test('gives no final notice in a day leaves the user to look it up', async () => {
+  test('gives no final notice in a day gets no second copy, and is still listened to', async () => {
     let user = await newFiler();
     gateway.trouble.holdsFinalNotices = true;
     const id = await send(user);
@@ -196,8 +196,41 @@ describe('a gateway that', () => {
     expect(await stateOf(user, id)).toBe('received');
     user = await revisit(server, user, '2027-02-21T13:00+09:00');
     await after(0);
+    await after(1);
     const {receiptNo} = gateway.arrived.get(id);
     expect(await submissionOf(user, id)).toMatchObject({state: 'unconfirmed', receiptNo});
+    await expect(submit(user)).rejects.toThrow('last attempt is still unknown');
+
+    gateway.trouble.holdsFinalNotices = false;
+    await after(1);
+    expect(await reportOf(user)).toMatchObject({status: 'submitted', filedOn: '2027-02-20'});
+    expect(await services.db.rows('SELECT FROM deliveries')).toEqual([]);
+  });
+
+  async function lostForADay() {
+    const first = await newFiler();
+    const {id} = await crashInMidSend(first);
+    gateway.trouble.down = true;
+    const user = await revisit(server, first, '2027-02-21T13:00+09:00');
+    await after(0);
+    expect(await stateOf(user, id)).toBe('unconfirmed');
+    return {user, id};
+  }
+
+  test('is down for a day frees the return once it says that nothing arrived', async () => {
+    const {user, id} = await lostForADay();
+    gateway.trouble.down = false;
+    await after(1);
+    expect([await stateOf(user, id), uploadsOf(id)]).toEqual(['undelivered', 0]);
+    expect((await reportOf(user)).status).toBe('ready');
+  });
+
+  test('never answers leaves the other ways open, and is asked for thirty days', async () => {
+    const {user} = await lostForADay();
+    const marked = {tax: 'incomeTax', way: 'file', filedOn: '2027-02-21'};
+    await accepted(user.http.post('/returns/2026/mark-filed', marked));
+    expect((await reportOf(user)).status).toBe('submitted');
+    await after(30 * 24 * 60);
     expect(await services.db.rows('SELECT FROM deliveries')).toEqual([]);
   });
 });

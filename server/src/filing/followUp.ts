@@ -5,6 +5,7 @@ import type {Services} from '../services';
 import {
   claimResend,
   type Delivery,
+  endDelivery,
   findDelivery,
   listDeliveries,
   queueFollowUp,
@@ -16,12 +17,14 @@ import {outcomeOf, recordOutcome} from './outcome';
 import {dropUnsigned} from './withdraw';
 
 const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
 export const FIRST_FOLLOW_UP_MS = 1000;
 /** Longer than a call to the gateway can take, so the last send is over, however it ended. */
 const SEND_OVER_MS = 20_000;
 const MAX_SENDS = 3;
 const RESEND_WITHIN_MS = 30 * MINUTE_MS;
-const PATIENCE_MS = 24 * 60 * MINUTE_MS;
+const UNCONFIRMED_AFTER_MS = DAY_MS;
+const STOP_ASKING_MS = 30 * DAY_MS;
 
 const msSince = ({now}: Services, instant: string) => now().getTime() - Date.parse(instant);
 
@@ -89,8 +92,11 @@ export async function followUpSubmission(services: Services, ref: SubmissionRef)
     return;
   }
   await learnFrom(services, ref, inquire(services, delivery));
-  if (ageMs > PATIENCE_MS) {
+  if (ageMs > UNCONFIRMED_AFTER_MS) {
     await recordOutcome(services, ref, {state: 'unconfirmed'});
+  }
+  if (ageMs > STOP_ASKING_MS) {
+    await endDelivery({sql: services.db, userId: ref.userId}, ref.id);
   } else if (await findDelivery(services.db, ref)) {
     await queueFollowUp(services.db, ref, clamp(ageMs / 2, FIRST_FOLLOW_UP_MS, MINUTE_MS));
   }

@@ -34,6 +34,17 @@ export function outcomeOf(answer: GatewayAnswer): Outcome | null {
   };
 }
 
+function isUndecided(submission: Submission): boolean {
+  return awaitsGateway(submission) || submission.state === 'unconfirmed';
+}
+
+/** Once a user has been told to look for themselves, only a final answer is news. */
+function isNews(held: Submission, learnt: Submission): boolean {
+  return held.state === 'unconfirmed'
+    ? !isUndecided(learnt)
+    : awaitsGateway(held) && held.state !== learnt.state;
+}
+
 /** Safe to repeat, and a slow answer never undoes a final one. */
 export function recordOutcome(
   services: Services,
@@ -42,14 +53,18 @@ export function recordOutcome(
 ): Promise<void> {
   return withWrite(services, userId, async write => {
     const held = await findSubmission(write, id);
-    if (!held || !awaitsGateway(held) || held.state === changes.state) {
+    if (!held || !isNews(held, {...held, ...changes})) {
       return;
     }
     const parts = [...new Set([...held.parts, ...notices.map(({part}) => part)])];
     const submission = {...held, ...changes, parts};
     await putRecords(write, submissionStore, [submission]);
     await keepFiledFiles(write, services.secrets, id, notices);
-    await (awaitsGateway(submission) ? forgetToken(write, id) : endDelivery(write, id));
+    if (!isUndecided(submission)) {
+      await endDelivery(write, id);
+    } else if (submission.state === 'received') {
+      await forgetToken(write, id);
+    }
     if (submission.filedOn) {
       await settleYear(services, write, submission.taxYear);
     } else if (!awaitsGateway(submission)) {

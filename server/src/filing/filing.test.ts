@@ -16,6 +16,7 @@ import {
   submit,
 } from '../../../test/support/submitting';
 import {TEST_START} from '../../../test/support/testServer';
+import {resumeAfterRestore} from '../sync/resumeAfterRestore';
 import {listFiledFiles} from './filedFiles';
 
 const [server, withoutGateway] = await Promise.all([
@@ -250,5 +251,29 @@ describe('marking as filed', () => {
     await accepted(user.http.delete(`/submissions/${id}`));
     expect(await reportOf(user)).toMatchObject({status: 'ready', filedOn: null});
     expect(await withoutGateway.services.db.rows('SELECT FROM submission_files')).toEqual([]);
+  });
+});
+
+describe('the day of filing', () => {
+  test('is neither set, moved nor cleared by a device', async () => {
+    const user = await sampleFiler(server, 'part-timer');
+    await change(user, 'returns', {filedOn: '2027-02-01'});
+    expect((await reportOf(user)).filedOn).toBeNull();
+    await file(user);
+    await change(user, 'profiles', {locked: false});
+    for (const filedOn of [null, '2027-02-01']) {
+      await change(user, 'returns', {filedOn, paymentMethod: 'counter'});
+      expect(await reportOf(user)).toMatchObject({filedOn: '2027-02-20', paymentMethod: 'counter'});
+    }
+  });
+
+  test('comes back from a device after a restore, and stops the return being sent again', async () => {
+    const {session} = await sampleFiler(server, 'part-timer');
+    await resumeAfterRestore(services, []);
+    const user = await server.signIn(session.user.email);
+    await change(user, 'returns', {filedOn: '2027-02-18'});
+    await expect(submit(user)).rejects.toThrow('Choba no longer has its copy');
+    await accepted(mark(user, {way: 'file', filedOn: '2027-02-18'}));
+    expect([(await reportOf(user)).status, await isLocked(user)]).toEqual(['submitted', true]);
   });
 });

@@ -1,6 +1,6 @@
 import {standingOf, unsettledTaxes} from '@choba/core/submission/standing';
 import {profileStore} from '../profiles/profileStore';
-import {returnStore} from '../returns/stores';
+import {returnTable} from '../returns/stores';
 import type {Services} from '../services';
 import {putRecords, type Write} from '../sync/write';
 import {loadFiling} from './loadFiling';
@@ -19,7 +19,7 @@ export async function settleYear(services: Services, write: Write, taxYear: numb
     await putRecords(write, profileStore, [{...profile, locked: false}]);
   }
   if (record.filedOn !== filedOn) {
-    await putRecords(write, returnStore, [{...record, filedOn}]);
+    await putRecords(write, returnTable, [{...record, filedOn}]);
   }
   // Read again, since that day can change the figures.
   if (unsettledTaxes(await loadFiling(services, write, taxYear)).length === 0) {

@@ -7,7 +7,7 @@ import {anEntry, aProfile, credit, debit} from '../../../test/support/records';
 import {etaxSpelling, etaxText, forbiddenCharacters} from './characters';
 import {etaxFindings, isEtaxOnly} from './etaxFindings';
 import {offeredPrintouts} from './printouts';
-import {consumptionTaxFindings, incomeTaxFindings, isBlocking} from './taxFindings';
+import {isBlocking, taxFindings} from './taxFindings';
 
 const findings = (records: YearRecords) =>
   etaxFindings(filingYearOf({slips: [aSlip()], ...records}).prepared, 'incomeTax');
@@ -101,12 +101,12 @@ describe('a form whose version we lack', () => {
   });
 
   test('blocks only the e-filing of a housing credit', () => {
-    const {prepared} = filingYearOf({
+    const year = filingYearOf({
       slips: [aSlip()],
       yes: ['housingLoan'],
       taxReturn: {housingLoan},
     });
-    const blockers = incomeTaxFindings(prepared).filter(isBlocking);
+    const blockers = taxFindings(year, 'incomeTax').filter(isBlocking);
     expect(blockers.map(({id}) => id)).toEqual(['etax:version:KOB130']);
     expect(blockers.every(isEtaxOnly)).toBe(true);
   });
@@ -125,12 +125,12 @@ test('someone who chose paper gets no e-Tax data at the paper tier', () => {
 describe('the consumption tax return', () => {
   const blockers = (records: YearRecords) => {
     const profile = {mode: 'business', consumptionTaxLiable: true, ...records.profile} as const;
-    const {prepared, consumption} = filingYearOf({
+    const year = filingYearOf({
       consumption: shopConsumptionReturn,
       ...records,
       profile,
     });
-    return consumptionTaxFindings(prepared, consumption)
+    return taxFindings(year, 'consumptionTax')
       .filter(isBlocking)
       .map(({id}) => id);
   };

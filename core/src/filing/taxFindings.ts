@@ -5,8 +5,11 @@ import type {PreparedReturn} from '../return/prepare';
 import type {ConsumptionTax} from '../tax/consumption/prepare';
 import {text} from '../text';
 import {etaxFindings} from './etaxFindings';
-import {offeredTaxes} from './printouts';
+import {offeredTaxes, type TaxKind} from './printouts';
 import {partySpellings} from './spellingFindings';
+
+/** A year's two returns. */
+export type PreparedTaxes = {prepared: PreparedReturn; consumption: ConsumptionTax};
 
 /** What the income tax return finds that stops the consumption tax return as well. */
 const SHARED = [
@@ -41,18 +44,16 @@ export function isBlocking({severity}: Finding): boolean {
 const blockingFirst = (findings: Finding[]) =>
   sortBy(findings, finding => (isBlocking(finding) ? 0 : 1));
 
-/** All that stands between the income tax return and its e-Tax data. */
-export function incomeTaxFindings(prepared: PreparedReturn): Finding[] {
+function incomeTaxFindings(prepared: PreparedReturn): Finding[] {
   return blockingFirst([...prepared.findings, ...etaxFindings(prepared, 'incomeTax')]);
 }
 
-/** To pay, or refunded if negative. */
-export function consumptionBalanceYen({chosen}: ConsumptionTax): number {
+function consumptionBalanceYen({chosen}: ConsumptionTax): number {
   return chosen?.settlement.payable.amountYen ?? 0;
 }
 
-/** The same for consumption tax, which shares the books and the filer's details with it. */
-export function consumptionTaxFindings(prepared: PreparedReturn, tax: ConsumptionTax): Finding[] {
+/** It shares the books and the filer's details with income tax. */
+function consumptionTaxFindings(prepared: PreparedReturn, tax: ConsumptionTax): Finding[] {
   const offered = offeredTaxes(prepared.profile).includes('consumptionTax');
   if (!offered || (!tax.filing && !tax.findings.some(isBlocking))) {
     return [NOT_DUE, ...tax.findings];
@@ -65,4 +66,18 @@ export function consumptionTaxFindings(prepared: PreparedReturn, tax: Consumptio
     ...etaxFindings(prepared, 'consumptionTax'),
     ...(tax.filing?.refundStatement ? partySpellings(prepared) : []),
   ]);
+}
+
+/** All that stands between one tax's return and its e-Tax data, the blocking findings first. */
+export function taxFindings({prepared, consumption}: PreparedTaxes, tax: TaxKind): Finding[] {
+  return tax === 'incomeTax'
+    ? incomeTaxFindings(prepared)
+    : consumptionTaxFindings(prepared, consumption);
+}
+
+/** To pay, or refunded if negative. */
+export function taxBalanceYen({prepared, consumption}: PreparedTaxes, tax: TaxKind): number {
+  return tax === 'incomeTax'
+    ? prepared.computed.tax.balance.amountYen
+    : consumptionBalanceYen(consumption);
 }

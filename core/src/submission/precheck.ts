@@ -2,7 +2,7 @@ import {yearOf} from '../dates';
 import {longDate} from '../dateWords';
 import {isEtaxOnly} from '../filing/etaxFindings';
 import type {TaxKind} from '../filing/printouts';
-import {consumptionTaxFindings, incomeTaxFindings} from '../filing/taxFindings';
+import {taxFindings} from '../filing/taxFindings';
 import {groupDigits} from '../money';
 import type {Finding} from '../place';
 import {isScanKind} from '../records/document';
@@ -127,12 +127,9 @@ const otherWayChosen: Check = ({prepared, tax, way}) =>
 /** On paper and on the agency's site, the filer gives these there. */
 const GIVEN_BY_HAND = ['missing:eTaxId', 'missing:myNumber'];
 
-const ofTheReturn: Check = ({prepared, consumption, tax, way}) => {
-  const findings =
-    tax === 'incomeTax'
-      ? incomeTaxFindings(prepared)
-      : consumptionTaxFindings(prepared, consumption);
-  return sendsEtaxData(way)
+const ofTheReturn: Check = filing => {
+  const findings = taxFindings(filing, filing.tax);
+  return sendsEtaxData(filing.way)
     ? findings
     : findings.filter(finding => !isEtaxOnly(finding) && !GIVEN_BY_HAND.includes(finding.id));
 };

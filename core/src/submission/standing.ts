@@ -1,18 +1,14 @@
 import type {IsoDate} from '../dates';
 import {offeredTaxes, TAXES, type TaxKind} from '../filing/printouts';
-import {consumptionBalanceYen} from '../filing/taxFindings';
+import {type PreparedTaxes, taxBalanceYen} from '../filing/taxFindings';
 import {sortBy} from '../lists';
 import type {StoredDocument} from '../records/document';
 import {isUnderWay, type Submission} from '../records/submission';
-import type {PreparedReturn} from '../return/prepare';
-import type {ConsumptionTax} from '../tax/consumption/prepare';
 
 export type WaitingDraft = Pick<StoredDocument, 'kind' | 'taxYear' | 'date'>;
 
 /** All that decides whether a year can be filed. The phone and the server each gather their own. */
-export type FilingFacts = {
-  prepared: PreparedReturn;
-  consumption: ConsumptionTax;
+export type FilingFacts = PreparedTaxes & {
   /** These and the drafts may be of any year. */
   submissions: readonly Submission[];
   drafts: readonly WaitingDraft[];
@@ -42,10 +38,7 @@ export type Standing = {
 export function standingOf(facts: FilingFacts, tax: TaxKind): Standing {
   const {prepared, consumption, submissions} = facts;
   const {deadline} = tax === 'incomeTax' ? prepared : consumption;
-  const balanceYen =
-    tax === 'incomeTax'
-      ? prepared.computed.tax.balance.amountYen
-      : consumptionBalanceYen(consumption);
+  const balanceYen = taxBalanceYen(facts, tax);
   const attempts = sortBy(
     submissions.filter(each => each.taxYear === prepared.taxYear && each.tax === tax),
     each => -each.attempt,

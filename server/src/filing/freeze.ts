@@ -3,7 +3,7 @@ import {sentPrintouts} from '@choba/core/filing/attachments';
 import type {Submission} from '@choba/core/records/submission';
 import {precheck} from '@choba/core/submission/precheck';
 import {standingOf} from '@choba/core/submission/standing';
-import {copyOf} from '../forms/assemble';
+import {renderForms} from '../forms/printout';
 import type {Services} from '../services';
 import {putRecords, type Write} from '../sync/write';
 import {type FiledFile, keepFiledFiles} from './filedFiles';
@@ -25,7 +25,7 @@ export async function freeze(
   const {attempts, balanceYen} = standingOf(filing, tax);
   const files: FiledFile[] = [];
   for (const part of sentPrintouts(filing.prepared, tax)) {
-    files.push({part, bytes: await copyOf(filing, part)});
+    files.push({part, bytes: await renderForms(filing, part, 'copy')});
   }
   if (data) {
     files.push({part: 'xtx', bytes: data.xtx});

@@ -4,8 +4,9 @@ import type {Printout, TaxKind} from '@choba/core/filing/printouts';
 import {Refusal} from '@choba/core/refusal';
 import {standingOf} from '@choba/core/submission/standing';
 import {text} from '@choba/core/text';
-import {copyOf, filingOf} from '../forms/assemble';
+import {filingOf} from '../forms/assemble';
 import {taxOf} from '../forms/fillForms';
+import {renderForms} from '../forms/printout';
 import {notFound} from '../http/errors';
 import type {Services} from '../services';
 import {type LoadedFiling, requireUnblocked} from './loadFiling';
@@ -77,5 +78,5 @@ export function previewPdfOf(
   if (!sent) {
     throw notFound();
   }
-  return copyOf(filing, sent);
+  return renderForms(filing, sent, 'copy');
 }

@@ -1,5 +1,5 @@
 import type {Printout, TaxKind} from '@choba/core/filing/printouts';
-import {consumptionBalanceYen} from '@choba/core/filing/taxFindings';
+import {taxBalanceYen} from '@choba/core/filing/taxFindings';
 import {consumptionForms} from './consumption/consumptionForms';
 import type {FilingYear} from './filingYear';
 import type {FilledForm} from './form';
@@ -15,16 +15,9 @@ export function taxOf(printout: Printout): TaxKind {
   return printout === 'consumptionTax' ? printout : 'incomeTax';
 }
 
-/** To pay, or refunded if negative. */
-export function balanceOf({prepared, consumption}: FilingYear, tax: TaxKind): number {
-  return tax === 'incomeTax'
-    ? prepared.computed.tax.balance.amountYen
-    : consumptionBalanceYen(consumption);
-}
-
 export function sourceOf(year: FilingYear, tax: TaxKind): BooksSource {
   const {prepared, books, myNumbers} = year;
-  const taxpayer = taxpayerOf(prepared, myNumbers, balanceOf(year, tax));
+  const taxpayer = taxpayerOf(prepared, myNumbers, taxBalanceYen(year, tax));
   return {
     taxYear: prepared.taxYear,
     profile: prepared.profile,

@@ -1,17 +1,17 @@
 import {journalBook} from '@choba/core/books/ledger';
 import {isEtaxOnly} from '@choba/core/filing/etaxFindings';
-import {offeredPrintouts, type Printout} from '@choba/core/filing/printouts';
-import {isBlocking} from '@choba/core/filing/taxFindings';
+import {offeredPrintouts, PRINTOUT_NAMES, type Printout} from '@choba/core/filing/printouts';
+import {isBlocking, taxFindings} from '@choba/core/filing/taxFindings';
 import {Refusal} from '@choba/core/refusal';
 import {text} from '@choba/core/text';
 import {entryStore} from '../journal/entryStore';
 import type {Services} from '../services';
 import {withSnapshot} from '../sync/write';
-import {findingsOf, renderForms, titleOf} from './assemble';
 import {type FilingYear, loadFilingYear} from './filingYear';
 import {fillForms, type FormPrintout, sourceOf, taxOf} from './fillForms';
 import {drawGeneralLedger, drawJournal} from './ledgers/drawBooks';
-import {renderPdf} from './pdf/pdf';
+import {type Mark, renderPdf} from './pdf/pdf';
+import {eraYearWords} from './pdf/wording';
 
 const BOOKS = {journal: drawJournal, generalLedger: drawGeneralLedger};
 
@@ -22,22 +22,22 @@ const NOT_OFFERED = text(
 
 const isBook = (printout: Printout): printout is keyof typeof BOOKS => printout in BOOKS;
 
-function previewForms(year: FilingYear, printout: FormPrintout): Promise<Buffer> {
+function titleOf(taxYear: number, printout: Printout): string {
+  return `${eraYearWords(taxYear)}分 ${PRINTOUT_NAMES[printout].ja}`;
+}
+
+function isUnfinished(year: FilingYear, printout: FormPrintout): boolean {
+  return taxFindings(year, taxOf(printout)).some(each => isBlocking(each) && !isEtaxOnly(each));
+}
+
+export function renderForms(year: FilingYear, printout: FormPrintout, mark: Mark): Promise<Buffer> {
   const forms = fillForms(year, printout);
-  const unfinished = findingsOf(year, taxOf(printout)).find(
-    finding => isBlocking(finding) && !isEtaxOnly(finding),
-  );
   if (forms.length === 0) {
-    throw new Refusal(
-      'invalid',
-      year.consumption.findings.find(isBlocking)?.message ?? NOT_OFFERED,
-    );
+    const reason = year.consumption.findings.find(isBlocking)?.message ?? NOT_OFFERED;
+    throw new Refusal('invalid', reason);
   }
-  return renderForms(
-    titleOf(year.prepared.taxYear, printout),
-    unfinished ? 'draft' : 'copy',
-    forms,
-  );
+  const title = titleOf(year.prepared.taxYear, printout);
+  return renderPdf(title, mark, pdf => forms.forEach(form => form.draw(pdf)));
 }
 
 /** A PDF of the year as it stands. It is drawn after the snapshot has been let go. */
@@ -55,7 +55,7 @@ export async function renderPrintout(
     throw new Refusal('notFound', NOT_OFFERED);
   }
   if (!isBook(printout)) {
-    return previewForms(year, printout);
+    return renderForms(year, printout, isUnfinished(year, printout) ? 'draft' : 'copy');
   }
   const source = sourceOf(year, 'incomeTax');
   const journal = journalBook(entries, source.closed.derivedEntries);

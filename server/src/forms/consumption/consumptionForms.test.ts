@@ -13,8 +13,8 @@ import {
 import {boxesOf, pagesOf, xtxOf} from '../../../../test/support/filedForms';
 import {filingYearOf, type YearRecords} from '../../../../test/support/filingYear';
 import {anEntry, credit, debit} from '../../../../test/support/records';
-import {renderForms} from '../assemble';
 import {fillForms} from '../fillForms';
+import {renderForms} from '../printout';
 
 const DAY = '2026-05-20';
 const LIABLE = {mode: 'business', returnType: 'white', consumptionTaxLiable: true} as const;
@@ -31,7 +31,7 @@ const formsOf = (records: YearRecords) => fillForms(filingYearOf(records), 'cons
 const codes = (records: YearRecords) => formsOf(records).map(form => form.code);
 const boxes = (records: YearRecords) => boxesOf(xtxOf(records, 'consumptionTax'));
 const printed = async (records: YearRecords) =>
-  pagesOf(await renderForms('', 'copy', formsOf(records)));
+  pagesOf(await renderForms(filingYearOf(records), 'consumptionTax', 'copy'));
 
 describe('the general method', () => {
   const shop = {...shopBooks, profile: LIABLE, consumption: shopConsumptionReturn};

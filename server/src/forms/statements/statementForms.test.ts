@@ -9,9 +9,9 @@ import {filingYearOf, type YearRecords} from '../../../../test/support/filingYea
 import {twoYears} from '../../../../test/support/generatedBooks';
 import {anEntry, credit, debit} from '../../../../test/support/records';
 import {given} from '../../../../test/support/workedReturn';
-import {renderForms} from '../assemble';
 import {assertSums} from '../etax/sums';
-import {fillForms, sourceOf} from '../fillForms';
+import {sourceOf} from '../fillForms';
+import {renderForms} from '../printout';
 import {statementForms} from './statementForms';
 
 const BLUE = {mode: 'business', returnType: 'blue'} as const;
@@ -32,7 +32,7 @@ const worker = (n: number) => ({
 
 const boxes = (records: YearRecords) => boxesOf(xtxOf(records));
 const printed = async (records: YearRecords) =>
-  pagesOf(await renderForms('', 'copy', fillForms(filingYearOf(records), 'blueStatement')));
+  pagesOf(await renderForms(filingYearOf(records), 'blueStatement', 'copy'));
 
 describe('青色申告決算書', () => {
   const designer = {...designerBooks, profile: BLUE};

@@ -4,7 +4,7 @@ import {aGift, aPremium, aSlip} from '../../../../../test/certificates/records';
 import {boxesOf, pagesOf, xtxOf} from '../../../../../test/support/filedForms';
 import {filingYearOf, type YearRecords} from '../../../../../test/support/filingYear';
 import {anEntry, credit, debit} from '../../../../../test/support/records';
-import {filingOf} from '../../assemble';
+import {renderForms} from '../../printout';
 import {numberOf} from './lines';
 
 const boxes = (records: YearRecords) => boxesOf(xtxOf({slips: [aSlip()], ...records}));
@@ -60,8 +60,8 @@ test('a blue business, from sales to the tax to pay', () => {
 });
 
 test('ten-digit amounts are printed whole, beside their box', async () => {
-  const {content} = filingOf(filingYearOf(business(9_999_999_999, 9_900_000_000)), 'incomeTax');
-  const [first] = await pagesOf((await content!.pdfs())[0]!.bytes);
+  const year = filingYearOf(business(9_999_999_999, 9_900_000_000));
+  const [first] = await pagesOf(await renderForms(year, 'incomeTax', 'copy'));
   expect(first).toContain('アG289,999,999,999');
   expect(first).toContain('1G3999,349,999');
 });

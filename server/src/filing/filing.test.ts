@@ -1,5 +1,6 @@
 import {beforeEach, describe, expect, test} from 'vitest';
 import {sampleMyNumber} from '../../../dev/filers/sampleYear';
+import {siteCertificateXml} from '../../../test/certificates/builders';
 import {REJECTIONS} from '../../../test/standIn/gateway';
 import {accepted} from '../../../test/support/apiUser';
 import {pagesOf} from '../../../test/support/filedForms';
@@ -97,6 +98,17 @@ test('what was sent is kept sealed, for its owner alone, and does not follow the
     '2026-income-tax-1-accepted/2026-income-tax-final-notice.txt',
   ]);
   expect(String(await files[2].read())).toContain(gateway.arrived.get(id).receiptNo);
+});
+
+test('an acceptance is recorded even if an attached certificate can no longer be read', async () => {
+  const user = await sampleFiler(server, 'part-timer');
+  const xml = siteCertificateXml(2026, [{date: '2026-06-15', to: '北海道紋別市', yen: 15_000}]);
+  const {items} = await accepted(user.upload('/certificates', {taxYear: 2026}, Buffer.from(xml)));
+  await user.save('deductionItems', items[0]);
+  await send(user);
+  await services.files.remove(user.session.user.id);
+  await server.runJobs();
+  expect((await reportOf(user)).status).toBe('submitted');
 });
 
 test.each(['rejectAtOnce', 'rejectLater'])(

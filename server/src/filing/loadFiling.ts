@@ -1,11 +1,13 @@
+import {japanDate} from '@choba/core/dates';
 import type {TaxKind} from '@choba/core/filing/printouts';
-import {isBlocking} from '@choba/core/filing/taxFindings';
+import {isBlocking, type PreparedTaxes} from '@choba/core/filing/taxFindings';
 import type {SubmissionWay} from '@choba/core/records/submission';
 import {Refusal} from '@choba/core/refusal';
 import {precheck, UNDER_WAY} from '@choba/core/submission/precheck';
 import {type FilingFacts, standingOf, type WaitingDraft} from '@choba/core/submission/standing';
 import {text} from '@choba/core/text';
 import {type FilingYear, loadFilingYear} from '../forms/filingYear';
+import {loadTaxes} from '../returns/loadReturn';
 import type {Services} from '../services';
 import type {Scope} from '../sync/write';
 import {submissionStore} from './submissionStore';
@@ -17,15 +19,13 @@ const FILED_MEANWHILE = text(
   'This return’s filing has changed meanwhile. Go back to see where it stands',
 );
 
-/** Call it in a snapshot or a write. */
-export async function loadFiling(
-  services: Services,
+async function withProgress<Taxes extends PreparedTaxes>(
   scope: Scope,
-  taxYear: number,
-): Promise<LoadedFiling> {
+  taxes: Taxes,
+): Promise<Taxes & FilingFacts> {
   return {
-    ...(await loadFilingYear(services, scope, taxYear)),
-    submissions: await submissionStore.list(scope, taxYear),
+    ...taxes,
+    submissions: await submissionStore.list(scope, taxes.prepared.taxYear),
     drafts: await scope.sql.rows<WaitingDraft>(
       `SELECT kind, tax_year AS "taxYear", date FROM documents
        WHERE user_id = $1 AND awaiting_review`,
@@ -33,6 +33,24 @@ export async function loadFiling(
     ),
     unsynced: 0,
   };
+}
+
+/** Where a year stands. It opens no file and no My Number. Call it in a snapshot or a write. */
+export async function loadFilingFacts(
+  {now}: Services,
+  scope: Scope,
+  taxYear: number,
+): Promise<FilingFacts> {
+  return withProgress(scope, await loadTaxes(scope, taxYear, japanDate(now())));
+}
+
+/** The same, with all that its forms are made from. */
+export async function loadFiling(
+  services: Services,
+  scope: Scope,
+  taxYear: number,
+): Promise<LoadedFiling> {
+  return withProgress(scope, await loadFilingYear(services, scope, taxYear));
 }
 
 /** The pre-check again, on the server's own data. The refusal's fields hold every reason, by id. */

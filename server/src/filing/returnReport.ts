@@ -6,7 +6,7 @@ import {notFound} from '../http/errors';
 import type {Services} from '../services';
 import {currentState} from '../sync/changes';
 import type {Scope} from '../sync/write';
-import {loadFiling} from './loadFiling';
+import {loadFilingFacts} from './loadFiling';
 
 type Progress = Pick<TaxFiling, 'status'> & Pick<Submission, 'receiptNo' | 'submittedAt'>;
 
@@ -29,7 +29,7 @@ export async function reportOn(
   if (!record) {
     throw notFound();
   }
-  const filing = await loadFiling(services, scope, record.taxYear);
+  const filing = await loadFilingFacts(services, scope, record.taxYear);
   const [incomeTax, consumptionTax = null] = taxFilingsOf(filing).map(progressOf);
   return {...record, ...incomeTax!, computed: summaryOf(filing.prepared), consumptionTax};
 }

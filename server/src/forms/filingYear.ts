@@ -1,14 +1,12 @@
 import {CERTIFICATE_MIME} from '@choba/core/api/certificates';
 import type {Books} from '@choba/core/books/books';
 import {japanDate} from '@choba/core/dates';
+import type {PreparedTaxes} from '@choba/core/filing/taxFindings';
 import type {JournalEntry} from '@choba/core/records/entry';
 import type {PreparedReturn} from '@choba/core/return/prepare';
-import {type ConsumptionTax, prepareConsumptionTax} from '@choba/core/tax/consumption/prepare';
-import {loadBooks} from '../books/loadBooks';
-import {consumptionReturnStore} from '../consumptionTax/consumptionReturnStore';
 import {documentTable} from '../documents/documentTable';
 import {entryStore} from '../journal/entryStore';
-import {loadReturn} from '../returns/loadReturn';
+import {loadTaxes} from '../returns/loadReturn';
 import {readMyNumbers} from '../returns/myNumbers';
 import type {Services} from '../services';
 import {storageKey} from '../support/fileStore';
@@ -17,14 +15,13 @@ import {attachableCertificates, type Certificate} from './etax/certificates';
 import type {MyNumbers} from './taxpayer';
 
 /** All that a year's forms are made from. Nothing after this touches the database. */
-export type FilingYear = Pick<Services, 'consumptionVersion2026'> & {
+export type FilingYear = PreparedTaxes & {
   books: Books;
-  prepared: PreparedReturn;
-  consumption: ConsumptionTax;
   /** The year's entries if a consumption tax refund has to list some, and otherwise none. */
   refundEntries: readonly JournalEntry[];
   myNumbers: MyNumbers;
   certificates: readonly Certificate[];
+  consumptionVersion2026: Services['consumptionVersion2026'];
 };
 
 async function loadCertificates(
@@ -47,11 +44,8 @@ export async function loadFilingYear(
   scope: Scope,
   taxYear: number,
 ): Promise<FilingYear> {
-  const books = await loadBooks(scope);
-  const prepared = await loadReturn(scope, taxYear, japanDate(services.now()), books);
+  const {books, prepared, consumption} = await loadTaxes(scope, taxYear, japanDate(services.now()));
   const numbers = await readMyNumbers(scope, services.secrets);
-  const answers = await consumptionReturnStore.list(scope);
-  const consumption = prepareConsumptionTax(books, answers, taxYear);
   return {
     books,
     prepared,

@@ -6,7 +6,8 @@ import {
   myNumbersSchema,
 } from '@choba/core/return/myNumber';
 import {summaryOf} from '@choba/core/return/summary';
-import {parse, taxYear} from '@choba/core/validation';
+import {requireTaxYear} from '@choba/core/taxYears';
+import {parse} from '@choba/core/validation';
 import type {Request} from 'express';
 import {callerOf} from '../auth/caller';
 import type {Feature} from '../feature';
@@ -17,7 +18,7 @@ import {readMyNumbers, saveMyNumbers} from './myNumbers';
 export const returns: Feature = {
   routes(router, services) {
     const returnIn = (req: Request, scope: Scope) =>
-      loadReturn(scope, parse(taxYear, Number(req.params.id)), japanDate(services.now()));
+      loadReturn(scope, requireTaxYear(Number(req.params.id)), japanDate(services.now()));
 
     async function masked(scope: Scope): Promise<MaskedNumbers> {
       const held = [...(await readMyNumbers(scope, services.secrets))];

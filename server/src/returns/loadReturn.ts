@@ -1,8 +1,11 @@
 import type {Books} from '@choba/core/books/books';
 import type {IsoDate} from '@choba/core/dates';
+import type {PreparedTaxes} from '@choba/core/filing/taxFindings';
 import {gatherPapers} from '@choba/core/return/papers';
 import {type PreparedReturn, prepareReturn} from '@choba/core/return/prepare';
+import {prepareConsumptionTax} from '@choba/core/tax/consumption/prepare';
 import {loadBooks} from '../books/loadBooks';
+import {consumptionReturnStore} from '../consumptionTax/consumptionReturnStore';
 import {deductionItemStore} from '../deductions/deductionItemStore';
 import type {Scope} from '../sync/write';
 import {numberHolderStore} from './myNumbers';
@@ -37,4 +40,16 @@ export async function loadReturn(
     numbersHeld: (await numberHolderStore.list(scope)).map(({id}) => id),
   };
   return prepareReturn(records, today);
+}
+
+/** The same, with the consumption tax return and the books that both come from. */
+export async function loadTaxes(
+  scope: Scope,
+  taxYear: number,
+  today: IsoDate,
+): Promise<PreparedTaxes & {books: Books}> {
+  const books = await loadBooks(scope);
+  const prepared = await loadReturn(scope, taxYear, today, books);
+  const answers = await consumptionReturnStore.list(scope);
+  return {books, prepared, consumption: prepareConsumptionTax(books, answers, taxYear)};
 }

@@ -7,6 +7,7 @@ import {text} from '@choba/core/text';
 import {calendarDate, fitWords, words} from '@choba/core/validation';
 import {z} from 'zod';
 import {ConsentEnded, type OutsideService} from '../consent/outsideService';
+import {readReply} from '../consent/replies';
 import {type SourceRow, sourceRow} from '../imports/lines/sourceRow';
 import type {Services} from '../services';
 
@@ -67,19 +68,21 @@ const accountsSchema = z.object({
     .max(100),
 });
 
+const transactionSchema = z
+  .object({
+    id: externalId,
+    date: calendarDate,
+    amount: signedYen,
+    description: fitted(200),
+    balance: z.int().nullable().default(null),
+    funded_by: z.enum(['card', 'bank', 'points']).nullable().default(null),
+  })
+  .transform(({id, amount, balance, funded_by: fundedBy, ...rest}) =>
+    sourceRow({...rest, externalId: id, amountYen: amount, balanceYen: balance, fundedBy}),
+  );
+
 const pageSchema = z.object({
-  transactions: z
-    .array(
-      z.object({
-        id: externalId,
-        date: calendarDate,
-        amount: signedYen,
-        description: fitted(200),
-        balance: z.int().nullable().default(null),
-        funded_by: z.enum(['card', 'bank', 'points']).nullable().default(null),
-      }),
-    )
-    .max(PAGE_SIZE),
+  transactions: z.array(transactionSchema).max(PAGE_SIZE),
   has_more: z.boolean(),
   as_of: z.iso.datetime({offset: true}),
 });
@@ -101,7 +104,7 @@ async function getJson<T>(session: Session, path: string, schema: z.ZodType<T>):
       return null;
     });
     if (reply?.ok) {
-      return schema.parse(await reply.json());
+      return readReply(reply, schema);
     }
     await reply?.body?.cancel();
     const mayPass = !reply || reply.status === 429 || reply.status >= 500;
@@ -134,7 +137,7 @@ export async function fetchTransactions(
   since: string | null,
 ): Promise<Fetched> {
   const path = `/accounts/${encodeURIComponent(accountId)}/transactions`;
-  const byId = new Map<string, SourceRow>();
+  const byId = new Map<SourceRow['externalId'], SourceRow>();
   let asOf: string | undefined;
   for (let page = 1; page <= MAX_PAGES && Date.now() < session.deadline; page++) {
     const query = new URLSearchParams({
@@ -145,26 +148,7 @@ export async function fetchTransactions(
     const reply = await getJson(session, `${path}?${query}`, pageSchema);
     // The first page's moment, so that a change made while we turn pages is fetched next time.
     asOf ??= new Date(reply.as_of).toISOString();
-    for (const {
-      id,
-      date,
-      description,
-      amount,
-      balance,
-      funded_by: fundedBy,
-    } of reply.transactions) {
-      byId.set(
-        id,
-        sourceRow({
-          externalId: id,
-          date,
-          description,
-          amountYen: amount,
-          balanceYen: balance,
-          fundedBy,
-        }),
-      );
-    }
+    reply.transactions.forEach(row => byId.set(row.externalId, row));
     if (!reply.has_more) {
       return {rows: [...byId.values()], asOf};
     }

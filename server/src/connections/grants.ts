@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {ConsentEnded, type Grant} from '../consent/outsideService';
+import {revokeGrant} from '../consent/revocation';
 import type {Services} from '../services';
 import {enqueue} from '../support/jobs';
 import type {Write} from '../sync/write';
@@ -105,10 +106,6 @@ export function sessionOf(services: Services, key: GrantKey, deadline: number): 
   };
 }
 
-export function revokeGrant(services: Services, {accessToken, refreshToken}: Grant): Promise<void> {
-  return requireAggregator(services).revoke(refreshToken ?? accessToken);
-}
-
 async function revokeWhere(services: Services, userId: string, condition: string): Promise<void> {
   const {db} = services;
   const grants = await db.rows<{id: string}>(
@@ -119,7 +116,7 @@ async function revokeWhere(services: Services, userId: string, condition: string
     grants.map(async ({id}) => {
       const grant = await readGrant(services, [userId, id]);
       if (grant) {
-        await revokeGrant(services, grant);
+        await revokeGrant(requireAggregator(services), grant);
         await db.rows(`DELETE FROM aggregator_grants WHERE ${THE_GRANT}`, [userId, id]);
       }
     }),

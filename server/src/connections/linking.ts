@@ -7,6 +7,7 @@ import {Refusal} from '@choba/core/refusal';
 import {text} from '@choba/core/text';
 import {beginConsent, type ConsentFlow, finishConsent} from '../consent/consents';
 import type {Grant} from '../consent/outsideService';
+import {discardGrant} from '../consent/revocation';
 import {notFound} from '../http/errors';
 import {newAccount} from '../imports/newAccount';
 import {accountStore} from '../journal/accountStore';
@@ -14,7 +15,7 @@ import type {Services} from '../services';
 import {putRecords, type Scope, withWrite, type Write} from '../sync/write';
 import {fetchAccounts, noAnswer, type RemoteAccount, requireAggregator} from './aggregator';
 import {connectionStore} from './connectionStore';
-import {queueRevocation, revokeGrant, saveGrant} from './grants';
+import {queueRevocation, saveGrant} from './grants';
 import {firstSync, REQUEST_PATIENCE_MS} from './syncJobs';
 
 const NO_ACCOUNTS = text(
@@ -131,9 +132,7 @@ export async function finishLink(
   }
   const connections = await connectGrant(services, userId, grant, deadline).catch(
     (error: unknown) => {
-      revokeGrant(services, grant).catch((err: unknown) =>
-        services.log.warn({err}, 'consent not revoked'),
-      );
+      discardGrant(services, requireAggregator(services), grant);
       throw error;
     },
   );

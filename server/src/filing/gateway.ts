@@ -5,6 +5,7 @@ import {text} from '@choba/core/text';
 import {fitWords} from '@choba/core/validation';
 import {z} from 'zod';
 import type {OutsideService} from '../consent/outsideService';
+import {readReply} from '../consent/replies';
 import type {Services} from '../services';
 
 // The calls of docs/services/gateway.md. Each rejects unless it got a well-shaped answer, so that
@@ -43,13 +44,7 @@ export function gatewayOf({gateway}: Services): OutsideService {
   return gateway;
 }
 
-async function answerIn(reply: Response): Promise<GatewayAnswer> {
-  if (!reply.ok) {
-    await reply.body?.cancel();
-    throw Object.assign(new Error('The gateway gave no answer'), {code: reply.status});
-  }
-  return answerSchema.parse(await reply.json());
-}
+const answerIn = (reply: Response) => readReply(reply, answerSchema);
 
 export async function sendReturn(
   gateway: OutsideService,

@@ -8,6 +8,7 @@ import {hasRecords} from '../certificates/proposals';
 import {readCertificate} from '../certificates/readCertificate';
 import {type ReadFile, storeCertificates} from '../certificates/storeCertificates';
 import {beginConsent, type ConsentFlow, finishConsent} from '../consent/consents';
+import {discardGrant} from '../consent/revocation';
 import type {Services} from '../services';
 import {fetchCertificates, type PortalFile} from './fetchCertificates';
 
@@ -63,7 +64,6 @@ export async function finishPortalImport(
   userId: string,
   {taxYear, ...result}: PortalImportRequest,
 ): Promise<PortalImport> {
-  const {log} = services;
   const flow = flowFor(services, userId, taxYear);
   const grant = await finishConsent(services, flow, result);
   if (!grant) {
@@ -71,14 +71,12 @@ export async function finishPortalImport(
   }
   const files = await fetchCertificates(flow.service, grant.accessToken, taxYear)
     .catch(err => {
-      log.warn({err}, 'portal import failed');
+      services.log.warn({err}, 'portal import failed');
       throw new Refusal('outsideService', FAILED);
     })
     .finally(() => {
-      // The grant serves this one import and is never stored. The user need not wait for its end.
-      flow.service
-        .revoke(grant.refreshToken ?? grant.accessToken)
-        .catch(err => log.warn({err}, 'portal revocation failed'));
+      // The grant serves this one import.
+      discardGrant(services, flow.service, grant);
     });
 
   const {read, notes} = await readEach(files, taxYear);

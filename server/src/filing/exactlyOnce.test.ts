@@ -13,7 +13,9 @@ import {
   submit,
 } from '../../../test/support/submitting';
 import {TEST_START} from '../../../test/support/testServer';
+import {deleteAccount} from '../account/deleteAccount';
 import {followUpSubmission, resumeSubmissions} from './followUp';
+import {revokeCardTokens} from './revokeCardTokens';
 import {finishSubmission} from './submit';
 
 const server = await serverForFile();
@@ -162,6 +164,15 @@ describe('a crash in mid-send', () => {
     await after(1);
     await after(1);
     expect([await stateOf(user, id), uploadsOf(id)]).toEqual(['accepted', 1]);
+  });
+
+  test('is turned away once its account has been deleted', async () => {
+    const user = await newFiler();
+    const {id, upload} = await crashInMidSend(user);
+    await revokeCardTokens(services, user.session.user.id);
+    await deleteAccount(services, user.session.user.id);
+    await upload();
+    expect(gateway.arrived.has(id)).toBe(false);
   });
 
   test('is not sent on a later day, and its straggling upload is then turned away', async () => {

@@ -161,6 +161,7 @@ describe('a return that changed after its preview', () => {
     expect((await authenticate(user, start)).status).toBe(409);
     expect(gateway.uploads).not.toContain(start.submissionId);
     expect((await reportOf(user)).status).toBe('ready');
+    await expect.poll(() => gateway.consents.at(-1).ended).toBe(true);
   });
 
   test('is not sent with the full blue deduction once the deadline has passed', async () => {

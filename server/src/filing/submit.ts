@@ -4,6 +4,7 @@ import type {SubmissionStart, SubmitRequest} from '@choba/core/api/filing';
 import {Refusal} from '@choba/core/refusal';
 import {text} from '@choba/core/text';
 import {beginConsent, type ConsentFlow, finishConsent} from '../consent/consents';
+import {discardGrant} from '../consent/revocation';
 import type {Services} from '../services';
 import {putRecords, withWrite} from '../sync/write';
 import {
@@ -87,6 +88,7 @@ export async function finishSubmission(
     return dropUnsigned(services, ref);
   }
   const delivery = await commitToSending(services, ref, grant.accessToken).catch(async error => {
+    discardGrant(services, gatewayOf(services), grant);
     await dropUnsigned(services, ref);
     throw error;
   });

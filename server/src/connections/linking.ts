@@ -15,6 +15,7 @@ import type {Services} from '../services';
 import {putRecords, type Scope, withWrite, type Write} from '../sync/write';
 import {fetchAccounts, noAnswer, type RemoteAccount, requireAggregator} from './aggregator';
 import {connectionStore} from './connectionStore';
+import {earlierConnections} from './earlierConnections';
 import {queueRevocation, saveGrant} from './grants';
 import {firstSync, REQUEST_PATIENCE_MS} from './syncJobs';
 
@@ -49,27 +50,6 @@ export async function beginLink(
     ...(type && {kind: type}),
     ...(again && {account_id: again.externalId}),
   });
-}
-
-/** The connection that each account had before, whether or not its id has changed since. */
-function earlierConnections(
-  accounts: readonly RemoteAccount[],
-  held: readonly Connection[],
-): Map<RemoteAccount, Connection> {
-  const earlier = new Map<RemoteAccount, Connection>();
-  const free = new Set(held);
-  for (const fields of [['externalId'], ['institutionName', 'accountNumber']] as const) {
-    for (const account of accounts.filter(each => !earlier.has(each))) {
-      const connection = [...free].find(
-        each => each.type === account.type && fields.every(field => each[field] === account[field]),
-      );
-      if (connection) {
-        earlier.set(account, connection);
-        free.delete(connection);
-      }
-    }
-  }
-  return earlier;
 }
 
 async function connectAccounts(

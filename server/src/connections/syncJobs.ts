@@ -44,7 +44,7 @@ export async function firstSync(
 export async function syncInBackground(services: Services, target: SyncTarget): Promise<void> {
   const result = await syncConnection(services, target, Date.now() + JOB_PATIENCE_MS).catch(
     (error: unknown) => {
-      const userIsGone = error instanceof Refusal && ['notFound', 'signedOut'].includes(error.code);
+      const userIsGone = error instanceof Refusal && error.code === 'notFound';
       return userIsGone ? null : Promise.reject(error);
     },
   );

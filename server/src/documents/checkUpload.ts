@@ -3,8 +3,8 @@ import {Worker} from 'node:worker_threads';
 import {refuseField} from '@choba/core/refusal';
 import type {Text} from '@choba/core/text';
 import pLimit from 'p-limit';
+import {acceptedMime} from '../reading/acceptedMime';
 import {checkFile, PDF} from '../reading/checkFile';
-import {acceptedMime} from './acceptedMime';
 
 /** sharp shares libuv's four threads with file access, which must not have to wait for it. */
 const twoAtATime = pLimit(2);

@@ -8,7 +8,7 @@ import {putRecords, withSnapshot, withWrite} from '../sync/write';
 import {documentTable} from './documentTable';
 import {extract, type Extraction} from './extract';
 import {personalise} from './personalise';
-import type {ReadingJob} from './readingQueue';
+import {queueRereading, type ReadingJob} from './readingQueue';
 
 type Outcome = Pick<StoredDocument, 'extractStatus' | 'extracted' | 'failure'>;
 
@@ -20,12 +20,12 @@ const oneAtATime = pLimit(1);
 
 const failed = (failure: Text): Outcome => ({extractStatus: 'failed', extracted: null, failure});
 
-/** Trouble with the file or the reader is final. Trouble with the database throws, and is retried. */
+/** A fault in the file is final. Null is trouble with the disk or the reader, which may pass. */
 async function attempt(
   services: Services,
   userId: string,
   document: StoredDocument,
-): Promise<Outcome> {
+): Promise<Outcome | null> {
   let read: Extraction;
   try {
     read = await extract(services, userId, document);
@@ -34,7 +34,7 @@ async function attempt(
       return failed(err.reason);
     }
     services.log.error({err}, 'reading failed');
-    return failed(NOT_READ);
+    return null;
   }
   const extracted =
     'items' in read
@@ -61,16 +61,15 @@ async function readIfUnread(services: Services, {userId, id}: ReadingJob): Promi
   if (!begun || !document) {
     return;
   }
-  const outcome =
-    begun.count > MAX_READINGS ? failed(NOT_READ) : await attempt(services, userId, document);
+  const outcome = begun.count > MAX_READINGS ? null : await attempt(services, userId, document);
+  if (!outcome && begun.count < MAX_READINGS) {
+    return queueRereading(services.db, {userId, id});
+  }
   await withWrite(services, userId, async write => {
     const [latest] = await documentTable.read(write, [id]);
     if (latest?.extractStatus === 'pending') {
-      await putRecords(write, documentTable, [withOutcome(latest, outcome)]);
+      await putRecords(write, documentTable, [withOutcome(latest, outcome ?? failed(NOT_READ))]);
     }
-  }).catch((error: unknown) => {
-    const userIsGone = error instanceof Refusal && error.code === 'signedOut';
-    return userIsGone || Promise.reject(error);
   });
 }
 

@@ -7,12 +7,15 @@ export type ReadingJob = {userId: string; id: string};
 
 /** graphile-worker keeps a priority in a smallint. */
 const LAST_PRIORITY = 32_767;
+/** Short, since someone is watching the progress. */
+const REREAD_DELAY_MS = 1000;
 
 /** Users take turns: one user's first paper is read before another's fiftieth. */
-function queue(sql: Sql, job: ReadingJob, papersAhead: number): Promise<void> {
+function queue(sql: Sql, job: ReadingJob, papersAhead: number, delayMs = 0): Promise<void> {
   return enqueue(sql, 'readDocument', job, {
     key: `read ${job.userId} ${job.id}`,
     priority: Math.min(papersAhead, LAST_PRIORITY),
+    delayMs,
   });
 }
 
@@ -22,6 +25,10 @@ export async function queueReading({sql, userId}: Write, id: string): Promise<vo
     [userId],
   );
   await queue(sql, {userId, id}, unread!.count);
+}
+
+export function queueRereading(sql: Sql, job: ReadingJob): Promise<void> {
+  return queue(sql, job, 0, REREAD_DELAY_MS);
 }
 
 /**

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import {acceptedMime} from '../documents/acceptedMime';
+import {acceptedMime} from './acceptedMime';
 import {damaged, MAX_HEIC_PIXELS, MAX_PIXELS, tooManyPixels} from './limits';
 import {openPdf} from './pdf/pdfium';
 

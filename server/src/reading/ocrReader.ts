@@ -1,3 +1,4 @@
+import {Refusal} from '@choba/core/refusal';
 import pLimit from 'p-limit';
 import type {DocumentReader} from './documentReader';
 import {loadPaddle} from './ocr/paddle';
@@ -10,8 +11,9 @@ function onDemand<Engine extends {release(): Promise<void>}>(load: () => Promise
   return {
     get: async () => (engine ??= await load()),
     async release() {
-      await engine?.release();
+      const loaded = engine;
       engine = undefined;
+      await loaded?.release();
     },
   };
 }
@@ -23,15 +25,26 @@ export function createOcrReader(): DocumentReader {
   const tesseract = onDemand(loadTesseract);
   const engines = {paddle: paddle.get, tesseract: tesseract.get};
 
+  async function release(): Promise<void> {
+    await Promise.allSettled([paddle.release(), tesseract.release()]);
+  }
+
   const readWith: DocumentReader['readWith'] = (bytes, parse) =>
-    oneAtATime(async () => parse(await openTextLayer(bytes, engines)));
+    oneAtATime(async () => {
+      try {
+        return await parse(await openTextLayer(bytes, engines));
+      } catch (error) {
+        // An engine that has crashed would fail every later paper too.
+        if (!(error instanceof Refusal)) {
+          await release();
+        }
+        throw error;
+      }
+    });
 
   return {
     readWith,
     readReceipt: (bytes, today) => readWith(bytes, layer => readReceipt(layer, today)),
-    close: () =>
-      oneAtATime(async () => {
-        await Promise.all([paddle.release(), tesseract.release()]);
-      }),
+    close: () => oneAtATime(release),
   };
 }

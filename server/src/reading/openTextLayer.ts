@@ -1,4 +1,4 @@
-import {acceptedMime} from '../documents/acceptedMime';
+import {acceptedMime} from './acceptedMime';
 import {checkImageSize, isHeic, PDF} from './checkFile';
 import type {Bitmap} from './ocr/bitmap';
 import {decodeImage} from './ocr/decodeImage';

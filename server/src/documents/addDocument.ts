@@ -10,7 +10,9 @@ import {putRecords, withWrite, type Write} from '../sync/write';
 import {checkUpload} from './checkUpload';
 import {documentTable} from './documentTable';
 import {queueReading} from './readingQueue';
+import {removeFilesUnlessStored} from './removeFiles';
 
+/** Call `removeFilesUnlessStored` before the write begins. */
 export async function storeDocument(
   {files}: Services,
   write: Write,
@@ -35,6 +37,7 @@ export async function addDocument(
   {details, fileName, bytes}: Received<Upload>,
 ): Promise<Stored<'documents'>> {
   const document = newDocument(details, fileName, await checkUpload(bytes));
+  await removeFilesUnlessStored(services, {userId, ids: [document.id]});
   return withWrite(services, userId, async write => {
     const held = await currentState(write, 'documents', document.id);
     if (held.record) {

@@ -3,9 +3,9 @@ import type {LinkingCollection} from '@choba/core/documents/particulars';
 import {deductionItemStore} from '../deductions/deductionItemStore';
 import {entryStore} from '../journal/entryStore';
 import {slipStore} from '../returns/stores';
-import {enqueue} from '../support/jobs';
 import {putRecords, type RecordStore, type Write} from '../sync/write';
 import {documentTable} from './documentTable';
+import {queueFileRemoval} from './removeFiles';
 
 async function unlink<C extends LinkingCollection>(
   write: Write,
@@ -35,7 +35,6 @@ export const documentStore: RecordStore<'documents'> = {
     await unlink(write, deductionItemStore, 'deduction_items', ids);
     await unlink(write, slipStore, 'withholding_slips', ids);
     await documentTable.erase(write, ids);
-    // A job, so that the files go only if this commits, and go even if the process then dies.
-    await enqueue(write.sql, 'removeDocumentFiles', {userId: write.userId, ids});
+    await queueFileRemoval(write.sql, {userId: write.userId, ids});
   },
 };

@@ -1,5 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
+import {readdir} from 'node:fs/promises';
+import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {documentSchema} from '@choba/core/records/document';
 import sharp from 'sharp';
@@ -117,6 +119,17 @@ describe('reading', () => {
     await server.runJobs();
     expect(order).toEqual(['batch', 'single', 'batch', 'batch']);
   });
+});
+
+test('an upload that is rolled back leaves no file, and one that is stored keeps its own', async () => {
+  const user = await aFiler();
+  const {put} = services.files;
+  vi.spyOn(services.files, 'put').mockImplementationOnce((key, bytes) =>
+    put(key, bytes).then(() => Promise.reject(new Error('The commit failed'))),
+  );
+  expect((await upload(user, await reader.photoOf())).status).toBe(500);
+  const {id} = await scan(user, reader.photoOf());
+  expect(await readdir(join(server.filesDir, user.session.user.id))).toEqual([id]);
 });
 
 describe('while it is being read', () => {

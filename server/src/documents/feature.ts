@@ -10,6 +10,7 @@ import {addDocument} from './addDocument';
 import {documentTable} from './documentTable';
 import {readDocument} from './readDocument';
 import {resumeReadings} from './readingQueue';
+import {removeDocumentFiles} from './removeFiles';
 
 export const documents: Feature = {
   routes(router, services) {
@@ -30,12 +31,6 @@ export const documents: Feature = {
     });
   },
 
-  tasks: {
-    readDocument,
-    resumeReadings,
-    async removeDocumentFiles({files}, {userId, ids}: {userId: string; ids: string[]}) {
-      await Promise.all(ids.map(id => files.remove(storageKey(userId, id))));
-    },
-  },
+  tasks: {readDocument, resumeReadings, removeDocumentFiles},
   schedule: ['* * * * * resumeReadings ?jobKey=resumeReadings'],
 };

@@ -1,6 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import {sumBy} from '@choba/core/money';
 import {LINE_HEIGHT, wrap} from '../pdf/fitText';
+import {printable} from '../pdf/font';
 import type {Pdf} from '../pdf/pdf';
 import {RULES, type Sheet, type TextStyle} from '../pdf/sheet';
 import {eraYearWords} from '../pdf/wording';
@@ -52,7 +53,7 @@ export function* paginate<Key extends string>(
   const running = placed(columns)[columns.findIndex(column => !column.width)]!;
   const ems = (running.w - 2 * PAD) / TEXT_SIZE;
   function measured({cells, look, carried}: BookRow<Key>) {
-    const lines = wrap((cells[running.key] ?? '').replace(/[\t\r\n]+/g, ' '), ems);
+    const lines = wrap(printable(cells[running.key] ?? '').replace(/\n+/g, ' '), ems);
     const count = Math.max(
       lines.length,
       columns.some(({key}) => cells[key]?.includes('\n')) ? 2 : 1,

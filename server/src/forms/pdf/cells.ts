@@ -90,16 +90,6 @@ export function amount(
   return entry(shown, {size: 9.5, align: 'right', pad: 3, ...style});
 }
 
-/** One character to a cell, ending at the right. A longer number shares the whole box instead. */
-export function digitCells(digits: string, cells: number): Part {
-  if (digits.length > cells) {
-    return entry(digits, {align: 'right'});
-  }
-  const cell = (digit: string) =>
-    boxed(caption(digit.trim(), {size: 9.5, align: 'center', ink: 'entry', pad: 0}), RULES.hair);
-  return boxed(across(...Array.from(digits.padStart(cells), cell)));
-}
-
 /** Shows only that the number is held. No PDF prints a My Number. */
 export function maskedNumber(myNumber: MyNumber | null): Part {
   return centred(myNumber && '＊＊＊＊ ＊＊＊＊ ＊＊＊＊', {size: 7});

@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import {join} from 'node:path';
+import {etaxSpelling, NO_SPELLING} from '@choba/core/filing/characters';
 import {sumBy} from '@choba/core/money';
 import {create, type Font, type Glyph} from 'fontkit';
 
@@ -36,6 +37,26 @@ export function widthOf(words: string): number {
     ems += measure(character).ems;
   }
   return ems;
+}
+
+const graphemes = new Intl.Segmenter('ja');
+
+function isInFont(words: string): boolean {
+  return [...words].every(character => character === '\n' || measure(character).glyph.id !== 0);
+}
+
+/** A variant kanji as its usual shape, a letter as its nearest, and an emoji as 〓. */
+function standInFor(grapheme: string): string {
+  const [base = ''] = grapheme;
+  return [grapheme, base, etaxSpelling(base)].find(isInFont) ?? NO_SPELLING;
+}
+
+/** The words in characters that the font has. Any other would print as an empty box. */
+export function printable(words: string): string {
+  const plain = words.replace(/\r\n?/g, '\n').replace(/\t/g, ' ');
+  return isInFont(plain)
+    ? plain
+    : Array.from(graphemes.segment(plain), ({segment}) => standInFor(segment)).join('');
 }
 
 function layout(words: string) {

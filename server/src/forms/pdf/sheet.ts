@@ -1,5 +1,5 @@
 import {fitText, LINE_HEIGHT} from './fitText';
-import {widthOf} from './font';
+import {printable, widthOf} from './font';
 
 /** In points from the top left of the page. A4 is 595 by 842. */
 export type Area = {x: number; y: number; w: number; h: number};
@@ -8,7 +8,7 @@ export type Area = {x: number; y: number; w: number; h: number};
 export type Part = (sheet: Sheet, area: Area) => void;
 
 /** `entry` sets what was filled in apart from the printed form. */
-export const INKS = {print: '#000000', entry: '#10307a', faint: '#6b6b6b', shade: '#ececec'};
+const INKS = {print: '#000000', entry: '#10307a', faint: '#6b6b6b', shade: '#ececec'};
 export type Ink = keyof typeof INKS;
 
 export type TextStyle = {
@@ -55,7 +55,7 @@ export class Sheet {
     }
     const {align = 'left', valign = 'middle', ink = 'print', pad = 2} = style;
     const {x, y, w, h} = inset(area, Math.min(pad, area.w / 4), 0.5);
-    const {lines, size} = fitText(words.replace(/\t/g, ' '), w, h, style.size ?? 8);
+    const {lines, size} = fitText(printable(words), w, h, style.size ?? 8);
     const pitch = size * LINE_HEIGHT;
     const top = y + (h - lines.length * pitch) * SLACK_BEFORE[valign];
     this.use(ink).fontSize(size);

@@ -123,17 +123,19 @@ test('someone who chose paper gets no e-Tax data at the paper tier', () => {
 });
 
 describe('the consumption tax return', () => {
-  const blockers = (records: YearRecords) => {
+  const found = (records: YearRecords) => {
     const profile = {mode: 'business', consumptionTaxLiable: true, ...records.profile} as const;
     const year = filingYearOf({
       consumption: shopConsumptionReturn,
       ...records,
       profile,
     });
-    return taxFindings(year, 'consumptionTax')
+    return taxFindings(year, 'consumptionTax');
+  };
+  const blockers = (records: YearRecords) =>
+    found(records)
       .filter(isBlocking)
       .map(({id}) => id);
-  };
 
   test('needs the filer’s details, but not the income tax answers', () => {
     expect(blockers({taxReturn: {answers: {}}})).toEqual([]);
@@ -149,6 +151,17 @@ describe('the consumption tax return', () => {
     expect(blockers({entries, taxReturn: {refundAccount: null}})).toEqual([
       'missing:refundAccount',
     ]);
+  });
+
+  test('tells an exporter which boxes of the refund schedule stay empty', () => {
+    const warnsOf = taxRate =>
+      found({
+        entries: [
+          anEntry({lines: [debit('bank', 11_000), {...credit('sales', 11_000), taxRate}]}),
+          anEntry({lines: [debit('supplies', 99_000), credit('bank', 99_000)]}),
+        ],
+      }).some(({id}) => id === 'consumptionTax:exportDetails');
+    expect([warnsOf(0), warnsOf(10)]).toEqual([true, false]);
   });
 
   test('is not made for someone who is not liable', () => {

@@ -1,6 +1,6 @@
 import {sortBy} from '../lists';
 import type {Finding} from '../place';
-import {blocking} from '../return/findings/finding';
+import {blocking, warning} from '../return/findings/finding';
 import type {PreparedReturn} from '../return/prepare';
 import type {ConsumptionTax} from '../tax/consumption/prepare';
 import {text} from '../text';
@@ -36,6 +36,13 @@ const NO_ACCOUNT = blocking(
   ),
   {at: 'wizard', step: 'details'},
 );
+const EXPORT_DETAILS = warning(
+  'consumptionTax:exportDetails',
+  text(
+    '還付申告に関する明細書の「所轄税関」「主な金融機関」「主な通関業者」は空欄になります。還付額には影響しません。紙で出すときは手書きし、e-Taxでは税務署からの問い合わせに答えられるようにしておいてください',
+    'The refund schedule leaves the customs office, bank and customs broker for your exports empty, which changes no figure. On paper, fill them in by hand. With e-Tax, be ready for the tax office to ask',
+  ),
+);
 
 export function isBlocking({severity}: Finding): boolean {
   return severity === 'blocking';
@@ -65,6 +72,7 @@ function consumptionTaxFindings(prepared: PreparedReturn, tax: ConsumptionTax): 
     ...(consumptionBalanceYen(tax) < 0 && !prepared.record.refundAccount ? [NO_ACCOUNT] : []),
     ...etaxFindings(prepared, 'consumptionTax'),
     ...(tax.filing?.refundStatement ? partySpellings(prepared) : []),
+    ...(tax.filing?.refundStatement?.reasons.exports ? [EXPORT_DETAILS] : []),
   ]);
 }
 

@@ -6,6 +6,10 @@ import {type Text, text} from './text';
 export const TAX_YEARS = [2024, 2025, 2026, 2027] as const;
 export type TaxYear = (typeof TAX_YEARS)[number];
 
+/** Those whose law is final and whose forms are published. The later ones are forecasts. */
+const FILEABLE_YEARS = [2024, 2025, 2026] as const satisfies readonly TaxYear[];
+export type FileableYear = (typeof FILEABLE_YEARS)[number];
+
 /** 15 March of the next year, moved off a weekend (所得税法 第120条, 国税通則法 第10条). */
 export const INCOME_TAX_DEADLINES: Record<TaxYear, IsoDate> = {
   2024: '2025-03-17',
@@ -29,6 +33,15 @@ export const OUTSIDE_YEAR: Text = text(
 
 export function isTaxYear(year: number): year is TaxYear {
   return TAX_YEARS.includes(year as TaxYear);
+}
+
+export function isFileable(year: TaxYear): year is FileableYear {
+  return FILEABLE_YEARS.includes(year as FileableYear);
+}
+
+/** The year whose paper forms to draw. A forecast is drafted on the latest. */
+export function formYearOf(year: TaxYear): FileableYear {
+  return isFileable(year) ? year : (Math.max(...FILEABLE_YEARS) as FileableYear);
 }
 
 export function requireTaxYear(year: number): TaxYear {

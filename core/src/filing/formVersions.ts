@@ -1,5 +1,5 @@
 import type {CreditableGift} from '../tax/income/facts';
-import type {TaxYear} from '../taxYears';
+import {type FileableYear, isFileable, type TaxYear} from '../taxYears';
 import {type Text, text} from '../text';
 
 /** Every official form that Choba fills, by its e-Tax code, in the order that the schemas demand. */
@@ -36,9 +36,12 @@ export type FormCode = keyof typeof FORM_NAMES;
 /** 手続: income tax, and consumption tax by the general and the simplified method. */
 export type Procedure = 'RKO0010' | 'RSH0010' | 'RSH0030';
 
-type Versions = Partial<Record<FormCode | Procedure, string>>;
+/** A year can be filed without these. `etaxFindings` stops the returns that need one that it lacks. */
+type Worksheet = 'KOB130' | 'KOB140' | 'KOB200' | 'KOB920' | 'KOB930';
 
-const SINCE_2024: Versions = {
+type Versions = {[Code in FormCode | Procedure]: Code extends Worksheet ? string | null : string};
+
+const SINCE_2024 = {
   KOB060: '6.0',
   KOB570: '6.0',
   KOB575: '6.0',
@@ -57,8 +60,8 @@ const SINCE_2024: Versions = {
   SHC025: '2.0',
 };
 
-/** What is missing from a year is a version that we don't have. It is never guessed. */
-const VERSIONS: Record<TaxYear, Versions> = {
+/** Null is a version that we don't have. It is never guessed. */
+const VERSIONS: Record<FileableYear, Versions> = {
   2024: {
     ...SINCE_2024,
     RKO0010: '24.0.1',
@@ -93,10 +96,14 @@ const VERSIONS: Record<TaxYear, Versions> = {
     KOA020: '24.0',
     KOA110: '13.0',
     KOA210: '12.0',
+    KOB130: null,
+    KOB140: null,
+    KOB200: null,
     KOB560: '18.0',
     KOB565: '18.0',
+    KOB920: null,
+    KOB930: null,
   },
-  2027: {},
 };
 
 /** Which of these e-Tax wants for 2026's consumption tax is unsettled, so the operator chooses. */
@@ -105,7 +112,7 @@ export type ConsumptionVersion = (typeof CONSUMPTION_VERSIONS_2026)[number];
 
 /** The `VR` that e-Tax expects of a form or procedure in that year. */
 export function versionOf(code: FormCode | Procedure, taxYear: TaxYear): string | null {
-  return VERSIONS[taxYear][code] ?? null;
+  return isFileable(taxYear) ? VERSIONS[taxYear][code] : null;
 }
 
 export const GIFT_WORKSHEETS = {

@@ -1,4 +1,4 @@
-import type {TaxYear} from '@choba/core/taxYears';
+import {type FileableYear, formYearOf, type TaxYear} from '@choba/core/taxYears';
 
 type RowLimits = {parties: number; staff: number; family: number; assets: number};
 
@@ -24,10 +24,13 @@ const FROM_2026: Layout = {
   white: {parties: 3, staff: 2, family: 3, assets: 6},
 };
 
-/** How many rows each year's statements have. 2027 can only be drafted, on the forms of 2026. */
-export const LAYOUTS: Record<TaxYear, Layout> = {
+const LAYOUTS: Record<FileableYear, Layout> = {
   2024: FROM_2023,
   2025: FROM_2023,
   2026: FROM_2026,
-  2027: FROM_2026,
 };
+
+/** How many rows the year's statements have. */
+export function layoutOf(taxYear: TaxYear): Layout {
+  return LAYOUTS[formYearOf(taxYear)];
+}

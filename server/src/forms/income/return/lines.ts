@@ -1,4 +1,4 @@
-import type {TaxYear} from '@choba/core/taxYears';
+import {type FileableYear, formYearOf, type TaxYear} from '@choba/core/taxYears';
 
 /** 収入金額等, boxes ア to サ. */
 const RECEIPTS = [
@@ -50,11 +50,10 @@ export const SPANS: Partial<Record<Line, number>> = {
 };
 
 /** The lines that a year's form lacks. Those after them move up. */
-const ABSENT: Record<TaxYear, readonly Line[]> = {
+const ABSENT: Record<FileableYear, readonly Line[]> = {
   2024: ['specificRelatives'],
   2025: ['beforeFlatCut', 'flatCut'],
   2026: ['beforeFlatCut', 'flatCut'],
-  2027: ['beforeFlatCut', 'flatCut'],
 };
 
 /** Written as 0 where any other line is left blank. */
@@ -68,7 +67,7 @@ export const SHOWN_AT_ZERO: readonly Line[] = [
 ];
 
 export function hasLine(taxYear: TaxYear, line: Line): boolean {
-  return !ABSENT[taxYear].includes(line);
+  return !ABSENT[formYearOf(taxYear)].includes(line);
 }
 
 /** A line's circled number in that year; the first, if it has several. */

@@ -19,7 +19,7 @@ import type {Part} from '../../pdf/sheet';
 import {circled, eraDateWords} from '../../pdf/wording';
 import type {BooksSource} from '../../source';
 import {drawPageNumber, monthDayWords} from '../heading';
-import {LAYOUTS} from '../layouts';
+import {layoutOf} from '../layouts';
 import {amountColumn} from '../profitLines';
 
 /** A row that the form names. The owner's accounts and the profit have no opening box. */
@@ -129,7 +129,7 @@ function manufacturingLines(spareRows: number): Lines {
 export function balancePage({taxYear, books, closed}: BooksSource, homeWorkerYen: number): Page {
   const {period, blue} = closed;
   const {spareAssets, spareLiabilities, ownerFundsYen} = blue.balanceSheet;
-  const {spareBalanceRows} = LAYOUTS[taxYear].blue;
+  const {spareBalanceRows} = layoutOf(taxYear).blue;
   // Nobody paid a home worker's extra expenses, so they stand in 事業主借 and the profit is ㊸.
   const rows = rowsOf(
     {...blue.balanceSheet, ownerFundsYen: ownerFundsYen + homeWorkerYen},

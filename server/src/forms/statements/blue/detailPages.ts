@@ -3,7 +3,7 @@ import type {Page} from '../../pagedForm';
 import type {BooksSource} from '../../source';
 import {depreciationBlock, depreciationSums} from '../depreciation';
 import {drawPageNumber, yearAndName} from '../heading';
-import {LAYOUTS} from '../layouts';
+import {layoutOf} from '../layouts';
 import {leavesOf, nextLeaf} from '../leaves';
 import {partyBlocks} from '../parties';
 import {ADVISERS, LENDERS, remarksBlock} from '../payees';
@@ -13,7 +13,7 @@ const ASSETS_SIZE = [752, 204] as const;
 /** Page 3: clients, suppliers and depreciation. */
 export function blueDetailPages(source: BooksSource): Page[] {
   const {taxYear, closed} = source;
-  const layout = LAYOUTS[taxYear].blue;
+  const layout = layoutOf(taxYear).blue;
   const named = layout.namedPage === 3;
   const [firstLeaf, ...laterLeaves] = leavesOf(closed.depreciation, layout.assets);
   const {clients, suppliers, sums} = partyBlocks('blue', closed, layout.parties);

@@ -12,7 +12,7 @@ import {across, down, heavy} from '../../pdf/layout';
 import type {Part} from '../../pdf/sheet';
 import type {BooksSource} from '../../source';
 import {drawPageNumber, yearAndName} from '../heading';
-import {LAYOUTS} from '../layouts';
+import {layoutOf} from '../layouts';
 import {type Block, leavesOf, nextLeaf} from '../leaves';
 import {rentBlock} from '../payees';
 import {amountColumn, keyLine, yenLine} from '../profitLines';
@@ -117,7 +117,7 @@ function deductionLines({blueDeduction, rental, business}: Incomes, taxYear: num
 /** Page 2: the months, wages, rent and the blue deduction. */
 export function monthPages(source: BooksSource, incomes: Incomes): Page[] {
   const {taxYear, closed} = source;
-  const layout = LAYOUTS[taxYear].blue;
+  const layout = layoutOf(taxYear).blue;
   const [firstLeaf, ...laterLeaves] = leavesOf(closed.familyWorkers, layout.family);
   const months = monthsBlock(closed);
   const staff = staffBlock(closed.staff, layout.staff, taxYear);

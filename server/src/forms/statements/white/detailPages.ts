@@ -2,7 +2,7 @@ import type {Page} from '../../pagedForm';
 import type {BooksSource} from '../../source';
 import {depreciationBlock, depreciationSums} from '../depreciation';
 import {drawPageNumber} from '../heading';
-import {LAYOUTS} from '../layouts';
+import {layoutOf} from '../layouts';
 import {leavesOf, nextLeaf} from '../leaves';
 import {partyBlocks} from '../parties';
 import {LENDERS, remarksBlock, rentBlock} from '../payees';
@@ -12,7 +12,7 @@ const ASSETS_SIZE = [752, 180] as const;
 /** Page 2: clients, suppliers, depreciation and rent. */
 export function whiteDetailPages(source: BooksSource): Page[] {
   const {taxYear, closed} = source;
-  const layout = LAYOUTS[taxYear].white;
+  const layout = layoutOf(taxYear).white;
   const [firstLeaf, ...laterLeaves] = leavesOf(closed.depreciation, layout.assets);
   const {clients, suppliers, sums} = partyBlocks('white', closed, layout.parties);
   const assets = depreciationBlock('white', firstLeaf);

@@ -9,7 +9,7 @@ import {across, boxed} from '../../pdf/layout';
 import {eraYearWords} from '../../pdf/wording';
 import type {BooksSource} from '../../source';
 import {drawPageNumber, filerBox, filerElements, periodCaption} from '../heading';
-import {LAYOUTS} from '../layouts';
+import {layoutOf} from '../layouts';
 import {leavesOf, nextLeaf} from '../leaves';
 import {ADVISERS} from '../payees';
 import {
@@ -78,7 +78,7 @@ function profitLines(white: WhiteStatement, homeWorkerYen: number): Lines {
 /** Page 1: income and expenses, staff and family workers. Side work is marked 雑（業務）. */
 export function whiteProfitPages(source: BooksSource, incomes: Incomes): Page[] {
   const {taxYear, taxpayer, profile, closed} = source;
-  const layout = LAYOUTS[taxYear].white;
+  const layout = layoutOf(taxYear).white;
   const business = profile.mode === 'business';
   const homeWorker = incomes.homeWorkerExpenses[business ? 'business' : 'sideWork'];
   // Side work that is not in the books may have taken part of the allowance.

@@ -2,7 +2,6 @@ import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import {join} from 'node:path';
 import {etaxSpelling, NO_SPELLING} from '@choba/core/filing/characters';
-import {sumBy} from '@choba/core/money';
 import {create, type Font, type Glyph} from 'fontkit';
 
 // The package exports no path to its font files.
@@ -14,7 +13,7 @@ const FILE = join(
 let parsed: Font | undefined;
 const glyphs = new Map<number, {glyph: Glyph; ems: number}>();
 
-function notoSans(): Font {
+export function notoSans(): Font {
   parsed ??= create(readFileSync(FILE)) as Font;
   return parsed;
 }
@@ -57,26 +56,4 @@ export function printable(words: string): string {
   return isInFont(plain)
     ? plain
     : Array.from(graphemes.segment(plain), ({segment}) => standInFor(segment)).join('');
-}
-
-function layout(words: string) {
-  const run = [...words].map(character => measure(character).glyph);
-  return {
-    glyphs: run,
-    positions: run.map(glyph => ({
-      xAdvance: glyph.advanceWidth,
-      yAdvance: 0,
-      xOffset: 0,
-      yOffset: 0,
-    })),
-    advanceWidth: sumBy(run, glyph => glyph.advanceWidth),
-  };
-}
-
-/**
- * Noto Sans JP, set one glyph to a character. Forms need no kerning or ligatures, and looking for
- * them would take most of the time of a long ledger.
- */
-export function formFont(): Font {
-  return Object.create(notoSans(), {layout: {value: layout}});
 }

@@ -1,6 +1,6 @@
 import {buffer} from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import {formFont} from './font';
+import {notoSans} from './font';
 import {Sheet} from './sheet';
 
 /** Starts A4 pages. Finish each before starting the next. */
@@ -40,7 +40,7 @@ export async function renderPdf(
     info: {Title: title, Creator: 'Choba'},
   });
   // PDFKit takes a parsed font, though its published types don't say so yet.
-  doc.font(formFont() as unknown as Buffer);
+  doc.font(notoSans() as unknown as Buffer);
   await draw({
     page(layout = 'portrait') {
       doc.addPage({size: 'A4', layout, margin: 0});

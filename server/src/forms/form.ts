@@ -3,6 +3,9 @@ import type {Elements} from './etax/elements';
 import type {Sum} from './etax/sums';
 import type {Pdf} from './pdf/pdf';
 
+/** The 項目名 beside the sum of a list's rows on further sheets. */
+export const FURTHER_SHEETS = '次葉合計';
+
 /** An official form: how the data that fills it is written for e-Tax, and how it is drawn. */
 export type Form<Data> = {
   code: FormCode;

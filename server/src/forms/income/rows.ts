@@ -1,8 +1,5 @@
 import {sumBy} from '@choba/core/money';
 
-/** The 項目名 beside the sum of the rows on further sheets. */
-export const FURTHER_SHEETS = '次葉合計';
-
 /** One name standing for several, as 津市ほか, in at most `maxLength` characters. */
 export function andOthers(names: readonly string[], maxLength: number = Infinity): string {
   const [first = '', second] = new Set(names);

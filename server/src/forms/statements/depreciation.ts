@@ -5,12 +5,13 @@ import {sumBy} from '@choba/core/money';
 import type {FixedAsset} from '@choba/core/records/asset';
 import {eraMonth} from '../etax/elements';
 import type {Sum} from '../etax/sums';
+import {FURTHER_SHEETS} from '../form';
 import {tagAfter, tagged} from '../pagedForm';
 import {amount, blank, centred, entry, label, printedYen, struck} from '../pdf/cells';
 import {titled} from '../pdf/headings';
 import {across, type Column, down, heavy, type Share, table} from '../pdf/layout';
 import type {Part} from '../pdf/sheet';
-import {type Block, LATER_ROWS, type Leaf} from './leaves';
+import {type Block, type Leaf} from './leaves';
 
 // prettier-ignore
 const TAGS = {
@@ -161,14 +162,14 @@ export function depreciationBlock(form: keyof typeof TAGS, leaf: Leaf<AssetYear>
     });
   const drawn = down(
     [HEADING_ROWS + room, table(columns, rows, room, HEADING_ROWS)],
-    later && totalRow(LATER_ROWS, later),
+    later && totalRow(FURTHER_SHEETS, later),
     totalRow('計', total),
   );
   return {
     content: {
       [tags.table]: {
         [tags.row]: rows.map(written),
-        [tags.later]: later && tagged(tags.inLater, {name: LATER_ROWS, ...later}),
+        [tags.later]: later && tagged(tags.inLater, {name: FURTHER_SHEETS, ...later}),
         [tags.total]: tagged(tags.inTotal, total),
       },
     },

@@ -41,16 +41,12 @@ export async function insertLines({sql, userId}: Write, lines: readonly HeldLine
   );
 }
 
-export async function deleteLines({sql, userId}: Write, ids: readonly string[]): Promise<void> {
-  await sql.rows('DELETE FROM imported_lines WHERE user_id = $1 AND id = ANY($2)', [userId, ids]);
-}
-
 export async function replaceLines(write: Write, lines: readonly HeldLine[]): Promise<void> {
   if (lines.length > 0) {
-    await deleteLines(
-      write,
+    await write.sql.rows('DELETE FROM imported_lines WHERE user_id = $1 AND id = ANY($2)', [
+      write.userId,
       lines.map(line => line.id),
-    );
+    ]);
     await insertLines(write, lines);
   }
 }

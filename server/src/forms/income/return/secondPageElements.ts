@@ -11,7 +11,7 @@ import {
   ticked,
 } from '../../etax/elements';
 import type {Sum} from '../../etax/sums';
-import {FURTHER_SHEETS} from '../rows';
+import {FURTHER_SHEETS} from '../../form';
 import type {RelativeRow, WorkerRow} from './fillFamily';
 import type {SecondPage} from './fillSecondPage';
 

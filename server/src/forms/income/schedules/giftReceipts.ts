@@ -3,12 +3,12 @@ import type {DeductionItem} from '@choba/core/records/deductionItem';
 import type {WorkedReturn} from '@choba/core/return/worked';
 import type {CreditableGift} from '@choba/core/tax/income/facts';
 import {eraDate, ref} from '../../etax/elements';
-import {filled, type FilledForm, type Form} from '../../form';
+import {filled, type FilledForm, type Form, FURTHER_SHEETS} from '../../form';
 import {amount, centred, entry} from '../../pdf/cells';
 import {type Column, table} from '../../pdf/layout';
 import {eraDateWords} from '../../pdf/wording';
 import type {FormSource, ReturnSource} from '../../source';
-import {copiesFor, FURTHER_SHEETS, type Leaf, leafOf} from '../rows';
+import {copiesFor, type Leaf, leafOf} from '../rows';
 import {type Block, drawSchedule, heading, note, sectionTitle, totalRow} from './frame';
 
 type Claim = 'deducted' | CreditableGift;

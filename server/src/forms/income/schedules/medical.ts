@@ -5,12 +5,11 @@ import {medicalItems} from '@choba/core/return/facts/paymentFacts';
 import type {MedicalDeduction} from '@choba/core/tax/income/deductions/medical';
 import {searchKey} from '@choba/core/text';
 import {evenZero, ref, ticked} from '../../etax/elements';
-import {filled, type FilledForm, type Form} from '../../form';
+import {filled, type FilledForm, type Form, FURTHER_SHEETS} from '../../form';
 import {amount, entry, tickBox} from '../../pdf/cells';
 import {across, boxed, type Column, down, table} from '../../pdf/layout';
 import type {Part} from '../../pdf/sheet';
 import type {FormSource, ReturnSource} from '../../source';
-import {FURTHER_SHEETS} from '../rows';
 import {type Cost, COST_WIDTH, costOf, costRow, FURTHER_ROWS} from './costs';
 import {drawSchedule, heading, note, sectionTitle, working} from './frame';
 

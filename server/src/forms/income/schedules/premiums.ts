@@ -11,12 +11,13 @@ import {
 import {quakePair} from '@choba/core/return/facts/paymentFacts';
 import type {WorkedReturn} from '@choba/core/return/worked';
 import {type Elements, ref} from '../../etax/elements';
-import {filled, type FilledForm, type Form} from '../../form';
+import {filled, type FilledForm, type Form, FURTHER_SHEETS} from '../../form';
+import {tagAfter} from '../../pagedForm';
 import {amount, entry, label} from '../../pdf/cells';
 import {across, down, gap, table} from '../../pdf/layout';
 import type {Part} from '../../pdf/sheet';
 import type {FormSource, ReturnSource} from '../../source';
-import {copiesFor, FURTHER_SHEETS, type Leaf, leafOf} from '../rows';
+import {copiesFor, type Leaf, leafOf} from '../rows';
 import {type Block, drawSchedule, heading, note, sectionTitle} from './frame';
 
 type ListedKind = Exclude<PremiumKind, 'mutualAid'>;
@@ -49,12 +50,8 @@ const MUTUAL_AID_NAMES = [
 ];
 
 /** An insurers' list takes seven tags that count up in tens from `first`. */
-function insurers(
-  prefix: string,
-  first: number,
-  {rows, furtherYen, totalYen}: Leaf<PremiumRow>,
-): Elements {
-  const tag = (nth: number) => prefix + String(first + 10 * nth).padStart(5, '0');
+function insurers(first: string, {rows, furtherYen, totalYen}: Leaf<PremiumRow>): Elements {
+  const tag = (nth: number) => tagAfter(first, nth);
   return {
     [tag(0)]: rows.map(row => ({[tag(1)]: row.name, [tag(2)]: row.amountYen})),
     [tag(3)]: furtherYen > 0 && {[tag(4)]: FURTHER_SHEETS, [tag(5)]: furtherYen},
@@ -97,13 +94,16 @@ const PREMIUMS: Form<PremiumDetails> = {
       IDF00040: sumBy(mutualAidYen, Number),
     },
     IDG00000: {
-      ...insurers('IDG', 150, lists.newGeneral),
-      ...insurers('IDG', 10, lists.oldGeneral),
-      ...insurers('IDG', 220, lists.newAnnuity),
-      ...insurers('IDG', 80, lists.oldAnnuity),
-      ...insurers('IDG', 290, lists.care),
+      ...insurers('IDG00150', lists.newGeneral),
+      ...insurers('IDG00010', lists.oldGeneral),
+      ...insurers('IDG00220', lists.newAnnuity),
+      ...insurers('IDG00080', lists.oldAnnuity),
+      ...insurers('IDG00290', lists.care),
     },
-    IDH00000: {...insurers('IDH', 10, lists.earthquake), ...insurers('IDH', 80, lists.oldLongTerm)},
+    IDH00000: {
+      ...insurers('IDH00010', lists.earthquake),
+      ...insurers('IDH00080', lists.oldLongTerm),
+    },
   }),
   draw(pdf, details) {
     const list = (kind: ListedKind) => listPart(details, kind);

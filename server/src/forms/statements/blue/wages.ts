@@ -2,11 +2,12 @@ import {etaxText} from '@choba/core/filing/characters';
 import type {FamilyWorker, Worker} from '@choba/core/records/yearEnd';
 import type {Elements} from '../../etax/elements';
 import type {Sum} from '../../etax/sums';
+import {FURTHER_SHEETS} from '../../form';
 import {amount, centred, entry, label, spread, struck} from '../../pdf/cells';
 import {titled} from '../../pdf/headings';
 import {across, down, heavy} from '../../pdf/layout';
 import type {Part} from '../../pdf/sheet';
-import {type Block, LATER_ROWS, type Leaf} from '../leaves';
+import {type Block, type Leaf} from '../leaves';
 import {ageOf, fitStaff, type Pay, payOf, WITHHELD} from '../workers';
 
 type PayTags = Record<keyof Pay | 'paid', string>;
@@ -107,7 +108,7 @@ export function familyWagesBlock({rows, later, room}: Leaf<FamilyWorker>, taxYea
   const drawn = Array.from({length: room}, (_, n) => {
     const worker = rows[n];
     if (!worker && later.length > 0) {
-      return payRow(label(LATER_ROWS), later);
+      return payRow(label(FURTHER_SHEETS), later);
     }
     const age = centred(worker && ageOf(worker, taxYear));
     return payRow(who(entry(worker?.name), centred(worker?.relation), age), worker ? [worker] : []);
@@ -121,7 +122,10 @@ export function familyWagesBlock({rows, later, room}: Leaf<FamilyWorker>, taxYea
           AMF01360: ageOf(worker, taxYear),
           ...payElements(FAMILY.row, [worker]),
         })),
-        AMF01421: later.length > 0 && {AMF01422: LATER_ROWS, ...payElements(FAMILY.rest, later)},
+        AMF01421: later.length > 0 && {
+          AMF01422: FURTHER_SHEETS,
+          ...payElements(FAMILY.rest, later),
+        },
         AMF01430: payElements(FAMILY.all, all),
       },
     },

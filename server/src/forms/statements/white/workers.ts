@@ -1,12 +1,13 @@
 import {etaxText} from '@choba/core/filing/characters';
 import type {FamilyWorker, Worker} from '@choba/core/records/yearEnd';
 import type {Sum} from '../../etax/sums';
+import {FURTHER_SHEETS} from '../../form';
 import {tagged} from '../../pagedForm';
 import {amount, centred, entry, label, spread, struck} from '../../pdf/cells';
 import {titled} from '../../pdf/headings';
 import {across, down, heavy} from '../../pdf/layout';
 import type {Part} from '../../pdf/sheet';
-import {type Block, LATER_ROWS, type Leaf} from '../leaves';
+import {type Block, type Leaf} from '../leaves';
 import {ageOf, fitStaff, type Pay, payOf, WITHHELD} from '../workers';
 
 // prettier-ignore
@@ -78,7 +79,7 @@ export function familyBlock({rows, later, room}: Leaf<FamilyWorker>, taxYear: nu
   const drawn = Array.from({length: room}, (_, n) => {
     const worker = rows[n];
     return !worker && later.length > 0
-      ? row(label(LATER_ROWS), struck, centred(laterMonths))
+      ? row(label(FURTHER_SHEETS), struck, centred(laterMonths))
       : row(nameAndAge(worker, taxYear, ''), centred(worker?.relation), centred(worker?.months));
   });
   const headings = row(NAME, spread('続柄', {pad: 10}), label('従事\n月数'));
@@ -92,7 +93,7 @@ export function familyBlock({rows, later, room}: Leaf<FamilyWorker>, taxYear: nu
           AIJ00040: etaxText(worker.relation, 5),
           AIJ00050: worker.months,
         })),
-        AIJ00052: later.length > 0 && {AIJ00054: LATER_ROWS, AIJ00056: laterMonths},
+        AIJ00052: later.length > 0 && {AIJ00054: FURTHER_SHEETS, AIJ00056: laterMonths},
         AIJ00060: allMonths,
       },
     },

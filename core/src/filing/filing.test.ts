@@ -4,6 +4,7 @@ import {shopConsumptionReturn} from '../../../dev/filers/consumptionAnswers';
 import {aGift, aSlip} from '../../../test/certificates/records';
 import {filingYearOf, type YearRecords} from '../../../test/support/filingYear';
 import {anEntry, aProfile, credit, debit} from '../../../test/support/records';
+import {NO_INCOME} from '../return/inputs/familyMember';
 import {etaxSpelling, etaxText, forbiddenCharacters} from './characters';
 import {etaxFindings, isEtaxOnly} from './etaxFindings';
 import {offeredPrintouts} from './printouts';
@@ -63,6 +64,15 @@ describe('characters', () => {
         },
       },
     ]);
+  });
+
+  test('so does the address of a relative who lives apart', () => {
+    const child = {
+      ...{id: 'child', name: '帳場 一', birthDate: '2006-05-05', relation: 'child'},
+      ...{income: NO_INCOME, home: 'abroad', address: 'Łódź, Poland'},
+    };
+    const [first] = findings({yes: ['dependants'], taxReturn: {relatives: [child]}});
+    expect(first).toMatchObject({id: 'etax:spelling:Łódź, Poland', severity: 'blocking'});
   });
 
   test('a payer’s new spelling is shown once before it is sent', () => {

@@ -26,9 +26,14 @@ function ownNames({particulars, taxYear}: WorkedReturn, tax: TaxKind): Named[] {
     if (person?.worker) {
       return [[person.worker.name, {at: 'yearEnd', step: 'family'}]];
     }
-    return person?.listed
-      ? [[person.name, atQuestion(person === family.spouse ? 'spouse' : 'dependants')]]
-      : [];
+    if (!person?.listed) {
+      return [];
+    }
+    const sent = person.home === 'together' ? [person.name] : [person.name, person.address];
+    return sent.map(words => [
+      words,
+      atQuestion(person === family.spouse ? 'spouse' : 'dependants'),
+    ]);
   });
   const householder = taxYear <= LAST_YEAR_WITH_HOUSEHOLDER ? filer?.householder : '';
   return [

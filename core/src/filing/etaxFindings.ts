@@ -36,6 +36,7 @@ function neededForms(worked: WorkedReturn, tax: TaxKind): Needed[] {
   return worked.computed.forecast
     ? []
     : [
+        ...onSite('KOA020', true),
         ...credits,
         ...onSite('KOB130', needsHousingSheet(worked)),
         ...onSite('KOB140', needsHomeWorkerSheet(worked)),

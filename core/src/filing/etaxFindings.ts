@@ -69,7 +69,7 @@ function chosePaper(
     'You chose to file on paper. To use e-Tax, change how you file',
   );
   return filingWay === 'paper' && (tax === 'incomeTax' || !identified)
-    ? [blocking('etax:paper', message, {at: 'wizard', step: 'filingWay'})]
+    ? [blocking('etax:paper', message, {at: 'wizard', step: 'details'})]
     : [];
 }
 

@@ -62,7 +62,7 @@ export function generateBooks(
   const parties = Array.from({length: 12}, () => ({
     name: awkward(100),
     address: awkward(100),
-    registrationNo: pick(['', 'T0123456789012']),
+    registrationNo: pick(['', 'T7123456789012']),
     property: awkward(14),
     renewalYen: pick([0, 100]),
   }));

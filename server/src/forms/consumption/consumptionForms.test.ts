@@ -117,7 +117,7 @@ describe('a refund', () => {
       van,
     ]),
     assets: [anAsset({name: '配送車', accountId: 'vehicles', costYen: 3_300_000, entryId: van.id})],
-    yearEnd: {parties: [{name: '土の店', address: '岐阜県', registrationNo: 'T0123456789012'}]},
+    yearEnd: {parties: [{name: '土の店', address: '岐阜県', registrationNo: 'T7123456789012'}]},
   };
 
   test('is negative at ㉖ and on 第二表, and names the account', async () => {
@@ -145,7 +145,7 @@ describe('a refund', () => {
       CJD00510: '4400000',
       CJD00520: '312000',
       CJD00590: '1100000',
-      CJD00595: '0123456789012',
+      CJD00595: '7123456789012',
       CJD00610: '岐阜県',
       CJD00650: '配送車',
       CJD00680: '港モータース',

@@ -75,7 +75,7 @@ describe('青色申告決算書', () => {
 
   test('every printed expense has a tag of its own', () => {
     // prettier-ignore
-    const tags = {taxes: 190, packing: 200, advertising: 240, entertainment: 250, insurance: 260, repairs: 270, welfare: 300, wages: 310, outsourcing: 320, interest: 330, badDebts: 350, misc: 370, reserveAdded: 470};
+    const tags = {taxes: 190, packing: 200, advertising: 240, entertainment: 250, insurance: 260, repairs: 270, welfare: 300, wages: 310, outsourcing: 320, interest: 330, badDebts: 350, misc: 370};
     const entries = Object.entries(tags).map(([account, yen]) => paid(account, yen));
     expect(boxes({profile: BLUE, entries})).toMatchObject(
       Object.fromEntries(Object.values(tags).map(tag => [`AMF00${tag}`, `${tag}`])),

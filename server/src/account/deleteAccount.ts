@@ -1,22 +1,14 @@
 import {revokeAllConsents} from '../connections/grants';
-import {signedOut} from '../http/errors';
+import {revokeCardTokens} from '../filing/revokeCardTokens';
 import type {Services} from '../services';
 import {cancelJobsOf, enqueue} from '../support/jobs';
 import {withWrite} from '../sync/write';
 
 const FILE_SWEEP_DELAY_MS = 60_000;
 
-export async function emailOf({db}: Services, userId: string): Promise<string> {
-  const [user] = await db.rows<{email: string}>('SELECT email FROM users WHERE id = $1', [userId]);
-  if (!user) {
-    throw signedOut();
-  }
-  return user.email;
-}
-
 /** Erases every row and file. Signing up again makes a new id, so nothing can find its way back. */
 export async function deleteAccount(services: Services, userId: string): Promise<void> {
-  await revokeAllConsents(services, userId);
+  await Promise.all([revokeAllConsents(services, userId), revokeCardTokens(services, userId)]);
   await withWrite(services, userId, async ({sql}) => {
     await sql.rows('DELETE FROM users WHERE id = $1', [userId]);
     // In case this process dies between the rows and the files.

@@ -5,7 +5,8 @@ import {callerOf} from '../auth/caller';
 import {redeemCode, sendCode} from '../auth/codes';
 import type {Feature} from '../feature';
 import {forgetSpentJobs} from '../support/jobs';
-import {deleteAccount, emailOf} from './deleteAccount';
+import {deleteAccount} from './deleteAccount';
+import {emailOf} from './emailOf';
 import {exportAccount} from './export/exportAccount';
 
 const STALLED_DOWNLOAD_MS = 60_000;

@@ -1,5 +1,5 @@
 import {TAX_NAMES} from '@choba/core/filing/printouts';
-import {emailOf} from '../account/deleteAccount';
+import {emailOf} from '../account/emailOf';
 import type {Services} from '../services';
 import type {SubmissionRef} from './deliveries';
 import {findSubmission} from './submissionStore';

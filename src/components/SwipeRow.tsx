@@ -1,10 +1,12 @@
-import {type ReactElement, type ReactNode, useEffect, useRef, useState} from 'react';
-import {View} from 'react-native';
-import Swipeable, {type SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import {themedStyles, usePalette} from '../theme/theme';
 import type {IconName} from './Icon';
 import {IconButton} from './IconButton';
 import {Touchable} from './Touchable';
+import {useSwipe} from './useSwipe';
 
 export type SwipeAction = {
   label: string;
@@ -19,63 +21,58 @@ const ACTION_WIDTH = 50;
 
 /**
  * A tappable row whose left swipe uncovers actions. In a recycling list give it the record's `id`,
- * so that an open row closes when it is reused. A `key` would rebuild its gestures each time.
+ * so that an open row closes when it is reused. A `key` would rebuild its gesture each time.
  */
 export function SwipeRow({id, actions, onPress, children}: Props): ReactElement {
   const styles = useStyles();
   const colors = usePalette();
-  const swipeable = useRef<SwipeableMethods>(null);
-  const [swiped, setSwiped] = useState<{id?: string} | null>(null);
-  const uncovered = swiped !== null && swiped.id === id;
+  const swipe = useSwipe(actions.length * ACTION_WIDTH, id);
 
-  useEffect(() => {
-    if (swiped && !uncovered) {
-      swipeable.current?.close();
+  function press() {
+    // With a mouse, the end of a swipe also counts as a press.
+    if (!swipe.takeDrag()) {
+      (swipe.uncovered ? swipe.close : onPress)();
     }
-  }, [swiped, uncovered]);
-
-  const renderActions = () => (
-    <View style={[styles.actions, {width: actions.length * ACTION_WIDTH}]}>
-      {uncovered &&
-        actions.map(action => (
-          <IconButton
-            key={action.label}
-            icon={action.icon}
-            label={action.label}
-            tone="onFill"
-            style={[styles.action, {backgroundColor: colors[action.fill]}]}
-            onPress={() => {
-              swipeable.current?.close();
-              action.onPress();
-            }}
-          />
-        ))}
-    </View>
-  );
+  }
 
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setSwiped({id})}
-      onSwipeableClose={() => setSwiped(null)}
-      childrenContainerStyle={styles.row}>
-      <Touchable
-        // With a mouse, the end of a swipe also counts as a press.
-        onPress={() => !uncovered && onPress()}
-        accessibilityActions={actions.map(({label}) => ({name: label, label}))}
-        onAccessibilityAction={({nativeEvent}) =>
-          actions.find(({label}) => label === nativeEvent.actionName)?.onPress()
-        }>
-        {children}
-      </Touchable>
-    </Swipeable>
+    <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.frame}>
+        {swipe.uncovered && (
+          <View style={[StyleSheet.absoluteFill, styles.actions]}>
+            {actions.map(action => (
+              <IconButton
+                key={action.label}
+                icon={action.icon}
+                label={action.label}
+                tone="onFill"
+                style={[styles.action, {backgroundColor: colors[action.fill]}]}
+                onPress={() => {
+                  swipe.close();
+                  action.onPress();
+                }}
+              />
+            ))}
+          </View>
+        )}
+        <Animated.View style={[styles.row, swipe.shifted]}>
+          <Touchable
+            onPress={press}
+            accessibilityActions={actions.map(({label}) => ({name: label, label}))}
+            onAccessibilityAction={({nativeEvent}) =>
+              actions.find(({label}) => label === nativeEvent.actionName)?.onPress()
+            }>
+            {children}
+          </Touchable>
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const useStyles = themedStyles(colors => ({
+  frame: {overflow: 'hidden'},
   row: {backgroundColor: colors.card},
-  actions: {flexDirection: 'row'},
+  actions: {flexDirection: 'row', justifyContent: 'flex-end'},
   action: {width: ACTION_WIDTH},
 }));

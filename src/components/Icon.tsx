@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type {ReactElement} from 'react';
+import {memo} from 'react';
 import type {Tone} from '../theme/palette';
 import {usePalette} from '../theme/theme';
 
@@ -11,6 +11,6 @@ export type IconName = MaterialDesignIconsIconName;
 type Props = {name: IconName; size?: number; tone?: Tone};
 
 /** Decoration only: whatever holds it carries the label. */
-export function Icon({name, size = 24, tone = 'link'}: Props): ReactElement {
+export const Icon = memo(function Glyph({name, size = 24, tone = 'link'}: Props) {
   return <MaterialDesignIcons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
-}
+});

@@ -1,6 +1,6 @@
 import {monthName, WEEKDAYS} from '@choba/core/dateWords';
 import {addDays, endOfMonth, type IsoDate, isoDate, monthOf, yearOf} from '@choba/core/dates';
-import {createContext, type ReactElement, type ReactNode, useContext} from 'react';
+import {createContext, memo, type ReactElement, type ReactNode, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Calendar, type CalendarProps, type DateData} from 'react-native-calendars';
@@ -78,19 +78,24 @@ export function MonthCalendar({
         ))}
       </View>
       <RenderDay value={renderDay}>
-        <Calendar
-          key={first}
-          initialDate={first}
-          hideExtraDays
-          customHeader={NoHeader}
-          dayComponent={Day}
-          theme={THEME}
-          style={styles.grid}
-        />
+        <Grid key={first} first={first} />
       </RenderDay>
     </View>
   );
 }
+
+const Grid = memo(function DaysOfMonth({first}: {first: IsoDate}) {
+  return (
+    <Calendar
+      initialDate={first}
+      hideExtraDays
+      customHeader={NoHeader}
+      dayComponent={Day}
+      theme={THEME}
+      style={styles.grid}
+    />
+  );
+});
 
 function NoHeader() {
   return null;

@@ -1,7 +1,7 @@
-import {ListItem} from '@rneui/themed';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Tone} from '../theme/palette';
+import {TOUCH_TARGET} from '../theme/theme';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
 import {Txt} from './Txt';
@@ -34,7 +34,7 @@ export function Row({
   disabled,
 }: Props): ReactElement {
   const row = (
-    <ListItem>
+    <View style={[styles.row, !onPress && styles.inset]}>
       {icon && <Icon name={icon} size={20} tone={tone} />}
       <View style={styles.words}>
         <Txt kind={strong ? 'strong' : 'body'} tone={tone === 'bad' ? tone : 'body'}>
@@ -49,7 +49,7 @@ export function Row({
       </View>
       {end}
       {onPress && <Icon name="chevron-right" size={20} tone="muted" />}
-    </ListItem>
+    </View>
   );
   return onPress ? (
     <Touchable onPress={() => onPress()} disabled={disabled}>
@@ -60,4 +60,14 @@ export function Row({
   );
 }
 
-const styles = StyleSheet.create({words: {flex: 1, alignItems: 'flex-start'}});
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: TOUCH_TARGET,
+    paddingVertical: 8,
+  },
+  inset: {paddingRight: 10},
+  words: {flex: 1, alignItems: 'flex-start'},
+});

@@ -5,7 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import {createContext, type ReactElement, type ReactNode, useEffect, useRef} from 'react';
+import {createContext, type ReactElement, type ReactNode, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BackHandler, Keyboard, Platform, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -28,7 +28,16 @@ const TALL = ['80%'];
 const MOTION = {duration: 200};
 
 /** Its children are drawn outside the screen, so they cannot use the screen's route. */
-export function Sheet({open, title, onClose, tall, children}: Props): ReactElement {
+export function Sheet(props: Props): ReactElement | null {
+  const [wanted, setWanted] = useState(false);
+  if (props.open && !wanted) {
+    setWanted(true);
+  }
+  // A form has several sheets, and most are never opened.
+  return wanted ? <ModalSheet {...props} /> : null;
+}
+
+function ModalSheet({open, title, onClose, tall, children}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();

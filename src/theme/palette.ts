@@ -55,5 +55,6 @@ export const DARK: Palette = {
 };
 
 /** The colours that text and icons may take. `good` is money in or done; `bad` is money out or an error. */
-export type Tone =
-  'body' | 'muted' | 'placeholder' | 'link' | 'good' | 'bad' | 'caution' | 'onFill';
+// prettier-ignore
+export const TONES = ['body', 'muted', 'placeholder', 'link', 'good', 'bad', 'caution', 'onFill'] as const;
+export type Tone = (typeof TONES)[number];

@@ -1,6 +1,6 @@
 import {createTheme, useTheme} from '@rneui/themed';
 import {StyleSheet} from 'react-native';
-import {DARK, LIGHT, type Palette} from './palette';
+import {DARK, LIGHT, type Palette, type Tone, TONES} from './palette';
 
 export const TOUCH_TARGET = 48;
 export const FONT_FAMILY = 'Noto Sans JP';
@@ -39,6 +39,14 @@ export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
   };
 }
 
+export const useToneStyles = themedStyles(
+  colors =>
+    Object.fromEntries(TONES.map(tone => [tone, {color: colors[tone]}])) as Record<
+      Tone,
+      {color: string}
+    >,
+);
+
 function elementsTheme(mode: 'light' | 'dark', colors: Palette) {
   const roles = {
     primary: colors.blue,
@@ -71,15 +79,6 @@ function elementsTheme(mode: 'light' | 'dark', colors: Palette) {
         inputStyle: {...TYPE.input, lineHeight: undefined, minHeight: TOUCH_TARGET, minWidth: 0},
         leftIconContainerStyle: {paddingRight: 8},
         renderErrorMessage: false,
-      },
-      ListItem: {
-        pad: 10,
-        containerStyle: {
-          backgroundColor: 'transparent',
-          minHeight: TOUCH_TARGET,
-          paddingHorizontal: 0,
-          paddingVertical: 8,
-        },
       },
       Overlay: {
         overlayStyle: {

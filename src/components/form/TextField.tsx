@@ -16,7 +16,7 @@ export type TextFieldExtras = Omit<TextInputProps, 'value' | 'onChange' | 'style
 const SheetInput = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
 
 export function TextField(props: FieldProps<string> & TextFieldExtras): ReactElement {
-  const {label, labelInside, help, error, value, onChange, icon, end, onBlur, ...input} = props;
+  const {label, labelInside, help, error, value, onChange, icon, end, ...input} = props;
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
@@ -27,10 +27,13 @@ export function TextField(props: FieldProps<string> & TextFieldExtras): ReactEle
         {...input}
         value={value}
         onChangeText={onChange}
-        onFocus={() => setFocused(true)}
+        onFocus={event => {
+          setFocused(true);
+          input.onFocus?.(event);
+        }}
         onBlur={event => {
           setFocused(false);
-          onBlur?.(event);
+          input.onBlur?.(event);
         }}
         InputComponent={(useContext(InSheetContext) ? SheetInput : TextInput) as ComponentType}
         leftIcon={icon && <Icon name={icon} size={20} />}

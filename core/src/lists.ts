@@ -25,3 +25,7 @@ export function chunk<T>(items: readonly T[], size: number): T[][] {
     items.slice(n * size, (n + 1) * size),
   );
 }
+
+export function sameItems(a: readonly unknown[], b: readonly unknown[]): boolean {
+  return a.length === b.length && a.every((item, n) => item === b[n]);
+}

@@ -30,8 +30,11 @@ body,
 * {
   scrollbar-width: none;
 }
-/* A phone keeps a covered screen laid out. Without that a list measures its rows as 0 high and draws them all. */
-[aria-hidden='true'][style*='display: none'] {
+/*
+ * A phone keeps a covered screen or a hidden tab laid out, and does not draw it. With no layout,
+ * a list would measure its rows as 0 high and render them all.
+ */
+[aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1'] > *) {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }

@@ -1,12 +1,12 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Guarded} from '../components/Guarded';
 import {IconButton} from '../components/IconButton';
 import {useText} from '../i18n/useText';
 import {LIGHT} from '../theme/palette';
 import {TYPE, usePalette} from '../theme/theme';
 import {type Screens, useAppNavigation} from './routes';
+import {framed} from './ScreenFrame';
 
 const {Navigator, Screen} = createNativeStackNavigator();
 
@@ -16,7 +16,6 @@ type Props = {
   screens: Screens;
 };
 
-const guarded = ({children}: {children: ReactElement}) => <Guarded>{children}</Guarded>;
 const backButton = () => <BackButton />;
 
 export function Stack({first, screens}: Props): ReactElement {
@@ -24,7 +23,7 @@ export function Stack({first, screens}: Props): ReactElement {
   const say = useText();
   return (
     <Navigator
-      screenLayout={guarded}
+      screenLayout={framed}
       screenOptions={{
         headerStyle: {backgroundColor: colors.blue},
         headerTintColor: colors.onFill,

@@ -1,8 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import type {ReactElement} from 'react';
+import {type ReactElement, type ReactNode, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Guarded} from '../components/Guarded';
 import {Icon, type IconName} from '../components/Icon';
 import {DeductionsScreen} from '../screens/deductions/DeductionsScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
@@ -11,11 +10,15 @@ import {ReturnScreen} from '../screens/return/ReturnScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {TYPE, usePalette} from '../theme/theme';
 import type {TabParams} from './routes';
+import {framed} from './ScreenFrame';
 import {TabHeader} from './TabHeader';
 
 const {Navigator, Screen} = createBottomTabNavigator<TabParams>();
 
 const BAR_HEIGHT = 58;
+const PRELOAD_STEP_MS = 150;
+
+type PreloadingProps = {navigation: {preload(name: keyof TabParams): void}; children: ReactNode};
 
 const iconOf =
   (name: IconName) =>
@@ -23,7 +26,7 @@ const iconOf =
 const header = ({route}: {route: {name: string}}) => (
   <TabHeader withYear={route.name !== 'Settings'} />
 );
-const guarded = ({children}: {children: ReactElement}) => <Guarded>{children}</Guarded>;
+const preloading = (props: PreloadingProps) => <Preloading {...props} />;
 
 const TABS = [
   {name: 'Home', component: HomeScreen, icon: iconOf('home')},
@@ -38,7 +41,8 @@ export function Tabs(): ReactElement {
   const colors = usePalette();
   return (
     <Navigator
-      screenLayout={guarded}
+      layout={preloading}
+      screenLayout={framed}
       screenOptions={{
         header,
         tabBarActiveTintColor: colors.link,
@@ -58,4 +62,15 @@ export function Tabs(): ReactElement {
       ))}
     </Navigator>
   );
+}
+
+/** Once Home shows, the other tabs are built behind it in turn, so that each opens at once. */
+function Preloading({navigation, children}: PreloadingProps) {
+  useEffect(() => {
+    const timers = TABS.slice(1).map(({name}, n) =>
+      setTimeout(() => navigation.preload(name), (n + 1) * PRELOAD_STEP_MS),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [navigation]);
+  return children;
 }

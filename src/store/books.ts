@@ -1,11 +1,11 @@
 import {booksOf} from '@choba/core/books/books';
 import {closeYear} from '@choba/core/books/closeYear';
 import {totalEntries} from '@choba/core/books/totals';
+import {sameItems} from '@choba/core/lists';
 import {cutDateOf} from '@choba/core/records/consumptionReturn';
 import {requireTaxYear, TAX_YEARS} from '@choba/core/taxYears';
 import {
   derive,
-  sameItems,
   selectAll,
   selectChart,
   selectCounted,

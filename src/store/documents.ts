@@ -1,10 +1,10 @@
 import {LINKING_COLLECTIONS} from '@choba/core/documents/particulars';
 import type {BookedScan} from '@choba/core/documents/scanForm';
 import {fileDocuments} from '@choba/core/documents/searchDocuments';
-import {sortBy} from '@choba/core/lists';
+import {sameItems, sortBy} from '@choba/core/lists';
 import {isScanKind, scanReadingOf} from '@choba/core/records/document';
 import type {Local} from './replica/view';
-import {derive, sameItems, selectAll} from './selectors';
+import {derive, selectAll} from './selectors';
 import type {RootState} from './store';
 import type {Edit} from './sync/edits';
 

@@ -1,12 +1,12 @@
 import {NEW_RECORD} from '@choba/core/api/sync';
 import {habitsOf} from '@choba/core/books/entryForm/habits';
 import {firstMonthShown} from '@choba/core/books/journalList';
+import {sameItems} from '@choba/core/lists';
 import {yearOf} from '@choba/core/dates';
 import type {JournalEntry} from '@choba/core/records/entry';
 import {selectScanDrafts} from './documents';
 import {
   derive,
-  sameItems,
   selectAll,
   selectChart,
   selectInYear,

@@ -6,7 +6,7 @@ import {
 } from '@choba/core/api/collections';
 import {chartOf} from '@choba/core/books/chart';
 import type {IsoDate} from '@choba/core/dates';
-import {sortBy} from '@choba/core/lists';
+import {sameItems, sortBy} from '@choba/core/lists';
 import {defaultTaxYear} from '@choba/core/taxYears';
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {isRefused, type Pending, refKey} from './replica/data';
@@ -14,10 +14,6 @@ import {type Local, overlay} from './replica/view';
 import type {RootState} from './store';
 
 type Selector<T> = (state: RootState) => T;
-
-export function sameItems(a: readonly unknown[], b: readonly unknown[]): boolean {
-  return a.length === b.length && a.every((item, n) => item === b[n]);
-}
 
 /** Remembers only the latest result, so that old copies of a year's books can be freed. */
 export const derive = <const Inputs extends readonly Selector<unknown>[], Result>(

@@ -1,21 +1,58 @@
 import {type IsoDate, isoDate, monthOf, yearOf} from '../dates';
-import {groupBy} from '../lists';
-import {groupDigits} from '../money';
+import {groupBy, sameItems} from '../lists';
+import {groupDigits, sumBy} from '../money';
 import type {JournalEntry} from '../records/entry';
 import {type Text, text} from '../text';
 import type {Chart} from './chart';
 import type {JournalFilter} from './journalFilter';
-import {searchJournal} from './searchJournal';
+import {type JournalMatches, searchFor, searchJournal} from './searchJournal';
 
-/** Each date, newest first, followed by its entries in an order that every device agrees on. */
-export function underDates<Entry extends JournalEntry>(
-  entries: readonly Entry[],
-): (IsoDate | Entry)[] {
-  const days = groupBy(entries, entry => entry.date);
-  return [...days.keys()]
-    .sort()
-    .reverse()
-    .flatMap(date => [date, ...days.get(date)!.sort((a, b) => (a.id < b.id ? 1 : -1))]);
+export type Listing<Entry> = Omit<JournalMatches<Entry>, 'entries'> & {
+  /** Each date, newest first, followed by its matches in an order that every device agrees on. */
+  items: (IsoDate | Entry)[];
+};
+
+type Day<Entry> = {date: IsoDate; all: Entry[]; matches: JournalMatches<Entry>};
+
+/** Lists what matches the filter. Listing again searches only the days whose entries changed. */
+export function listerFor<Entry extends JournalEntry>(
+  filter: JournalFilter,
+  chart: Chart,
+): (entries: readonly Entry[]) => Listing<Entry> {
+  const search = searchFor(filter, chart);
+  const known = new Map<IsoDate, Day<Entry>>();
+
+  function dayOf(date: IsoDate, all: Entry[]): Day<Entry> {
+    let day = known.get(date);
+    if (!day || !sameItems(day.all, all)) {
+      day = {date, all, matches: search(all)};
+      day.matches.entries.sort((a, b) => (a.id < b.id ? 1 : -1));
+      known.set(date, day);
+    }
+    return day;
+  }
+
+  return entries => {
+    const byDate = groupBy(entries, entry => entry.date);
+    const days = [...byDate.keys()]
+      .sort()
+      .reverse()
+      .map(date => dayOf(date, byDate.get(date)!))
+      .filter(day => day.matches.count > 0);
+    const items: Listing<Entry>['items'] = [];
+    for (const {date, matches} of days) {
+      items.push(date);
+      matches.entries.forEach(entry => items.push(entry));
+    }
+    return {
+      items,
+      count: sumBy(days, day => day.matches.count),
+      toReview: sumBy(days, day => day.matches.toReview),
+      sumYen: sumBy(days, day => day.matches.sumYen),
+      incomeYen: sumBy(days, day => day.matches.incomeYen),
+      expenseYen: sumBy(days, day => day.matches.expenseYen),
+    };
+  };
 }
 
 /** What one match adds to the filter's sum. */

@@ -41,6 +41,22 @@ function remembering(fold: (words: string) => string): (words: string) => string
 
 const foldedWords = remembering(searchKey);
 const foldedParty = remembering(partyKey);
+const entryWords = new WeakMap<JournalEntry, string>();
+
+/** No search key holds a space, so none can match across the two parts. */
+function wordsOf(entry: JournalEntry): string {
+  let words = entryWords.get(entry);
+  if (words === undefined) {
+    words = [foldedWords(entry.description), foldedWords(entry.counterparty)].join(' ');
+    entryWords.set(entry, words);
+  }
+  return words;
+}
+
+/** Does ahead of time what would otherwise slow the first search. */
+export function prepareSearch(entries: readonly JournalEntry[]): void {
+  entries.forEach(wordsOf);
+}
 
 /** A word may be in the text, be part of an account's name, or be an amount. */
 function wordTest(word: string, chart: Chart): Test {
@@ -51,8 +67,7 @@ function wordTest(word: string, chart: Chart): Test {
   );
   const accountIds = new Set(named.map(account => account.id));
   return entry =>
-    foldedWords(entry.description).includes(key) ||
-    foldedWords(entry.counterparty).includes(key) ||
+    wordsOf(entry).includes(key) ||
     entry.lines.some(line => line.amountYen === yen || accountIds.has(line.accountId));
 }
 
@@ -97,22 +112,31 @@ function matchedYen(entry: JournalEntry, isWanted: LineTest | null, chart: Chart
   return lines.length > 0 ? sumBy(lines, line => growthOf(chart.get(line.accountId), line)) : null;
 }
 
+type Search = <Entry extends JournalEntry>(all: Iterable<Entry>) => JournalMatches<Entry>;
+
+/** Reads the filter once, for searching many lists with it. */
+export function searchFor(filter: JournalFilter, chart: Chart): Search {
+  const {minYen = 0, maxYen = Infinity} = filter;
+  const tests = entryTests(filter, chart);
+  const isWanted = lineTest(filter, chart);
+  return all => {
+    const entries = [];
+    let sumYen = 0;
+    for (const entry of all) {
+      const yen = tests.every(test => test(entry)) ? matchedYen(entry, isWanted, chart) : null;
+      if (yen !== null && Math.abs(yen) >= minYen && Math.abs(yen) <= maxYen) {
+        entries.push(entry);
+        sumYen += yen;
+      }
+    }
+    return {...entryTotals(entries, chart), entries, sumYen};
+  };
+}
+
 export function searchJournal<Entry extends JournalEntry>(
   all: Iterable<Entry>,
   filter: JournalFilter,
   chart: Chart,
 ): JournalMatches<Entry> {
-  const {minYen = 0, maxYen = Infinity} = filter;
-  const tests = entryTests(filter, chart);
-  const isWanted = lineTest(filter, chart);
-  const entries: Entry[] = [];
-  let sumYen = 0;
-  for (const entry of all) {
-    const yen = tests.every(test => test(entry)) ? matchedYen(entry, isWanted, chart) : null;
-    if (yen !== null && Math.abs(yen) >= minYen && Math.abs(yen) <= maxYen) {
-      entries.push(entry);
-      sumYen += yen;
-    }
-  }
-  return {...entryTotals(entries, chart), entries, sumYen};
+  return searchFor(filter, chart)(all);
 }

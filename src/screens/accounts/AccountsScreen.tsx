@@ -10,10 +10,9 @@ import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {useLoad} from '../../hooks/useLoad';
 import {usePullToSync} from '../../hooks/usePullToSync';
-import {useWhileInFront} from '../../hooks/useWhileInFront';
 import type {ScreenProps} from '../../navigation/routes';
 import {selectStatementAccounts} from '../../store/accounts';
-import {useOnline, useProfile, useWorkspace} from '../../store/hooks';
+import {useAppSelector, useOnline, useProfile, useWorkspace} from '../../store/hooks';
 import {selectToReviewCount} from '../../store/journal';
 import type {RootState} from '../../store/store';
 import {AccountCard} from './AccountCard';
@@ -28,9 +27,9 @@ export function AccountsScreen({navigation}: ScreenProps<'Accounts'>): ReactElem
   const {api} = useWorkspace();
   const {taxYear} = useProfile();
   const online = useOnline();
-  const accounts = useWhileInFront(selectStatementAccounts).filter(isFed);
-  const toReview = useWhileInFront(selectToReviewCount);
-  const cursor = useWhileInFront(selectCursor);
+  const accounts = useAppSelector(selectStatementAccounts).filter(isFed);
+  const toReview = useAppSelector(selectToReviewCount);
+  const cursor = useAppSelector(selectCursor);
   const checks = useLoad<AccountChecks>(`/account-checks?taxYear=${taxYear}`, api.get, cursor);
 
   const [tallies, setTallies] = useState<Record<string, Tally>>({});

@@ -4,11 +4,10 @@ import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Notice} from '../../components/Notice';
 import {OfflineBanner} from '../../components/Offline';
-import {useWhileInFront} from '../../hooks/useWhileInFront';
 import {useText} from '../../i18n/useText';
 import type {ScreenProps} from '../../navigation/routes';
 import {selectConsumptionTax} from '../../store/consumptionTax';
-import {useProfile} from '../../store/hooks';
+import {useAppSelector, useProfile} from '../../store/hooks';
 import {Overview} from './overview/Overview';
 import {PayableBar} from './PayableBar';
 import {QuestionPage} from './questions/QuestionPage';
@@ -20,7 +19,7 @@ export function ConsumptionTaxScreen({
 }: ScreenProps<'ConsumptionTax'>): ReactElement {
   const say = useText();
   const {locked} = useProfile();
-  const tax = useWhileInFront(selectConsumptionTax);
+  const tax = useAppSelector(selectConsumptionTax);
   const pages = pagesOf(tax.steps);
   const linked = pageAt(pages, route.params?.step);
   const [shown, setShown] = useState(

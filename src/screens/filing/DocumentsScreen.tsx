@@ -8,10 +8,9 @@ import {Notice} from '../../components/Notice';
 import {OfflineNotice} from '../../components/Offline';
 import {Screen} from '../../components/Screen';
 import {Txt} from '../../components/Txt';
-import {useWhileInFront} from '../../hooks/useWhileInFront';
 import type {ScreenProps} from '../../navigation/routes';
 import {selectTaxFilings} from '../../store/filing';
-import {useProfile} from '../../store/hooks';
+import {useAppSelector, useProfile} from '../../store/hooks';
 import {FilesCard} from './files/FilesCard';
 import {useServerFiles} from './files/useServerFiles';
 
@@ -21,7 +20,7 @@ export function DocumentsScreen({navigation}: ScreenProps<'Documents'>): ReactEl
   const {t} = useTranslation('filing');
   const profile = useProfile();
   const {pdf} = useServerFiles();
-  const filings = useWhileInFront(selectTaxFilings);
+  const filings = useAppSelector(selectTaxFilings);
   const offered = offeredPrintouts(profile);
   const ledgers = offered.filter(isLedger);
   const hasFiled = filings.some(({filed}) => filed);

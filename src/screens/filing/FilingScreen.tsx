@@ -8,11 +8,16 @@ import {Button} from '../../components/Button';
 import {Segmented} from '../../components/form/Segmented';
 import {Screen} from '../../components/Screen';
 import {usePullToSync} from '../../hooks/usePullToSync';
-import {useWhileInFront} from '../../hooks/useWhileInFront';
 import {useText} from '../../i18n/useText';
 import type {ScreenProps} from '../../navigation/routes';
 import {selectTaxFilings} from '../../store/filing';
-import {useOnline, usePreferences, useProfile, useWorkspace} from '../../store/hooks';
+import {
+  useAppSelector,
+  useOnline,
+  usePreferences,
+  useProfile,
+  useWorkspace,
+} from '../../store/hooks';
 import {themedStyles} from '../../theme/theme';
 import {Sent} from './Sent';
 import {ToFile} from './ToFile';
@@ -26,7 +31,7 @@ export function FilingScreen({route}: ScreenProps<'Filing'>): ReactElement {
   const say = useText();
   const styles = useStyles();
   const refresh = usePullToSync();
-  const filings = useWhileInFront(selectTaxFilings);
+  const filings = useAppSelector(selectTaxFilings);
   const next = filings.find(isToFile);
   const [tax, setTax] = useState(route.params?.tax ?? next?.tax);
   const [correctedId, setCorrectedId] = useState<string>();

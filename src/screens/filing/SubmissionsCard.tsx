@@ -5,10 +5,10 @@ import {Card} from '../../components/Card';
 import {Row} from '../../components/Row';
 import {Rows} from '../../components/Rows';
 import {Txt} from '../../components/Txt';
-import {useWhileInFront} from '../../hooks/useWhileInFront';
 import {useText} from '../../i18n/useText';
 import {useAppNavigation} from '../../navigation/routes';
 import {selectTaxFilings} from '../../store/filing';
+import {useAppSelector} from '../../store/hooks';
 import {StatusBadge} from './StatusBadge';
 import {useBalanceStat} from './useBalanceStat';
 
@@ -18,7 +18,7 @@ export function SubmissionsCard(): ReactElement | null {
   const say = useText();
   const navigation = useAppNavigation();
   const balanceStat = useBalanceStat();
-  const filings = useWhileInFront(selectTaxFilings);
+  const filings = useAppSelector(selectTaxFilings);
   if (filings.every(({attempts}) => attempts.length === 0)) {
     return null;
   }

@@ -2,9 +2,8 @@ import type {ReactElement} from 'react';
 import {Guarded} from '../../components/Guarded';
 import {Screen} from '../../components/Screen';
 import {usePullToSync} from '../../hooks/usePullToSync';
-import {useWhileInFront} from '../../hooks/useWhileInFront';
 import {selectHome} from '../../store/home';
-import {useProfile} from '../../store/hooks';
+import {useAppSelector, useProfile} from '../../store/hooks';
 import {RelinkBanner} from '../accounts/RelinkBanner';
 import {DeductionsSummary} from '../deductions/DeductionsSummary';
 import {SubmissionsCard} from '../filing/SubmissionsCard';
@@ -16,7 +15,7 @@ import {ToReview} from './ToReview';
 
 export function HomeScreen(): ReactElement {
   const {mode} = useProfile();
-  const {earnings, outlook, hasEntries, toReview} = useWhileInFront(selectHome);
+  const {earnings, outlook, hasEntries, toReview} = useAppSelector(selectHome);
   const keepsBooks = mode !== 'deductionsOnly';
   return (
     <Screen top={<RelinkBanner />} refresh={usePullToSync()}>

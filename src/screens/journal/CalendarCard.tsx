@@ -1,7 +1,7 @@
 import {dayTotals, type EntryTotals, entryTotals} from '@choba/core/books/headline';
 import {briefYen} from '@choba/core/books/journalList';
 import {MONTHS} from '@choba/core/books/statements/months';
-import {type IsoDate, isoDate, monthOf} from '@choba/core/dates';
+import {endOfMonth, type IsoDate, isoDate, monthOf} from '@choba/core/dates';
 import {shortMonthName} from '@choba/core/dateWords';
 import {formatYen} from '@choba/core/money';
 import {memo, useCallback, useMemo, useState} from 'react';
@@ -30,7 +30,8 @@ export const CalendarCard = memo(function MonthWithTotals({month, day, onChange}
   const all = useAppSelector(selectCounted.entries);
   const [picking, setPicking] = useState(false);
   const {days, incomeYen, expenseYen} = useMemo(() => {
-    const entries = all.filter(entry => entry.taxYear === taxYear && monthOf(entry.date) === month);
+    const [first, last] = [isoDate(taxYear, month, 1), endOfMonth(taxYear, month)];
+    const entries = all.filter(({date}) => date >= first && date <= last);
     return {days: dayTotals(entries, chart), ...entryTotals(entries, chart)};
   }, [all, taxYear, month, chart]);
   const choose = useCallback((date: IsoDate) => onChange({month, day: date}), [month, onChange]);

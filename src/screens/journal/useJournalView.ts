@@ -1,7 +1,8 @@
 import {isNarrowed, type JournalFilter} from '@choba/core/books/journalFilter';
 import {type IsoDate, monthOf} from '@choba/core/dates';
-import {useMemo, useState} from 'react';
-import {useAppSelector, useProfile} from '../../store/hooks';
+import type {JournalEntry} from '@choba/core/records/entry';
+import {useEffect, useEffectEvent, useMemo, useState} from 'react';
+import {useAppSelector, useProfile, useRuntime} from '../../store/hooks';
 import {selectFirstMonth, selectJustAdded} from '../../store/journal';
 
 /** What was chosen in the calendar. */
@@ -30,11 +31,26 @@ function useOnChange(value: unknown, adjust: () => void): void {
   }
 }
 
+/** Hears of each new entry at once, since it may have synced before the Journal is shown again. */
+function useOnAdded(handle: (entry: JournalEntry) => void): void {
+  const {store} = useRuntime();
+  const onAdded = useEffectEvent(handle);
+  useEffect(() => {
+    let seen = selectJustAdded(store.getState())?.id;
+    return store.subscribe(() => {
+      const added = selectJustAdded(store.getState());
+      if (added && added.id !== seen) {
+        onAdded(added);
+      }
+      seen = added?.id;
+    });
+  }, [store]);
+}
+
 /** `given` is a filter that another screen opened the tab with. */
 export function useJournalView(given = NO_FILTER): JournalView {
   const {taxYear} = useProfile();
   const firstMonth = useAppSelector(selectFirstMonth);
-  const added = useAppSelector(selectJustAdded);
   const [filter, setFilter] = useState(given);
   const [period, setPeriod] = useState<Period | null>(null);
   const month = period?.month ?? firstMonth;
@@ -45,8 +61,8 @@ export function useJournalView(given = NO_FILTER): JournalView {
     setPeriod(null);
   });
   // The calendar turns to a new entry, so that the user sees it arrive.
-  useOnChange(added?.id, () => {
-    if (added?.taxYear === taxYear && (period?.day || monthOf(added.date) !== month)) {
+  useOnAdded(added => {
+    if (added.taxYear === taxYear && (period?.day || monthOf(added.date) !== month)) {
       setPeriod({month: monthOf(added.date), day: period?.day && added.date});
     }
   });

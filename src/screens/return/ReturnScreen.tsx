@@ -9,19 +9,19 @@ import {Screen} from '../../components/Screen';
 import {usePullToSync} from '../../hooks/usePullToSync';
 import {useText} from '../../i18n/useText';
 import {useGoTo} from '../../navigation/useGoTo';
+import {useReturn} from '../../store/taxReturn';
 import {SubmissionsCard} from '../filing/SubmissionsCard';
 import {BalanceBar} from './BalanceBar';
 import {ChoiceCard} from './ChoiceCard';
 import {FigureCards} from './tab/FigureCards';
 import {StepsCard} from './tab/StepsCard';
 import {useAnswering} from './useAnswering';
-import {useReturnInView} from './useReturnInView';
 
 export function ReturnScreen(): ReactElement {
   const {t} = useTranslation('return');
   const say = useText();
   const goTo = useGoTo();
-  const prepared = useReturnInView();
+  const prepared = useReturn();
   const answering = useAnswering();
   const {next, choices, computed, hasIncome, hasEntries, profile} = prepared;
   const isFinal = profile.locked || (prepared.record.filedOn && prepared.today > prepared.deadline);

@@ -1,7 +1,6 @@
 import type {DerivedEntry} from '@choba/core/books/closing/derivedEntry';
 import {type JournalFilter, sumsLines, takesAdjustments} from '@choba/core/books/journalFilter';
-import {partOfSum, underDates} from '@choba/core/books/journalList';
-import {searchJournal} from '@choba/core/books/searchJournal';
+import {listerFor, partOfSum} from '@choba/core/books/journalList';
 import type {IsoDate} from '@choba/core/dates';
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
@@ -29,7 +28,7 @@ type Item = IsoDate | Listed;
 const NONE: readonly DerivedEntry[] = [];
 /** The library would otherwise hold the old first row in place, and hide a new one above it. */
 const UNANCHORED = {disabled: true};
-/** About two rows. Swipeable rows are costly, and each key of a search draws them anew. */
+/** About two rows, since each key of a search draws them anew. */
 const DRAW_AHEAD = 120;
 
 const keyOf = (item: Item) => (typeof item === 'string' ? item : item.id);
@@ -49,11 +48,10 @@ export function EntryList({
   const derived = useAppSelector(state =>
     takesAdjustments(filter) ? selectClosedYear(state).derivedEntries : NONE,
   );
-  const matches = useMemo(
-    () => searchJournal<Listed>([...stored, ...derived], filter, chart),
-    [stored, derived, filter, chart],
-  );
-  const items = useMemo(() => underDates(matches.entries), [matches]);
+  const lister = useMemo(() => listerFor<Listed>(filter, chart), [filter, chart]);
+  const matches = useMemo(() => lister([...stored, ...derived]), [lister, stored, derived]);
+  const {items} = matches;
+  const summed = sumsLines(filter) ? filter : undefined;
   const {act, element} = useRowActions();
 
   const list = useRef<FlashListRef<Item>>(null);
@@ -68,15 +66,11 @@ export function EntryList({
         {typeof item === 'string' ? (
           <DateHeading date={item} />
         ) : (
-          <ListedEntry
-            entry={item}
-            partYen={sumsLines(filter) ? partOfSum(item, filter, chart) : undefined}
-            act={act}
-          />
+          <ListedEntry entry={item} partYen={summed && partOfSum(item, summed, chart)} act={act} />
         )}
       </View>
     ),
-    [styles, filter, chart, act],
+    [styles, summed, chart, act],
   );
 
   return (

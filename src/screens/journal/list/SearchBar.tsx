@@ -1,4 +1,5 @@
 import {isNarrowed} from '@choba/core/books/journalFilter';
+import {prepareSearch} from '@choba/core/books/searchJournal';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -6,10 +7,13 @@ import {TextField} from '../../../components/form/TextField';
 import {IconButton} from '../../../components/IconButton';
 import {Pill} from '../../../components/Pill';
 import {Sheet} from '../../../components/Sheet';
+import {useRuntime} from '../../../store/hooks';
+import {selectInYear} from '../../../store/selectors';
 import {FilterForm, type FilterProps} from './FilterForm';
 
 export function SearchBar({filter, onChange}: FilterProps): ReactElement {
   const {t} = useTranslation('journal');
+  const {store} = useRuntime();
   const [open, setOpen] = useState(false);
   const {text = '', ...others} = filter;
   const clear = (
@@ -31,6 +35,8 @@ export function SearchBar({filter, onChange}: FilterProps): ReactElement {
           enterKeyHint="search"
           autoCapitalize="none"
           value={text}
+          // The work is done while the keyboard slides up.
+          onFocus={() => prepareSearch(selectInYear.entries(store.getState()))}
           onChange={typed => onChange({...others, text: typed})}
           end={text ? clear : undefined}
         />

@@ -8,17 +8,17 @@ import {ProgressBar} from '../../../components/ProgressBar';
 import {Txt} from '../../../components/Txt';
 import {useText} from '../../../i18n/useText';
 import type {ScreenProps} from '../../../navigation/routes';
+import {useReturn} from '../../../store/taxReturn';
 import {BalanceBar} from '../BalanceBar';
 import {DetailsForm} from '../forms/DetailsForm';
 import {MyNumbersForm} from '../forms/MyNumbersForm';
-import {useReturnInView} from '../useReturnInView';
 import {Questions} from './Questions';
 
 /** One section at a time, under the figure that each answer moves. */
 export function WizardScreen({navigation, route}: ScreenProps<'Wizard'>): ReactElement {
   const {t} = useTranslation('return');
   const say = useText();
-  const prepared = useReturnInView();
+  const prepared = useReturn();
   const {sections} = prepared;
   const step = route.params?.step;
   const [shown, setShown] = useState(sectionAt(sections, step).id);

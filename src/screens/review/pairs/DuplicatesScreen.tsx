@@ -5,14 +5,14 @@ import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Chip} from '../../../components/form/Chips';
 import {Txt} from '../../../components/Txt';
-import {useWhileInFront} from '../../../hooks/useWhileInFront';
+import {useAppSelector} from '../../../store/hooks';
 import {selectReview} from '../../../store/review';
 import {useDecisions} from '../useDecisions';
 import {PairList} from './PairList';
 
 export function DuplicatesScreen(): ReactElement {
   const {t} = useTranslation('review');
-  const {duplicates} = useWhileInFront(selectReview);
+  const {duplicates} = useAppSelector(selectReview);
   const [wanted, setWanted] = useState<Partial<Record<Criterion, boolean>>>({});
   const shown = duplicates.filter(({same}) => CRITERIA.every(name => same[name] || !wanted[name]));
   return (

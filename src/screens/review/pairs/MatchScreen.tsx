@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
-import {useWhileInFront} from '../../../hooks/useWhileInFront';
+import {useAppSelector} from '../../../store/hooks';
 import {selectReview} from '../../../store/review';
 import {useDecisions} from '../useDecisions';
 import {BatchMatch} from './BatchMatch';
@@ -9,7 +9,7 @@ import {PairList} from './PairList';
 
 export function MatchScreen(): ReactElement {
   const {t} = useTranslation('review');
-  const {matches} = useWhileInFront(selectReview);
+  const {matches} = useAppSelector(selectReview);
   const decisions = useDecisions();
   const [inBatch, setInBatch] = useState(false);
   if (inBatch) {

@@ -6,8 +6,8 @@ import {Button, ButtonRow} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {OfflineBanner} from '../../../components/Offline';
 import {Screen} from '../../../components/Screen';
-import {useWhileInFront} from '../../../hooks/useWhileInFront';
 import {useAppNavigation} from '../../../navigation/routes';
+import {useAppSelector} from '../../../store/hooks';
 import {selectToReviewCount} from '../../../store/journal';
 import {CardList} from '../../accounts/CardList';
 import {LockedNotice} from '../../deductions/LockedNotice';
@@ -30,7 +30,7 @@ export function PairList({
 }: Props): ReactElement {
   const {t} = useTranslation('review');
   const navigation = useAppNavigation();
-  const waiting = useWhileInFront(selectToReviewCount);
+  const waiting = useAppSelector(selectToReviewCount);
   const sure = pairs.filter(pair => pair.sure);
   const accept = (chosen: readonly Pair[]) =>
     decide(

@@ -9,8 +9,8 @@ import {OfflineBanner} from '../../../components/Offline';
 import {Screen} from '../../../components/Screen';
 import {Sheet} from '../../../components/Sheet';
 import {usePullToSync} from '../../../hooks/usePullToSync';
-import {useWhileInFront} from '../../../hooks/useWhileInFront';
 import {useAppNavigation} from '../../../navigation/routes';
+import {useAppSelector} from '../../../store/hooks';
 import {selectDraftsOfYear} from '../../../store/journal';
 import {selectReview} from '../../../store/review';
 import {useDecisions} from '../useDecisions';
@@ -27,10 +27,10 @@ const typeOf = ({type}: QueueItem) => type;
 export function ReviewScreen(): ReactElement {
   const {t} = useTranslation('review');
   const navigation = useAppNavigation();
-  const review = useWhileInFront(selectReview);
+  const review = useAppSelector(selectReview);
   const decisions = useDecisions();
   const queue = useQueue(review.lines, decisions);
-  const items = queueItems(useWhileInFront(selectDraftsOfYear), review, queue);
+  const items = queueItems(useAppSelector(selectDraftsOfYear), review, queue);
   const [changing, setChanging] = useState({open: false, name: '', lines: [] as Line[]});
   const close = () => setChanging(latest => ({...latest, open: false}));
 

@@ -1,4 +1,5 @@
 import type {InputOf} from '@choba/core/api/collections';
+import {etaxText} from '@choba/core/filing/characters';
 import {canEFileCredit, CONSUMPTION_VERSIONS_2026} from '@choba/core/filing/formVersions';
 import {MODES} from '@choba/core/records/profile';
 import {
@@ -52,7 +53,7 @@ function memberOf(random: Random, id: string, relation: Relation): NonNullable<A
     income: {payYen: pick([0, 0, 1_000_000, 1_700_000]), pensionYen: 0, otherYen: 0},
     disability: pick(['none', 'none', 'general', 'special']),
     home: pick(['together', 'together', 'withFamily', 'apart', 'abroad']),
-    address: random.awkward(100),
+    address: etaxText(random.awkward(100), 100),
     abroadGround: pick(['none', 'study', 'support']),
     claimedByOther: random.chance(0.15),
   };

@@ -76,7 +76,7 @@ export type FileSummary = {
   /** The account that already holds these lines. If no account was given, `tally` is for this one. */
   likelyAccountId: string | null;
   journal:
-    | (Pick<JournalReading, 'format' | 'unknownAccounts' | 'unknownTaxClasses' | 'taxExclusive'> & {
+    | (Omit<JournalReading, 'entries' | 'leftOut'> & {
         /** What the file brings itself, so that Choba won't add it again. */
         adjustments: AdjustmentKind[];
       })

@@ -145,5 +145,7 @@ export type JournalReading = {
   unknownTaxClasses: string[];
   /** The books were kept without consumption tax (税抜経理), and the entries now include it. */
   taxExclusive: boolean;
+  /** A list of sales and purchases (freee's 取引), which lacks transfers, opening balances and 振替伝票. */
+  dealsOnly: boolean;
   leftOut: LeftOutLine[];
 };

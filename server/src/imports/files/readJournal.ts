@@ -22,7 +22,8 @@ export function readJournal(
   today: IsoDate = japanDate(new Date()),
 ): JournalReading {
   const table = readTable(bytes);
-  const layout = journalLayoutOf(withDealsAsEntries(table));
+  const journal = withDealsAsEntries(table);
+  const layout = journalLayoutOf(journal);
   if (!layout) {
     throw refuseField('file', NOT_A_JOURNAL);
   }
@@ -60,6 +61,7 @@ export function readJournal(
     unknownAccounts: [...unknownAccounts],
     unknownTaxClasses: [...unknownTaxClasses],
     taxExclusive,
+    dealsOnly: journal !== table,
     leftOut,
   };
 }

@@ -52,3 +52,9 @@ test('a deal with no amount or no direction is reported, and a total is not', ()
   ]);
   expect(leftOut[1].content).toBe('支出, 2026/3/3, 雑費, 2026/3/3, 現金, 200');
 });
+
+test('the reading tells a list of deals from a whole journal', () => {
+  expect(read('支出,2026/3/2,,雑費,,100,,,,,').dealsOnly).toBe(true);
+  const journal = '日付,借方勘定科目,貸方勘定科目,金額\n2026/3/2,雑費,現金,100';
+  expect(readJournal(csv(journal), TODAY).dealsOnly).toBe(false);
+});

@@ -15,6 +15,11 @@ const MONTHS =
     ' ',
   );
 
+/** jan to dec, for reading dates. */
+export const MONTH_ABBREVIATIONS: readonly string[] = MONTHS.map(name =>
+  name.slice(0, 3).toLowerCase(),
+);
+
 /** From Sunday. */
 export const WEEKDAYS: readonly Text[] = 'Sun Mon Tue Wed Thu Fri Sat'
   .split(' ')

@@ -32,19 +32,28 @@ export function cellAt(cells: readonly string[], column: number | undefined): st
   return cell !== '' && cell.length <= 3 && /^[-－−―ー‐—–]+$/.test(cell) ? '' : cell;
 }
 
+export function hasDigits(cell: string): boolean {
+  return /[\d０-９]/.test(cell);
+}
+
+/** More than figures and their units. */
+export function hasWords(cell: string): boolean {
+  return /[^\P{L}年月日時分円回]/u.test(cell);
+}
+
 /** Zero for an empty cell, and null for one that is not a whole number of yen. */
 export function yenIn(cell: string): number | null {
   if (!cell) {
     return 0;
   }
   if (/^(\d{1,10}|\d{1,3}(,\d{3}){1,2})$/.test(cell)) {
-    return Number(cell.replaceAll(',', ''));
+    return Number(cell) || Number(cell.replaceAll(',', ''));
   }
   const yen = parseYen(cell) ?? parseYen(inJapaneseStyle(cell));
   return yen !== null && Math.abs(yen) <= MAX_YEN ? yen : null;
 }
 
-/** Undoes the number formats of passbooks and spreadsheets: *500, JPY 500, (500), 500-, 1.234.567 and 500,00. */
+/** Undoes the number formats of passbooks and spreadsheets: *500, JPY 500, (500), 500-, 1.234.567, 500,00 and 500.0000. */
 function inJapaneseStyle(cell: string): string {
   return cell
     .normalize('NFKC')
@@ -52,5 +61,5 @@ function inJapaneseStyle(cell: string): string {
     .replace(/^[―ー‐–]/, '-')
     .replace(/^\((.+)\)$|^([\d,]+)-$/, '-$1$2')
     .replace(/^-?\d{1,3}((\.\d{3}){2,}|(\.\d{3})+,00)$/, grouped => grouped.replace(/\./g, ''))
-    .replace(/^(-?\d+),00$/, '$1');
+    .replace(/^(-?\d+),00$|\.0{4,}$/, '$1');
 }

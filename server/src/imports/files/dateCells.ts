@@ -7,12 +7,12 @@ import {
   parseDate,
   yearOf,
 } from '@choba/core/dates';
+import {MONTH_ABBREVIATIONS} from '@choba/core/dateWords';
 import type {StatementChoices} from '@choba/core/imports/statementFile';
 
 export type DateOrder = NonNullable<StatementChoices['dateOrder']>;
 
 const LONGEST_DATE = 50;
-const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const INSTANT = /^\d{4}-\d\d-\d\d[T ][\d:.]+ ?(Z|[+-]\d\d:?\d\d)$/;
 const TIME_OF_DAY = /(?:[\sT]+|(?<=日))(?:午[前後])?\d\d? ?[:時].*$/;
 const WEEKDAY = /\([^)\d]*\)|[月火水木金土日]曜日?|^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,?/i;
@@ -31,7 +31,7 @@ export function bareDate(cell: string): string {
 }
 
 function withMonthNumber(spelt: string): string | null {
-  const month = MONTHS.indexOf(/[a-z]{3}/.exec(spelt.toLowerCase())?.[0] ?? '') + 1;
+  const month = MONTH_ABBREVIATIONS.indexOf(/[a-z]{3}/.exec(spelt.toLowerCase())?.[0] ?? '') + 1;
   const [day, year] = spelt.match(/\d+/g) ?? [];
   if (!month || !day) {
     return null;

@@ -9,7 +9,8 @@ import {withDealsAsEntries} from './journal/deals';
 import {entryReader} from './journal/entries';
 import {linesByEntry} from './journal/grouping';
 import {type JournalLayout, journalLayoutOf} from './journal/layout';
-import {leaveOut, readTable, refuseFirstFault} from './table';
+import {leaveOut, refuseFirstFault} from './leftOut';
+import {readTable} from './table';
 
 const NOT_A_JOURNAL = text(
   '仕訳帳の列（日付、勘定科目、金額）が見つかりません。マネーフォワード、freee、弥生、帳場から書き出した仕訳帳のCSVファイルを選んでください',

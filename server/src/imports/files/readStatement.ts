@@ -7,14 +7,15 @@ import type {
   StatementType,
 } from '@choba/core/imports/statementFile';
 import {sortBy} from '@choba/core/lists';
+import {refuseFirstFault} from './leftOut';
 import {inDateOrder} from './statement/chronology';
 import {withDirections} from './statement/directions';
 import {type DatedDraft, draftsOf, type Situation} from './statement/drafts';
-import {withFeesApart} from './statement/fees';
 import {type Layout, layoutOf} from './statement/layout';
 import {Ambiguity} from './statement/questions';
+import {withSideAmountsApart} from './statement/sideAmounts';
 import {fundingOf} from './statement/vocabulary';
-import {readTable, refuseFirstFault} from './table';
+import {readTable} from './table';
 
 /** Reads a bank, card or e-money CSV. Every line that is not blank ends as a row or in `leftOut`. */
 export function readStatement(
@@ -43,7 +44,7 @@ function readRows(
     parts.flatMap(part => part.drafts),
     situation,
   );
-  const rows = withSoundIds(withFeesApart(withDirections(dated, situation)).flatMap(rowsOf));
+  const rows = withSoundIds(withSideAmountsApart(withDirections(dated, situation)).flatMap(rowsOf));
   const leftOut = sortBy(
     [...layout.leftOut, ...parts.flatMap(part => part.leftOut), ...undated],
     ({line}) => line,

@@ -1,18 +1,11 @@
-import {
-  FILE_LIMITS,
-  LEFT_OUT_REASONS,
-  type LeftOutLine,
-  type LeftOutReason,
-  needsAttention,
-} from '@choba/core/imports/statementFile';
+import {FILE_LIMITS} from '@choba/core/imports/statementFile';
 import {sortBy} from '@choba/core/lists';
 import {groupDigits} from '@choba/core/money';
 import {Refusal, refuseField} from '@choba/core/refusal';
 import {text} from '@choba/core/text';
-import {fitWords} from '@choba/core/validation';
 import {CsvError, parse} from 'csv-parse/sync';
-import Encoding from 'encoding-japanese';
 import {commonest} from './cells';
+import {textOf} from './fileText';
 import {withZenginSeparators} from './zengin';
 
 /** A row of the file that is not blank. `line` counts from 1, as a spreadsheet does. */
@@ -20,47 +13,8 @@ export type TableLine = {line: number; cells: string[]};
 
 const SEPARATORS = [',', '\t', ';', '|'];
 
-/** The first bytes, in hex, of .xlsx or .zip, .xls, PDF, PNG and JPEG files. */
-const OTHER_FORMATS = /^(504b0304|d0cf11e0|25504446|89504e47|ffd8ff)/;
-
-const NOT_CSV = text(
-  'CSVファイルではありません。CSV形式でダウンロードするか、CSV形式で保存し直してください',
-  'This is not a CSV file. Download it as CSV, or save it again as CSV',
-);
-
-// An escape character defeats the decoder, and a run of U+FFFD is text that an editor has spoilt.
-// eslint-disable-next-line no-control-regex
-const GARBLED_TEXT = /\u001b|\ufffd{2}/;
-
-const GARBLED = text(
-  'ファイルが文字化けしています。ダウンロードし直して、開かずにそのまま選んでください',
-  'The text of this file is garbled. Download it again, and choose it without opening it first',
-);
-
-// With any of these in it, the decoder takes a file for binary and leaves it as it is.
-// eslint-disable-next-line no-control-regex
-const NOT_TEXT = /[\u0000-\u0007]/;
-
-const DAMAGED = text(
-  'ファイルに文字ではないデータ（NULなど）が混じっています。壊れている可能性があるので、ダウンロードし直してください',
-  'This file holds bytes that are not text, such as NUL, so it may be damaged. Download it again',
-);
-
 export function readTable(bytes: Uint8Array): TableLine[] {
-  const start = Buffer.from(bytes.subarray(0, 4)).toString('hex');
-  if (OTHER_FORMATS.test(start)) {
-    throw refuseField('file', NOT_CSV);
-  }
-  const content = Encoding.convert(bytes, {from: 'AUTO', to: 'UNICODE', type: 'string'});
-  // One stray NUL makes any text pass for UTF-16, and read so it has not even a date's digits.
-  const strayNul = bytes.includes(0) && !/^(fffe|feff)/.test(start) && !/\d\d/.test(content);
-  if (strayNul || NOT_TEXT.test(content)) {
-    throw refuseField('file', DAMAGED);
-  }
-  if (GARBLED_TEXT.test(content)) {
-    throw refuseField('file', GARBLED);
-  }
-  const separated = withZenginSeparators(content.replace(/^\ufeff/, ''));
+  const separated = withZenginSeparators(textOf(bytes));
   checkLines(separated);
   return recordsOf(separated)
     .map((record, index) => tableLine(record, index + 1))
@@ -148,23 +102,4 @@ function tooWide(line: number): Refusal {
       `Line ${line} is too long. A line can have ${columns} columns and ${inLine} characters, and a cell ${inCell}`,
     ),
   );
-}
-
-export function leaveOut({line, cells}: TableLine, reason: LeftOutReason): LeftOutLine {
-  return {line, reason, content: fitWords(cells.filter(Boolean).join(', '), 200)};
-}
-
-/** For a file that gave nothing: refuses it with its first fault, unless it is simply empty. */
-export function refuseFirstFault(leftOut: readonly LeftOutLine[]): void {
-  const fault = leftOut.find(needsAttention);
-  if (fault) {
-    const {ja, en} = LEFT_OUT_REASONS[fault.reason];
-    throw refuseField(
-      'file',
-      text(
-        `${fault.line}行目：${ja}（${fault.content}）`,
-        `Line ${fault.line}: ${en} (${fault.content})`,
-      ),
-    );
-  }
 }

@@ -2,7 +2,7 @@ import {groupBy} from '@choba/core/lists';
 import {cellAt, yenIn} from '../cells';
 import type {TableLine} from '../table';
 import type {JournalColumns, JournalLayout} from './layout';
-import {TAX_ACCOUNT} from './taxIncluded';
+import {TAX_ACCOUNT} from './taxLines';
 
 type KeyOf = (line: TableLine) => string | number;
 

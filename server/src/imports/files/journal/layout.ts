@@ -1,16 +1,17 @@
 import type {JournalReading, LeftOutLine, LeftOutReason} from '@choba/core/imports/statementFile';
 import type {Side} from '@choba/core/records/entry';
-import {cellAt, yenIn} from '../cells';
-import {leaveOut, type TableLine} from '../table';
+import {cellAt, hasDigits, yenIn} from '../cells';
+import {leaveOut} from '../leftOut';
+import type {TableLine} from '../table';
 import {ADJUSTMENT_HEADING} from './ownFormat';
 
 /** The headings that each fact goes by, best first. */
 const ENTRY_HEADINGS = {
   flag: ['識別フラグ'],
-  number: ['仕訳id', '取引no', '仕訳番号', '伝票no', '伝票番号', '取引番号'],
+  number: ['仕訳id', '取引no', '伝票no', '伝票番号', '伝番', '仕訳番号', '取引番号'],
   date: ['取引日', '日付', '取引日付', '発生日', '伝票日付', '年月日'],
   description: ['摘要', '取引内容', '備考'],
-  counterparty: ['取引先', '取引先名'],
+  counterparty: ['取引先'],
   origin: ['mf仕訳タイプ'],
   status: ['状態'],
   adjustment: [ADJUSTMENT_HEADING],
@@ -18,8 +19,8 @@ const ENTRY_HEADINGS = {
 
 /** Each follows 借方 or 貸方. */
 const SIDE_HEADINGS = {
-  account: ['勘定科目', '科目', '科目名', '勘定科目名', '勘定'],
-  subAccount: ['補助科目', '補助科目名', '補助'],
+  account: ['勘定科目', '科目', '勘定'],
+  subAccount: ['補助科目', '補助'],
   amount: ['金額'],
   tax: ['税額', '税金額', '消費税額'],
   taxClass: ['税区分'],
@@ -27,13 +28,16 @@ const SIDE_HEADINGS = {
   reduced: ['軽減税率有無'],
   invoice: ['インボイス'],
   taxCredit: ['仕入税額控除'],
-  counterparty: ['取引先', '取引先名'],
+  counterparty: ['取引先'],
   item: ['品目'],
   remark: ['備考', '摘要'],
 };
 
 /** One column may serve both sides: 金額 in a journal of simple entries, 仕入税額控除 in 弥生's. */
 const SHARED_BY_SIDES = ['amount', 'taxCredit'];
+
+/** Beside 科目名称 or 科目名, a bare 科目 holds the code. */
+const NAME_ENDINGS = ['名称', '名', ''];
 
 export type Found<Headings> = Record<keyof Headings, number | undefined>;
 export type SideColumns = Found<typeof SIDE_HEADINGS>;
@@ -119,7 +123,7 @@ function outsideEntries(
   cells: string[],
   {date, debit, credit}: JournalColumns,
 ): LeftOutReason | null {
-  if (/[\d０-９]/.test(cellAt(cells, date))) {
+  if (hasDigits(cellAt(cells, date))) {
     return null;
   }
   if (cells.some(cell => TOTAL_CELL.test(cell))) {
@@ -131,7 +135,7 @@ function outsideEntries(
 function isYayoiRow(cells: string[]): boolean {
   return (
     YAYOI_FLAGS.includes(yenIn(cellAt(cells, 0)) ?? 0) &&
-    /[\d０-９]/.test(cellAt(cells, 3)) &&
+    hasDigits(cellAt(cells, 3)) &&
     cells.length >= YAYOI_HEADINGS.length
   );
 }
@@ -143,7 +147,8 @@ export function findColumns<Headings extends Record<string, string[]>>(
 ): Found<Headings> {
   const entries = Object.entries(headings).map(([fact, names]) => {
     const shared = SHARED_BY_SIDES.includes(fact) ? names : [];
-    const candidates = [...names.map(name => side + name), ...shared];
+    const own = NAME_ENDINGS.flatMap(ending => names.map(name => side + name + ending));
+    const candidates = [...own, ...shared];
     return [fact, candidates.map(name => keys.indexOf(name)).find(column => column >= 0)];
   });
   return Object.fromEntries(entries);

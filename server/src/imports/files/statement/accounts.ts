@@ -1,6 +1,6 @@
 import type {StatementChoices} from '@choba/core/imports/statementFile';
 import {fitWords} from '@choba/core/validation';
-import {cellAt} from '../cells';
+import {cellAt, hasDigits} from '../cells';
 import type {Columns} from './columns';
 import type {Section} from './layout';
 import {whichAccount} from './questions';
@@ -18,7 +18,7 @@ export function accountToRead(
     return undefined;
   }
   const named = lines
-    .filter(({cells}) => /[\d０-９]/.test(cellAt(cells, columns.date[0])))
+    .filter(({cells}) => hasDigits(cellAt(cells, columns.date[0])))
     .map(({cells}) => accountsOn(cells, columns).filter(Boolean))
     .filter(names => names.length > 0);
   const accounts = [...new Set(named.flat())];

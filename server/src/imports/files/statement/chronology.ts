@@ -12,7 +12,7 @@ import {
   needsOrder,
   possibleOrders,
 } from '../dateCells';
-import {leaveOut} from '../table';
+import {leaveOut} from '../leftOut';
 import {sizesExplained} from './balances';
 import type {DatedDraft, Draft, Situation} from './drafts';
 import {whichDateOrder, whichYear} from './questions';

@@ -8,6 +8,8 @@ export type AmountStyle = 'inIsPositive' | 'price' | 'unstated';
 export type Columns = {
   /** One column, or the year's, the month's and the day's. */
   date: number[];
+  /** Stands in for an empty date, as the end of a journey does for its start. */
+  spareDate: number | undefined;
   inUtc: boolean;
   moneyIn: number[];
   moneyOut: number[];
@@ -20,13 +22,22 @@ export type Columns = {
   /** Words for the kind of transaction, which may give its direction. */
   kind: number[];
   plan: number[];
-  /** A card's interest or fee, charged on top of the amount. */
-  interest: number[];
+  /** Interest or fees, where nothing can show how they combine with the amount. */
+  looseFees: number[];
   status: number[];
   /** Where a file can mix accounts: the row's account, or the paying and the receiving one. */
   accounts: number[];
 } & Record<
-  'direction' | 'transfer' | 'balance' | 'id' | 'funding' | 'currency' | 'fee' | 'gross',
+  | 'direction'
+  | 'transfer'
+  | 'balance'
+  | 'id'
+  | 'funding'
+  | 'currency'
+  | 'fee'
+  | 'gross'
+  | 'discount'
+  | 'billed',
   number | undefined
 >;
 
@@ -41,34 +52,46 @@ export function columnsOf(meanings: Meanings, type: StatementType): Columns {
   const amount = priceIsOut
     ? all('signedAmount', 'amount', 'billed')
     : all('signedAmount', 'price', 'amount', 'billed');
-  const date = has('datePart')
-    ? all('datePart')
-    : all('useDate', 'date', 'utcDate', 'otherDate').slice(0, 1);
+  const date = dateColumns(meanings);
+  const gross = has('signedAmount') ? all('amount')[0] : undefined;
+  // What is billed has the interest in it.
+  const feesAreShown =
+    has('balance') ||
+    gross !== undefined ||
+    (meanings[amount[0] ?? -1] === 'billed' && !priceIsOut);
   const unsignedStyle = has('price') || has('billed') ? 'price' : 'unstated';
   return {
     date,
+    spareDate: has('datePart') ? undefined : all('useDate', 'date')[1],
     inUtc: date.some(column => meanings[column] === 'utcDate'),
     moneyIn: all('moneyIn'),
     moneyOut: all(priceIsOut ? 'price' : 'moneyOut'),
     amount,
     amountStyle: has('signedAmount') || has('householdAccount') ? 'inIsPositive' : unsignedStyle,
     ...wordColumns(meanings, type),
-    remarks: all('detail', 'kind', 'memo'),
+    remarks: all('detail', 'words', 'kind', 'memo'),
     plan: type === 'card' ? all('plan', 'method') : [],
-    // What is billed has the interest in it.
-    interest: meanings[amount[0] ?? -1] === 'billed' && !priceIsOut ? [] : all('interest'),
+    looseFees: feesAreShown ? [] : all('fee'),
     fee: all('fee')[0],
-    gross: has('signedAmount') ? all('amount')[0] : undefined,
+    gross,
+    discount: all('discount')[0],
+    billed: all('billed')[0],
     accounts,
     direction: all('direction')[0],
     transfer: accounts.length > 1 ? all('transfer')[0] : undefined,
-    // On a card's statement 残高 is what is left to pay of one purchase.
-    balance: type === 'card' ? undefined : all('balance')[0],
+    balance: all('balance')[0],
     id: all('id')[0],
     funding: type === 'emoney' ? all('method')[0] : undefined,
     status: all('status'),
     currency: has('foreignAmount') ? undefined : all('currency')[0],
   };
+}
+
+export function dateColumns(meanings: Meanings): number[] {
+  const all = finderIn(meanings);
+  return meanings.includes('datePart')
+    ? all('datePart')
+    : all('useDate', 'date', 'utcDate', 'otherDate').slice(0, 1);
 }
 
 function finderIn(meanings: Meanings): (...wanted: Meaning[]) => number[] {

@@ -1,6 +1,7 @@
 import {CERTIFICATE_MIME, type Proposals} from '@choba/core/api/certificates';
 import {mergeProposals} from '@choba/core/deductions/proposals';
 import Encoding from 'encoding-japanese';
+import {isOtherFormat} from '../imports/files/fileText';
 import {readTable, type TableLine} from '../imports/files/table';
 import {notACertificate} from './refusals';
 import {firstSheet} from './tables/firstSheet';
@@ -15,8 +16,6 @@ const WORKBOOK_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheet
 // How each kind of file begins, byte for byte. XML may have a byte order mark, and be UTF-16.
 const XML_START = /^[\xef\xbb\xbf\xfe\xff\0\s]*</;
 const ZIP_START = /^PK/;
-/** PDF, PNG, JPEG and .xls. */
-const OTHER_START = /^(?:%PDF|\x89PNG|\xff\xd8|\xd0\xcf)/;
 
 function readRows(rows: TableLine[], openYear: number): Partial<Proposals> {
   const header = rows.find(isWorkbookHeader);
@@ -46,7 +45,7 @@ export async function readCertificate(
   if (ZIP_START.test(start)) {
     return reading(WORKBOOK_MIME, readRows(await firstSheet(bytes), openYear));
   }
-  if (OTHER_START.test(start)) {
+  if (isOtherFormat(bytes)) {
     throw notACertificate();
   }
   return reading('text/csv', readRows(readTable(bytes), openYear));

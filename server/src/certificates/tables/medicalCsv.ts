@@ -6,7 +6,7 @@ import {bareDate, certainDate} from '../../imports/files/dateCells';
 import type {TableLine} from '../../imports/files/table';
 import {type NoticeLine, proposeNotice} from '../noticeLines';
 import {unreadable} from '../refusals';
-import {parseYearMonth} from './yearMonth';
+import {parseYearMonth} from './typedDates';
 
 const PATIENT = '氏名';
 const MONTH = '診療年月';

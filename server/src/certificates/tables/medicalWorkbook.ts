@@ -1,16 +1,14 @@
 import type {Proposals} from '@choba/core/api/certificates';
-import {type IsoDate, isoDate, yearOf} from '@choba/core/dates';
 import {groupBy} from '@choba/core/lists';
 import {type DeductionItem, MEDICAL_KINDS} from '@choba/core/records/deductionItem';
 import {refuseField} from '@choba/core/refusal';
 import {searchKey, text} from '@choba/core/text';
 import {cellAt, yenIn} from '../../imports/files/cells';
-import {bareDate, certainDate, dateInOrder, monthAndDayOf} from '../../imports/files/dateCells';
 import type {TableLine} from '../../imports/files/table';
 import {undatedNote} from '../noticeLines';
 import {proposeItem} from '../proposals';
 import {limitRows, unreadable} from '../refusals';
-import {parseYearMonth} from './yearMonth';
+import {type WhenPaid, whenPaid} from './typedDates';
 
 const HEADINGS = {
   patient: '医療を受けた人',
@@ -25,8 +23,9 @@ type Column = keyof typeof HEADINGS;
 
 type Bill = Pick<
   DeductionItem,
-  'patient' | 'payee' | 'medicalKind' | 'amountYen' | 'reimbursedYen' | 'paidDate'
-> & {line: number; year: number | null};
+  'patient' | 'payee' | 'medicalKind' | 'amountYen' | 'reimbursedYen'
+> &
+  WhenPaid & {line: number};
 
 const DITTO = /^(〃|々|同上)$/;
 
@@ -59,30 +58,6 @@ function withDittosFilled(rows: TableLine[]): TableLine[] {
     above = filled.some(Boolean) ? filled : above;
     return {line, cells: filled};
   });
-}
-
-/** 26/3/5 or 8.3.5. Since 3/5/26 looks the same, it counts only if that alone is in the open year. */
-function shortDate(bare: string, openYear: number): IsoDate | null {
-  const yearEnd = isoDate(openYear, 12, 31);
-  const [date, otherWay] = [dateInOrder(bare, 'ymd', yearEnd), dateInOrder(bare, 'mdy', yearEnd)];
-  const isOpen = (day: IsoDate | null) => day !== null && yearOf(day) === openYear;
-  return isOpen(date) && !isOpen(otherWay) ? date : null;
-}
-
-/** A day, a month, a day with no year, or the period of a row that sums up visits. Null if unreadable. */
-function whenPaid(typed: string, openYear: number): Pick<Bill, 'paidDate' | 'year'> | null {
-  const ends = typed.split(/[~～〜]/).map(end => {
-    const bare = bareDate(end);
-    const date = certainDate(bare) ?? shortDate(bare, openYear);
-    const rough = date ?? parseYearMonth(end);
-    const isRead = rough || monthAndDayOf(bare) || /^(\d\d?月)?$/.test(bare);
-    return {date, year: rough && yearOf(rough), isRead};
-  });
-  const [year = null, otherYear] = new Set(ends.flatMap(end => end.year || []));
-  if (otherYear || !ends.every(end => end.isRead)) {
-    return null;
-  }
-  return {paidDate: ends.length === 1 ? (ends[0]?.date ?? null) : null, year};
 }
 
 function billOn({line, cells}: TableLine, at: Record<Column, number>, openYear: number): Bill[] {

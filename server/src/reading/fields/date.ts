@@ -1,4 +1,5 @@
 import {daysBetween, type IsoDate, parseDate} from '@choba/core/dates';
+import {MONTH_ABBREVIATIONS} from '@choba/core/dateWords';
 import {groupBy, sortBy} from '@choba/core/lists';
 import type {Picked, Transcript} from './picked';
 
@@ -12,8 +13,7 @@ type Sighting = {
   isDoubtful: boolean;
 };
 
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-const MONTH_NAME = `(?<month>${MONTHS.join('|')})[a-z]{0,6}`;
+const MONTH_NAME = `(?<month>${MONTH_ABBREVIATIONS.join('|')})[a-z]{0,6}`;
 const WEEKDAYS = '日月火水木金土';
 
 /** Ticket machines pad with a hyphen (2025.-8.26), and the time may follow with no gap. */
@@ -60,7 +60,7 @@ const TIME_OF_SALE = /^\D{0,8}(?!23.?59)\d\d? ?[:時] ?\d\d/;
 const YEARS_KEPT = 8;
 
 function dateOf({era, year = '', month = '', day = ''}: Record<string, string | undefined>) {
-  const monthNumber = MONTHS.indexOf(month.toLowerCase()) + 1 || month;
+  const monthNumber = MONTH_ABBREVIATIONS.indexOf(month.toLowerCase()) + 1 || month;
   // A short year from 19 up is western, and a lower one is of Reiwa.
   const prefix = era ?? (year.length > 2 ? '' : Number(year) >= 19 ? '20' : 'R');
   return parseDate(`${prefix}${year}/${monthNumber}/${day}`);

@@ -2,7 +2,7 @@ import type {ChargedRate, ReceiptReading} from '@choba/core/documents/receiptRea
 import {sortBy} from '@choba/core/lists';
 import {type Amount, amountsIn} from './amounts';
 import type {Transcript} from './picked';
-import {isTaxWithin, RATES, valuesOf} from './sums';
+import {isTaxOn, isTaxWithin, RATES, valuesOf} from './sums';
 
 export type PickedRates = Pick<ReceiptReading, 'taxRate' | 'rates'> & {sure: boolean};
 
@@ -58,7 +58,7 @@ function amountsAt(rate: ChargedRate, rows: Transcript, amounts: Amount[]): Amou
 function possibleParts(rate: ChargedRate, printed: Amount[], taxes: number[]): number[] {
   return printed.slice(0, 12).flatMap(({yen, role}) => {
     const onTop = (yen * rate) / 100;
-    const fitting = taxes.filter(tax => Math.abs(tax - onTop) < 1);
+    const fitting = taxes.filter(tax => isTaxOn(tax, yen, rate));
     const withTax = [...fitting, Math.floor(onTop), Math.ceil(onTop)].map(tax => yen + tax);
     return role === 'beforeTax' ? withTax : [yen, ...withTax];
   });

@@ -19,6 +19,10 @@ export function isTaxWithin(taxYen: number, grossYen: number, rate: ChargedRate)
   return taxYen > 0 && Math.abs(taxYen - (grossYen * rate) / (100 + rate)) < 1;
 }
 
+export function isTaxOn(taxYen: number, netYen: number, rate: ChargedRate): boolean {
+  return taxYen > 0 && Math.abs(taxYen - (netYen * rate) / 100) < 1;
+}
+
 /** At either rate, or at a mix of the two. */
 function couldBeTaxOn(taxYen: number, netYen: number): boolean {
   return taxYen > 0 && taxYen > netYen * 0.08 - 2 && taxYen < netYen * 0.1 + 1;
@@ -29,7 +33,7 @@ function pairSums(values: number[]): number[] {
   return positive.flatMap((first, n) => positive.slice(n + 1).map(second => first + second));
 }
 
-type Cash = {tenderedYen: number; paidYen: number};
+export type Cash = {tenderedYen: number; paidYen: number};
 
 /**
  * お預り − お釣り. Their labels are mostly kana, and お預り合計 can come out as 合計, so two rows in
@@ -63,11 +67,7 @@ export function tenderedLessChange(amounts: readonly Amount[]): Cash[] {
   });
 }
 
-function isTaxOn(taxYen: number, netYen: number, rate: ChargedRate): boolean {
-  return taxYen > 0 && Math.abs(taxYen - (netYen * rate) / 100) < 1;
-}
-
-type Taxed = {netYen: number; grossYen: number};
+export type Taxed = {netYen: number; grossYen: number};
 
 /** 外税: the sums of an amount before tax and a tax that fits it. */
 export function netPlusTax(amounts: readonly Amount[]): Taxed[] {

@@ -17,6 +17,7 @@ export const commonWords = {
   fix: text('直す', 'Fix'),
   loading: text('読み込み中', 'Loading'),
   next: text('次へ', 'Next'),
+  remove: text('取り除く', 'Remove'),
   retry: text('再試行', 'Retry'),
   save: text('保存', 'Save'),
   saved: text('保存しました', 'Saved'),

@@ -8,10 +8,10 @@ import {useConfirm} from '../../components/Confirm';
 import {Failure} from '../../components/Failure';
 import {Notice} from '../../components/Notice';
 import {useAction} from '../../hooks/useAction';
+import {useSyncedCall} from '../../hooks/useSyncedCall';
 import {useAppNavigation} from '../../navigation/routes';
 import {useOnline} from '../../store/hooks';
 import {useLinking} from './useLinking';
-import {useSyncedCall} from './useSyncedCall';
 import {useTallyWords} from './useTallyWords';
 
 type Props = {connection: Connection; tally?: Tally; onSynced(results: SyncResult[]): void};

@@ -14,13 +14,13 @@ import {OfflineNotice} from '../../components/Offline';
 import {Screen} from '../../components/Screen';
 import {Txt} from '../../components/Txt';
 import {useAction} from '../../hooks/useAction';
+import {useSyncedCall} from '../../hooks/useSyncedCall';
 import {useText} from '../../i18n/useText';
 import type {ScreenProps} from '../../navigation/routes';
 import {useOnline, useRecords} from '../../store/hooks';
 import {CardList} from './CardList';
 import {TYPE_ICONS} from './typeIcons';
 import {useSourceWords} from './useSourceWords';
-import {useSyncedCall} from './useSyncedCall';
 import {useTallyWords} from './useTallyWords';
 
 export function PastImportsScreen({navigation}: ScreenProps<'PastImports'>): ReactElement {

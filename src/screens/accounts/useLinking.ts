@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {useConsentBrowser} from '../../components/ConsentBrowser';
 import {toast} from '../../components/Toasts';
 import {type Action, useAction} from '../../hooks/useAction';
+import {useSyncedCall} from '../../hooks/useSyncedCall';
 import {useWorkspace} from '../../store/hooks';
-import {useSyncedCall} from './useSyncedCall';
 
 export type Linking = Action<[LinkRequest]> & {consentPage: ReactElement | null};
 

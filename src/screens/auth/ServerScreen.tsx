@@ -6,11 +6,11 @@ import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
 import {useDraft} from '../../components/form/useDraft';
 import {Notice} from '../../components/Notice';
+import {useServerUrl} from '../../hooks/useServerUrl';
+import {useSignOut} from '../../hooks/useSignOut';
 import type {ScreenProps} from '../../navigation/routes';
 import {provenServerUrl} from '../../services/serverAddress';
 import {useAppSelector, useDevice, usePreferences} from '../../store/hooks';
-import {useServerUrl} from './useServerUrl';
-import {useSignOut} from './useSignOut';
 
 export function ServerScreen({navigation}: ScreenProps<'Server'>): ReactElement {
   const {t} = useTranslation('auth');

@@ -12,11 +12,11 @@ import {Notice} from '../../components/Notice';
 import {toast} from '../../components/Toasts';
 import {Txt} from '../../components/Txt';
 import {useAction} from '../../hooks/useAction';
+import {useServerUrl} from '../../hooks/useServerUrl';
 import {useLanguage} from '../../i18n/useText';
 import {useAppNavigation} from '../../navigation/routes';
 import {requestCode} from '../../services/credentials';
 import {useAppSelector, useRuntime} from '../../store/hooks';
-import {useServerUrl} from './useServerUrl';
 
 export function SignInScreen(): ReactElement {
   const {t} = useTranslation('auth');

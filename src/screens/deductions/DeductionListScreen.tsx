@@ -3,6 +3,7 @@ import {type ReactElement, useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
+import {CardSlice} from '../../components/CardSlice';
 import {EmptyState} from '../../components/EmptyState';
 import {OfflineBanner} from '../../components/Offline';
 import {Screen} from '../../components/Screen';
@@ -12,7 +13,6 @@ import {selectTopicLines} from '../../store/deductions';
 import {useAppSelector, useProfile} from '../../store/hooks';
 import {AddSheet} from './cards/AddSheet';
 import {TopicLine} from './cards/TopicLine';
-import {CardSlice} from './CardSlice';
 import {TOPIC_ICONS} from './topicLooks';
 
 /** All the lines of one card. */

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
+import {LockedNotice} from '../../components/LockedNotice';
 import {Screen} from '../../components/Screen';
 import {usePullToSync} from '../../hooks/usePullToSync';
 import {useAppNavigation} from '../../navigation/routes';
 import {useProfile} from '../../store/hooks';
 import {MedicalChoice} from './cards/MedicalChoice';
 import {TopicCard} from './cards/TopicCard';
-import {LockedNotice} from './LockedNotice';
 
 export function DeductionsScreen(): ReactElement {
   const {t} = useTranslation('deductions');

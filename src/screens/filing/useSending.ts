@@ -3,10 +3,10 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConsentBrowser} from '../../components/ConsentBrowser';
 import {type Action, useAction} from '../../hooks/useAction';
+import {useSyncedCall} from '../../hooks/useSyncedCall';
 import type {Api} from '../../services/api';
 import {asRefusal} from '../../services/failures';
 import {useProfile} from '../../store/hooks';
-import {useSyncedCall} from '../accounts/useSyncedCall';
 
 type Sending = Action<[]> & {cancelled: boolean; cardPage: ReactElement | null};
 

@@ -11,6 +11,7 @@ import {useExplain} from '../../components/FigureRow';
 import {Notice} from '../../components/Notice';
 import {Row} from '../../components/Row';
 import {Rows} from '../../components/Rows';
+import {BalanceRow} from '../../components/TaxBar';
 import {Txt} from '../../components/Txt';
 import {useText} from '../../i18n/useText';
 import {useGoTo} from '../../navigation/useGoTo';
@@ -28,7 +29,6 @@ export function TaxCard({outlook}: {outlook: Outlook}): ReactElement {
   const {t} = useTranslation('home');
   const say = useText();
   const goTo = useGoTo();
-  const explain = useExplain();
   const styles = useStyles();
   const {taxYear, incomeTax, standing, deadline, next, lines, notices} = outlook;
   return (
@@ -38,18 +38,10 @@ export function TaxCard({outlook}: {outlook: Outlook}): ReactElement {
       corner={incomeTax && <Badge label={t(standing)} tone={TONES[standing]} />}>
       {incomeTax ? (
         <View style={styles.inset}>
-          <Row
-            strong
-            title={say(incomeTax.label)}
-            subtitle={incomeTax.caveat && say(incomeTax.caveat)}
-            end={
-              <Amount
-                yen={incomeTax.amountYen}
-                kind="counter"
-                tone={incomeTax.refund ? 'good' : 'body'}
-              />
-            }
-            onPress={explain(incomeTax)}
+          <BalanceRow
+            figure={incomeTax}
+            refund={incomeTax.refund}
+            note={incomeTax.caveat && say(incomeTax.caveat)}
           />
         </View>
       ) : (

@@ -5,8 +5,8 @@ import {BareScreen} from '../../components/BareScreen';
 import {Button} from '../../components/Button';
 import {Failure} from '../../components/Failure';
 import {useAction} from '../../hooks/useAction';
+import {useSignOut} from '../../hooks/useSignOut';
 import {useToday} from '../../store/hooks';
-import {useSignOut} from '../auth/useSignOut';
 import {FinderCards} from './FinderCards';
 import {useModeFinder} from './useModeFinder';
 

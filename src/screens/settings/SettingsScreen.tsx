@@ -14,14 +14,14 @@ import {Rows} from '../../components/Rows';
 import {Screen} from '../../components/Screen';
 import {Txt} from '../../components/Txt';
 import {useAction} from '../../hooks/useAction';
+import {useServerUrl} from '../../hooks/useServerUrl';
+import {useSignOut} from '../../hooks/useSignOut';
 import {useText} from '../../i18n/useText';
 import {useAppNavigation} from '../../navigation/routes';
 import {YearSheet} from '../../navigation/YearStrip';
 import {useAppSelector, useEmail, useOnline, usePreferences, useProfile} from '../../store/hooks';
 import {selectUnsent} from '../../store/selectors';
 import {themedStyles} from '../../theme/theme';
-import {useServerUrl} from '../auth/useServerUrl';
-import {useSignOut} from '../auth/useSignOut';
 import {useExport} from './useExport';
 
 export function SettingsScreen(): ReactElement {

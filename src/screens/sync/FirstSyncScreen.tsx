@@ -7,9 +7,9 @@ import {Notice} from '../../components/Notice';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Txt} from '../../components/Txt';
 import {useAction} from '../../hooks/useAction';
+import {useSignOut} from '../../hooks/useSignOut';
 import {useText} from '../../i18n/useText';
 import {useAppSelector, useWorkspace} from '../../store/hooks';
-import {useSignOut} from '../auth/useSignOut';
 
 export function FirstSyncScreen(): ReactElement {
   const {t} = useTranslation(['sync', 'auth']);

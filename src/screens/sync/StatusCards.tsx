@@ -10,9 +10,9 @@ import {Row} from '../../components/Row';
 import {Stats} from '../../components/Stats';
 import {toast} from '../../components/Toasts';
 import {useAction} from '../../hooks/useAction';
+import {useServerUrl} from '../../hooks/useServerUrl';
 import {useText} from '../../i18n/useText';
 import {useAppSelector, useOnline, useWorkspace} from '../../store/hooks';
-import {useServerUrl} from '../auth/useServerUrl';
 import {selectCounts} from './unsent';
 
 const COUNTERS = [

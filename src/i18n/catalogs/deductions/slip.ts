@@ -25,7 +25,6 @@ export const slipWords = {
 
   lowerBoxes: text('記載があれば入力する欄', 'If your slip has them'),
   filledIn: text('入力済み', 'Filled in'),
-  remove: text('取り除く', 'Remove'),
   slipPremiums: text('生命保険・地震保険・国民年金', 'Life, earthquake and pension premiums'),
   slipSpouse: text('配偶者', 'Spouse'),
   slipDependants: text('扶養親族', 'Dependants'),

@@ -10,11 +10,11 @@ import {FILE_TOO_LARGE, MAX_UPLOAD_BYTES} from '@choba/core/records/document';
 import {Refusal} from '@choba/core/refusal';
 import {useState} from 'react';
 import {type Action, useAction} from '../../../hooks/useAction';
+import {useSyncedCall} from '../../../hooks/useSyncedCall';
 import type {Api} from '../../../services/api';
 import type {PickedFile} from '../../../services/device';
 import {useDevice, useWorkspace} from '../../../store/hooks';
 import {newRecord} from '../../../store/workspace';
-import {useSyncedCall} from '../useSyncedCall';
 
 export type Batch = FileBatch<PickedFile>;
 export type ImportFile = BatchFile<PickedFile>;

@@ -12,9 +12,9 @@ import {Screen} from '../../../components/Screen';
 import {toast} from '../../../components/Toasts';
 import {useAction} from '../../../hooks/useAction';
 import {useServerData} from '../../../hooks/useLoad';
+import {useSyncedCall} from '../../../hooks/useSyncedCall';
 import {useOnline} from '../../../store/hooks';
 import {CardList} from '../CardList';
-import {useSyncedCall} from '../useSyncedCall';
 import {LineCard} from './LineCard';
 import {WaitingYearCard} from './WaitingYearCard';
 

@@ -10,9 +10,9 @@ import {toast} from '../../../components/Toasts';
 import {Txt} from '../../../components/Txt';
 import {useAction} from '../../../hooks/useAction';
 import {useOpenYear} from '../../../hooks/useOpenYear';
+import {useSyncedCall} from '../../../hooks/useSyncedCall';
 import {useText} from '../../../i18n/useText';
 import {useProfile, useRecord} from '../../../store/hooks';
-import {useSyncedCall} from '../useSyncedCall';
 
 /** Books all the lines that wait for a year, and starts that year first if need be. */
 export function WaitingYearCard({taxYear: year, lineCount: n}: WaitingYear): ReactElement {

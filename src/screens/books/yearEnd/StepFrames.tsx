@@ -9,6 +9,7 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Failure} from '../../../components/Failure';
 import {FormScreen} from '../../../components/form/FormScreen';
+import {LockedNotice} from '../../../components/LockedNotice';
 import {OfflineBanner} from '../../../components/Offline';
 import {Screen} from '../../../components/Screen';
 import {Stats} from '../../../components/Stats';
@@ -19,7 +20,6 @@ import {useAppNavigation} from '../../../navigation/routes';
 import {selectClosedYear} from '../../../store/books';
 import {useAppSelector, useProfile} from '../../../store/hooks';
 import {useChangeYearEnd} from '../../../store/yearEnd';
-import {LockedNotice} from '../../deductions/LockedNotice';
 import {signedYen} from '../signedYen';
 import {ToCheckCard} from './ToCheckCard';
 

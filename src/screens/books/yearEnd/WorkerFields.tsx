@@ -2,10 +2,10 @@ import type {Worker} from '@choba/core/records/yearEnd';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AmountField, NumberField} from '../../../components/form/AmountField';
+import type {Typed} from '../../../components/form/blanks';
 import {DateField} from '../../../components/form/DateField';
 import type {FieldProps} from '../../../components/form/Field';
 import {TextField} from '../../../components/form/TextField';
-import type {Typed} from '../../return/forms/useReturnForm';
 
 const PAY = ['payYen', 'bonusYen', 'withheldYen'] as const;
 type NumberName = 'months' | (typeof PAY)[number];

@@ -1,5 +1,5 @@
 import type {PartyDetails, YearEnd} from '@choba/core/records/yearEnd';
-import {filledIn, type Typed, zerosBlank} from '../../return/forms/useReturnForm';
+import {filledIn, type Typed, zerosBlank} from '../../../components/form/blanks';
 import {type StepDraft, type StepRules, useStepDraft} from './useStepDraft';
 import type {TypedWorker} from './WorkerFields';
 

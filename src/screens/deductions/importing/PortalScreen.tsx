@@ -6,6 +6,7 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useConsentBrowser} from '../../../components/ConsentBrowser';
 import {Failure} from '../../../components/Failure';
+import {LockedNotice} from '../../../components/LockedNotice';
 import {Notice} from '../../../components/Notice';
 import {OfflineNotice} from '../../../components/Offline';
 import {Row} from '../../../components/Row';
@@ -16,7 +17,6 @@ import {useAction} from '../../../hooks/useAction';
 import {useText} from '../../../i18n/useText';
 import type {ScreenProps} from '../../../navigation/routes';
 import {useDevice, useOnline, useProfile, useWorkspace} from '../../../store/hooks';
-import {LockedNotice} from '../LockedNotice';
 import {TOPIC_ICONS} from '../topicLooks';
 import {CERTIFICATE_FILES, useReadCertificates} from './useReadCertificates';
 

@@ -3,10 +3,10 @@ import {MAX_DEPENDANTS} from '@choba/core/records/slip';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CheckField} from '../../../components/form/CheckField';
+import {Repeated} from '../../../components/form/Repeated';
 import {TextField} from '../../../components/form/TextField';
 import {AmountBoxes, blankForZero} from './AmountBoxes';
 import {Box, Boxes} from './Boxes';
-import {Repeated} from './Repeated';
 import type {SlipDraft} from './useSlipDraft';
 
 const COUNTS = Object.keys(COUNT_BOXES) as (keyof typeof COUNT_BOXES)[];

@@ -9,6 +9,7 @@ import {AmountField} from '../../../components/form/AmountField';
 import {CheckField} from '../../../components/form/CheckField';
 import {DateField} from '../../../components/form/DateField';
 import {Field} from '../../../components/form/Field';
+import {Repeated} from '../../../components/form/Repeated';
 import {TextField} from '../../../components/form/TextField';
 import {Rows} from '../../../components/Rows';
 import {Txt} from '../../../components/Txt';
@@ -16,7 +17,6 @@ import {useText} from '../../../i18n/useText';
 import {useUnsure} from '../Unsure';
 import {AmountBoxes, blankForZero} from './AmountBoxes';
 import {DependantBoxes, SpouseBoxes} from './FamilyBoxes';
-import {Repeated} from './Repeated';
 import {isFilled, type SlipDraft} from './useSlipDraft';
 
 type Props = {draft: SlipDraft};

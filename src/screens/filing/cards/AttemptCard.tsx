@@ -11,10 +11,10 @@ import type {IconName} from '../../../components/Icon';
 import {Notice} from '../../../components/Notice';
 import {Txt} from '../../../components/Txt';
 import {useAction} from '../../../hooks/useAction';
+import {useSyncedCall} from '../../../hooks/useSyncedCall';
 import {useText} from '../../../i18n/useText';
 import {useOnline} from '../../../store/hooks';
 import type {Tone} from '../../../theme/palette';
-import {useSyncedCall} from '../../accounts/useSyncedCall';
 
 export const STATE_LOOKS: Record<Submission['state'], {icon: IconName; tone: Tone}> = {
   authenticating: {icon: 'card-account-details-outline', tone: 'caution'},

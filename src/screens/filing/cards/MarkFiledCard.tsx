@@ -9,9 +9,9 @@ import {Failure} from '../../../components/Failure';
 import {DateField} from '../../../components/form/DateField';
 import {useDraft} from '../../../components/form/useDraft';
 import {Txt} from '../../../components/Txt';
+import {useSyncedCall} from '../../../hooks/useSyncedCall';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useOnline, useProfile, useToday} from '../../../store/hooks';
-import {useSyncedCall} from '../../accounts/useSyncedCall';
 
 type Props = Omit<MarkFiledRequest, 'filedOn'> & {disabled: boolean};
 

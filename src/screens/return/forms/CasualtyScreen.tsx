@@ -4,11 +4,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
 import {AmountField} from '../../../components/form/AmountField';
+import {filledIn, type Typed, zerosBlank} from '../../../components/form/blanks';
 import {DateField} from '../../../components/form/DateField';
 import {FormScreen} from '../../../components/form/FormScreen';
 import {TextField} from '../../../components/form/TextField';
 import {useReturn} from '../../../store/taxReturn';
-import {filledIn, type Typed, useReturnForm, zerosBlank} from './useReturnForm';
+import {useReturnForm} from './useReturnForm';
 
 const AMOUNTS = ['lossYen', 'reimbursedYen', 'disasterSpendingYen'] as const;
 

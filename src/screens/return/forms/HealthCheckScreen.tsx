@@ -6,12 +6,13 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
+import {filledIn, type Typed} from '../../../components/form/blanks';
 import {ChoiceList} from '../../../components/form/ChoiceList';
 import {FormScreen} from '../../../components/form/FormScreen';
 import {TextField} from '../../../components/form/TextField';
 import {useText} from '../../../i18n/useText';
 import {useReturn} from '../../../store/taxReturn';
-import {filledIn, type Typed, useReturnForm} from './useReturnForm';
+import {useReturnForm} from './useReturnForm';
 
 type Values = {healthCheck: Typed<HealthCheck, 'kind'>};
 

@@ -9,6 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {AmountField} from '../../../components/form/AmountField';
+import {filledIn, type Typed} from '../../../components/form/blanks';
 import {CheckField} from '../../../components/form/CheckField';
 import {ChoiceList} from '../../../components/form/ChoiceList';
 import {DateField} from '../../../components/form/DateField';
@@ -17,7 +18,7 @@ import {Segmented} from '../../../components/form/Segmented';
 import {TextField} from '../../../components/form/TextField';
 import type {Draft} from '../../../components/form/useDraft';
 import {useReturn} from '../../../store/taxReturn';
-import {filledIn, type Typed, useRemoval, useReturnForm} from './useReturnForm';
+import {useRemoval, useReturnForm} from './useReturnForm';
 
 type Unset = 'movedInDate' | 'balanceYen' | 'costYen' | 'condition' | 'grade' | 'purchase';
 type Values = {housingLoan: Typed<HousingLoanDetails, Unset>};

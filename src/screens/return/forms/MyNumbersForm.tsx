@@ -18,15 +18,16 @@ import {OfflineCard} from '../../../components/Offline';
 import {Screen} from '../../../components/Screen';
 import {Txt} from '../../../components/Txt';
 import {useServerData} from '../../../hooks/useLoad';
+import {useSyncedCall} from '../../../hooks/useSyncedCall';
 import {useText} from '../../../i18n/useText';
-import {useOnline, useWorkspace} from '../../../store/hooks';
+import {useOnline} from '../../../store/hooks';
 import type {SectionFormProps} from './DetailsForm';
 
 /** What is typed here goes straight to the server. It never enters the store or the outbox. */
 export function MyNumbersForm({prepared, saveLabel, onDone}: SectionFormProps): ReactElement {
   const {t} = useTranslation('return');
   const say = useText();
-  const workspace = useWorkspace();
+  const call = useSyncedCall();
   const masked = useServerData<MaskedNumbers>(MASKED_NUMBERS_PATH);
   const {numberHolders, taxYear} = prepared;
   const blank = Object.fromEntries(numberHolders.map(({id}) => [id, '']));
@@ -34,9 +35,7 @@ export function MyNumbersForm({prepared, saveLabel, onDone}: SectionFormProps): 
     const typed = Object.entries(values.numbers).filter(([, number]) => number.trim() !== '');
     if (typed.length > 0) {
       const body = parse(myNumbersSchema, {numbers: Object.fromEntries(typed)});
-      await workspace.sync();
-      await workspace.api.post(myNumbersPath(taxYear), body);
-      await workspace.sync();
+      await call(api => api.post(myNumbersPath(taxYear), body));
     }
     onDone();
   });

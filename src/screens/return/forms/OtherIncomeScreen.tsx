@@ -12,6 +12,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {AmountField} from '../../../components/form/AmountField';
+import {filledIn, type Typed, zerosBlank} from '../../../components/form/blanks';
 import {Chips} from '../../../components/form/Chips';
 import {FormScreen} from '../../../components/form/FormScreen';
 import {TextField} from '../../../components/form/TextField';
@@ -19,14 +20,7 @@ import {useText} from '../../../i18n/useText';
 import type {ScreenProps} from '../../../navigation/routes';
 import {useReturn} from '../../../store/taxReturn';
 import {newRecord} from '../../../store/workspace';
-import {
-  filledIn,
-  type Typed,
-  useRemoval,
-  useReturnForm,
-  withItem,
-  zerosBlank,
-} from './useReturnForm';
+import {useRemoval, useReturnForm, withItem} from './useReturnForm';
 
 type AmountName = Extract<keyof TypedIncome, `${string}Yen`>;
 type Values = Typed<TypedIncome, AmountName>;

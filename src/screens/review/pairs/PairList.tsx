@@ -4,13 +4,13 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
+import {LockedNotice} from '../../../components/LockedNotice';
 import {OfflineBanner} from '../../../components/Offline';
 import {Screen} from '../../../components/Screen';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useAppSelector} from '../../../store/hooks';
 import {selectToReviewCount} from '../../../store/journal';
 import {CardList} from '../../accounts/CardList';
-import {LockedNotice} from '../../deductions/LockedNotice';
 import type {Decisions} from '../useDecisions';
 import {PairCard} from './PairCard';
 

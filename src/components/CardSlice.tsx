@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {themedStyles} from '../../theme/theme';
+import {themedStyles} from '../theme/theme';
 
 type Props = {first: boolean; last: boolean; children: ReactNode};
 

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {useConfirm} from '../../components/Confirm';
-import {useRuntime} from '../../store/hooks';
-import type {Runtime} from '../../store/runtime';
-import {selectUnsent} from '../../store/selectors';
+import {useConfirm} from '../components/Confirm';
+import {useRuntime} from '../store/hooks';
+import type {Runtime} from '../store/runtime';
+import {selectUnsent} from '../store/selectors';
 
 const LAST_SYNC_MS = 4000;
 

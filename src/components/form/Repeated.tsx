@@ -1,11 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {Field, type FieldProps} from '../../../components/form/Field';
-import {IconButton} from '../../../components/IconButton';
-import {Txt} from '../../../components/Txt';
-import {themedStyles} from '../../../theme/theme';
+import {Button} from '../Button';
+import {Field, type FieldProps} from './Field';
+import {IconButton} from '../IconButton';
+import {Txt} from '../Txt';
+import {themedStyles} from '../../theme/theme';
 
 type Props<T> = FieldProps<T[]> & {
   blank: NoInfer<T>;
@@ -17,7 +17,7 @@ type Props<T> = FieldProps<T[]> & {
 /** A few groups of the same fields, which can be added and removed. */
 export function Repeated<T>(props: Props<T>): ReactElement {
   const {label, error, value, onChange, blank, most, addLabel, children} = props;
-  const {t} = useTranslation('deductions');
+  const {t} = useTranslation();
   const styles = useStyles();
   return (
     <Field label={label} labelInside error={error}>

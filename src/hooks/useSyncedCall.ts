@@ -1,5 +1,5 @@
-import type {Api} from '../../services/api';
-import {useWorkspace} from '../../store/hooks';
+import type {Api} from '../services/api';
+import {useWorkspace} from '../store/hooks';
 
 /** Makes a request that changes records: this device's changes go first, and its effects are fetched after. */
 export function useSyncedCall(): <T>(call: (api: Api) => Promise<T>) => Promise<T> {

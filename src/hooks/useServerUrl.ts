@@ -1,4 +1,4 @@
-import {useAppSelector, useDevice} from '../../store/hooks';
+import {useAppSelector, useDevice} from '../store/hooks';
 
 /** The server that the user is signed in to, or will sign in to. */
 export function useServerUrl(): string {

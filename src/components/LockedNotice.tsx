@@ -1,8 +1,8 @@
 import {YEAR_LOCKED} from '@choba/core/records/profile';
 import type {ReactElement} from 'react';
-import {Notice} from '../../components/Notice';
-import {useText} from '../../i18n/useText';
-import {useProfile} from '../../store/hooks';
+import {Notice} from './Notice';
+import {useText} from '../i18n/useText';
+import {useProfile} from '../store/hooks';
 
 /** In a filed year, says why nothing can be added. */
 export function LockedNotice(): ReactElement | null {

@@ -5,6 +5,7 @@ import {PAPER_KINDS, topicOf} from '@choba/core/deductions/topics';
 import type {DeductionItem} from '@choba/core/records/deductionItem';
 import {type DocumentKind, newDocument} from '@choba/core/records/document';
 import {storeDocument} from '../documents/addDocument';
+import {removeFilesUnlessStored} from '../documents/removeFiles';
 import type {Services} from '../services';
 import {currentState} from '../sync/changes';
 import {type Scope, withWrite} from '../sync/write';
@@ -50,11 +51,16 @@ function traced(proposals: Proposals, documentId: string, source: Origin['source
 }
 
 /** Keeps each file that holds something, byte for byte: any change breaks its issuer's signature. */
-export function storeCertificates(
+export async function storeCertificates(
   services: Services,
   {userId, taxYear, source}: Origin,
   files: readonly ReadFile[],
 ): Promise<Proposals> {
+  const ids: string[] = [];
+  for (const {bytes} of files) {
+    ids.push((await idFor({sql: services.db, userId}, bytes)).id);
+  }
+  await removeFilesUnlessStored(services, {userId, ids});
   return withWrite(services, userId, async write => {
     const byDocument = new Map<string, Proposals>();
     for (const {proposals, fileName, mime, bytes} of files) {

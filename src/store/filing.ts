@@ -1,7 +1,8 @@
 import type {FilingFacts} from '@choba/core/submission/standing';
-import {taxFilingsOf} from '@choba/core/submission/status';
+import {type TaxFiling, taxFilingsOf} from '@choba/core/submission/status';
 import {selectConsumptionTax} from './consumptionTax';
 import {selectDrafts} from './documents';
+import {selectCountedTwice} from './review';
 import {derive, selectAll, selectOpenYear} from './selectors';
 import type {RootState} from './store';
 import {selectReturn} from './taxReturn';
@@ -14,15 +15,29 @@ const selectUnsynced = derive(
 );
 
 export const selectFilingFacts = derive(
-  [selectReturn, selectConsumptionTax, selectAll.submissions, selectDrafts, selectUnsynced],
-  (prepared, consumption, submissions, drafts, unsynced): FilingFacts => ({
+  [
+    selectReturn,
+    selectConsumptionTax,
+    selectAll.submissions,
+    selectDrafts,
+    selectUnsynced,
+    selectCountedTwice,
+  ],
+  (prepared, consumption, submissions, drafts, unsynced, countedTwice): FilingFacts => ({
     prepared,
     consumption,
     submissions,
     drafts,
     unsynced,
+    countedTwice,
   }),
 );
 
 /** Each tax of the open year, with its status and pre-check. */
 export const selectTaxFilings = derive([selectFilingFacts], taxFilingsOf);
+
+/** Null until something has been sent, which spares Home the pre-check. */
+export function selectSentFilings(state: RootState): TaxFiling[] | null {
+  const sent = selectAll.submissions(state).some(({taxYear}) => taxYear === selectOpenYear(state));
+  return sent ? selectTaxFilings(state) : null;
+}

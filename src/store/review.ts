@@ -1,3 +1,4 @@
+import {countedTwice} from '@choba/core/review/countedTwice';
 import type {Decision, Step} from '@choba/core/review/decision';
 import {newReader} from '@choba/core/review/reader';
 import {reviewOf} from '@choba/core/review/review';
@@ -16,6 +17,8 @@ export const selectReview = derive(
   (books, entries, dismissals, year, reader) =>
     reviewOf({books, entries, dismissals}, year, reader),
 );
+
+export const selectCountedTwice = derive([selectReview, selectOpenYear], countedTwice);
 
 type Reversible = [edit: Edit, undo: Edit];
 

@@ -28,10 +28,12 @@ export type Receivables = {
   clients: ClientBalance[];
   /** Sales up to the year's end that no deposit has paid, in that year or since. Oldest first. */
   unpaid: OpenSale[];
+  /** Whether the client owed anything at the end of that day. */
+  owedOn(client: string, date: IsoDate): boolean;
 };
 
 type Move = Omit<ReceivableMove, 'entryId' | 'opening'> & {entryId: string | null};
-type Sale = {open: OpenSale; client: Client};
+type Sale = {open: OpenSale; client: Client; lastPaidOn: IsoDate};
 type Client = {balance: ClientBalance; sales: Sales; billed: boolean; paidAheadYen: number};
 type Queue = {sales: Sale[]; next: number};
 
@@ -51,6 +53,12 @@ class Sales {
   nextFor(yen: number): Sale | undefined {
     const alike = this.byAmount.get(yen);
     return (alike && oldestUnpaid(alike)) ?? oldestUnpaid(this.all);
+  }
+
+  anyOpenOn(date: IsoDate): boolean {
+    return this.all.sales.some(
+      ({open, lastPaidOn}) => open.date <= date && (open.owedYen > 0 || lastPaidOn > date),
+    );
   }
 }
 
@@ -143,7 +151,8 @@ class Matching {
     const client = this.client(counterparty);
     const prepaidYen = Math.min(client.paidAheadYen, billedYen);
     const owedYen = billedYen - prepaidYen;
-    const sale = {client, open: {entryId, date, counterparty, billedYen, withheldYen, owedYen}};
+    const open = {entryId, date, counterparty, billedYen, withheldYen, owedYen};
+    const sale = {client, open, lastPaidOn: date};
     client.paidAheadYen -= prepaidYen;
     client.sales.add(sale);
     this.anyones.add(sale);
@@ -183,6 +192,7 @@ class Matching {
       }
       this.post(sale.client, date, -paidYen);
       sale.open.owedYen -= paidYen;
+      sale.lastPaidOn = date;
       leftYen -= paidYen;
     }
     payer.paidAheadYen += leftYen;
@@ -198,5 +208,6 @@ export function receivablesOf(books: Books, taxYear: number): Receivables {
     unpaid: sales
       .filter(({open}) => open.owedYen > 0 && yearOf(open.date) <= taxYear)
       .map(({open, client}) => ({...open, counterparty: client.balance.name})),
+    owedOn: (name, date) => clients.get(partyKey(name))?.sales.anyOpenOn(date) ?? false,
   };
 }

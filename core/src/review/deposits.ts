@@ -1,13 +1,13 @@
 import {partyKey} from '../books/partyKey';
-import type {OpenSale} from '../books/receivables';
+import type {OpenSale, Receivables} from '../books/receivables';
 import type {IsoDate} from '../dates';
 import {sortBy} from '../lists';
-import {formatYen, shareCeil, sumBy} from '../money';
+import {formatYen, sumBy} from '../money';
 import type {JournalEntry, JournalLine} from '../records/entry';
-import {feeWithholding} from '../tax/feeWithholding';
 import {type Text, text} from '../text';
 import {confirming, dismissing} from './decision';
-import {isWaiting} from './legs';
+import {ROUND_CHARGES, WITHHOLDING_ON} from './fees';
+import {farLines, isWaiting} from './legs';
 import type {Line} from './lines';
 import {shelve} from './pairUp';
 import {type Pair, pairOf, type PairRow, type Search} from './search';
@@ -17,14 +17,7 @@ type Reckoning = {sales: OpenSale[]; withheldYen: number; netYen: number};
 type Payer = {client: string; paidUpTo: IsoDate};
 
 const CHARGE_YEN = {least: 50, most: 990};
-/** A transfer charge is nearly always a round figure plus 10% tax. */
-const ROUND_CHARGES = Array.from({length: 18}, (_, n) => (n + 1) * 55);
-
-/** On the whole fee, or on the fee before consumption tax. */
-const WAYS_TO_WITHHOLD = [
-  feeWithholding,
-  (yen: number) => feeWithholding(shareCeil(yen, 100, 110)),
-];
+const WAYS_TO_WITHHOLD = Object.values(WITHHOLDING_ON);
 
 function reckonings(sales: OpenSale[]): Reckoning[] {
   const owedYen = sumBy(sales, sale => sale.owedYen);
@@ -127,11 +120,20 @@ function payersOf(
 }
 
 function mayPayASale(line: Line, {chart, isFree}: Search): boolean {
-  if (line.direction === 'out' || line.via === 'card' || !line.posting || !isFree(line)) {
+  if (line.direction === 'out' || line.via === 'card' || !isFree(line)) {
     return false;
+  }
+  if (!line.posting) {
+    return farLines(line).every(({accountId}) => chart.get(accountId).role === 'sales');
   }
   const {role} = chart.get(line.posting.accountId);
   return role === 'sales' || (isWaiting(line) && (role === 'receivable' || !line.sure));
+}
+
+/** A sale that was added as unpaid at the year's close is not the one that arrived that day. */
+function isDueBy(deposit: Line, {date}: OpenSale): boolean {
+  const atClose = date.endsWith('-12-31') && !isWaiting(deposit);
+  return date < deposit.date || (date === deposit.date && !atClose);
 }
 
 /**
@@ -139,7 +141,7 @@ function mayPayASale(line: Line, {chart, isFree}: Search): boolean {
  * date order. Those of a filed year only teach how the bank spells a client.
  */
 export function findDeposits(
-  unpaid: readonly OpenSale[],
+  {unpaid, owedOn}: Receivables,
   lines: readonly Line[],
   isLocked: (line: Line) => boolean,
   search: Search,
@@ -150,7 +152,7 @@ export function findDeposits(
   const paid = new Set<OpenSale>();
   const pairs: Pair[] = [];
   const mayPay = (deposit: Line, sale: OpenSale, upTo = '') =>
-    (sale.date <= deposit.date || sale.date <= upTo) &&
+    (isDueBy(deposit, sale) || sale.date <= upTo) &&
     !search.isRuledOut('sale', deposit, sale.counterparty);
   const settle = (deposit: Line, candidates: Reckoning[], isKnown: boolean) => {
     const [best] = sortBy(candidates, each => doubtAbout(each, deposit));
@@ -170,9 +172,8 @@ export function findDeposits(
   for (const deposit of deposits.filter(payerOf)) {
     const {client, paidUpTo} = payerOf(deposit)!;
     // A later deposit that was matched first has taken this one's sale, and left its own open.
-    const due = salesTo(client).filter(sale =>
-      mayPay(deposit, sale, isWaiting(deposit) ? paidUpTo : ''),
-    );
+    const overtaken = deposit.date < paidUpTo && owedOn(client, deposit.date);
+    const due = salesTo(client).filter(sale => mayPay(deposit, sale, overtaken ? paidUpTo : ''));
     const together = due.slice(1).map((_, n) => due.slice(0, n + 2));
     const isNear = (sales: OpenSale[]) => {
       const owedYen = sumBy(sales, sale => sale.owedYen);

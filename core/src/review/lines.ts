@@ -1,3 +1,4 @@
+import {BUILT_IN_ACCOUNTS} from '../books/builtInAccounts';
 import {affectsProfit, type Chart} from '../books/chart';
 import {holdsMoney} from '../books/shortcuts';
 import type {PastChoices} from '../imports/pastChoices';
@@ -9,6 +10,7 @@ import type {JournalLine} from '../records/entry';
 import {type Text, text} from '../text';
 import {fitWords} from '../validation';
 import {confirming, type Decision, type HeldEntry} from './decision';
+import {type Basis, type Fee, feeBehind} from './fees';
 import {isWaiting, type Leg, legOf} from './legs';
 import {oncePerEntry, type Reader} from './reader';
 
@@ -18,6 +20,8 @@ export type Line = Leg & {
   likeKey: string;
   /** Null where the entry is split between accounts. */
   posting: Posting | null;
+  /** On a waiting deposit that is a sale less the tax withheld from it. */
+  fee: Fee | null;
   counterparty: string;
   isRefund: boolean;
   sure: boolean;
@@ -81,6 +85,7 @@ const lineAsBooked = oncePerEntry((entry, chart, reader): Line | null => {
     via: transaction.via,
     likeKey: reader.recognise(transaction).likeKey,
     posting: bookedPosting(leg),
+    fee: null,
     counterparty: entry.counterparty,
     isRefund: false,
     sure: !isWaiting(leg),
@@ -101,18 +106,43 @@ export function linesWith({own, amountYen}: Leg, posting: Posting): JournalLine[
     : [own, {...posting, side: 'credit', amountYen}];
 }
 
+function feeLines({own}: Leg, posting: Posting, fee: Fee): JournalLine[] {
+  const takenOff = (accountId: 'withheldTax' | 'fees', amountYen: number): JournalLine[] => {
+    const taxRate = BUILT_IN_ACCOUNTS[accountId].defaultTaxRate;
+    return amountYen > 0 ? [{accountId, side: 'debit', amountYen, taxRate}] : [];
+  };
+  return [
+    own,
+    ...takenOff('withheldTax', fee.withheldYen),
+    ...takenOff('fees', fee.chargeYen),
+    {...posting, side: 'credit', amountYen: fee.grossYen},
+  ];
+}
+
 export function confirmSuggested(lines: readonly Line[]): Decision {
   return lines.flatMap(line => {
-    const {entry, posting, counterparty} = line;
-    return confirming(entry, posting ? {counterparty, lines: linesWith(line, posting)} : {});
+    const {entry, posting, fee, counterparty} = line;
+    const booked = posting && (fee ? feeLines(line, posting, fee) : linesWith(line, posting));
+    return confirming(entry, booked ? {counterparty, lines: booked} : {});
   });
 }
 
-export function confirmAs(lines: readonly Line[], posting: Posting, chart: Chart): Decision {
+/** `withheldOn` is for deposits that arrived less tax. */
+export function confirmAs(
+  lines: readonly Line[],
+  posting: Posting,
+  chart: Chart,
+  withheldOn: Basis | null = null,
+): Decision {
   const needsName = affectsProfit(chart.get(posting.accountId));
   const nameOf = ({counterparty, name}: Line) =>
     counterparty || (needsName ? fitWords(payeeName(name), 100) : '');
-  return confirmSuggested(lines.map(line => ({...line, posting, counterparty: nameOf(line)})));
+  return confirmSuggested(
+    lines.map(line => {
+      const fee = withheldOn && feeBehind(line.amountYen, withheldOn);
+      return {...line, posting, fee, counterparty: nameOf(line)};
+    }),
+  );
 }
 
 /** 事業主貸 for money out and for its refund, 事業主借 for other money in. */
@@ -120,7 +150,7 @@ export function confirmPrivate(lines: readonly Line[]): Decision {
   return confirmSuggested(
     lines.map(line => {
       const accountId = line.direction === 'out' || line.isRefund ? 'ownerDrawings' : 'ownerFunds';
-      return {...line, posting: {accountId, taxRate: 'outOfScope'}};
+      return {...line, posting: {accountId, taxRate: 'outOfScope'}, fee: null};
     }),
   );
 }

@@ -165,16 +165,27 @@ describe('deposits', () => {
     expect(desk.balances()).toEqual({sales: -165_000, mainBank: 164_780, fees: 220});
   });
 
-  test('equal deposits can be matched in any order', () => {
+  test.each([undefined, CONFIRMED])('equal deposits can be matched in any order (%o)', changes => {
     const desk = new Desk([
       sale('2026-01-31', 110_000),
-      deposit('2026-02-25', 99_790),
+      deposit('2026-02-25', 99_790, changes),
       sale('2026-02-28', 110_000),
-      deposit('2026-03-25', 99_790),
+      deposit('2026-03-25', 99_790, changes),
     ]);
     desk.decide(desk.review().matches[1].accept);
     desk.acceptAll();
     expect(desk.balances()).toEqual({sales: -220_000, mainBank: 199_580, withheldTax: 20_420});
+  });
+
+  test('a deposit from before the first invoice stays a sale of its own', () => {
+    const desk = new Desk([
+      deposit('2026-01-25', 110_000, CONFIRMED),
+      sale('2026-01-31', 110_000),
+      sale('2026-02-20', 110_000),
+      deposit('2026-02-25', 110_000),
+    ]);
+    desk.acceptAll();
+    expect(desk.review().matches).toEqual([]);
   });
 
   test('a deposit already confirmed as a second sale is put right', () => {

@@ -7,6 +7,7 @@ import {statementTypeOf} from '../imports/transaction';
 import {groupBy, sortBy} from '../lists';
 import {formatYen} from '../money';
 import {text} from '../text';
+import {likelyFee} from './fees';
 import {isOwed} from './legs';
 import {bookedPosting, type Line, linesWith, postingKey} from './lines';
 
@@ -28,9 +29,17 @@ const NOTHING_OWED = text(
   'No open invoice fits this. If you never booked one, choose an income or expense account',
 );
 const COSTLY = text(
-  '10万円以上の買い物です。1つで10万円以上なら、取引を開いて固定資産に登録してください',
-  '¥100,000 or more. If one item cost that much, open the entry and register it as a fixed asset',
+  '10万円以上の買い物です。1つで10万円以上なら、固定資産に登録します',
+  '¥100,000 or more. One item of that cost is registered as a fixed asset',
 );
+const WITHHELD = text(
+  '報酬から所得税が引かれた（源泉徴収）あとの金額のようです。請求書か支払明細と見比べてください',
+  'It looks like a fee less the income tax withheld. Compare it with your invoice or payment notice',
+);
+
+export function isCostly(line: Line, chart: Chart): boolean {
+  return Boolean(line.posting && likelyAssetLine(linesWith(line, line.posting), chart));
+}
 
 /** Takes out of bulk confirming what only a line's amount, or its being left unpaired, can show. */
 export function withCaution(line: Line, chart: Chart): Line {
@@ -46,9 +55,11 @@ export function withCaution(line: Line, chart: Chart): Line {
   if (isOwed(far)) {
     return {...line, sure: false, reason: NOTHING_OWED};
   }
-  return likelyAssetLine(linesWith(line, posting), chart)
-    ? {...line, sure: false, reason: COSTLY}
-    : line;
+  const fee = far.role === 'sales' && direction === 'in' && !line.sure && likelyFee(line.amountYen);
+  if (fee) {
+    return {...line, fee, reason: WITHHELD};
+  }
+  return isCostly(line, chart) ? {...line, sure: false, reason: COSTLY} : line;
 }
 
 /** Puts a refund into its purchase's group. */
@@ -62,6 +73,7 @@ function asChanged(line: Line, was: SourceFacts): Line {
     ...line,
     likeKey: line.entry.id,
     posting: bookedPosting(line),
+    fee: null,
     counterparty: line.entry.counterparty,
     sure: false,
     reason: text(

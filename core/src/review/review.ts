@@ -72,7 +72,7 @@ export function reviewOf(
   const address = billAddresser(lines, typed, search);
   const receipts = findReceiptLines(typed, open, isLocked, search);
   const settlements = [
-    ...findDeposits(receivablesOf(books, taxYear).unpaid, lines, isLocked, search),
+    ...findDeposits(receivablesOf(books, taxYear), lines, isLocked, search),
     ...findBillPayments(entries, open, search),
     ...findPossibleTransfers(open, search),
     ...findLoneCardBills(open, address, search),

@@ -90,6 +90,8 @@ const scanDrafts: Check = ({drafts, prepared}) => {
   return length > 0 && blocking('scanDrafts', message, {at: 'review'});
 };
 
+const undecidedPairs: Check = ({countedTwice}) => countedTwice;
+
 const paperDrafts: Check = ({drafts, prepared, tax}) => {
   const {length} = drafts.filter(
     ({kind, taxYear}) => !isScanKind(kind) && taxYear === prepared.taxYear,
@@ -148,6 +150,7 @@ const CHECKS = [
   yearNotOver,
   unsyncedChanges,
   scanDrafts,
+  undecidedPairs,
   paperDrafts,
   otherWayChosen,
   ofTheReturn,

@@ -2,6 +2,7 @@ import type {IsoDate} from '../dates';
 import {offeredTaxes, TAXES, type TaxKind} from '../filing/printouts';
 import {type PreparedTaxes, taxBalanceYen} from '../filing/taxFindings';
 import {sortBy} from '../lists';
+import type {Finding} from '../place';
 import type {StoredDocument} from '../records/document';
 import {isUnderWay, type Submission} from '../records/submission';
 
@@ -14,6 +15,8 @@ export type FilingFacts = PreparedTaxes & {
   drafts: readonly WaitingDraft[];
   /** How many changes only this device has. */
   unsynced: number;
+  /** From the review of the whole journal, which only a device runs. */
+  countedTwice?: Finding[];
 };
 
 /** How far one tax of the year has come. */

@@ -41,6 +41,7 @@ const queue = {
   confirm: text('確定', 'Confirm'),
   confirmAll: text('{{n, digits}}件すべて確定', 'Confirm all {{n, digits}}'),
   confirmSome: text('{{n, digits}}件を確定', 'Confirm {{n, digits}}'),
+  openToConfirm: text('開いて確かめる', 'Open and check'),
   private: text('プライベート', 'Private'),
   tickAll: text('すべて選ぶ', 'All like this'),
 
@@ -54,6 +55,21 @@ const queue = {
     'この明細の口座そのものです。相手の科目を選んでください',
     "That is the statement's own account. Choose the other side",
   ),
+
+  wasWithheld: text('所得税が引かれて入金されましたか？', 'Was income tax withheld?'),
+  notWithheld: text('源泉徴収なし', 'No tax withheld'),
+  withheldOn_beforeTax: text(
+    '源泉徴収あり（税抜の金額から）',
+    'Withheld on the fee before consumption tax',
+  ),
+  withheldOn_whole: text('源泉徴収あり（税込の金額から）', 'Withheld on the whole fee'),
+  workedBack: text(
+    '入金{{netYen, yen}}なら、売上{{grossYen, yen}}・源泉徴収{{withheldYen, yen}}',
+    '{{netYen, yen}} is then a sale of {{grossYen, yen}} with {{withheldYen, yen}} withheld',
+  ),
+  fee_grossYen: text('売上', 'Sales'),
+  fee_withheldYen: text('源泉徴収税額', 'Tax withheld'),
+  fee_chargeYen: text('振込手数料', 'Bank charges'),
 
   confirmed: text('{{n, digits}}件を確定しました', 'Confirmed {{n, digits}}'),
   markedPrivate: text('{{n, digits}}件をプライベートにしました', 'Marked {{n, digits}} private'),

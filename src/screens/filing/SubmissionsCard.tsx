@@ -7,7 +7,7 @@ import {Rows} from '../../components/Rows';
 import {Txt} from '../../components/Txt';
 import {useText} from '../../i18n/useText';
 import {useAppNavigation} from '../../navigation/routes';
-import {selectTaxFilings} from '../../store/filing';
+import {selectSentFilings} from '../../store/filing';
 import {useAppSelector} from '../../store/hooks';
 import {StatusBadge} from './StatusBadge';
 import {useBalanceStat} from './useBalanceStat';
@@ -18,8 +18,8 @@ export function SubmissionsCard(): ReactElement | null {
   const say = useText();
   const navigation = useAppNavigation();
   const balanceStat = useBalanceStat();
-  const filings = useAppSelector(selectTaxFilings);
-  if (filings.every(({attempts}) => attempts.length === 0)) {
+  const filings = useAppSelector(selectSentFilings);
+  if (!filings) {
     return null;
   }
   return (

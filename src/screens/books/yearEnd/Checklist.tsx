@@ -20,6 +20,7 @@ import {usePullToSync} from '../../../hooks/usePullToSync';
 import {useAppNavigation} from '../../../navigation/routes';
 import {selectClosedYear} from '../../../store/books';
 import {useAppSelector, useProfile} from '../../../store/hooks';
+import {selectCountedTwice} from '../../../store/review';
 import {signedYen} from '../signedYen';
 import {StepRow} from './StepRow';
 import {ToCheckCard} from './ToCheckCard';
@@ -29,7 +30,8 @@ export function Checklist(): ReactElement {
   const navigation = useAppNavigation();
   const refresh = usePullToSync();
   const {locked} = useProfile();
-  const {checklist, findings} = useAppSelector(selectClosedYear);
+  const {checklist, ...closed} = useAppSelector(selectClosedYear);
+  const findings = [...useAppSelector(selectCountedTwice), ...closed.findings];
   if (checklist.length === 0) {
     return (
       <Screen>

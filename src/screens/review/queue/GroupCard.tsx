@@ -1,7 +1,7 @@
 import {shortDate} from '@choba/core/dateWords';
 import {sumBy} from '@choba/core/money';
 import {isPrivate, signedYen} from '@choba/core/review/legs';
-import type {Group} from '@choba/core/review/queue';
+import {type Group, isCostly} from '@choba/core/review/queue';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -14,10 +14,12 @@ import {SwipeRow} from '../../../components/SwipeRow';
 import {Touchable} from '../../../components/Touchable';
 import {Txt} from '../../../components/Txt';
 import {useText} from '../../../i18n/useText';
+import {useGoTo} from '../../../navigation/useGoTo';
 import {useChart} from '../../../store/hooks';
 import {themedStyles} from '../../../theme/theme';
 import {Facts} from '../Facts';
 import type {Queue} from './useQueue';
+import {FeeTotals} from './Withholding';
 
 type Props = {group: Group; queue: Queue; onChangeAccount(): void};
 
@@ -40,8 +42,11 @@ export function GroupCard({group, queue, onChangeAccount}: Props): ReactElement 
   const account = posting && chart.get(posting.accountId);
   const suggestsPrivate = account !== null && isPrivate(account);
   const accountName = suggestsPrivate ? t('private') : account ? say(account.name) : t('split');
-  const taxWords = posting && tax(posting);
-  const confirmAll = n === 1 ? t('confirm') : t('confirmAll', {n});
+  const fees = lines.flatMap(line => line.fee ?? []);
+  const paidInFull = account?.role === 'sales' && fees.length === 0;
+  const taxWords = [posting && tax(posting), paidInFull && t('notWithheld')]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Card>
@@ -78,6 +83,7 @@ export function GroupCard({group, queue, onChangeAccount}: Props): ReactElement 
             {t('change')}
           </Txt>
         </Touchable>
+        <FeeTotals fees={fees} />
         <Txt kind="caption" tone="muted">
           {say(reason)}
         </Txt>
@@ -90,14 +96,31 @@ export function GroupCard({group, queue, onChangeAccount}: Props): ReactElement 
               onPress={() => queue.markPrivate(ticked)}
             />
           )}
-          <Button
-            title={n === lines.length ? confirmAll : t('confirmSome', {n})}
-            disabled={n === 0}
-            onPress={() => queue.confirm(ticked)}
-          />
+          <ConfirmButton group={group} queue={queue} />
         </ButtonRow>
       </View>
     </Card>
+  );
+}
+
+/** A costly purchase is confirmed in the entry form, which goes on to the register of assets. */
+function ConfirmButton({group, queue}: Pick<Props, 'group' | 'queue'>) {
+  const {t} = useTranslation('review');
+  const chart = useChart();
+  const goTo = useGoTo();
+  const ticked = queue.ticked(group);
+  const n = ticked.length;
+  if (n === 1 && isCostly(ticked[0]!, chart)) {
+    const {id} = ticked[0]!.entry;
+    return <Button title={t('openToConfirm')} onPress={() => goTo({at: 'entry', id})} />;
+  }
+  const confirmAll = n === 1 ? t('confirm') : t('confirmAll', {n});
+  return (
+    <Button
+      title={n === group.lines.length ? confirmAll : t('confirmSome', {n})}
+      disabled={n === 0}
+      onPress={() => queue.confirm(ticked)}
+    />
   );
 }
 

@@ -80,10 +80,10 @@ export function ReviewScreen(): ReactElement {
         <AccountForm
           key={changing.lines[0]?.entry.id}
           lines={changing.lines}
-          onConfirm={posting => {
+          onConfirm={(posting, withheldOn) => {
             if (changing.open) {
               close();
-              queue.confirm(changing.lines, posting);
+              queue.confirm(changing.lines, posting, withheldOn);
             }
           }}
         />

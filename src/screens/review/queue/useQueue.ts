@@ -1,6 +1,7 @@
 import type {LinesPage} from '@choba/core/api/imports';
 import type {Posting} from '@choba/core/imports/transaction';
 import {confirming, deleting, type HeldEntry} from '@choba/core/review/decision';
+import type {Basis} from '@choba/core/review/fees';
 import {confirmAs, confirmPrivate, confirmSuggested, type Line} from '@choba/core/review/lines';
 import {type Group, groupLines} from '@choba/core/review/queue';
 import {useMemo, useState} from 'react';
@@ -19,7 +20,7 @@ export type Queue = {
   ticked(group: Group): Line[];
   isTicked(line: Line): boolean;
   tick(lines: readonly Line[], on: boolean): void;
-  confirm(lines: readonly Line[], posting?: Posting): void;
+  confirm(lines: readonly Line[], posting?: Posting, withheldOn?: Basis | null): void;
   markPrivate(lines: readonly Line[]): void;
   swipesFor(lines: readonly Line[]): SwipeAction[];
   confirmSwipe(entry: HeldEntry): SwipeAction;
@@ -43,9 +44,9 @@ export function useQueue(waiting: readonly Line[], {decide}: Decisions): Queue {
     decide(decision, message);
     setUnticked(new Set());
   };
-  const confirm: Queue['confirm'] = (lines, posting) =>
+  const confirm: Queue['confirm'] = (lines, posting, withheldOn) =>
     settle(
-      posting ? confirmAs(lines, posting, chart) : confirmSuggested(lines),
+      posting ? confirmAs(lines, posting, chart, withheldOn) : confirmSuggested(lines),
       t('confirmed', {n: lines.length}),
     );
   const markPrivate: Queue['markPrivate'] = lines =>

@@ -100,6 +100,7 @@ export const LINE_REASONS = {
   ready: text('年分が開いたので登録できます', 'Its tax year is now open, so it can be booked'),
   paidElsewhere: text('カードか銀行口座で支払われているので、そちらの明細から記帳します。その明細を取り込まない場合は登録してください', 'A card or bank account paid for it, so it is booked from that statement. Book it here if you do not import that one'),
   inJournal: text('取り込んだ仕訳帳に、同じ日の同じ金額の取引があります。別の取引なら登録してください', 'The journal that you imported has this amount on this day. Book it if it is another transaction'),
+  inStatement: text('取り込んだ明細に、同じ日の同じ金額の取引があります。別の取引なら登録してください', 'A statement that you imported has this amount on this day. Book it if it is another transaction'),
   removed: text('削除したか、ほかの仕訳とまとめました', 'You deleted it or merged it with another entry'),
   cancelled: text('金融機関がこの取引を取り消しました', 'The institution cancelled this transaction'),
   changed: text('取り込んだあとに金融機関が内容を変更しました', 'The institution changed it after it was imported'),

@@ -128,3 +128,25 @@ test("the balance check counts the journal's entry for a line that it stands for
     setAsideCount: 1,
   });
 });
+
+test('a journal that comes after a statement books each payment once', async () => {
+  const user = await newUser();
+  const csv = '日付,摘要,出金,入金\n2026/1/30,振込,,5000\n2026/2/2,ﾔﾏﾈｺ,3000,\n2026/2/9,ﾄﾞｺﾓ,700,';
+  await importCsv(user, csv, {type: 'bank', newAccountName: 'みなと銀行'});
+  const [sale] = await user.list('entries');
+  await user.save('entries', {...sale, status: 'confirmed'});
+  const journal = fileOf(
+    '2026/01/30,普通預金,5000,売上高,5000,原稿料',
+    '2026/02/02,広告宣伝費,3000,普通預金,3000,チラシ',
+    '2026/02/09,消耗品費,700,現金,700,封筒',
+  );
+  expect((await importCsv(user, journal, JOURNAL)).tally).toMatchObject({added: 2, setAside: 1});
+  expect((await importCsv(user, journal, JOURNAL)).tally).toMatchObject({added: 0});
+
+  const booked = (await user.list('entries')).map(entry => entry.description);
+  expect(booked.sort()).toEqual(['チラシ', 'ドコモ', '封筒', '振込']);
+  expect(await importedLines(user, 'setAside')).toMatchObject([
+    {description: 'ヤマネコ', reason: 'inJournal'},
+    {description: '原稿料', reason: 'inStatement'},
+  ]);
+});

@@ -2,10 +2,10 @@ import {randomUUID} from 'node:crypto';
 import type {SourceFacts} from '@choba/core/api/imports';
 import {EMPTY_TALLY, type Tally} from '@choba/core/records/statementImport';
 import {entryStore} from '../../journal/entryStore';
-import {putRecords, type Scope, type Write} from '../../sync/write';
+import {putRecords, removeRecords, type Scope, type Write} from '../../sync/write';
 import {loadChoices} from '../loadChoices';
 import {bookHeldLines} from './bookLines';
-import {journalTwins} from './journalTwins';
+import {journalTwins, statementTwins} from './journalTwins';
 import {newEntry} from './lineEntries';
 import {insertLines, linesNear, replaceLines} from './lineTable';
 import {matchRows} from './matchRows';
@@ -17,6 +17,8 @@ type Step = {
   /** `note` saves what the source now says, `revise` passes it on to an entry that is still there. */
   action: 'insert' | 'book' | 'revise' | 'note' | 'none';
   counts: keyof Tally;
+  /** Lines of statements that still waited for review, and give way to this row of a journal. */
+  displaces?: HeldLine[];
 };
 
 export type IngestPlan = {steps: Step[]; tally: Tally; obstacleOn: ObstacleOn};
@@ -55,6 +57,29 @@ function stepForKnown(
   return {line, action: fed ? 'note' : 'none', counts: 'known'};
 }
 
+/** Of a journal's new row and a statement's line for one payment, the books keep the user's latest work. */
+async function againstStatements(
+  scope: Scope,
+  batch: Batch,
+  steps: Step[],
+  held: readonly HeldLine[],
+): Promise<Step[]> {
+  const takenIds = new Set(held.map(line => line.twinId).concat(steps.map(step => step.line.id)));
+  const takeTwins = await statementTwins(scope, batch, takenIds);
+  return steps.map((step): Step => {
+    const twins = step.action === 'insert' ? takeTwins(step.line) : [];
+    const kept = twins.find(({untouched}) => !untouched || step.counts === 'setAside');
+    const asideFor = (line: HeldLine, {id}: HeldLine): HeldLine => ({
+      ...line,
+      state: 'setAside',
+      twinId: id,
+    });
+    return kept
+      ? {line: asideFor(step.line, kept.line), action: 'insert', counts: 'setAside'}
+      : {...step, displaces: twins.map(({line}) => asideFor(line, step.line))};
+  });
+}
+
 /** Works out what a batch would do, and changes nothing. `alsoHeld` counts as imported already. */
 export async function planIngest(
   scope: Scope,
@@ -67,7 +92,7 @@ export async function planIngest(
   const matches = matchRows(batch, near.concat(alsoHeld));
   const takeTwin = await journalTwins(scope, batch, near);
   const idAt = idSequence();
-  const steps = rows
+  const own = rows
     .filter(row => row.amountYen !== 0 || matches.has(row))
     .map((row, place): Step => {
       const held = matches.get(row);
@@ -84,6 +109,7 @@ export async function planIngest(
         counts: waits ? 'setAside' : 'added',
       };
     });
+  const steps = source === 'journalFile' ? await againstStatements(scope, batch, own, near) : own;
   const tally = {...EMPTY_TALLY};
   steps.forEach(step => tally[step.counts]++);
   return {steps, tally, obstacleOn};
@@ -112,6 +138,14 @@ export async function carryOut(write: Write, {steps, obstacleOn}: IngestPlan): P
     write,
     [...linesTo('book'), ...revised.filter(({id}) => stillBooked.has(id))],
     obstacleOn,
+  );
+
+  const displaced = steps.flatMap(step => step.displaces ?? []);
+  await replaceLines(write, displaced);
+  await removeRecords(
+    write,
+    entryStore,
+    displaced.map(line => line.id),
   );
 
   const fresh = linesTo('insert');

@@ -45,11 +45,11 @@ export type HeldLine = SourceRow &
     id: string;
     state: 'booked' | 'setAside';
     was: SourceFacts | null;
-    /** The entry of an imported journal that records the same payment. */
+    /** The entry that records the same payment: a journal's for a statement's line, and the reverse. */
     twinId: string | null;
   };
 
-/** A line that an imported journal has, or an e-money payment that a card or bank statement lists. */
+/** A line that has a twin, or an e-money payment that a card or bank statement lists. */
 export function isBookedElsewhere({
   fundedBy,
   twinId,

@@ -35,7 +35,8 @@ function obstacleTo({date, was}: HeldLine, obstacleOn: ObstacleOn): LineReason |
 function listed(line: HeldLine, list: List, obstacleOn: ObstacleOn): ImportedLine {
   const {id, accountId, date, description, amountYen, was} = line;
   const obstacle = obstacleTo(line, obstacleOn);
-  const elsewhere = line.twinId ? 'inJournal' : 'paidElsewhere';
+  const twinIn = accountId ? 'inJournal' : 'inStatement';
+  const elsewhere = line.twinId ? twinIn : 'paidElsewhere';
   const reasons: Record<List, LineReason> = {
     setAside: obstacle ?? (isBookedElsewhere(line) ? elsewhere : 'ready'),
     removed: amountYen === 0 ? 'cancelled' : 'removed',

@@ -34,7 +34,7 @@ test('Acceptance check 2: Unbalanced entry', async ({newFiler, openPhone}) => {
   await fillLine(phone, 'Debit', 'Supplies', 3300);
   await fillLine(phone, 'Credit', 'Cash', 3000);
   await phone.group('Difference').sees('¥300');
-  await phone.tap('Save');
+  await phone.tap('Save as 31 Dec');
   await phone.sees('Debits and credits must match');
   expect(await user.list('entries')).toEqual([]);
 
@@ -66,7 +66,7 @@ test('an expense is saved once, offline with its receipt, then corrected, copied
   await phone.audit('expense');
   await phone.tap('Attach a document');
   await phone.pick('Gallery', await aPhoto());
-  await phone.role('button', 'Save').evaluate((button: HTMLElement) => {
+  await phone.role('button', 'Save as 31 Dec').evaluate((button: HTMLElement) => {
     button.click();
     button.click();
   });
@@ -115,9 +115,9 @@ test('equipment bought in the new year opens that year and offers the lawful tre
   await phone.tab('Journal');
   await phone.tap('Add entry');
   await phone.type('Amount', 180_000);
-  await phone.tap('Save');
+  await phone.tap('Save as today');
   await phone.sees('Choose a category', 'Choose how you paid');
-  await phone.type('Date', '2027/1/5');
+  await expect(phone.role('textbox', 'Date')).toHaveValue('2027/2/20');
   await pickAccount(phone, 'Category', 'Equipment');
   await phone.choose('Paid with', 'Credit card');
   await phone.tap('Save');
@@ -234,6 +234,7 @@ test('a designer browses, searches and bills a client in Japanese', async ({
   await phone.select('事業区分（簡易課税）', '第1種（卸売業）');
   await phone.audit('tax');
   await phone.tap('完了');
+  await phone.type('日付', '12/31');
   await phone.tap('保存');
   const lines = [
     debit('receivable', 99_790),

@@ -14,6 +14,8 @@ type Props = {
   /** Another action that may close the form without a question, such as deleting the record. */
   also?: Action<[]>;
   saveLabel?: string;
+  /** A second way to save, in the place of Cancel. */
+  otherSave?: ReactNode;
   /** For a form that goes straight to the server, which must not promise to save offline. */
   needsServer?: boolean;
   /** As on `Screen`. */
@@ -26,6 +28,7 @@ export function FormScreen({
   draft,
   also,
   saveLabel,
+  otherSave,
   needsServer,
   list,
   children,
@@ -52,12 +55,14 @@ export function FormScreen({
       <Failure of={draft} />
       {also && <Failure of={also} />}
       <ButtonRow>
-        <Button
-          look="outline"
-          title={t('cancel')}
-          onPress={navigation.goBack}
-          disabled={draft.busy}
-        />
+        {otherSave ?? (
+          <Button
+            look="outline"
+            title={t('cancel')}
+            onPress={navigation.goBack}
+            disabled={draft.busy}
+          />
+        )}
         <Button title={saveLabel ?? t('save')} onPress={draft.run} busy={draft.busy} />
       </ButtonRow>
     </>

@@ -33,7 +33,10 @@ async function typeFacts(phone: Phone, {amount, date, description}: Facts): Prom
 }
 
 /** Saves the entry form and waits for it to close. */
-export async function saveEntry(phone: Phone, button = 'Save'): Promise<void> {
+export async function saveEntry(
+  phone: Phone,
+  button: string | RegExp = /^Save( as \d.*)?$/,
+): Promise<void> {
   await phone.tap(button);
   await expect(phone.role('textbox', 'Description')).toHaveCount(0);
 }

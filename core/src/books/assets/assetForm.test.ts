@@ -5,7 +5,7 @@ import {expensedYen, scheduleOf} from '../closing/register';
 import {nowAndLater} from '../treatments';
 import {BLANK_ASSET, finishedAsset, formOfAsset, outlookOf} from './assetForm';
 import {protectFiledYears} from './filedYears';
-import {purchaseEntry, rebooked, unregistered} from './purchases';
+import {followPurchase, purchaseEntry, rebooked, unregistered} from './purchases';
 
 const books = booksFrom({});
 const {chart} = books;
@@ -146,4 +146,27 @@ test("an asset of this year blocks filing until its purchase is in the asset's a
     'blocking',
   );
   expect(severity(purchaseEntry(asset, 'bank', chart))).toBeUndefined();
+});
+
+test('an asset follows the amount and date of its purchase, as far as its treatment allows', () => {
+  const bought = (date, ...amounts) =>
+    anEntry({
+      id: 'purchase',
+      date,
+      lines: amounts.flatMap(yen => [debit('equipment', yen), credit('card', yen)]),
+    });
+  const dated = date => ({acquiredOn: date, inServiceOn: date});
+  const facts = {entryId: 'purchase', accountId: 'equipment', treatment: 'smallAsset'};
+  const laptop = anAsset({...facts, costYen: 330_000, ...dated('2026-06-10')});
+  const after = entry =>
+    followPurchase(laptop, bought('2026-06-10', 120_000, 330_000), entry, chart);
+
+  expect(after(bought('2026-07-01', 120_000, 303_000))).toEqual({
+    ...laptop,
+    costYen: 303_000,
+    ...dated('2026-07-01'),
+  });
+  expect(after(bought('2026-06-10', 150_000, 330_000))).toBeNull();
+  expect(after(bought('2026-06-10', 120_000))).toBeNull();
+  expect(() => after(bought('2026-06-10', 120_000, 400_000))).toThrow('Change the fixed asset');
 });

@@ -1,11 +1,11 @@
-import {yearOf} from '../../dates';
+import {type IsoDate, yearOf} from '../../dates';
 import {sortBy} from '../../lists';
 import {formatYen} from '../../money';
-import type {FixedAsset} from '../../records/asset';
+import {assetSchema, type FixedAsset} from '../../records/asset';
 import {entrySchema, type JournalEntry, type JournalLine} from '../../records/entry';
-import {refuseField} from '../../refusal';
+import {Refusal, refuseField} from '../../refusal';
 import {text} from '../../text';
-import {parse} from '../../validation';
+import {check, parse} from '../../validation';
 import type {Chart} from '../chart';
 import {expenseLines} from '../shortcuts';
 import {likelyAssetLine} from '../treatments';
@@ -35,6 +35,46 @@ export function purchaseOf<Entry extends JournalEntry>(
 ): Purchase<Entry> | undefined {
   const line = lineFor(asset, entry, chart);
   return line && {entry, line};
+}
+
+/**
+ * The asset after an edit of the entry that bought it, or null if the edit leaves it as it is.
+ * Throws a `Refusal` where the new cost or date does not allow the asset's treatment.
+ */
+export function followPurchase<Asset extends FixedAsset>(
+  asset: Asset,
+  before: JournalEntry,
+  after: JournalEntry,
+  chart: Chart,
+): Asset | null {
+  const amountsIn = ({lines}: JournalEntry) =>
+    lines
+      .filter(line => line.side === 'debit' && chart.get(line.accountId).role === asset.accountId)
+      .map(line => line.amountYen);
+  const [old, now] = [amountsIn(before), amountsIn(after)];
+  const edited = old.length === now.length && !now.includes(asset.costYen);
+  const costYen = (edited && now[old.indexOf(asset.costYen)]) || asset.costYen;
+  const moved = (date: IsoDate) => (date === before.date ? after.date : date);
+  const [acquiredOn, inServiceOn] = [moved(asset.acquiredOn), moved(asset.inServiceOn)];
+  if (
+    asset.entryId !== after.id ||
+    (costYen === asset.costYen && acquiredOn === asset.acquiredOn)
+  ) {
+    return null;
+  }
+  const next = {...asset, costYen, acquiredOn, inServiceOn};
+  const checked = check(assetSchema, next);
+  if (!checked.ok) {
+    const {ja, en} = Object.values(checked.fields)[0]!;
+    throw new Refusal(
+      'invalid',
+      text(
+        `先に決算の固定資産で「${asset.name}」を直してください。${ja}`,
+        `Change the fixed asset “${asset.name}” first, under Year end. ${en}`,
+      ),
+    );
+  }
+  return next;
 }
 
 /** Purchases that look like equipment and are not in the register, oldest first. */

@@ -1,3 +1,4 @@
+import {monthLater} from '@choba/core/books/entryForm/entryDate';
 import {nearestDayIn} from '@choba/core/books/journalList';
 import {yearOf} from '@choba/core/dates';
 import {type ReactElement, useLayoutEffect, useState} from 'react';
@@ -40,7 +41,7 @@ export function EntryScreen({navigation, route}: ScreenProps<'Entry'>): ReactEle
     <EntryEditor
       held={held}
       copied={copied}
-      date={known ?? copied?.date ?? nearestDayIn(taxYear, today)}
+      date={known ?? (copied ? monthLater(copied.date) : nearestDayIn(taxYear, today))}
       dateGuessed={!known}
     />
   );

@@ -1,3 +1,4 @@
+import {withYear} from '@choba/core/books/entryForm/entryDate';
 import {blankForm, type EntryForm, formLines} from '@choba/core/books/entryForm/form';
 import {finishedLines, formProblems} from '@choba/core/books/entryForm/problems';
 import {formOf, sameLines} from '@choba/core/books/entryForm/readLines';
@@ -40,7 +41,7 @@ export function useEntryDraft(
   {held, copied, preset, date}: EntryStart,
   onSaved: (entry: JournalEntry) => Promise<void>,
 ): EntryDraft {
-  const {mode} = useProfile();
+  const {mode, taxYear: openYear} = useProfile();
   const chart = useChart();
   const yearForDate = useYearForDate();
   const save = useSaveEntry();
@@ -59,16 +60,17 @@ export function useEntryDraft(
     };
   });
 
-  const draft = useDraft(first, async ({form, attachment, ...facts}) => {
+  const draft = useDraft(first, async ({form, attachment, ...typed}) => {
     if (saved.current) {
       return;
     }
     setTried(true);
     const lines = finishedLines(form, mode, chart);
+    const facts = {...typed, date: withYear(typed.date, held?.taxYear ?? openYear)};
     const staysInItsYear = held && facts.date && yearOf(facts.date) === held.taxYear;
     const taxYear = staysInItsYear ? held.taxYear : await yearForDate(facts.date);
     const entry = parse(entrySchema, {...base, ...facts, taxYear, lines, status: 'confirmed'});
-    await save({...entry, version: base.version}, attachment);
+    await save({...entry, version: base.version}, attachment, held);
     saved.current = true;
     await onSaved(entry);
   });

@@ -59,3 +59,9 @@ export function isCarried({kind}: Account): boolean {
 export function affectsProfit({kind}: Account): boolean {
   return kind === 'revenue' || kind === 'expense';
 }
+
+/** The user's own accounts under a built-in one, such as their banks, or else that one itself. */
+export function ownOrGeneral(chart: Chart, id: string): string[] {
+  const own = chart.accounts.filter(each => each.role === id && !each.builtIn && !each.archived);
+  return own.length > 0 ? own.map(each => each.id) : [id];
+}

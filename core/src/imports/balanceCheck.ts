@@ -93,6 +93,13 @@ export function checkBalance(
   return {status: 'differs', ...parted, cause};
 }
 
+/** The balance that the statement starts from, where the books start from another. */
+export function openingOnStatement(check: BalanceCheck): number | null {
+  return check.status === 'differs' && check.cause.kind === 'opening'
+    ? check.cause.openingYen
+    : null;
+}
+
 export function describeCause(cause: BalanceCause): Text {
   switch (cause.kind) {
     case 'opening':

@@ -49,7 +49,9 @@ export type FamilyWorker = z.infer<typeof familyWorkerSchema>;
 
 /** What the statements ask about a client, supplier or landlord that the journal does not hold. */
 const partySchema = z.object({
+  /** As the journal spells it, and as the forms should where that differs. */
   name: words(100).min(1),
+  printedName: words(100).default(''),
   address: words(100).default(''),
   registrationNo: z
     .string()

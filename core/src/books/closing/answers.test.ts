@@ -1,7 +1,11 @@
 import {expect, test} from 'vitest';
 import {anAsset, aYearEnd, booksFrom, closed} from '../../../../test/support/books';
 import {anEntry, aProfile, credit, debit} from '../../../../test/support/records';
+import {BUILT_IN_ACCOUNTS} from '../builtInAccounts';
+import {chartOf} from '../chart';
+import {likelyAccounts} from '../entryForm/accountUses';
 import {answerStep, findingsAt, previewStep, skipStep} from './answers';
+import {mayHoldLastYearsSales} from './checklist';
 import {openingRows, partyRows} from './stepRows';
 
 const moved = (to, from, yen, facts = {}) =>
@@ -47,6 +51,38 @@ test("typing one's own opening balances starts from last year's, by client and w
     {accountId: 'receivable', counterparty: '青空', amountYen: 50_000},
     {accountId: 'card', counterparty: '', amountYen: 480_000},
   ]);
+});
+
+test("the user's own bank takes the place of the general one, before any of its lines is confirmed", () => {
+  const own = {id: 'minato', name: 'みなと銀行', parentId: 'bank', builtIn: false, archived: false};
+  const chart = chartOf([{...BUILT_IN_ACCOUNTS.bank, ...own}]);
+  const opening = openingRows(aYearEnd(), closed({}), chart).map(row => row.accountId);
+  for (const ids of [opening, likelyAccounts('paidFrom', chart, []).map(({id}) => id)]) {
+    expect(ids.filter(id => ['minato', 'bank', 'card'].includes(id))).toEqual(['minato', 'card']);
+  }
+});
+
+test("a fee unpaid at the close raises the question of last December's, until that is given", () => {
+  const entries = [moved('receivable', 'sales', 50_000)];
+  const asks = answers => mayHoldLastYearsSales(closed({entries, yearEnds: [aYearEnd(answers)]}));
+  expect(asks({})).toBe(true);
+  expect(asks({openedOn: '2026-02-01'})).toBe(false);
+  expect(asks({openingBalances: [{accountId: 'receivable', amountYen: 1}]})).toBe(false);
+});
+
+test("a bank's spelling is printed under the client's own name, in one row that can be parted again", () => {
+  const party = {name: 'カ)アオゾラ', printedName: '株式会社青空'};
+  const record = answerStep(aYearEnd(), 'details', {parties: [party]});
+  const entries = [
+    moved('bank', 'sales', 500_000, {counterparty: 'カ)アオゾラ'}),
+    moved('receivable', 'sales', 50_000, {counterparty: '青空'}),
+  ];
+  const year = closed({entries, yearEnds: [record]});
+  expect(year.clients).toMatchObject([{name: '株式会社青空', salesYen: 550_000}]);
+  expect(partyRows(record, year)).toMatchObject({
+    parties: [party],
+    listed: {clients: [{index: 0}]},
+  });
 });
 
 test('a client who is also the landlord has one address, and key money cannot pass the rent', () => {

@@ -15,8 +15,8 @@ import {isReminder} from './answerFindings';
 export type Answers = Partial<Record<keyof YearEnd, unknown>>;
 
 function hasDetails(party: PartyDetails): boolean {
-  const {address, registrationNo, property, keyMoneyYen, renewalYen} = party;
-  return [address, registrationNo, property, keyMoneyYen, renewalYen].some(Boolean);
+  const {printedName, address, registrationNo, property, keyMoneyYen, renewalYen} = party;
+  return [printedName, address, registrationNo, property, keyMoneyYen, renewalYen].some(Boolean);
 }
 
 // Rows that say nothing go only after the check, so that an error names the row that the form shows.

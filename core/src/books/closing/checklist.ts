@@ -1,6 +1,7 @@
 import type {Mode} from '../../records/profile';
 import {YEAR_END_STEPS, type YearEnd, type YearEndStep} from '../../records/yearEnd';
 import {type Text, text} from '../../text';
+import type {ClosedYear} from '../closeYear';
 import {growthIn} from '../statements/months';
 import {type AccountBalance, closingIn} from '../statements/trialBalance';
 import type {AdjustedYear} from './adjustYear';
@@ -79,6 +80,17 @@ export function unpaidAtClose(balances: readonly AccountBalance[]): {
     salesYen: closingIn(balances, 'receivable'),
     costsYen: closingIn(balances, ...UNPAID_COST_ROLES),
   };
+}
+
+/** Someone paid in arrears who opens with nothing owed may have thirteen months of sales. */
+export function mayHoldLastYearsSales({trialBalance, opening, period}: ClosedYear): boolean {
+  const owed = trialBalance.filter(({role}) => role === 'receivable');
+  return (
+    (opening === 'typed' || opening === 'none') &&
+    period.months === 12 &&
+    owed.some(row => row.closingYen > 0) &&
+    owed.every(row => row.openingYen === 0)
+  );
 }
 
 function isInBooks(step: YearEndStep, year: AdjustedYear): boolean {

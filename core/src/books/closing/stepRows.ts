@@ -3,18 +3,19 @@ import {isAssetAccount} from '../../records/asset';
 import type {OpeningBalance, PartyDetails, YearEnd} from '../../records/yearEnd';
 import type {YearBooks} from '../books';
 import type {BuiltInId} from '../builtInAccounts';
-import {type Account, type Chart, growthOf, isCarried} from '../chart';
+import {type Account, type Chart, growthOf, isCarried, ownOrGeneral} from '../chart';
 import type {ClosedYear} from '../closeYear';
 import {suits} from '../entryForm/accountUses';
-import {partyKey} from '../partyKey';
 import {growthIn} from '../statements/months';
+import {blankParty, partyPrintedAs} from '../statements/parties';
 
 /** An empty amount is ¥0. */
 export type OpeningRow = Omit<OpeningBalance, 'amountYen'> & {amountYen: number | null};
 /** An empty share is 100%. */
 export type ShareRow = {accountId: string; percent: number | null};
 
-const USUAL_BALANCES = ['cash', 'bank', 'receivable', 'stock', 'card', 'loans'];
+const USUAL_BALANCES = ['cash', 'receivable', 'stock', 'loans'];
+const NAMED_BALANCES = ['bank', 'card'];
 const USUALLY_SHARED: readonly BuiltInId[] = ['rent', 'utilities', 'communication', 'vehicleCosts'];
 const NEVER_SHARED: readonly BuiltInId[] = ['purchases', 'wages', 'familyWages'];
 
@@ -48,7 +49,11 @@ function carriedRows({derivedEntries, depreciation}: ClosedYear, chart: Chart): 
 export function openingRows(record: YearEnd, closed: ClosedYear, chart: Chart): OpeningRow[] {
   const known =
     closed.opening === 'carried' ? carriedRows(closed, chart) : (record.openingBalances ?? []);
-  const likely = new Set([...USUAL_BALANCES, ...closed.trialBalance.map(row => row.accountId)]);
+  const likely = new Set([
+    ...USUAL_BALANCES,
+    ...NAMED_BALANCES.flatMap(id => ownOrGeneral(chart, id)),
+    ...closed.trialBalance.map(row => row.accountId),
+  ]);
   const empty = [...likely]
     .filter(id => takesOpeningBalance(chart.get(id)) && !known.some(row => row.accountId === id))
     .map(accountId => ({accountId, counterparty: '', amountYen: null}));
@@ -88,20 +93,9 @@ const MOST_LISTED = 30;
 /** Those whose addresses are printed. The return also names each client that withheld tax. */
 export function partyRows(record: YearEnd, closed: ClosedYear): PartyRows {
   const parties = [...record.parties];
-  const keys = parties.map(party => partyKey(party.name));
   function list(name: string, amountYen: number) {
-    if (!keys.includes(partyKey(name))) {
-      keys.push(partyKey(name));
-      parties.push({
-        name,
-        address: '',
-        registrationNo: '',
-        property: '',
-        keyMoneyYen: 0,
-        renewalYen: 0,
-      });
-    }
-    return {index: keys.indexOf(partyKey(name)), amountYen};
+    const known = partyPrintedAs(name, parties);
+    return {index: known ? parties.indexOf(known) : parties.push(blankParty(name)) - 1, amountYen};
   }
   const clients = closed.clients
     .filter(row => row.name && (row.salesYen > 0 || row.withheldYen > 0))

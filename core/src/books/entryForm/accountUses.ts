@@ -2,7 +2,7 @@ import {sortBy} from '../../lists';
 import {isAssetAccount} from '../../records/asset';
 import {type Text, text} from '../../text';
 import type {BuiltInId} from '../builtInAccounts';
-import {type Account, type Chart, isCarried} from '../chart';
+import {type Account, type Chart, isCarried, ownOrGeneral} from '../chart';
 import {holdsMoney, WAYS_TO_BE_PAID, WAYS_TO_PAY} from '../shortcuts';
 
 /** What a form wants an account for. */
@@ -93,7 +93,8 @@ export function likelyAccounts(
 ): Account[] {
   const {usual, mostOffered} = USES[use];
   const all = accountsFor(use, chart, chosenId);
-  const likely = [...new Set([chosenId, ...habitualIds, ...usual])]
+  const everyday = usual.flatMap(id => (holdsMoney(chart.get(id)) ? ownOrGeneral(chart, id) : id));
+  const likely = [...new Set([chosenId, ...habitualIds, ...everyday])]
     .filter(id => all.some(account => account.id === id))
     .slice(0, mostOffered);
   return sortBy(

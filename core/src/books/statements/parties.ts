@@ -25,6 +25,24 @@ export type ClientRow = Party & {
 export type SupplierRow = Party & {purchasesYen: number};
 export type LandlordRow = PartyDetails & {paidYen: number; expenseYen: number};
 
+export function blankParty(name: string): PartyDetails {
+  const words = {printedName: '', address: '', registrationNo: '', property: ''};
+  return {name, ...words, keyMoneyYen: 0, renewalYen: 0};
+}
+
+/** Of those that share a row, one that was renamed, so that the renaming can be taken back. */
+function byPrintedKey(parties: readonly PartyDetails[]): Map<string, PartyDetails> {
+  const renamedLast = sortBy(parties, party => Number(party.printedName !== ''));
+  return new Map(renamedLast.map(party => [partyKey(party.printedName || party.name), party]));
+}
+
+export function partyPrintedAs(
+  name: string,
+  parties: readonly PartyDetails[],
+): PartyDetails | undefined {
+  return byPrintedKey(parties).get(partyKey(name));
+}
+
 /** One row for each party however its name was spelled, the largest first. */
 function rowsByParty<Item extends {counterparty: string}, Row>(
   {yearEnd}: AdjustedYear,
@@ -32,19 +50,18 @@ function rowsByParty<Item extends {counterparty: string}, Row>(
   rowOf: (details: PartyDetails, items: Item[]) => Row,
   sizeOf: (row: Row) => number,
 ): Row[] {
-  const known = new Map(yearEnd.parties.map(party => [partyKey(party.name), party]));
-  const groups = groupBy(items, item => partyKey(item.counterparty));
+  const known = byPrintedKey(yearEnd.parties);
+  const renamed = new Map(
+    yearEnd.parties.map(({name, printedName}) => [partyKey(name), partyKey(printedName)]),
+  );
+  const groups = groupBy(items, ({counterparty}) => {
+    const key = partyKey(counterparty);
+    return renamed.get(key) || key;
+  });
   const rows = sortBy(groups, ([key]) => key).map(([key, group]) => {
-    const name = group.map(item => item.counterparty).reduce(fullerName);
-    const blank = {
-      name,
-      address: '',
-      registrationNo: '',
-      property: '',
-      keyMoneyYen: 0,
-      renewalYen: 0,
-    };
-    return rowOf(known.get(key) ?? blank, group);
+    const party =
+      known.get(key) ?? blankParty(group.map(item => item.counterparty).reduce(fullerName));
+    return rowOf({...party, name: party.printedName || party.name}, group);
   });
   return sortBy(rows, row => -sizeOf(row));
 }

@@ -75,6 +75,11 @@ const opening = {
   clientNo: text('取引先 {{n}}', 'Client {{n}}'),
   owedByClientNo: text('入金予定額 {{n}}', 'Amount due {{n}}'),
   owedByClientHelp: text('源泉徴収されたあとの金額', 'After any tax withheld'),
+  openingOnStatement: text(
+    '明細では、{{name}}の年初の残高は{{amount, yen}}です',
+    'By its statement, {{name}} began the year with {{amount, yen}}',
+  ),
+  useAmount: text('入力する', 'Fill in'),
   addClient: text('取引先を追加', 'Add a client'),
   addBalance: text('ほかの残高を追加', 'Add another balance'),
   onFirstDay: text('1月1日の残高', 'On 1 January'),
@@ -96,6 +101,11 @@ const unpaid = {
     'Sales {{salesYen, yen}} · Costs {{costsYen, yen}}',
   ),
   unpaidSales: text('未入金の売上', 'Unpaid sales'),
+  januaryDeposits: text(
+    '1月に入金された前年の仕事はありませんか？期首残高に入れないと、今年の売上に数えてしまいます。',
+    "Was any of last year's work paid in January? Unless it is in the opening balances, it counts as this year's sales.",
+  ),
+  toOpening: text('期首残高へ', 'Add it'),
   unpaidSalesHelp: text(
     '例：12月に納品して、1月に入金される仕事。追加した分だけ、もうけが増えます。',
     'Such as work delivered in December and paid in January. Each one that you add raises the profit.',
@@ -170,6 +180,11 @@ const details = {
   parties_suppliers: text('主な仕入先', 'Main suppliers'),
   parties_landlords: text('家賃の支払先', 'Landlords'),
   noAddress: text('住所は未入力', 'No address yet'),
+  printedName: text('書類に載せる名前', 'Name on the forms'),
+  printedNameHelp: text(
+    '銀行のカタカナ表記などを、正式な名前に直せます。同じ名前にした相手は1行にまとまります。',
+    "Replaces a bank's spelling. Parties with the same name share one row.",
+  ),
   address: text('住所', 'Address'),
   registrationNo: text('インボイスの登録番号', 'Invoice registration number'),
   property: text('借りている物件', 'What you rent'),

@@ -1,3 +1,4 @@
+import type {AccountChecks} from '@choba/core/api/imports';
 import {yearIn} from '@choba/core/books/books';
 import type {Account} from '@choba/core/books/chart';
 import type {ChecklistStep} from '@choba/core/books/closing/checklist';
@@ -7,12 +8,15 @@ import {
   openingRows,
   takesOpeningBalance,
 } from '@choba/core/books/closing/stepRows';
+import {openingOnStatement} from '@choba/core/imports/balanceCheck';
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {AmountField} from '../../../components/form/AmountField';
 import {TextField} from '../../../components/form/TextField';
+import {Notice} from '../../../components/Notice';
+import {useServerData} from '../../../hooks/useLoad';
 import {useText} from '../../../i18n/useText';
 import {selectBooks, selectClosedYear} from '../../../store/books';
 import {useAppSelector, useChart} from '../../../store/hooks';
@@ -55,6 +59,7 @@ export function OpeningForm({item}: {item: ChecklistStep}): ReactElement {
       draft={draft}
       skipLabel={last && hasBooks(books, last) ? t('carryOpening') : undefined}>
       <Card title={t('openingGroup_held')} icon="wallet-outline">
+        <FromStatements draft={draft} />
         <Balances draft={draft} group="held" />
       </Card>
       <Card title={t('openingGroup_receivable')} icon="cash-clock">
@@ -68,6 +73,32 @@ export function OpeningForm({item}: {item: ChecklistStep}): ReactElement {
       <CapitalCard year={draft.preview} />
     </StepForm>
   );
+}
+
+/** Offers the balance that each account's own statement starts from. Only the server knows those. */
+function FromStatements({draft}: {draft: StepDraft<Values>}) {
+  const {t} = useTranslation('books');
+  const say = useText();
+  const chart = useChart();
+  const rows = draft.values.openingBalances;
+  const {value} = useServerData<AccountChecks>(`/account-checks?taxYear=${draft.preview.taxYear}`);
+  return value?.checks.map(({accountId, balance}) => {
+    const account = chart.accounts.find(({id, kind}) => id === accountId && kind === 'asset');
+    const amountYen = openingOnStatement(balance);
+    const held = rows.find(row => row.accountId === accountId);
+    if (!account || !amountYen || held?.amountYen === amountYen) {
+      return null;
+    }
+    const filled = {accountId, counterparty: '', amountYen};
+    const next = held ? rows.map(row => (row === held ? filled : row)) : [...rows, filled];
+    return (
+      <Notice
+        key={accountId}
+        message={t('openingOnStatement', {name: say(account.name), amount: amountYen})}
+        action={{label: t('useAmount'), onPress: () => draft.set('openingBalances', next)}}
+      />
+    );
+  });
 }
 
 function Balances({draft, group}: {draft: StepDraft<Values>; group: Group}) {

@@ -35,11 +35,11 @@ export function PartyCard({kind, listed, draft}: Props): ReactElement | null {
     <Card title={t(`parties_${kind}`)} icon={ICONS[kind]}>
       <Rows>
         {listed.map(({index, amountYen}) => {
-          const {name, address} = draft.field(`parties.${index}`).value;
+          const {name, printedName, address} = draft.field(`parties.${index}`).value;
           return (
             <Fold
               key={index}
-              title={name}
+              title={printedName || name}
               hint={`${formatYen(amountYen)} · ${address || t('noAddress')}`}
               wanted={faults.some(path => path.startsWith(`parties.${index}.`))}>
               <PartyFields kind={kind} index={index} draft={draft} />
@@ -65,6 +65,12 @@ function PartyFields({kind, index, draft}: Omit<Props, 'listed'> & {index: numbe
   const {t} = useTranslation('books');
   return (
     <>
+      <TextField
+        label={t('printedName')}
+        help={t('printedNameHelp')}
+        placeholder={draft.field(`parties.${index}.name`).value}
+        {...draft.field(`parties.${index}.printedName`)}
+      />
       <TextField label={t('address')} {...draft.field(`parties.${index}.address`)} />
       {kind === 'landlords' ? (
         <>

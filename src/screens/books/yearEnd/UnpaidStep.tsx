@@ -1,6 +1,7 @@
 import {idsInRoles} from '@choba/core/books/chart';
 import {
   type ChecklistStep,
+  mayHoldLastYearsSales,
   UNPAID_COST_ROLES,
   unpaidAtClose,
 } from '@choba/core/books/closing/checklist';
@@ -8,6 +9,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Amount} from '../../../components/Amount';
 import {Card} from '../../../components/Card';
+import {Notice} from '../../../components/Notice';
 import {Row} from '../../../components/Row';
 import {Txt} from '../../../components/Txt';
 import {useAppNavigation} from '../../../navigation/routes';
@@ -20,7 +22,8 @@ export function UnpaidStep({item}: {item: ChecklistStep}): ReactElement {
   const {t} = useTranslation('books');
   const navigation = useAppNavigation();
   const accountIds = idsInRoles(useChart(), UNPAID_COST_ROLES);
-  const {salesYen, costsYen} = unpaidAtClose(useAppSelector(selectClosedYear).trialBalance);
+  const closed = useAppSelector(selectClosedYear);
+  const {salesYen, costsYen} = unpaidAtClose(closed.trialBalance);
   return (
     <StepPage item={item}>
       <Card title={t('unpaidSales')} icon="cash-clock">
@@ -33,6 +36,16 @@ export function UnpaidStep({item}: {item: ChecklistStep}): ReactElement {
           onPress={() => navigation.navigate('Receivables')}
         />
         <PresetButton preset="unpaidSale" />
+        {mayHoldLastYearsSales(closed) && (
+          <Notice
+            tone="caution"
+            message={t('januaryDeposits')}
+            action={{
+              label: t('toOpening'),
+              onPress: () => navigation.push('YearEnd', {step: 'opening'}),
+            }}
+          />
+        )}
       </Card>
       <Card title={t('unpaidCosts')} icon="receipt-text-clock-outline">
         <Txt kind="caption" tone="muted">

@@ -100,6 +100,7 @@ const familyWorker = fields<FamilyWorker>({
 
 const party = fields<PartyDetails>({
   name: [journal.accountName, written],
+  printedName: [form.printedName, written],
   address: [form.address, written],
   registrationNo: [form.registrationNo, written],
   property: [form.property, written],

@@ -308,3 +308,14 @@ test('a saving is claimed only against an open method that costs more', () => {
   expect(savingOf(consumptionTaxOf({...year, method: 'simplified'}))).toBeNull();
   expect(savingOf(consumptionTaxOf({...year, answers: LARGE_ISSUER}))).toBeNull();
 });
+
+test.each([
+  [10, 30, 'warning'],
+  [10, 100, undefined],
+  ['exempt', 30, undefined],
+])('rent at the rate %s that is %i percent for work gives %s', (taxRate, percent, severity) => {
+  const lines = [debit('rent', 110_000, {taxRate}), credit('bank', 110_000)];
+  const yearEnd = {businessShares: [{accountId: 'rent', percent}]};
+  const tax = general({entries: [anEntry({lines})], yearEnd});
+  expect(finding(tax, 'homeRentCredited')?.severity).toBe(severity);
+});

@@ -1,3 +1,5 @@
+import {idsInRoles} from '../../../books/chart';
+import type {LineTotal} from '../../../books/totals';
 import {formatYen, sumBy} from '../../../money';
 import {text} from '../../../text';
 import {bearsTax, sectionOf} from '../accountTable';
@@ -148,6 +150,27 @@ const unpricedDisposal: Check = ({books: {disposals}, liability}) => {
   );
 };
 
+/** Rent with a private share is nearly always a home's, which bears no tax (消費税法 別表第二 第13号). */
+const homeRentCredited: Check = ({books: {chart, entered, businessLines}, chosen}) => {
+  const accountIds = idsInRoles(chart, ['rent']);
+  const taxedYen = (lines: readonly LineTotal[]) =>
+    sumBy(lines, line =>
+      bearsTax(line) && accountIds.includes(line.accountId) ? line.amountYen : 0,
+    );
+  return (
+    chosen?.method === 'general' &&
+    taxedYen(businessLines()) < taxedYen(entered) &&
+    warning(
+      'homeRentCredited',
+      text(
+        '家事按分した家賃の消費税を差し引いています。住まいとして借りている家の家賃には消費税がかからないので、その場合は「非課税」に直してください',
+        'You deduct tax on rent that is partly private. A home lease bears no consumption tax: if yours is one, mark the rent as non-taxable',
+      ),
+      {at: 'journal', filter: {accountIds}},
+    )
+  );
+};
+
 /** Likely mistakes, and money left on the table. */
 export const WARNINGS: readonly Check[] = [
   basePeriodInDoubt,
@@ -157,5 +180,6 @@ export const WARNINGS: readonly Check[] = [
   proportionalCredit,
   reversalsOfExemptDealings,
   assetCredits,
+  homeRentCredited,
   unpricedDisposal,
 ];

@@ -6,6 +6,7 @@ import {text} from '@choba/core/text';
 import {accountStore} from '../journal/accountStore';
 import {profileStore} from '../profiles/profileStore';
 import {yearStore} from '../profiles/yearStore';
+import {forgetUnneededNumbers} from '../returns/myNumbers';
 import {tableStore} from '../sync/tableStore';
 import type {RecordStore, Write} from '../sync/write';
 
@@ -57,5 +58,6 @@ export const yearEndStore: RecordStore<'yearEnds'> = {
       }
     }
     await yearEnds.upsert(write, records);
+    await forgetUnneededNumbers(write);
   },
 };

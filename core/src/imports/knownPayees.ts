@@ -36,9 +36,16 @@ function spellingsOf(trade: Trade): Spelling[] {
 
 const BY_FIRST_LETTER = groupBy(TRADES.flatMap(spellingsOf), ({letters}) => letters.charAt(0));
 
+/** Plain wording has the ご of ドコモご利用料金 in katakana too. */
+const POLITE_WORD = /^(?:ゴ利用|ゴ請求|オ支払)/;
+
 function isWordEdge(wording: string, at: number): boolean {
   const before = scriptOf(wording.charAt(at - 1));
-  return before === 'other' || before !== scriptOf(wording.charAt(at));
+  return (
+    before === 'other' ||
+    before !== scriptOf(wording.charAt(at)) ||
+    POLITE_WORD.test(wording.slice(at))
+  );
 }
 
 /** Spaces inside the name don't count: UBER EATS is "ubereats". */

@@ -176,3 +176,8 @@ describe("the user's past choices", () => {
     expect(suggestForVendor('ワカバ', choices).posting.accountId).toBe('purchases');
   });
 });
+
+test('a polite word joined to a name does not hide it', () => {
+  const {posting} = suggest({description: 'ドコモご利用料金', direction: 'out', via: 'card'});
+  expect(posting.accountId).toBe('communication');
+});

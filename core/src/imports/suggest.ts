@@ -19,6 +19,7 @@ import {wordingPattern} from './wording';
 
 const REFUND = wordingPattern(/返[金品]|ヘンキン|取消|トリケシ|キャンセル(?!料)|払い?戻|refund/);
 const DEBIT_CARD = wordingPattern(/デビット|debit/);
+const SHARED_WITH_HOME: readonly BuiltInId[] = ['rent', 'utilities'];
 const NO_CHOICES: PastChoices = new Map();
 
 function postingTo(accountId: BuiltInId, taxRate?: TaxRate): Posting {
@@ -103,9 +104,15 @@ function fromTrade({name, accountId, taxRate, usually}: Trade, {via}: Transactio
   }
   const {ja, en} = BUILT_IN_ACCOUNTS[accountId].name;
   const sure = usually === 'business';
+  const ifForWork = SHARED_WITH_HOME.includes(accountId)
+    ? text(
+        `${name.ja}は、自宅で仕事をする人も全額を「${ja}」にします。仕事に使った割合は、決算で入力します`,
+        `${name.en}: all of it goes in ${en}, even if you work from home. You give the business share at year end`,
+      )
+    : text(`${name.ja}は、仕事の分なら「${ja}」です`, `${name.en}: ${en}, if it was for work`);
   const reason = sure
     ? text(`${name.ja}は、ふつう「${ja}」です`, `${name.en}: usually ${en}`)
-    : text(`${name.ja}は、仕事の分なら「${ja}」です`, `${name.en}: ${en}, if it was for work`);
+    : ifForWork;
   return {
     posting: postingTo(accountId, taxRate),
     movement: 'purchase',

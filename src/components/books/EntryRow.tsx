@@ -40,7 +40,8 @@ export function EntryRow({entry, dated, partYen, children}: Props): ReactElement
   const title = description || entry.counterparty || nameOf(accountId);
   const accounts =
     mode === 'business' ? `${namesOn('debit')} / ${namesOn('credit')}` : nameOf(accountId);
-  const facts = [dated && say(shortDate(entry.date)), entry.counterparty, accounts].filter(
+  const party = !title.includes(entry.counterparty) && entry.counterparty;
+  const facts = [dated && say(shortDate(entry.date)), party, accounts].filter(
     fact => fact && fact !== title,
   );
 

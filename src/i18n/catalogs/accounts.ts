@@ -41,6 +41,7 @@ export const accountsWords = {
     '前回は明細を取得できませんでした。あとで自動的にやり直します。',
     'The last sync failed. Choba will try again by itself.',
   ),
+  cardBalance: text('引き落とし前の利用額', 'Still to pay'),
   bookBalance: text('帳簿の残高', 'Book balance'),
   toReview: text('確認待ち', 'To review'),
   lastSync: text('最終同期 {{time}}', 'Last sync {{time}}'),

@@ -39,7 +39,7 @@ const result = {
   methods: text('計算方法ごとの税額', 'Tax by each method'),
   recommended: text('おすすめ', 'Recommended'),
   method_open: text('選べます', 'Open to you'),
-  method_closed: text('使えません', 'Closed'),
+  method_closed: text('使えません', 'Not available'),
   method_unknown: text('未確認', 'Not yet known'),
   method_unsupported: text('未対応', 'Not supported'),
   saves: text(

@@ -46,7 +46,10 @@ export function AccountCard({held, check, tally, onSynced}: Props): ReactElement
   const keepsBalances = useProfile().mode === 'business';
   const status = connection?.status ?? 'files';
 
-  const balance: Stat = {label: t('bookBalance'), value: formatYen(balanceYen)};
+  const balance: Stat = {
+    label: t(type === 'card' ? 'cardBalance' : 'bookBalance'),
+    value: formatYen(balanceYen),
+  };
   const waiting: Stat = {
     label: t('toReview'),
     value: t('number', {n: toReviewCount}),

@@ -140,6 +140,10 @@ export const fileWords = {
   depreciationAdjustment: text('減価償却', 'depreciation'),
   homeOfficeAdjustment: text('家事按分', 'home-office shares'),
   familyAdjustment: text('専従者控除', 'family-worker deduction'),
+  dealsOnly: text(
+    'このファイルは「取引」の一覧なので、口座間の振替、期首残高、振替伝票は入っていません。すべて引き継ぐには、代わりに仕訳帳を書き出して取り込んでください。',
+    'This is a list of deals, so it holds no transfers between accounts, opening balances or manual journals. To bring everything, export the journal (仕訳帳) and import that instead.',
+  ),
   taxExclusive: text(
     '税抜の帳簿なので、税込に直して取り込みます。棚卸と減価償却があれば「確認待ち」に入るので、税込の金額に直してください。',
     'These books were kept without consumption tax, so Choba adds it in. Any stock and depreciation go to To review, for you to restate with the tax.',

@@ -49,6 +49,7 @@ function Summary({summary, open}: {summary: FileSummary; open: boolean}) {
   const [listing, setListing] = useState(false);
   const {count, inYen, outYen, firstRows, leftOut, leftOutCount, journal} = summary;
   const faults = leftOut.filter(needsAttention).length;
+  const headings = leftOut.filter(({reason}) => reason === 'heading').length;
   const totals: Stat[] = journal
     ? [{label: t('total'), value: formatYen(inYen)}]
     : [
@@ -75,7 +76,7 @@ function Summary({summary, open}: {summary: FileSummary; open: boolean}) {
             <LineFacts key={n} line={row} fromJournal={journal !== null} />
           ))}
           {count > firstRows.length && <Row title={t('andMore', {n: count - firstRows.length})} />}
-          {leftOutCount > 0 && (
+          {leftOutCount > headings && (
             <Row
               icon="playlist-remove"
               title={t('leftOutCount', {n: leftOutCount})}

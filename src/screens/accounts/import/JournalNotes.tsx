@@ -12,7 +12,7 @@ export function JournalNotes({
   journal: NonNullable<FileSummary['journal']>;
 }): ReactElement {
   const {t} = useTranslation('accounts');
-  const {adjustments, unknownTaxClasses, taxExclusive} = journal;
+  const {adjustments, unknownTaxClasses, taxExclusive, dealsOnly} = journal;
   const listOf = (names: string[]) => ({list: names.join(t('listSeparator'))});
   return (
     <>
@@ -21,6 +21,7 @@ export function JournalNotes({
           message={t('bringsAdjustments', listOf(adjustments.map(kind => t(`${kind}Adjustment`))))}
         />
       )}
+      {dealsOnly && <Notice tone="caution" message={t('dealsOnly')} />}
       {taxExclusive && <Notice message={t('taxExclusive')} />}
       {unknownTaxClasses.length > 0 && (
         <Notice

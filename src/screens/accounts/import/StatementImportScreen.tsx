@@ -70,6 +70,9 @@ export function StatementImportScreen({route}: ScreenProps<'StatementImport'>): 
           onChange={type => {
             form.set('type', type);
             form.set('accountId', startWith(type));
+            if (options.some(({label}) => label === values.newAccountName)) {
+              form.set('newAccountName', '');
+            }
           }}
         />
         {options.length > 0 && (

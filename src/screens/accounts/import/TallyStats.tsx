@@ -9,7 +9,7 @@ const TONES = {added: 'good', known: 'body', setAside: 'caution'} as const;
 export function TallyStats({tally}: {tally: Tally}): ReactElement {
   const {t} = useTranslation('accounts');
   const stats = (['added', 'known', 'setAside'] as const)
-    .filter(heading => heading !== 'setAside' || tally.setAside > 0)
+    .filter(heading => heading === 'added' || tally[heading] > 0)
     .map(heading => ({
       label: t(heading),
       value: t('number', {n: tally[heading]}),

@@ -6,19 +6,18 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {CardList} from '../../components/CardList';
 import {useConfirm} from '../../components/Confirm';
 import {EmptyState} from '../../components/EmptyState';
 import {Failure} from '../../components/Failure';
 import {Notice} from '../../components/Notice';
 import {OfflineNotice} from '../../components/Offline';
-import {Screen} from '../../components/Screen';
 import {Txt} from '../../components/Txt';
 import {useAction} from '../../hooks/useAction';
 import {useSyncedCall} from '../../hooks/useSyncedCall';
 import {useText} from '../../i18n/useText';
 import type {ScreenProps} from '../../navigation/routes';
 import {useOnline, useRecords} from '../../store/hooks';
-import {CardList} from './CardList';
 import {TYPE_ICONS} from './typeIcons';
 import {useSourceWords} from './useSourceWords';
 import {useTallyWords} from './useTallyWords';
@@ -65,20 +64,22 @@ export function PastImportsScreen({navigation}: ScreenProps<'PastImports'>): Rea
     </EmptyState>
   );
   return (
-    <Screen list footer={footer}>
-      <CardList
-        items={files}
-        above={empty}
-        renderCard={file => (
-          <PastImport
-            file={file}
-            busy={undo.busy && latest?.id === file.id}
-            disabled={!online || (undo.busy && latest?.id !== file.id)}
-            onUndo={() => askToUndo(file)}
-          />
-        )}
-      />
-    </Screen>
+    <CardList
+      needsServer
+      keyOf={({id}) => id}
+      footer={footer}
+      items={files}
+
+      renderCard={file => (
+        <PastImport
+          file={file}
+          busy={undo.busy && latest?.id === file.id}
+          disabled={!online || (undo.busy && latest?.id !== file.id)}
+          onUndo={() => askToUndo(file)}
+        />
+      )}>
+      {empty}
+    </CardList>
   );
 }
 

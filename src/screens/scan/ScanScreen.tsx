@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
+import {CardList} from '../../components/CardList';
 import {SourceTiles} from '../../components/files/SourceTiles';
 import {Row} from '../../components/Row';
 import {toast} from '../../components/Toasts';
@@ -9,7 +10,6 @@ import type {ScreenProps} from '../../navigation/routes';
 import type {PickedFile} from '../../services/device';
 import {selectScanDrafts} from '../../store/documents';
 import {useAppSelector, useOnline, useProfile, useWorkspace} from '../../store/hooks';
-import {CardList} from './CardList';
 import {ScanDraftRow} from './ScanDraftRow';
 
 export function ScanScreen({navigation}: ScreenProps<'Scan'>): ReactElement {

@@ -3,6 +3,7 @@ import {yearOf} from '@choba/core/dates';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '../../../components/Button';
+import {CardList} from '../../../components/CardList';
 import {EmptyState} from '../../../components/EmptyState';
 import {Failure} from '../../../components/Failure';
 import {Loading} from '../../../components/Loading';
@@ -14,7 +15,6 @@ import {useAction} from '../../../hooks/useAction';
 import {useServerData} from '../../../hooks/useLoad';
 import {useSyncedCall} from '../../../hooks/useSyncedCall';
 import {useOnline} from '../../../store/hooks';
-import {CardList} from '../CardList';
 import {LineCard} from './LineCard';
 import {WaitingYearCard} from './WaitingYearCard';
 
@@ -82,19 +82,21 @@ export function UnbookedLines({list}: {list: 'setAside' | 'removed'}): ReactElem
     </ButtonRow>
   );
   return (
-    <Screen list footer={book.failure && <Failure of={book} />}>
-      <CardList
-        items={lines}
-        above={above}
-        below={pager}
-        renderCard={line => (
-          <LineCard
-            line={line}
-            busy={book.busy && bookingId === line.id}
-            onBook={() => book.run(line)}
-          />
-        )}
-      />
-    </Screen>
+    <CardList
+      needsServer
+      keyOf={({id}) => id}
+      footer={book.failure && <Failure of={book} />}
+      items={lines}
+
+      below={pager}
+      renderCard={line => (
+        <LineCard
+          line={line}
+          busy={book.busy && bookingId === line.id}
+          onBook={() => book.run(line)}
+        />
+      )}>
+      {above}
+    </CardList>
   );
 }

@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Amount} from '../../../components/Amount';
 import {Card} from '../../../components/Card';
+import {CardList} from '../../../components/CardList';
 import {EmptyState} from '../../../components/EmptyState';
 import {Row} from '../../../components/Row';
 import {Stats} from '../../../components/Stats';
@@ -16,7 +17,6 @@ import {useText} from '../../../i18n/useText';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useAppSelector, useRecord} from '../../../store/hooks';
 import {selectDebtors} from '../../../store/yearEnd';
-import {CardList} from '../../scan/CardList';
 import {PresetButton} from '../PresetButton';
 
 /** A client's heading, or one of its sales. */

@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {EntryRow} from '../../../components/books/EntryRow';
 import {Card} from '../../../components/Card';
+import {CardList} from '../../../components/CardList';
 import {Stats} from '../../../components/Stats';
 import {Touchable} from '../../../components/Touchable';
 import {Txt} from '../../../components/Txt';
@@ -15,7 +16,6 @@ import type {ScreenProps} from '../../../navigation/routes';
 import {useGoTo} from '../../../navigation/useGoTo';
 import {selectClosedYear} from '../../../store/books';
 import {useAppSelector, useChart, useYearRecords} from '../../../store/hooks';
-import {CardList} from '../../scan/CardList';
 import {signedYen} from '../signedYen';
 
 const keyOf = ({entry, line}: LedgerRow) => `${entry.id} ${entry.lines.indexOf(line)}`;

@@ -3,14 +3,12 @@ import type {Pair} from '@choba/core/review/search';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '../../../components/Button';
+import {CardList} from '../../../components/CardList';
 import {EmptyState} from '../../../components/EmptyState';
 import {LockedNotice} from '../../../components/LockedNotice';
-import {OfflineBanner} from '../../../components/Offline';
-import {Screen} from '../../../components/Screen';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useAppSelector} from '../../../store/hooks';
 import {selectToReviewCount} from '../../../store/journal';
-import {CardList} from '../../accounts/CardList';
 import type {Decisions} from '../useDecisions';
 import {PairCard} from './PairCard';
 
@@ -82,8 +80,8 @@ export function PairList({
     </PairCard>
   );
   return (
-    <Screen list top={<OfflineBanner />} footer={footer}>
-      <CardList items={pairs} above={above} renderCard={renderCard} />
-    </Screen>
+    <CardList keyOf={({id}) => id} footer={footer} items={pairs} renderCard={renderCard}>
+      {above}
+    </CardList>
   );
 }

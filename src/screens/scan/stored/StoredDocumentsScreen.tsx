@@ -2,13 +2,13 @@ import {ANY_DOCUMENT, searchDocuments} from '@choba/core/documents/searchDocumen
 import {type ReactElement, useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
+import {CardList} from '../../../components/CardList';
 import {EmptyState} from '../../../components/EmptyState';
 import {Txt} from '../../../components/Txt';
 import type {ScreenProps} from '../../../navigation/routes';
 import {useGoTo} from '../../../navigation/useGoTo';
 import {selectFiledDocuments} from '../../../store/documents';
 import {useAppSelector, useProfile} from '../../../store/hooks';
-import {CardList} from '../CardList';
 import {DocumentRow} from './DocumentRow';
 import {SearchCard} from './SearchCard';
 

@@ -8,6 +8,7 @@ import {useTypedValue} from './useTypedValue';
 type Props = FieldProps<number | null> & Omit<TextFieldExtras, 'onBlur'>;
 
 const read = (typed: string) => (typed.trim() === '' ? null : (parseYen(typed) ?? NaN));
+const readNumber = (typed: string) => read(typed.replace(/[%％]\s*$/, ''));
 const printing = (digits: (value: number) => string) => (value: number | null) =>
   Number.isNaN(value) ? null : value === null ? '' : digits(value);
 
@@ -18,6 +19,6 @@ export function AmountField({value, onChange, ...rest}: Props): ReactElement {
 
 /** A whole number that is not money: years, months, a percentage. */
 export function NumberField({value, onChange, ...rest}: Props): ReactElement {
-  const typing = useTypedValue(value, onChange, read, printing(String));
+  const typing = useTypedValue(value, onChange, readNumber, printing(String));
   return <TextField inputMode="numeric" {...rest} {...typing} />;
 }

@@ -34,6 +34,7 @@ export const JournalPills = memo(function Pills({empty}: {empty?: boolean}) {
           onPress={() => navigation.navigate('Review')}
         />
       )}
+      <Pill icon="book-open-outline" label={t('books')} onPress={() => setOpen(true)} />
       {!empty && (
         <>
           <Pill
@@ -48,7 +49,6 @@ export const JournalPills = memo(function Pills({empty}: {empty?: boolean}) {
           />
         </>
       )}
-      <Pill icon="book-open-outline" label={t('books')} onPress={() => setOpen(true)} />
       <Sheet open={open} title={t('books')} onClose={() => setOpen(false)}>
         <Rows>
           {PAGES.map(({page, icon}) => (

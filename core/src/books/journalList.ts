@@ -1,7 +1,7 @@
 import {type IsoDate, isoDate, monthOf, yearOf} from '../dates';
 import {groupBy, sameItems} from '../lists';
 import {groupDigits, sumBy} from '../money';
-import type {JournalEntry} from '../records/entry';
+import {byDateAndId, type JournalEntry} from '../records/entry';
 import {type Text, text} from '../text';
 import type {Chart} from './chart';
 import type {JournalFilter} from './journalFilter';
@@ -26,7 +26,7 @@ export function listerFor<Entry extends JournalEntry>(
     let day = known.get(date);
     if (!day || !sameItems(day.all, all)) {
       day = {date, all, matches: search(all)};
-      day.matches.entries.sort((a, b) => (a.id < b.id ? 1 : -1));
+      day.matches.entries.sort(byDateAndId).reverse();
       known.set(date, day);
     }
     return day;

@@ -1,6 +1,7 @@
 import {monthOf} from '../dates';
 import {parseYen, sumBy} from '../money';
 import {type JournalEntry, type JournalLine, sideTotal} from '../records/entry';
+import {remembering} from '../remembering';
 import {searchKey} from '../text';
 import {type Chart, growthOf} from './chart';
 import {type EntryTotals, entryTotals} from './headline';
@@ -21,24 +22,7 @@ export type JournalMatches<Entry> = EntryTotals & {
 type Test = (entry: JournalEntry) => boolean;
 type LineTest = (line: JournalLine, entry: JournalEntry) => boolean;
 
-const MOST_REMEMBERED = 50_000;
-
-/** Folding text is most of a search's cost, and a journal repeats the same few names. */
-function remembering(fold: (words: string) => string): (words: string) => string {
-  const known = new Map<string, string>();
-  return words => {
-    let key = known.get(words);
-    if (key === undefined) {
-      if (known.size === MOST_REMEMBERED) {
-        known.clear();
-      }
-      key = fold(words);
-      known.set(words, key);
-    }
-    return key;
-  };
-}
-
+// Folding text is most of a search's cost, and a journal repeats the same few names.
 const foldedWords = remembering(searchKey);
 const foldedParty = remembering(partyKey);
 const entryWords = new WeakMap<JournalEntry, string>();

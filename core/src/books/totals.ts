@@ -91,12 +91,27 @@ export function isSmallPurchase(line: JournalLine, {lines}: JournalEntry): boole
   );
 }
 
-function rowFor<Row>(rows: Map<string, Row>, key: string, blank: Row): Row {
-  const row = rows.get(key);
-  if (!row) {
-    rows.set(key, blank);
-  }
-  return row ?? blank;
+/** Net debits by account, and then by party or date. */
+type Sums = Map<string, Map<string, number>>;
+
+const sumsFor = (accountIds: Set<string>): Sums =>
+  new Map(Array.from(accountIds, id => [id, new Map()]));
+
+/** Does nothing for an account that is not watched. */
+function addTo(sums: Sums, accountId: string, key: string, yen: number): void {
+  const own = sums.get(accountId);
+  own?.set(key, (own.get(key) ?? 0) + yen);
+}
+
+function rowsOf<Row>(
+  sums: Sums,
+  rowOf: (accountId: string, key: string, yen: number) => Row,
+): Row[] {
+  const rows: Row[] = [];
+  sums.forEach((own, accountId) =>
+    own.forEach((yen, key) => rows.push(rowOf(accountId, key, yen))),
+  );
+  return rows;
 }
 
 /** By account and month, where so few totals are left that a search beats making a key. */
@@ -106,13 +121,14 @@ function addLine(
   totals: LineTotals,
   line: JournalLine,
   entry: JournalEntry,
+  month: number,
   beforeCut: boolean,
 ): void {
   const {accountId, side, amountYen, taxRate, qualifiedInvoice = true, businessType = null} = line;
   const {adjustment} = entry;
-  const month = monthOf(entry.date);
   const smallPurchase = isSmallPurchase(line, entry);
-  const ofMonth = (rowFor(totals, accountId, [])[month] ??= []);
+  const months = totals.get(accountId) ?? totals.set(accountId, []).get(accountId)!;
+  const ofMonth = (months[month] ??= []);
   const total = ofMonth.find(
     each =>
       each.side === side &&
@@ -152,8 +168,8 @@ export function totalEntries(
 ): YearTotals {
   const watched = watchedAccounts(chart);
   const lines: LineTotals = new Map();
-  const parties = new Map<string, PartyTotal>();
-  const cashDays = new Map<string, CashDay>();
+  const parties = sumsFor(watched.byParty);
+  const cashDays = sumsFor(watched.cash);
   const receivables: ReceivableMove[] = [];
 
   for (const entry of entries) {
@@ -161,19 +177,16 @@ export function totalEntries(
       continue;
     }
     const {id: entryId, date, counterparty, adjustment} = entry;
+    const month = monthOf(date);
     let netDebitYen = 0;
     let withheldYen = 0;
     for (const line of entry.lines) {
       const {accountId} = line;
       const yen = netDebit(line);
-      addLine(lines, line, entry, cutDate !== null && date < cutDate);
-      if (!adjustment && watched.byParty.has(accountId)) {
-        const blank = {counterparty, accountId, netDebitYen: 0};
-        rowFor(parties, `${accountId} ${counterparty}`, blank).netDebitYen += yen;
-      }
-      if (watched.cash.has(accountId)) {
-        const blank = {accountId, date, netDebitYen: 0};
-        rowFor(cashDays, `${accountId} ${date}`, blank).netDebitYen += yen;
+      addLine(lines, line, entry, month, cutDate !== null && date < cutDate);
+      addTo(cashDays, accountId, date, yen);
+      if (!adjustment) {
+        addTo(parties, accountId, counterparty, yen);
       }
       netDebitYen += watched.receivable.has(accountId) ? yen : 0;
       withheldYen += watched.withheld.has(accountId) ? yen : 0;
@@ -185,8 +198,12 @@ export function totalEntries(
   }
   return {
     lines: [...lines.values()].flat(2),
-    parties: [...parties.values()],
+    parties: rowsOf(parties, (accountId, counterparty, netDebitYen) => ({
+      counterparty,
+      accountId,
+      netDebitYen,
+    })),
     receivables,
-    cashDays: [...cashDays.values()],
+    cashDays: rowsOf(cashDays, (accountId, date, netDebitYen) => ({accountId, date, netDebitYen})),
   };
 }

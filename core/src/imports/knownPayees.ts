@@ -34,7 +34,8 @@ function spellingsOf(trade: Trade): Spelling[] {
   ];
 }
 
-const BY_FIRST_LETTER = groupBy(TRADES.flatMap(spellingsOf), ({letters}) => letters.charAt(0));
+const SPACE = 0x20;
+const BY_FIRST_LETTER = groupBy(TRADES.flatMap(spellingsOf), ({letters}) => letters.charCodeAt(0));
 
 /** Plain wording has the ご of ドコモご利用料金 in katakana too. */
 const POLITE_WORD = /^(?:ゴ利用|ゴ請求|オ支払)/;
@@ -52,8 +53,8 @@ function isWordEdge(wording: string, at: number): boolean {
 function standsAt(wording: string, start: number, name: Spelling): boolean {
   let end = start;
   for (let n = 0; n < name.letters.length; n++) {
-    end += wording[end] === ' ' ? 1 : 0;
-    if (wording[end++] !== name.letters[n]) {
+    end += wording.charCodeAt(end) === SPACE ? 1 : 0;
+    if (wording.charCodeAt(end++) !== name.letters.charCodeAt(n)) {
       return false;
     }
   }
@@ -73,7 +74,7 @@ function beats(name: Spelling, other: Spelling): boolean {
 export function knownPayee(wording: string): KnownPayee | null {
   let best: Spelling | null = null;
   for (let at = 0; at < wording.length; at++) {
-    for (const name of BY_FIRST_LETTER.get(wording.charAt(at)) ?? []) {
+    for (const name of BY_FIRST_LETTER.get(wording.charCodeAt(at)) ?? []) {
       if ((!best || beats(name, best)) && standsAt(wording, at, name)) {
         best = name;
       }

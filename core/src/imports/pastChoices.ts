@@ -1,7 +1,7 @@
 import type {BuiltInId} from '../books/builtInAccounts';
 import type {Account, Chart} from '../books/chart';
 import {groupBy, sortBy} from '../lists';
-import type {JournalEntry} from '../records/entry';
+import {byDateAndId, type JournalEntry} from '../records/entry';
 import {recognise} from './payeeKey';
 import {type Direction, type Posting, statementTypeOf, transactionOf} from './transaction';
 import {type Transfer, transferBetween} from './transfers';
@@ -46,11 +46,9 @@ function typedDirection({lines}: JournalEntry, chart: Chart): Direction | null {
     : null;
 }
 
-function lessonsOf(
-  entry: JournalEntry,
-  chart: Chart,
-  read: typeof recognise,
-): {key: string; choice: PastChoice}[] {
+type Lesson = {key: string; choice: PastChoice};
+
+export function lessonsOf(entry: JournalEntry, chart: Chart, read = recognise): Lesson[] {
   const {direction = typedDirection(entry, chart), via = null} = transactionOf(entry, chart) ?? {};
   const chosen = entry.lines.filter(line => (line.side === 'debit') === (direction === 'out'));
   const largest = sortBy(chosen, line => -line.amountYen)[0];
@@ -85,15 +83,16 @@ function lessonsOf(
 }
 
 /** The commonest of the latest choices for each payee. Of equals, the newest wins. */
-export function learnChoices(
-  entries: readonly JournalEntry[],
+export function learnChoices<Entry extends JournalEntry>(
+  entries: readonly Entry[],
   chart: Chart,
-  read = recognise,
+  learn = (entry: Entry): Lesson[] => lessonsOf(entry, chart),
 ): PastChoices {
   const confirmed = entries.filter(entry => entry.status === 'confirmed' && !entry.adjustment);
-  const lessons = sortBy(confirmed, entry => entry.date + entry.id)
+  const lessons = confirmed
+    .sort(byDateAndId)
     .reverse()
-    .flatMap(entry => lessonsOf(entry, chart, read));
+    .flatMap(entry => learn(entry));
   const choices = new Map<string, PastChoice>();
   for (const [key, group] of groupBy(lessons, lesson => lesson.key)) {
     const recent = group.slice(0, RECENT_CHOICES).map(lesson => lesson.choice);

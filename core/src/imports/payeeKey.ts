@@ -28,10 +28,17 @@ function keyOf(wording: string, payee: KnownPayee | null): string {
   return name.join('') || words.join('') || wording;
 }
 
+type Description = {wording: string; payee: KnownPayee | null; key: string};
+
+export function readDescription(description: string): Description {
+  const wording = plainWording(description);
+  const payee = knownPayee(wording);
+  return {wording, payee, key: keyOf(wording, payee)};
+}
+
 /** The same for one payee however it is spelt, and whatever branch, date or number goes with it. */
 export function payeeKey(description: string): string {
-  const wording = plainWording(description);
-  return keyOf(wording, knownPayee(wording));
+  return readDescription(description).key;
 }
 
 /** A description without the words around the payee's name, for showing. */
@@ -53,12 +60,11 @@ export type Recognised = {
   likeKey: string;
 };
 
-export function recognise(transaction: Transaction): Recognised {
-  const wording = plainWording(transaction.description);
+export function recognise(transaction: Transaction, read = readDescription): Recognised {
+  const {wording, payee, key} = read(transaction.description);
   const purpose = purposeOf(wording, transaction);
-  const payee = knownPayee(wording);
   const what = purpose ? PURPOSES.indexOf(purpose) : '';
-  const who = purpose?.anyPayee ? '' : keyOf(wording, payee);
+  const who = purpose?.anyPayee ? '' : key;
   return {wording, purpose, payee, likeKey: `${transaction.direction}/${what}/${who}`};
 }
 

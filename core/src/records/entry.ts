@@ -75,3 +75,8 @@ export const entrySchema = z
   )
   .refine(entry => yearOf(entry.date) === entry.taxYear, rule(OUTSIDE_YEAR, 'date'));
 export type JournalEntry = z.infer<typeof entrySchema>;
+
+/** For `sort`: oldest first, in an order that every device agrees on. */
+export function byDateAndId(a: JournalEntry, b: JournalEntry): number {
+  return (a.date === b.date ? a.id < b.id : a.date < b.date) ? -1 : 1;
+}

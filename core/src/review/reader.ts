@@ -1,29 +1,22 @@
 import type {Chart} from '../books/chart';
-import {payeeKey, recognise} from '../imports/payeeKey';
-import type {Transaction} from '../imports/transaction';
+import {type payeeKey, readDescription, recognise} from '../imports/payeeKey';
+import type {Direction, Transaction} from '../imports/transaction';
+import {remembering} from '../remembering';
 import type {HeldEntry} from './decision';
 
 export type Reader = {recognise: typeof recognise; payeeKey: typeof payeeKey};
 
-function remembering<Input, Result>(
-  work: (input: Input) => Result,
-  keyOf: (input: Input) => string,
-): (input: Input) => Result {
-  const results = new Map<string, Result>();
-  return input => {
-    const key = keyOf(input);
-    return results.get(key) ?? results.set(key, work(input)).get(key)!;
-  };
-}
-
 /** Reading wording is the costly part of a review, which runs again after each decision. */
 export function newReader(): Reader {
-  return {
-    payeeKey: remembering(payeeKey, name => name),
-    recognise: remembering(
-      recognise,
-      ({via, direction, description}: Transaction) => `${via} ${direction} ${description}`,
+  const read = remembering(readDescription);
+  const recogniser = remembering((via: Transaction['via']) =>
+    remembering((direction: Direction) =>
+      remembering((description: string) => recognise({via, direction, description}, read)),
     ),
+  );
+  return {
+    payeeKey: description => read(description).key,
+    recognise: ({via, direction, description}) => recogniser(via)(direction)(description),
   };
 }
 

@@ -1,9 +1,10 @@
 import type {Books} from '../books/books';
 import {receivablesOf} from '../books/receivables';
 import {addDays, isoDate} from '../dates';
-import {learnChoices} from '../imports/pastChoices';
+import {learnChoices, lessonsOf} from '../imports/pastChoices';
 import {sortBy} from '../lists';
 import type {Dismissal} from '../records/dismissal';
+import {byDateAndId} from '../records/entry';
 import {findBillPayments} from './bills';
 import {billAddresser, findLoneCardBills} from './cardBills';
 import type {HeldEntry} from './decision';
@@ -12,7 +13,7 @@ import {type Duplicate, findReceiptLines, findSameDay} from './duplicates';
 import {isWaiting, type Leg, typedLegs} from './legs';
 import {type Line, type Reading, readLine} from './lines';
 import {following, withCaution} from './queue';
-import {newReader} from './reader';
+import {newReader, oncePerEntry} from './reader';
 import {findRefunds, MOST_DAYS_TO_REFUND} from './refunds';
 import {type Pair, startSearch} from './search';
 import {findPossibleTransfers, findTransfers} from './transfers';
@@ -34,12 +35,14 @@ export type ReviewRecords = {
   dismissals: readonly Dismissal[];
 };
 
+const lessons = oncePerEntry((entry, chart, reader) => lessonsOf(entry, chart, reader.recognise));
+
 function readAround(taxYear: number, entries: readonly HeldEntry[], reading: Reading) {
   const from = addDays(isoDate(taxYear, 1, 1), -MOST_DAYS_TO_REFUND);
   const to = addDays(isoDate(taxYear, 12, 31), MOST_DAYS_TO_REFUND);
   const near = entries.filter(({date}) => date >= from && date <= to);
   const read = {lines: [] as Line[], others: [] as HeldEntry[]};
-  for (const entry of sortBy(near, ({date, id}) => date + id)) {
+  for (const entry of near.sort(byDateAndId)) {
     const line = readLine(entry, reading);
     if (line) {
       read.lines.push(line);
@@ -60,7 +63,9 @@ export function reviewOf(
 ): Review {
   const {chart, years} = books;
   const anyWaiting = entries.some(entry => entry.status === 'toReview');
-  const choices = learnChoices(anyWaiting ? entries : [], chart, reader.recognise);
+  const choices = learnChoices(anyWaiting ? entries : [], chart, entry =>
+    lessons(entry, chart, reader),
+  );
   const {lines, typed, others} = readAround(taxYear, entries, {chart, reader, choices});
   const filedYears = years.filter(({profile}) => profile.locked).map(year => year.taxYear);
   const isLocked = ({entry}: Leg) => filedYears.includes(entry.taxYear);

@@ -2,6 +2,7 @@ import {yearOf} from '../../dates';
 import {groupBy, sortBy} from '../../lists';
 import {clamp, shareFloor, sumBy} from '../../money';
 import type {PartyDetails} from '../../records/yearEnd';
+import {remembering} from '../../remembering';
 import type {BuiltInId} from '../builtInAccounts';
 import type {AdjustedYear} from '../closing/adjustYear';
 import {fullerName, partyKey} from '../partyKey';
@@ -54,8 +55,9 @@ function rowsByParty<Item extends {counterparty: string}, Row>(
   const renamed = new Map(
     yearEnd.parties.map(({name, printedName}) => [partyKey(name), partyKey(printedName)]),
   );
+  const keyOf = remembering(partyKey);
   const groups = groupBy(items, ({counterparty}) => {
-    const key = partyKey(counterparty);
+    const key = keyOf(counterparty);
     return renamed.get(key) || key;
   });
   const rows = sortBy(groups, ([key]) => key).map(([key, group]) => {

@@ -6,12 +6,15 @@ import {Badge} from './Badge';
 
 /** "not synced", for as long as the server lacks this record's latest change. */
 export function SyncBadge({collection, id}: RecordRef): ReactElement | null {
-  const {t} = useTranslation();
   const unsent = useUnsent(collection, id);
-  if (unsent?.problem) {
-    return <Badge label={t('needsAttention')} tone="bad" icon="alert-circle-outline" />;
-  }
-  return unsent ? (
+  return unsent ? <Unsent stuck={unsent.problem !== undefined} /> : null;
+}
+
+function Unsent({stuck}: {stuck: boolean}) {
+  const {t} = useTranslation();
+  return stuck ? (
+    <Badge label={t('needsAttention')} tone="bad" icon="alert-circle-outline" />
+  ) : (
     <Badge label={t('notSynced')} tone="caution" icon="cloud-upload-outline" />
-  ) : null;
+  );
 }

@@ -13,13 +13,13 @@ export type Action<Args extends unknown[]> = {
   failure: Refusal | null;
 };
 
+/** Work that ends within `unnoticedMs` never shows as `busy`, and so draws nothing again. */
 export function useAction<Args extends unknown[]>(
   work: (...args: Args) => Promise<unknown>,
+  unnoticedMs = 0,
 ): Action<Args> {
-  const [state, setState] = useState<{busy: boolean; failure: Refusal | null}>({
-    busy: false,
-    failure: null,
-  });
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState<Refusal | null>(null);
   const running = useRef(false);
   const lastArgs = useRef<Args>(null);
 
@@ -29,19 +29,26 @@ export function useAction<Args extends unknown[]>(
     }
     running.current = true;
     lastArgs.current = args;
-    setState({busy: true, failure: null});
+    if (failure || unnoticedMs === 0) {
+      setFailure(null);
+      setBusy(true);
+    }
+    const noticing = setTimeout(() => setBusy(true), unnoticedMs);
     try {
       await work(...args);
-      setState({busy: false, failure: null});
+      setFailure(null);
     } catch (error) {
-      setState({busy: false, failure: asRefusal(error)});
+      setFailure(asRefusal(error));
     } finally {
+      clearTimeout(noticing);
+      setBusy(false);
       running.current = false;
     }
   }
 
   return {
-    ...state,
+    busy,
+    failure,
     run,
     retry: () => lastArgs.current && run(...lastArgs.current),
     isRunning: () => running.current,

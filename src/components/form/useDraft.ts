@@ -28,6 +28,9 @@ export type Draft<Values extends FieldValues> = Action<[]> & {
   };
 };
 
+/** Most saves take less than this, and drawing the form again for a spinner would only delay them. */
+const UNNOTICED_MS = 150;
+
 /**
  * A form's state. `run` submits it. The rules are the core's schemas, so `submit` need only save:
  * the field errors of a `Refusal` that it throws, from this device or the server, show by their fields.
@@ -41,7 +44,7 @@ export function useDraft<Values extends FieldValues>(
     defaultValues: first as DefaultValues<Values>,
   });
   const values = useWatch({control}) as Values;
-  const action = useAction(() => submit(getValues()));
+  const action = useAction(() => submit(getValues()), UNNOTICED_MS);
   /** The fields edited since `failure`, whose errors are out of date. */
   const [edited, setEdited] = useState<{failure: Refusal | null; names: string[]}>({
     failure: null,

@@ -4,8 +4,14 @@ import type {Data, Pending} from './data';
 /** A record as the user sees it. Saving it back with its `version` lets conflicts be noticed. */
 export type Local<C extends Collection> = RecordOf<C> & {version: number};
 
-function shown<C extends Collection>({record, basedOn}: Pending): Local<C> | undefined {
-  return record ? ({...record, version: basedOn} as Local<C>) : undefined;
+/** A change always shows as the same object, so that what was worked out from it can be kept. */
+const views = new WeakMap<Pending, object>();
+
+function shown<C extends Collection>(change: Pending): Local<C> | undefined {
+  if (change.record && !views.has(change)) {
+    views.set(change, {...change.record, version: change.basedOn});
+  }
+  return views.get(change) as Local<C> | undefined;
 }
 
 /** One collection's records with its pending changes laid over them. */

@@ -13,7 +13,11 @@ const STAMP: readonly string[] = ['version', 'updatedAt'] satisfies (keyof Stamp
 const isFields = (value: unknown): value is Fields => typeof value === 'object' && value !== null;
 
 function only(fields: Fields, wanted: (name: string) => boolean): Fields {
-  return Object.fromEntries(Object.entries(fields).filter(([name]) => wanted(name)));
+  const kept: Fields = {};
+  for (const name of Object.keys(fields).filter(wanted)) {
+    kept[name] = fields[name];
+  }
+  return kept;
 }
 
 function isSameItem(a: unknown, b: unknown): boolean {
@@ -56,5 +60,6 @@ export function withUnknownFields(
     return edited;
   }
   const known = only(knownPart(collection, replaced), name => name in edited);
-  return restore(edited, withoutStamp(replaced), known) as AnyRecord;
+  const whole = withoutStamp(replaced);
+  return isEqual(whole, known) ? edited : (restore(edited, whole, known) as AnyRecord);
 }

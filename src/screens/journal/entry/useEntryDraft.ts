@@ -64,7 +64,6 @@ export function useEntryDraft(
     if (saved.current) {
       return;
     }
-    setTried(true);
     const lines = finishedLines(form, mode, chart);
     const facts = {...typed, date: withYear(typed.date, held?.taxYear ?? openYear)};
     const staysInItsYear = held && facts.date && yearOf(facts.date) === held.taxYear;
@@ -75,6 +74,9 @@ export function useEntryDraft(
     await onSaved(entry);
   });
 
+  if (draft.failure && !tried) {
+    setTried(true);
+  }
   const {form} = draft.values;
   // Looking at the same lines in another form changes nothing.
   const unchanged =

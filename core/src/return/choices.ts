@@ -8,6 +8,7 @@ import {
   type IncomeTaxFacts,
   type MedicalClaim,
 } from '../tax/income/facts';
+import {isFileable} from '../taxYears';
 import {type Text, text} from '../text';
 import type {Circumstances} from './circumstances';
 import {blueFilingOf, filingWayOf} from './facts/incomeFacts';
@@ -85,7 +86,9 @@ function creditCaveat(year: Circumstances): Caveat<CreditableGift[]> {
     `Choba cannot e-file this credit for ${year.taxYear}. You would file on paper or on the tax agency’s site`,
   );
   const isBarred = (kind: CreditableGift) =>
-    filingWayOf(year) === 'eFiling' && !year.rules.forecast && !canEFileCredit(kind, year.taxYear);
+    filingWayOf(year) === 'eFiling' &&
+    isFileable(year.taxYear) &&
+    !canEFileCredit(kind, year.taxYear);
   return kinds => (kinds.some(isBarred) ? caveat : undefined);
 }
 

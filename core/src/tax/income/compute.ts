@@ -1,5 +1,5 @@
 import type {Finding} from '../../place';
-import type {TaxYear} from '../../taxYears';
+import {isFileable, type TaxYear} from '../../taxYears';
 import {computeDeductions, type Deductions} from './deductions/deductions';
 import type {IncomeTaxFacts} from './facts';
 import {type FilingDuty, filingDuty} from './filingDuty';
@@ -37,7 +37,7 @@ export function computeIncomeTax(facts: IncomeTaxFacts): IncomeTax {
   const tax = computeTax(situation, deductions);
   return {
     taxYear: rules.taxYear,
-    forecast: rules.forecast,
+    forecast: !isFileable(rules.taxYear),
     household,
     incomes,
     deductions,

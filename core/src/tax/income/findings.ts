@@ -1,5 +1,6 @@
 import {formatYen as yen, sumBy} from '../../money';
 import type {Finding, Place} from '../../place';
+import {isFileable} from '../../taxYears';
 import {type Text, text} from '../../text';
 import {inExtension} from './credits/housingLoan';
 import {netCasualtyLoss} from './deductions/casualty';
@@ -14,12 +15,12 @@ function blocking(id: string, message: Text, fix: Place = {at: 'wizard'}): Findi
   return {id: `incomeTax:${id}`, severity: 'blocking', message, fix};
 }
 
-function aboutYear({rules: {forecast, taxYear}}: Situation): Found {
+function aboutYear({rules: {taxYear}}: Situation): Found {
   const message = text(
     `${taxYear}年分は見込みの計算です。税制や様式が確定していないため、まだ申告できません。`,
     `${taxYear} is a forecast. Its law and forms are not final, so it cannot be filed yet.`,
   );
-  return forecast && {id: 'incomeTax:forecast', severity: 'blocking', message};
+  return !isFileable(taxYear) && {id: 'incomeTax:forecast', severity: 'blocking', message};
 }
 
 function aboutPeople({facts, household, incomes}: Situation): Found[] {

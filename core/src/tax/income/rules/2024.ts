@@ -7,7 +7,6 @@ import type {IncomeTaxRules} from './types';
 export const RULES_2024: IncomeTaxRules = {
   ...STANDING,
   taxYear: 2024,
-  forecast: false,
   employment: {
     law: '所得税法 第28条、別表第五',
     table: [

@@ -8,7 +8,6 @@ import type {IncomeTaxRules} from './types';
 export const RULES_2025: IncomeTaxRules = {
   ...STANDING,
   taxYear: 2025,
-  forecast: false,
   employment: {
     law: '所得税法 第28条、別表第五',
     table: [[650_999, flat(0)], [1_899_999, rate(100, -650_000)], ...UPPER_PAY_ROWS],

@@ -8,7 +8,6 @@ import type {IncomeTaxRules} from './types';
 export const RULES_2026: IncomeTaxRules = {
   ...STANDING,
   taxYear: 2026,
-  forecast: false,
   employment: {
     law: '所得税法 第28条、別表第五、租税特別措置法 第29条の4',
     table: [

@@ -7,7 +7,6 @@ import type {IncomeTaxRules} from './types';
 export const RULES_2027: IncomeTaxRules = {
   ...RULES_2026,
   taxYear: 2027,
-  forecast: true,
   // 所得税法 第35条第5項
   payAndPensionDeductionCapYen: 2_800_000,
   // 租税特別措置法 第25条の2

@@ -75,8 +75,6 @@ export type ResidentRules = {
 /** One year's law. The formulas hold no amount of their own. */
 export type IncomeTaxRules = {
   taxYear: TaxYear;
-  /** The year's reform or forms are still to come, so its figures are a forecast. */
-  forecast: boolean;
 
   employment: {law: string; table: Bands<PayFormula>};
   adjustment: {payOverYen: number; payUpToYen: number; percent: number; withPensionYen: number};

@@ -4,6 +4,7 @@ import {type ReactElement, type ReactNode, useContext} from 'react';
 import {KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {themedStyles} from '../theme/theme';
+import {RevealContext, useRevealer} from './reveal';
 
 type Props = {
   children: ReactNode;
@@ -20,6 +21,7 @@ type Props = {
 /** The page: a scrolling column of cards, clear of the keyboard and the home bar. */
 export function Screen({children, top, footer, refresh, list}: Props): ReactElement {
   const styles = useStyles();
+  const {scroller, content, reveal} = useRevealer();
   const insets = useSafeAreaInsets();
   const homeBar = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   return (
@@ -32,10 +34,13 @@ export function Screen({children, top, footer, refresh, list}: Props): ReactElem
         <View style={styles.page}>{children}</View>
       ) : (
         <ScrollView
-          contentContainerStyle={styles.column}
+          ref={scroller}
+          contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
           refreshControl={refresh && <RefreshControl {...refresh} />}>
-          {children}
+          <View ref={content} collapsable={false} style={styles.column}>
+            <RevealContext value={reveal}>{children}</RevealContext>
+          </View>
         </ScrollView>
       )}
       <View style={[{paddingBottom: homeBar}, footer ? styles.bar : null]}>
@@ -47,6 +52,7 @@ export function Screen({children, top, footer, refresh, list}: Props): ReactElem
 
 const useStyles = themedStyles(colors => ({
   page: {flex: 1, backgroundColor: colors.page},
+  content: {flexGrow: 1},
   column: {flexGrow: 1, gap: 10, padding: 10},
   bar: {
     backgroundColor: colors.card,

@@ -2,6 +2,7 @@ import type {Text} from '@choba/core/text';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useText} from '../../i18n/useText';
+import {useRevealed} from '../reveal';
 import {Txt} from '../Txt';
 
 export type FieldWords = {
@@ -27,8 +28,9 @@ export function Field({
   children,
 }: FieldWords & {children: ReactNode}): ReactElement {
   const say = useText();
+  const view = useRevealed(Boolean(error));
   return (
-    <View style={styles.field}>
+    <View ref={view} style={styles.field}>
       {!labelInside && <Txt kind="strong">{label}</Txt>}
       {children}
       {error && (

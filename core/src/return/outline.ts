@@ -1,5 +1,6 @@
 import type {Figure} from '../figure';
 import type {IncomeTax} from '../tax/income/compute';
+import {steps} from '../tax/income/explain';
 import {type Text, text} from '../text';
 
 /** A part of the return: the lines that apply to this filer, and what they come to. */
@@ -10,14 +11,21 @@ export type OutlinePart = {
   result: Figure;
 };
 
+const MINUS_IS_REFUND = text(
+  'マイナスは納めすぎた税金で、この分が戻ります。',
+  'A minus means that you have paid too much, and it comes back.',
+);
+
 const nonZero = (...lines: Figure[]) => lines.filter(line => line.amountYen !== 0);
 
 /** The refund or the tax to pay, as an amount without a sign under the name that fits. */
 export function balanceOf({tax: {balance, declared, prepaid}}: IncomeTax): Figure {
   const refund = balance.amountYen < 0;
+  // With nothing prepaid, the balance only repeats the line before it.
+  const figure = prepaid.amountYen === 0 ? declared : balance;
   return {
-    // With nothing prepaid, the balance only repeats the line before it.
-    ...(prepaid.amountYen === 0 ? declared : balance),
+    ...figure,
+    how: steps(figure.how, refund && MINUS_IS_REFUND),
     label: refund ? text('戻る税金（還付）', 'Refund') : text('納める税金', 'Tax to pay'),
     amountYen: Math.abs(balance.amountYen),
   };

@@ -47,16 +47,16 @@ export function steps(...given: (Text | string | false | null | undefined)[]): T
   return text(write('ja'), write('en'));
 }
 
-/** "Sales ¥900 − Expenses ¥200 = ¥700". Nothing is said of a ¥0 taken away. */
+/** "Sales ¥900 − Expenses ¥200 = ¥700", a term to a line. Nothing is said of a ¥0 taken away. */
 function equation(added: readonly Figure[], taken: Figures = []): Text {
   const subtracted = nonZero(taken);
   const result = yen(sumBy(added, yenOf) - sumBy(subtracted, yenOf));
   const write = (language: Language) => {
     const term = (figure: Figure) => `${figure.label[language]} ${yen(figure.amountYen)}`;
-    return [added.map(term).join(' + '), ...subtracted.map(term)].join(' − ');
+    return [added.map(term).join('\n+ '), ...subtracted.map(term)].join('\n− ');
   };
   return added.length + subtracted.length > 1
-    ? text(`${write('ja')} = ${result}`, `${write('en')} = ${result}`)
+    ? text(`${write('ja')}\n= ${result}`, `${write('en')}\n= ${result}`)
     : text(`${write('ja')}がそのまま入ります。`, `${write('en')}, unchanged.`);
 }
 

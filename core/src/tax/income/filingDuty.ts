@@ -21,8 +21,8 @@ const BLUE_ADDED_BACK = heading(
 );
 
 const EXCUSED = text(
-  '所得税の確定申告はしなくてもかまいません。その場合も、住民税の申告は必要なことがあります。還付などのために申告するときは、この金額も含めます。',
-  'You need not file an income tax return, though you may still have to file for resident tax. If you do file, even just for a refund, this income must be included.',
+  'ほかに所得がなければ、所得税の確定申告はしなくてもかまいません。その場合も、住民税の申告は必要なことがあります。還付などのために申告するときは、この金額も含めます。',
+  'If that is all of it, you need not file an income tax return, though you may still have to file for resident tax. If you do file, even just for a refund, this income must be included.',
 );
 const NO_TAX_TO_PAY = text(
   'この内容で申告すれば、納める税金はありません。還付や、申告が条件の控除、損失の繰越しを受けるには申告が必要です。',

@@ -17,7 +17,7 @@ const TAXABLE = heading(
 );
 const GAP = heading('人的控除の差', 'Gap in personal deductions', '地方税法 第314条の6');
 const ADJUSTMENT = heading('調整控除', 'Adjustment credit', '地方税法 第314条の6');
-const LEVY = heading('所得割', 'Income levy', '地方税法 第35条、第314条の3');
+const LEVY = heading('所得割（所得に応じた分）', 'Income levy', '地方税法 第35条、第314条の3');
 
 const SET_GAP = text(
   '所得税と住民税の控除額の差として、法律で決まっている金額です。',

@@ -29,7 +29,11 @@ const AFTER_CREDITS = heading(
   'Income levy after credits',
   '地方税法 第314条の3',
 );
-const FLAT = heading('均等割と森林環境税', 'Flat levy and forest tax', '地方税法 第38条、第310条');
+const FLAT = heading(
+  '均等割と森林環境税（定額の分）',
+  'Flat levy and forest tax',
+  '地方税法 第38条、第310条',
+);
 const TOTAL = heading(
   '翌年度の住民税の目安',
   'Next year’s resident tax (estimate)',

@@ -1,4 +1,5 @@
 import type {JournalFilter} from '@choba/core/books/journalFilter';
+import type {Topic} from '@choba/core/deductions/topics';
 import type {Figure} from '@choba/core/figure';
 import type {IsoDate} from '@choba/core/dates';
 import type {TaxKind} from '@choba/core/filing/printouts';
@@ -41,6 +42,7 @@ export interface Routes {
   Duplicates: undefined;
   Match: undefined;
   Accounts: undefined;
+  DeductionList: {topic: Topic};
   Portal: undefined;
   Wizard: {step?: string} | undefined;
   MyNumbers: undefined;

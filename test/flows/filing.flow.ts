@@ -209,6 +209,10 @@ test('the side job gets past a closed card page, a killed app and a lost reply',
   await seesAccepted(phone);
   await phone.group('Paying').sees('¥108,200', 'Credit card');
   expect(await user.list('submissions')).toHaveLength(1);
+  await phone.tap('Back');
+  await phone.tab('Home');
+  await phone.group('Your filing').sees('Pay by 15 Mar 2027');
+  await phone.audit('home-filed');
 });
 
 test('the employee files, unlocks the year, and sends a correction as last previewed', async ({
@@ -244,6 +248,32 @@ test('the employee files, unlocks the year, and sends a correction as last previ
   await phone.consent('Sign with the card');
   await phone.group('Your refund').sees('¥6,149');
   await phone.sees('Unlock this year', 'Earlier attempts');
+});
+
+test('a filed year is unlocked where the mistake is, and Home then leads to the correction', async ({
+  app,
+  openPhone,
+}) => {
+  const phone = await openFiling(await openPhone(await sampleFiler(app, 'part-timer')));
+  await sendReturn(phone);
+  await seesAccepted(phone);
+  await phone.sees('Keep your papers');
+  await phone.tap('Back');
+  await phone.tab('Deductions');
+  await phone.group('Insurance and pension').tap(/¥210,000/);
+  await phone.audit('locked-item');
+  await phone.tap('Unlock');
+  await phone.dialog('Unlock 2026?').tap('Unlock');
+  await phone.type('Amount paid', 230_000);
+  await phone.tap('Save');
+
+  await phone.tab('Home');
+  await phone.tap('Go on to correct your filing');
+  await expect(phone.role('button', 'Prepare a corrected return')).toBeInViewport();
+  await phone.tap('Prepare a corrected return');
+  await sendReturn(phone);
+  // ¥20,000 more at 5%, with the surtax, is ¥1,021.
+  await phone.group('Your refund').sees('¥23,154');
 });
 
 test('with no gateway the file can be saved, and a paper return is marked as filed', async ({

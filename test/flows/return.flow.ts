@@ -87,6 +87,7 @@ test('the side job begins offline, and ends on a second device owing ¥108,200',
   await first.setOffline(true);
   await noToTheRestOf(first, 'Income');
   await first.sees(/^Still to answer: Will you pay the resident tax/);
+  await expect(first.text(/^Will you pay the resident tax/)).toBeInViewport();
   await first.choose(/^Will you pay the resident tax/, 'Yes');
   await first.tap('Next');
   await inSection(first, 'Less common cases');
@@ -112,6 +113,8 @@ test('the part-timer’s refund rises to ¥22,133 with her pension premiums', as
   await seesBalance(phone, 'Refund', '¥11,412');
   await phone.choose('Did you pay any national pension or health premiums yourself?', 'Yes');
   await phone.tap('Add social insurance');
+  await phone.tap('Save');
+  await phone.sees('Choose one');
   await fillItem(phone, {kind: 'socialInsurance', scheme: 'nationalPension', amountYen: 210_000});
   await phone.tap('Save');
   await seesBalance(phone, 'Refund', '¥22,133');

@@ -81,3 +81,12 @@ test('once income tax is ready, open consumption tax questions come next, if lia
   expect(nextAt({})).not.toBe('consumptionTax');
   expect(nextAt({profile: {...liable, locked: true}})).toBe('filing');
 });
+
+test('the card does not repeat a button that another card on Home has', () => {
+  const employed = {profile: {mode: 'deductionsOnly'}, returns: [{answers: {employed: true}}]};
+  expect(outlook(employed).next).toBeNull();
+  const items = [{kind: 'medical', amountYen: 5_000}];
+  expect(outlook({...employed, items}).next.label.en).toBe('Add your withholding slip');
+  const filed = {entries, profile: {locked: true}, returns: [{filedOn: '2027-02-18'}]};
+  expect(outlook(filed).next).toBeNull();
+});

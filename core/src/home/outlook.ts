@@ -102,13 +102,27 @@ function isUnfinished({presumedLiable, findings}: ConsumptionTax): boolean {
   return presumedLiable && findings.some(awaitsFiler);
 }
 
+/** Home's other cards already ask for a first entry or slip, and lead to a return that was sent. */
+function isOfferedAbove({place}: NextStep, prepared: PreparedReturn): boolean {
+  const {profile, record, hasEntries, items} = prepared;
+  switch (place.at) {
+    case 'yearEnd':
+      return !hasEntries;
+    case 'deductions':
+      return profile.mode === 'deductionsOnly' && items.length === 0;
+    case 'filing':
+      return profile.locked && record.filedOn !== null;
+    default:
+      return false;
+  }
+}
+
 function nextOf(prepared: PreparedReturn, consumptionTax: ConsumptionTax): NextStep | null {
-  const {ready, profile, hasEntries, next} = prepared;
+  const {ready, profile, next} = prepared;
   if (ready && !profile.locked && isUnfinished(consumptionTax)) {
     return FINISH_CONSUMPTION_TAX;
   }
-  // Empty books want a first entry, which Home already asks for, and not closing.
-  return next?.place.at === 'yearEnd' && !hasEntries ? null : next;
+  return next && isOfferedAbove(next, prepared) ? null : next;
 }
 
 export function outlookOf(prepared: PreparedReturn, consumptionTax: ConsumptionTax): Outlook {

@@ -1,7 +1,6 @@
 import {yearOf} from '../dates';
 import {shortDate} from '../dateWords';
 import type {Figure} from '../figure';
-import {formatYen} from '../money';
 import type {Place} from '../place';
 import type {PreparedReturn} from '../return/prepare';
 import {payableOf} from '../tax/consumption/outline';
@@ -28,7 +27,11 @@ export function consumptionLine(prepared: PreparedReturn, tax: ConsumptionTax): 
     place: {at: 'consumptionTax'},
   };
   if (!tax.presumedLiable) {
-    const worthChecking = tax.liability.status === 'unknown' && hasEntries && !profile.locked;
+    const worthChecking =
+      profile.mode === 'business' &&
+      tax.liability.status === 'unknown' &&
+      hasEntries &&
+      !profile.locked;
     const note = text('申告が必要かどうかを確認する', 'Check whether you must file it');
     return worthChecking ? {...line, note} : null;
   }
@@ -61,11 +64,10 @@ function hometownLine({computed, taxYear, today}: PreparedReturn): OutlookLine {
       figure: roomLeft,
     };
   }
-  const unused = formatYen(roomLeft.amountYen);
   return {
     id: 'hometown',
     label: text('ふるさと納税の上限', 'Hometown donation limit'),
-    note: text(`受付終了・使い残し 約${unused}`, `Closed, with about ${unused} unused`),
+    note: text(`${taxYear}年中にした寄附の目安`, `For gifts made in ${taxYear}`),
     figure: ceiling,
   };
 }

@@ -3,6 +3,7 @@ import {formatYen} from '../money';
 import type {Finding, Place} from '../place';
 import type {ConsumptionTax} from '../tax/consumption/prepare';
 import {type Text, text} from '../text';
+import {missingDetails} from './findings/missingDetails';
 import type {PreparedReturn} from './prepare';
 import type {Section} from './sections';
 
@@ -37,11 +38,13 @@ function yearEndStage({checklist, findings}: ClosedYear): Stage {
   };
 }
 
-function sectionStage({id, title, steps, left}: Section, {numberHolders}: PreparedReturn): Stage {
+function sectionStage({id, title, steps, left}: Section, prepared: PreparedReturn): Stage {
+  const {numberHolders, record} = prepared;
   const state = steps.some(step => step.blocked) ? 'blocked' : stateOf(left, false);
   const leftToHandwrite = id === 'myNumbers' && left === 0 && !numberHolders[0]?.held;
   return {
     title,
+    note: id === 'details' && record.filer ? missingDetails(prepared)[0]?.message : undefined,
     state: leftToHandwrite ? 'optional' : state,
     left: steps.length > 0 ? left : undefined,
     place: {at: 'wizard', step: id},

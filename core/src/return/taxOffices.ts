@@ -1,3 +1,4 @@
+import {sortBy} from '../lists';
 import {type Text, text} from '../text';
 
 /** `name` is as e-Tax takes it, without 税務署. */
@@ -63,4 +64,19 @@ export const TAX_OFFICES: readonly TaxOffice[] = BY_PREFECTURE.flatMap(([ja, en,
 
 export function taxOfficeOf(code: string): TaxOffice | null {
   return TAX_OFFICES.find(office => office.code === code) ?? null;
+}
+
+/**
+ * Every office, the likeliest for this address first: its prefecture's, led by any named after a
+ * place in it. Districts do not follow names, so this orders the list and never chooses.
+ */
+export function taxOfficesNear(address: string): TaxOffice[] {
+  const prefecture = BY_PREFECTURE.find(([ja]) => address.trim().startsWith(ja))?.[0];
+  const places = address.replace(prefecture ?? '', '');
+  return sortBy(TAX_OFFICES, office => {
+    if (prefecture && office.prefecture.ja !== prefecture) {
+      return 1;
+    }
+    return places.includes(office.name) ? -office.name.length : 0;
+  });
 }

@@ -15,6 +15,10 @@ export const authWords = {
   codeTitle: text('メールを確認してください', 'Check your email'),
   codeSent: text('{{email}} に6桁のコードを送りました。', 'We sent a 6-digit code to {{email}}.'),
   code: text('確認コード', 'Code'),
+  codeHelp: text(
+    '届かないときは、迷惑メールのフォルダも確認してください。',
+    'If it does not arrive, look in your spam folder.',
+  ),
   signIn: text('サインイン', 'Sign in'),
   resend: text('コードを再送', 'Send a new code'),
   resent: text('新しいコードを送りました', 'A new code is on its way'),

@@ -88,8 +88,8 @@ export const filingWords = {
     'This attempt does not count as filed. Send it again.',
   ),
   about_unconfirmed: text(
-    'e-Taxのメッセージボックスを確認してください。受付済みなら「ほかの方法で提出する」から提出済みにし、なければもう一度送信してください。',
-    'Look in your e-Tax message box. If it was accepted, mark it as filed under “File another way”. If not, send it again.',
+    '帳場は問い合わせを続けています。e-Taxのメッセージボックスを確認して、「ほかの方法で提出する」に進んでください。受付済みなら提出済みにし、なければそこから提出できます。',
+    'Choba is still asking. Look in your e-Tax message box, then open “File another way”: mark it as filed if it was accepted, and otherwise file it from there.',
   ),
   about_marked: text(
     'ご自身で提出した申告です。帳場からは何も送信していません。',

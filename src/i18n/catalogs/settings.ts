@@ -56,10 +56,6 @@ export const settingsWords = {
     '簡易な帳簿で、貸借対照表は提出しません',
     'Simple books, with no balance sheet',
   ),
-  locked: text(
-    'この年分は申告済みのため変更できません。',
-    'This year is filed, so it cannot be changed.',
-  ),
 
   deleteAccount: text('アカウントを削除', 'Delete account'),
   deletionTitle: text('削除すると元に戻せません', 'This cannot be undone'),

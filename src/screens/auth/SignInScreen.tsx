@@ -98,6 +98,7 @@ function CodeCard({email, sendCode, onChangeEmail}: CardProps & {onChangeEmail()
       <TextField
         {...field}
         label={t('code')}
+        help={t('codeHelp')}
         icon="key-outline"
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -1,5 +1,4 @@
 import type {Proposals} from '@choba/core/api/certificates';
-import type {Topic} from '@choba/core/deductions/topics';
 import {text} from '@choba/core/text';
 import type {Screens} from '../../navigation/routes';
 import {DeductionListScreen} from './DeductionListScreen';
@@ -11,7 +10,6 @@ import {SlipScreen} from './slip/SlipScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    DeductionList: {topic: Topic};
     ConfirmImport: {proposals: Proposals};
     Paper: {documentId: string};
   }

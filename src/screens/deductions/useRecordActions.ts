@@ -3,6 +3,8 @@ import type {Upload} from '@choba/core/records/document';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components/Confirm';
 import {toast} from '../../components/Toasts';
+import {type Action, useAction} from '../../hooks/useAction';
+import {useAppNavigation} from '../../navigation/routes';
 import type {PickedFile} from '../../services/device';
 import type {Held} from '../../store/deductions';
 import {useWorkspace} from '../../store/hooks';
@@ -47,4 +49,15 @@ export function useRecordActions(): RecordActions {
       return agreed;
     },
   };
+}
+
+/** Deletes the record that a form has open, and closes the form. */
+export function useRemoval(held: Held | undefined): Action<[]> {
+  const navigation = useAppNavigation();
+  const {remove} = useRecordActions();
+  return useAction(async () => {
+    if (held && (await remove(held))) {
+      navigation.goBack();
+    }
+  });
 }

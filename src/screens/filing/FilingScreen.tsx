@@ -1,5 +1,6 @@
 import {TAX_NAMES} from '@choba/core/filing/printouts';
 import {awaitsGateway} from '@choba/core/records/submission';
+import {wantsCorrection} from '@choba/core/submission/correction';
 import {STATUS_NAMES, type TaxFiling} from '@choba/core/submission/status';
 import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -33,10 +34,11 @@ export function FilingScreen({route}: ScreenProps<'Filing'>): ReactElement {
   const refresh = usePullToSync();
   const filings = useAppSelector(selectTaxFilings);
   const next = filings.find(isToFile);
-  const [tax, setTax] = useState(route.params?.tax ?? next?.tax);
+  const [tax, setTax] = useState(route.params?.tax ?? (filings.find(wantsCorrection) ?? next)?.tax);
   const [correctedId, setCorrectedId] = useState<string>();
   const filing = filings.find(each => each.tax === tax) ?? filings[0]!;
   const {filed, underWay, correctable} = filing;
+  const {locked} = useProfile();
   useYearHeldOpen();
   useQuickSync(filings.some(({attempts}) => attempts.some(awaitsGateway)));
 
@@ -59,15 +61,19 @@ export function FilingScreen({route}: ScreenProps<'Filing'>): ReactElement {
     const stop = () => setCorrectedId(undefined);
     return <ToFile key={filing.tax} filing={filing} top={top} onStopCorrecting={stop} />;
   }
-  const footer = next && (
-    <Button title={t(`goOnTo_${next.tax}`)} onPress={() => setTax(next.tax)} />
+  const correct = () => setCorrectedId(filed?.id);
+  const correctsNext = wantsCorrection(filing) && !locked;
+  const footer = correctsNext ? (
+    <Button title={t('correct')} onPress={correct} />
+  ) : (
+    next && <Button title={t(`goOnTo_${next.tax}`)} onPress={() => setTax(next.tax)} />
   );
   return (
     <Screen key={filing.tax} {...{top, footer, refresh}}>
       <Sent
         filing={filing}
         allFiled={filings.every(each => each.filed && !each.underWay)}
-        onCorrect={() => setCorrectedId(filed?.id)}
+        onCorrect={correctsNext ? undefined : correct}
       />
     </Screen>
   );

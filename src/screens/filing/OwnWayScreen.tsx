@@ -14,6 +14,7 @@ import {OfflineNotice} from '../../components/Offline';
 import {Row} from '../../components/Row';
 import {Rows} from '../../components/Rows';
 import {Screen} from '../../components/Screen';
+import {SiteLink} from '../../components/SiteLink';
 import {useAction} from '../../hooks/useAction';
 import type {ScreenProps} from '../../navigation/routes';
 import {selectFilingFacts} from '../../store/filing';
@@ -52,6 +53,7 @@ export function OwnWayScreen({route}: ScreenProps<'OwnWay'>): ReactElement {
             <Row key={step} icon={`numeric-${step}-circle`} title={t(`${way}${step}`)} />
           ))}
         </Rows>
+        {way !== 'paper' && <SiteLink to={way === 'file' ? 'eTax' : 'returnSite'} />}
       </Card>
       {suitsWay(facts.prepared, tax, way) ? (
         <>

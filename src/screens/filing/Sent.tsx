@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/Notice';
 import {OfflineNotice} from '../../components/Offline';
 import {useText} from '../../i18n/useText';
+import {AfterwardsCard} from './cards/AfterwardsCard';
 import {AttemptCard} from './cards/AttemptCard';
 import {EarlierAttempts} from './cards/EarlierAttempts';
 import {LockCard} from './cards/LockCard';
@@ -12,7 +13,7 @@ import {FilesCard} from './files/FilesCard';
 import {useServerFiles} from './files/useServerFiles';
 import {useBalanceStat} from './useBalanceStat';
 
-type Props = {filing: TaxFiling; allFiled: boolean; onCorrect(): void};
+type Props = {filing: TaxFiling; allFiled: boolean; onCorrect?(): void};
 
 /** The Filing screen's cards for a tax that is on its way, or filed. */
 export function Sent({filing, allFiled, onCorrect}: Props): ReactElement {
@@ -37,6 +38,7 @@ export function Sent({filing, allFiled, onCorrect}: Props): ReactElement {
             {...{filed, deadline}}
             isCorrection={attempts.some(each => each.filedOn && each !== filed)}
           />
+          {filing.tax === 'incomeTax' && <AfterwardsCard />}
           <FilesCard title={t('copies')} files={keptOf(filed)} />
           <LockCard {...{filing, allFiled, onCorrect}} />
         </>

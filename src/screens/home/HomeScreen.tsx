@@ -19,10 +19,10 @@ export function HomeScreen(): ReactElement {
   const keepsBooks = mode !== 'deductionsOnly';
   return (
     <Screen top={<RelinkBanner />} refresh={usePullToSync()}>
+      <SubmissionsCard />
       {!keepsBooks && <DeductionsSummary />}
       {keepsBooks && (hasEntries ? <QuickActions /> : <NoRecords />)}
       {toReview > 0 && <ToReview count={toReview} />}
-      <SubmissionsCard />
       {keepsBooks && hasEntries && (
         <Guarded>
           <EarningsCard earnings={earnings} />

@@ -13,6 +13,7 @@ import {Row} from '../../components/Row';
 import {Rows} from '../../components/Rows';
 import {BalanceRow} from '../../components/TaxBar';
 import {Txt} from '../../components/Txt';
+import {useNextStep} from '../../hooks/useNextStep';
 import {useText} from '../../i18n/useText';
 import {useGoTo} from '../../navigation/useGoTo';
 import {themedStyles} from '../../theme/theme';
@@ -30,7 +31,8 @@ export function TaxCard({outlook}: {outlook: Outlook}): ReactElement {
   const say = useText();
   const goTo = useGoTo();
   const styles = useStyles();
-  const {taxYear, incomeTax, standing, deadline, next, lines, notices} = outlook;
+  const {taxYear, incomeTax, standing, deadline, lines, notices} = outlook;
+  const next = useNextStep(outlook.next);
   return (
     <Card
       title={t('tax', {year: taxYear})}

@@ -2,7 +2,7 @@ import {followFinder, NO_FINDER_ANSWERS, recommendMode} from '@choba/core/modes'
 import {type FinderAnswers, type Mode, type TaxProfile, yearId} from '@choba/core/records/profile';
 import {Refusal} from '@choba/core/refusal';
 import {text} from '@choba/core/text';
-import {CHOOSE} from '@choba/core/validation';
+import {CHOOSE, REQUIRED} from '@choba/core/validation';
 import {type Draft, useDraft} from '../../components/form/useDraft';
 import {useAppSelector, usePreferences, useRecord, useWorkspace} from '../../store/hooks';
 import {selectProfile} from '../../store/selectors';
@@ -41,11 +41,10 @@ export function useModeFinder(year: number, onSaved?: () => void): Draft<FinderV
     const recommended = recommendMode(answers);
     if (!recommended) {
       const unanswered = asked.filter(({id}) => answers[id] === null);
-      throw new Refusal(
-        'invalid',
-        UNANSWERED,
-        Object.fromEntries(unanswered.map(({id}) => [`answers.${id}`, CHOOSE])),
-      );
+      throw new Refusal('invalid', UNANSWERED, {
+        ...(fullName.trim() === '' && {fullName: REQUIRED}),
+        ...Object.fromEntries(unanswered.map(({id}) => [`answers.${id}`, CHOOSE])),
+      });
     }
     const mode = values.mode ?? recommended.mode;
     const returnType = mode === 'business' ? chosenReturnType(values) : 'white';

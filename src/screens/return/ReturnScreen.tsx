@@ -6,6 +6,7 @@ import {Card} from '../../components/Card';
 import {Failure} from '../../components/Failure';
 import {Findings} from '../../components/Findings';
 import {Screen} from '../../components/Screen';
+import {useNextStep} from '../../hooks/useNextStep';
 import {usePullToSync} from '../../hooks/usePullToSync';
 import {useText} from '../../i18n/useText';
 import {useGoTo} from '../../navigation/useGoTo';
@@ -23,7 +24,8 @@ export function ReturnScreen(): ReactElement {
   const goTo = useGoTo();
   const prepared = useReturn();
   const answering = useAnswering();
-  const {next, choices, computed, hasIncome, hasEntries, profile} = prepared;
+  const next = useNextStep(prepared.next);
+  const {choices, computed, hasIncome, hasEntries, profile} = prepared;
   const isFinal = profile.locked || (prepared.record.filedOn && prepared.today > prepared.deadline);
   const findings = isFinal ? [] : prepared.findings.filter(each => !isToldBySections(each));
   const urgent = findings[0]?.severity === 'blocking';

@@ -6,24 +6,27 @@ import {ChoiceList} from '../../components/form/ChoiceList';
 import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
 import {useDraft} from '../../components/form/useDraft';
-import {Notice} from '../../components/Notice';
+import {LockedNotice} from '../../components/LockedNotice';
 import type {ScreenProps} from '../../navigation/routes';
 import {useProfile, useWorkspace} from '../../store/hooks';
 import {ModeField, ReturnTypeField} from '../onboarding/ModeFields';
 
 const TIERS = ['650k', '550k', '100k'] as const;
+const WHITE = {returnType: 'white', blueDeductionTier: 'none'} as const;
 
 export function ProfileScreen({navigation}: ScreenProps<'Profile'>): ReactElement {
   const {t} = useTranslation(['settings', 'onboarding']);
   const workspace = useWorkspace();
   const profile = useProfile();
   const tier = profile.blueDeductionTier === 'none' ? TIERS[0] : profile.blueDeductionTier;
-  const draft = useDraft({...profile, blueDeductionTier: tier}, async values => {
+  const {fullName, mode, returnType} = profile;
+  const draft = useDraft({fullName, mode, returnType, blueDeductionTier: tier}, async values => {
     const blue = values.mode === 'business' && values.returnType === 'blue';
-    await workspace.save(
-      'profiles',
-      blue ? values : {...values, returnType: 'white', blueDeductionTier: 'none'},
-    );
+    await workspace.update('profiles', profile.id, (held = profile) => ({
+      ...held,
+      ...values,
+      ...(!blue && WHITE),
+    }));
     navigation.goBack();
   });
   const tiers = TIERS.map(value => ({
@@ -33,13 +36,7 @@ export function ProfileScreen({navigation}: ScreenProps<'Profile'>): ReactElemen
   }));
   return (
     <FormScreen draft={draft}>
-      {profile.locked && (
-        <Notice
-          icon="lock"
-          message={t('locked')}
-          action={{label: t('look'), onPress: () => navigation.replace('Filing')}}
-        />
-      )}
+      <LockedNotice />
       <Card>
         <TextField
           {...draft.field('fullName')}

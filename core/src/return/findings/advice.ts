@@ -114,9 +114,14 @@ const noHealthCheck: Check = ({answers}) =>
     atQuestion('healthCheck'),
   );
 
-const smallSideIncome: Check = ({profile, computed: {filingDuty, incomes, tax}, rules}) => {
+const smallSideIncome: Check = ({profile, books, computed: {filingDuty, incomes, tax}, rules}) => {
   const limitYen = rules.filingDuty.otherIncomeLimitYen;
   const isSideJob = profile.mode === 'sideJob';
+  // Empty books show only that nothing has been recorded yet.
+  const unrecorded = isSideJob && yenOf(books.figures.revenue) + yenOf(incomes.sideWork) === 0;
+  if (unrecorded && profile.finderAnswers.sideIncomeOverLimit) {
+    return false;
+  }
   if (filingDuty.excused) {
     return (isSideJob || yenOf(tax.balance) > 0) && notice('mayNotNeedToFile', filingDuty.reason);
   }

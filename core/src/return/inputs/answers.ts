@@ -2,6 +2,7 @@
 export const QUESTION_KEYS = [
   'employed',
   'formerJobIncluded',
+  'bookedIncome',
   'sideWork',
   'pension',
   'dividends',
@@ -40,6 +41,7 @@ export const QUESTION_KEYS = [
   'earthquake',
   'sameQuakeContract',
   'medical',
+  'medicalReimbursed',
   'selfMedication',
   'medicinesForTreatment',
   'healthCheck',

@@ -29,7 +29,6 @@ function premiums(year: Circumstances): Question[] {
           `Any ${en} left out of your year-end adjustment?`,
         )
       : text(`${ja}を自分で支払いましたか？`, `Did you pay any ${en} yourself?`);
-  const help = (ja: string, en: string) => steps(text(ja, en), onSlip);
   // Unless it is marked as separate, a premium is taken to be one that the slip already holds.
   const detail = (kinds: [ItemKind, ...ItemKind[]], topic: Text, add: Text) =>
     adjusted
@@ -46,10 +45,11 @@ function premiums(year: Circumstances): Question[] {
       key: 'socialInsurance',
       ask: paid('国民年金や国民健康保険の保険料', 'national pension or health premiums'),
       help: steps(
-        help(
+        text(
           '家族の分も含みます。年金は控除証明書、健康保険は市区町村の納付額のお知らせを見ます。',
           'Your family’s count too. See the pension certificate (控除証明書) and your municipality’s notice of premiums paid.',
         ),
+        onSlip,
         fromPension && BESIDES_PENSION,
       ),
       ...detail(
@@ -61,7 +61,7 @@ function premiums(year: Circumstances): Question[] {
     {
       key: 'mutualAid',
       ask: paid('iDeCoや小規模企業共済の掛金', 'iDeCo or mutual aid contributions'),
-      help: help(
+      help: text(
         '秋ごろに届く「掛金払込証明書」の合計金額です。',
         'The total on the certificate (掛金払込証明書) sent in the autumn.',
       ),
@@ -74,7 +74,7 @@ function premiums(year: Circumstances): Question[] {
     {
       key: 'lifeInsurance',
       ask: paid('生命保険・医療保険・個人年金の保険料', 'life, medical or annuity premiums'),
-      help: help(
+      help: text(
         '「生命保険料控除証明書」の、12月までの申告額です。',
         'The amount to December (申告額) on the insurer’s certificate.',
       ),
@@ -87,7 +87,7 @@ function premiums(year: Circumstances): Question[] {
     {
       key: 'earthquake',
       ask: paid('地震保険料', 'earthquake premiums'),
-      help: help(
+      help: text(
         '「地震保険料控除証明書」を見ます。火災保険だけの契約は対象外です。',
         'See the insurer’s certificate (地震保険料控除証明書). Fire cover alone does not count.',
       ),

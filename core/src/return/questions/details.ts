@@ -1,3 +1,4 @@
+import {topicOf} from '../../deductions/topics';
 import {sumBy} from '../../money';
 import type {ItemKind} from '../../records/deductionItem';
 import {type Text, text} from '../../text';
@@ -53,7 +54,7 @@ export function itemDetail(
   const summed: DetailRow = {
     title: text(`${own.length}件`, `${own.length} items`),
     amountYen: sumBy(own, item => item.amountYen),
-    form: {name: 'allItems'},
+    form: {name: 'allItems', topic: topicOf(kinds[0])},
   };
   return backedBy(topic, {
     rows:

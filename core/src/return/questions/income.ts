@@ -69,6 +69,33 @@ function formerJobIncluded({slips}: Circumstances): Question[] {
   ];
 }
 
+/** Shows that the books are counted, and keeps a side job from being filed without its income. */
+function bookedIncome({profile, books, record}: Circumstances): Question {
+  const amountYen = yenOf(books.figures.revenue);
+  const topic =
+    profile.mode === 'business'
+      ? text('事業の収入', 'Business income')
+      : text('副業の収入', 'Side job income');
+  const title = text('帳簿の収入の合計', 'Total in your journal');
+  const typedHere = record.incomes.some(income => income.kind === 'sideWork');
+  return {
+    key: 'bookedIncome',
+    ask: text('副業で収入を得ましたか？', 'Did your side job bring in anything?'),
+    help: text(
+      '帳簿に記録した収入と経費が、そのまま申告に入ります。12月までにした仕事は、入金が翌年でも含めます。',
+      'The income and costs in your journal go straight onto the return. Include work done by December, even if it was paid later.',
+    ),
+    when: () => amountYen > 0 || (profile.mode === 'sideJob' && !typedHere),
+    known: yesFrom(FROM_FINDER, profile.finderAnswers.sideIncome),
+    deliberate: true,
+    ...backedBy(topic, {
+      rows: amountYen > 0 ? [{title, amountYen, form: {name: 'salesEntries'}}] : [],
+      needed: text('副業の収入を帳簿に記録してください', 'Record your side income in the journal'),
+      add: {label: text('取引を追加', 'Add an entry'), form: {name: 'entry'}},
+    }),
+  };
+}
+
 function sideWork(year: Circumstances): Question {
   const {mode, finderAnswers} = year.profile;
   const backing = incomeDetail(year, 'sideWork');
@@ -197,6 +224,7 @@ export function incomeQuestions(year: Circumstances): Question[] {
   return [
     employed(year),
     ...formerJobIncluded(year),
+    bookedIncome(year),
     sideWork(year),
     ...otherIncomes(year),
     ...aboutIncomes(year),

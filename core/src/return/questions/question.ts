@@ -1,3 +1,4 @@
+import type {ItemTopic} from '../../deductions/topics';
 import type {ItemKind} from '../../records/deductionItem';
 import {type Text, text} from '../../text';
 import type {TypedIncomeKind} from '../inputs/amounts';
@@ -8,10 +9,9 @@ export type Form =
   | {name: 'slip' | 'relative'; id?: string}
   | {name: 'item'; kind: ItemKind; id?: string; countSeparately?: boolean}
   | {name: 'income'; kind: TypedIncomeKind; id?: string}
-  | {
-      name:
-        'allItems' | 'spouse' | 'healthCheck' | 'housingLoan' | 'casualty' | 'prepaid' | 'losses';
-    };
+  | {name: 'allItems'; topic: ItemTopic}
+  | {name: 'entry' | 'salesEntries'}
+  | {name: 'spouse' | 'healthCheck' | 'housingLoan' | 'casualty' | 'prepaid' | 'losses'};
 
 export type DetailRow = {
   title: Text;

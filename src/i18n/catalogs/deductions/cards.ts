@@ -50,7 +50,7 @@ export const cardWords = {
   withheld: text('源泉徴収税額', 'Tax withheld'),
   paid: text('支払った額', 'Paid'),
   paidNet: text('自己負担', 'Net paid'),
-  threshold: text('差し引く額', 'Threshold'),
+  threshold: text('控除されない額', 'Threshold'),
   deduction: text('控除額', 'Deduction'),
   toThreshold: text('控除が始まる金額までの割合', 'Progress to the threshold'),
   working: text('計算の内訳', 'How it is worked out'),
@@ -106,11 +106,12 @@ export const cardWords = {
     '医療費や寄附を申告すると、所得税と住民税が合わせて約{{amount, yen}}安くなります。',
     'Claiming these on a return lowers your income and resident tax by about {{amount, yen}}.',
   ),
+  deductedOf: text('{{paidYen, yen}}のうち控除になる額', 'Deductible, of {{paidYen, yen}}'),
   withheldFromPay: text('給与から引かれた所得税', 'Tax withheld from pay'),
   emptyTitle: text('控除はまだありません', 'No deductions yet'),
   emptyMessage: text(
     '源泉徴収票と医療費や寄附を追加すると、戻る税金がわかります。',
     'Add your withholding slip, medical costs and donations to see what you get back.',
   ),
-  enterSlip: text('源泉徴収票を入力する', 'Enter a withholding slip'),
+  enterSlip: text('源泉徴収票を撮影・入力する', 'Scan or type your slip'),
 };

@@ -8,6 +8,7 @@ export const afterwardsWords = {
   ),
   payTitle: text('税金の納付', 'Paying'),
   payBy: text('納付期限', 'Pay by'),
+  payByDate: text('{{date}}までに納付', 'Pay by {{date}}'),
   nothingToPay: text(
     '納める税金も、戻る税金もありません。',
     'There is nothing to pay, and no refund.',
@@ -51,6 +52,22 @@ export const afterwardsWords = {
     'Fill in a payment slip (納付書) there, and pay in cash.',
   ),
 
+  afterwards: text('このあとのこと', 'What comes next'),
+  keepPapers: text('書類を保管してください', 'Keep your papers'),
+  keepReceipts: text(
+    '医療費の領収書や控除の証明書は5年間です。税務署から提示を求められることがあります。',
+    'The tax office can ask for medical receipts and certificates for five years.',
+  ),
+  keepBooks: text(
+    '帳簿は原則7年間、領収書や請求書は5年から7年間、医療費の領収書や控除の証明書は5年間です。',
+    'Books for seven years as a rule, receipts and invoices for five to seven, and medical receipts and certificates for five.',
+  ),
+  noResidentReturn: text('住民税の申告は要りません', 'Resident tax needs no return of its own'),
+  residentBill: text(
+    'この申告をもとに、{{year}}年度の税額が市区町村から通知されます。',
+    'Your municipality works out its bill for {{year}} from this one.',
+  ),
+
   outdated: text(
     '提出した後に記録が変わりました。いまの記録では「{{label}} {{value}}」になります。提出した申告は変わっていません。',
     'Your records have changed since you filed, and now give “{{label}} {{value}}”. The filed return has not changed.',
@@ -74,8 +91,12 @@ export const afterwardsWords = {
   unlock: text('ロックを解除する', 'Unlock this year'),
   unlockTitle: text('{{year}}年分のロックを解除しますか？', 'Unlock {{year}}?'),
   unlockMessage: text(
-    '記録を変更できるようになりますが、提出した申告とその控えは変わりません。税額が変わるときは、あらためて税務署への手続きが必要です。翌年に繰り越す残高も変わることがあります。',
-    'You can then change its records, but the return that you filed and its copies do not change. If the tax changes, you must tell the tax office again. Balances carried into the next year may change too.',
+    '記録を変更できるようになりますが、提出した申告とその控えは変わりません。税額が変わるときは、あらためて税務署への手続きが必要です。',
+    'You can then change its records, but the return that you filed and its copies do not change. If the tax changes, you must tell the tax office again.',
+  ),
+  unlockBalances: text(
+    '翌年に繰り越す残高も変わることがあります。',
+    'Balances carried into the next year may change too.',
   ),
   unlockYes: text('解除する', 'Unlock'),
   lockAgain: text('もう一度ロックする', 'Lock it again'),

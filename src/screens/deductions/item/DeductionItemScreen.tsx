@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {AttachmentField} from '../../../components/files/AttachmentField';
 import {FormScreen} from '../../../components/form/FormScreen';
-import {useAction} from '../../../hooks/useAction';
+import {LockedNotice} from '../../../components/LockedNotice';
 import type {ScreenProps} from '../../../navigation/routes';
 import {useRecord} from '../../../store/hooks';
 import {Gone} from '../Gone';
-import {useRecordActions} from '../useRecordActions';
+import {useRemoval} from '../useRecordActions';
 import {ItemCard} from './ItemCard';
 import {useItemDraft} from './useItemDraft';
 
@@ -29,17 +29,13 @@ export function DeductionItemScreen({
     await draft.run();
     goesOn.current = false;
   };
-  const {remove} = useRecordActions();
-  const removal = useAction(async () => {
-    if (held && (await remove(held))) {
-      navigation.goBack();
-    }
-  });
+  const removal = useRemoval(held);
   if (id && !held) {
     return <Gone />;
   }
   return (
     <FormScreen draft={draft} also={removal}>
+      <LockedNotice />
       <ItemCard draft={draft}>
         <AttachmentField {...draft.field('attachment')} label={t('attachment')} />
       </ItemCard>

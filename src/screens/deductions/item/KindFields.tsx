@@ -6,7 +6,8 @@ import {
 } from '@choba/core/deductions/itemNames';
 import {topicOf} from '@choba/core/deductions/topics';
 import {DONATION_KINDS, MEDICAL_KINDS, RESIDENT_CREDITS} from '@choba/core/records/deductionItem';
-import type {ReactElement} from 'react';
+import {CHOOSE} from '@choba/core/validation';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AmountField} from '../../../components/form/AmountField';
 import {Chips} from '../../../components/form/Chips';
@@ -128,7 +129,8 @@ function DonationFields({draft}: ItemProps) {
 function PremiumFields({draft}: ItemProps) {
   const {t} = useTranslation('deductions');
   const say = useText();
-  const {kind} = draft.values;
+  const {kind, payee} = draft.values;
+  const [choseOther, setChoseOther] = useState(payee !== '');
   const schemes = schemesOf(kind).map(value => ({value, label: say(SCHEME_NAMES[value])}));
   if (schemes.length === 0) {
     return (
@@ -138,17 +140,24 @@ function PremiumFields({draft}: ItemProps) {
       </>
     );
   }
-  const scheme = schemes.find(({value}) => value === draft.values.scheme)?.value ?? null;
+  const scheme = schemes.find(({value}) => value === draft.values.scheme)?.value;
   const mayBeOther = kind === 'socialInsurance';
+  const isOther = mayBeOther && !scheme && (choseOther || payee !== '');
+  // A scheme is its own payee, so a missing payee means that none has been chosen.
+  const isUnchosen = !scheme && !isOther && draft.field('payee').error;
   return (
     <>
       <Chips
-        {...draft.field('scheme')}
-        value={scheme}
         label={t('scheme')}
         options={mayBeOther ? [...schemes, {value: null, label: t('otherScheme')}] : schemes}
+        value={isOther ? null : scheme}
+        error={isUnchosen ? CHOOSE : draft.field('scheme').error}
+        onChange={chosen => {
+          setChoseOther(chosen === null);
+          draft.set('scheme', chosen);
+        }}
       />
-      {mayBeOther && !scheme && <Payee draft={draft} label={t('schemeName')} />}
+      {isOther && <Payee draft={draft} label={t('schemeName')} />}
       <AmountPaid draft={draft} help={t('schemeHelp')} />
     </>
   );

@@ -3,29 +3,25 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {AttachmentField} from '../../../components/files/AttachmentField';
 import {FormScreen} from '../../../components/form/FormScreen';
-import {useAction} from '../../../hooks/useAction';
+import {LockedNotice} from '../../../components/LockedNotice';
 import type {ScreenProps} from '../../../navigation/routes';
 import {useRecord} from '../../../store/hooks';
 import {Gone} from '../Gone';
-import {useRecordActions} from '../useRecordActions';
+import {useRemoval} from '../useRecordActions';
 import {SlipCards} from './SlipCards';
 import {useSlipDraft} from './useSlipDraft';
 
-export function SlipScreen({navigation, route}: ScreenProps<'Slip'>): ReactElement {
+export function SlipScreen({route}: ScreenProps<'Slip'>): ReactElement {
   const {t} = useTranslation('deductions');
   const [held] = useState(useRecord('slips', route.params?.id));
   const draft = useSlipDraft(held ?? {});
-  const {remove} = useRecordActions();
-  const removal = useAction(async () => {
-    if (held && (await remove(held))) {
-      navigation.goBack();
-    }
-  });
+  const removal = useRemoval(held);
   if (route.params?.id && !held) {
     return <Gone />;
   }
   return (
     <FormScreen draft={draft} also={removal}>
+      <LockedNotice />
       <SlipCards draft={draft}>
         <AttachmentField {...draft.field('attachment')} label={t('attachment')} />
       </SlipCards>

@@ -59,7 +59,7 @@ function useSecondLook(): (slip: WithholdingSlip) => Promise<boolean> {
   const yearForDate = useYearForDate();
   const held = useRecords('slips');
   const ask = (title: string, message: string) =>
-    confirm({title, message, yes: t('saveAsPrinted'), no: t('lookAgain')});
+    confirm({title, message, yes: t('saveAsPrinted'), no: t('lookAgain'), danger: true});
 
   return async slip => {
     const [doubt] = checkSlip(slip);

@@ -11,6 +11,7 @@ import {Fold} from '../../../components/Fold';
 import {Notice} from '../../../components/Notice';
 import {Row} from '../../../components/Row';
 import {Rows} from '../../../components/Rows';
+import {SiteLink} from '../../../components/SiteLink';
 import {Stats} from '../../../components/Stats';
 import {Txt} from '../../../components/Txt';
 import {useText} from '../../../i18n/useText';
@@ -76,6 +77,7 @@ function Payment({filed: {taxYear, balanceYen, filedOn}, deadline}: Props) {
           <Rows>{methods.filter(method => method !== own).map(rowFor)}</Rows>
         </Fold>
       </Rows>
+      <SiteLink to="paying" />
     </>
   );
 }

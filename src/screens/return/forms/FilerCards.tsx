@@ -1,17 +1,18 @@
 import type {TaxProfile} from '@choba/core/records/profile';
 import type {DetailsForm} from '@choba/core/return/forms/detailsForm';
 import {LAST_YEAR_WITH_HOUSEHOLDER} from '@choba/core/return/inputs/filer';
-import {TAX_OFFICES} from '@choba/core/return/taxOffices';
+import {taxOfficesNear} from '@choba/core/return/taxOffices';
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
+import {Fold} from '../../../components/Fold';
 import {DateField} from '../../../components/form/DateField';
 import {Segmented} from '../../../components/form/Segmented';
 import {SelectField} from '../../../components/form/SelectField';
 import {TextField} from '../../../components/form/TextField';
 import type {Draft} from '../../../components/form/useDraft';
+import {SiteLink} from '../../../components/SiteLink';
 import {useText} from '../../../i18n/useText';
-import {Fold} from '../../../components/Fold';
 
 type Props = {draft: Draft<DetailsForm>; profile: TaxProfile};
 
@@ -30,18 +31,21 @@ export function FilerCard({draft, profile}: Props): ReactElement {
       <TextField
         {...draft.field('filer.postcode')}
         label={t('postcode')}
+        placeholder={t('postcodeExample')}
         inputMode="numeric"
         autoComplete="postal-code"
       />
       <TextField
         {...draft.field('filer.address')}
         label={t('address')}
+        placeholder={t('addressExample')}
         help={t('addressHelp')}
         autoComplete="street-address"
       />
       <TextField
         {...draft.field('filer.phone')}
         label={t('phone')}
+        placeholder={t('phoneExample')}
         inputMode="tel"
         autoComplete="tel"
       />
@@ -91,15 +95,16 @@ function RareDetails({draft, profile: {mode, taxYear}}: Props) {
 export function SendingCard({draft, profile}: Props): ReactElement {
   const {t} = useTranslation('return');
   const say = useText();
+  const {address} = draft.values.filer;
   const offices = useMemo(
     () =>
-      TAX_OFFICES.map(({code, name, prefecture}) => ({
+      taxOfficesNear(address).map(({code, name, prefecture}) => ({
         value: code,
         label: `${name}税務署`,
         hint: say(prefecture),
         keywords: `${prefecture.ja}${name} ${prefecture.en} ${code}`,
       })),
-    [say],
+    [address, say],
   );
   const onPaper = draft.values.filingWay === 'paper';
   return (
@@ -110,6 +115,7 @@ export function SendingCard({draft, profile}: Props): ReactElement {
         help={t('taxOfficeHelp')}
         options={offices}
       />
+      {draft.values.taxOffice === '' && <SiteLink to="taxOffices" />}
       <Segmented
         {...draft.field('filingWay')}
         label={t('filingWay')}
@@ -127,6 +133,7 @@ export function SendingCard({draft, profile}: Props): ReactElement {
           inputMode="numeric"
         />
       )}
+      {!onPaper && draft.values.filer.eTaxId === '' && <SiteLink to="eTax" />}
     </Card>
   );
 }

@@ -32,6 +32,7 @@ export function StepsCard({prepared}: {prepared: PreparedReturn}): ReactElement 
   const required = stages.filter(stage => stage.state !== 'optional');
   const done = required.filter(stage => stage.state === 'done').length;
   const progress = t('progress', {done, all: required.length});
+  const due = t('deadline', {date: say(longDate(deadline))});
   return (
     <Card
       title={t('steps')}
@@ -39,7 +40,7 @@ export function StepsCard({prepared}: {prepared: PreparedReturn}): ReactElement 
       corner={<SyncBadge collection="returns" id={record.id} />}>
       <ProgressBar share={done / required.length} label={progress} />
       <Txt kind="caption" tone="muted">
-        {`${progress} · ${t('deadline', {date: say(longDate(deadline))})}`}
+        {record.filedOn ? progress : `${progress} · ${due}`}
       </Txt>
       <Rows>
         {stages.map(stage => (

@@ -8,6 +8,7 @@ import {Amount} from '../../../components/Amount';
 import {Button} from '../../../components/Button';
 import {YesNo} from '../../../components/form/Segmented';
 import {Notice} from '../../../components/Notice';
+import {useRevealed} from '../../../components/reveal';
 import {Row} from '../../../components/Row';
 import {Rows} from '../../../components/Rows';
 import {Txt} from '../../../components/Txt';
@@ -25,20 +26,16 @@ type Props = {
 function Question({step, urged, onAnswer}: Props): ReactElement {
   const say = useText();
   const {key, ask, help, answer, settledAs, source, detail, blocked} = step;
+  const wanted = urged && answer === undefined;
   return (
     <View style={styles.question}>
-      <View style={styles.words}>
-        <Txt kind="strong">{say(settledAs ?? ask)}</Txt>
-        <Txt kind="caption" tone="muted">
-          {say(help)}
-        </Txt>
-      </View>
+      <Wording title={say(settledAs ?? ask)} help={say(help)} wanted={wanted} />
       {!settledAs && (
         <YesNo
           label={say(ask)}
           labelInside
           help={source && say(source)}
-          error={urged && answer === undefined ? CHOOSE : undefined}
+          error={wanted ? CHOOSE : undefined}
           value={answer}
           onChange={given => onAnswer({[key]: given})}
         />
@@ -51,6 +48,17 @@ function Question({step, urged, onAnswer}: Props): ReactElement {
 
 /** An answer makes every step anew, so they are compared by value. */
 export const QuestionBlock = memo(Question, isEqual);
+
+function Wording({title, help, wanted}: {title: string; help: string; wanted: boolean}) {
+  return (
+    <View ref={useRevealed(wanted)} style={styles.words}>
+      <Txt kind="strong">{title}</Txt>
+      <Txt kind="caption" tone="muted">
+        {help}
+      </Txt>
+    </View>
+  );
+}
 
 function Backing({rows, add}: Detail) {
   const say = useText();

@@ -1,12 +1,10 @@
-import {YEAR_LOCKED} from '@choba/core/records/profile';
 import {sectionAfter, sectionAt} from '@choba/core/return/sections';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Notice} from '../../../components/Notice';
+import {LockedNotice} from '../../../components/LockedNotice';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {Txt} from '../../../components/Txt';
-import {useText} from '../../../i18n/useText';
 import type {ScreenProps} from '../../../navigation/routes';
 import {useReturn} from '../../../store/taxReturn';
 import {BalanceBar} from '../BalanceBar';
@@ -17,7 +15,6 @@ import {Questions} from './Questions';
 /** One section at a time, under the figure that each answer moves. */
 export function WizardScreen({navigation, route}: ScreenProps<'Wizard'>): ReactElement {
   const {t} = useTranslation('return');
-  const say = useText();
   const prepared = useReturn();
   const {sections} = prepared;
   const step = route.params?.step;
@@ -47,7 +44,7 @@ export function WizardScreen({navigation, route}: ScreenProps<'Wizard'>): ReactE
           </Txt>
         </View>
       </BalanceBar>
-      {prepared.profile.locked && <Notice banner icon="lock-outline" message={say(YEAR_LOCKED)} />}
+      <LockedNotice banner />
       {section.id === 'details' && <DetailsForm {...form} />}
       {section.id === 'myNumbers' && <MyNumbersForm {...form} />}
       {section.steps.length > 0 && (

@@ -24,7 +24,11 @@ export function useOpenForm(): (form: Form) => void {
           countSeparately: form.countSeparately,
         });
       case 'allItems':
-        return goTo({at: 'deductions'});
+        return navigation.navigate('DeductionList', {topic: form.topic});
+      case 'entry':
+        return navigation.navigate('Entry');
+      case 'salesEntries':
+        return goTo({at: 'journal', filter: {accountKind: 'revenue', status: 'confirmed'}});
       case 'income':
         return navigation.navigate('OtherIncome', {id: form.id, kind: form.kind});
       case 'spouse':

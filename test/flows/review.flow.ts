@@ -224,3 +224,40 @@ test('in Japanese, net deposits and a top-up are matched in one batch', async ({
     [card]: -1340,
   });
 });
+
+test("net deposits become gross sales, and January's goes back to last year before filing", async ({
+  newFiler,
+  openPhone,
+}) => {
+  const user = await newFiler();
+  const rows = [1, 2].map(
+    month => `2026/${month}/27,振込 ｶ)ｱｵｿﾞﾗ,,498950,${100_000 + month * 498_950}`,
+  );
+  await importCsv(user, ['日付,摘要,出金,入金,残高', ...rows].join('\n'), {
+    type: 'bank',
+    newAccountName: 'Minato Bank',
+  });
+  const phone = await openPhone(user);
+  await phone.tab('Journal');
+  await phone.tap('To review 2');
+  await phone.group('Tax withheld').sees('¥102,100');
+  await phone.audit('review-fees');
+  await phone.tap('Confirm all 2');
+
+  await phone.tap('Open Accounts');
+  await phone.tap(/opening balance/);
+  await phone.tap('Fill in');
+  await expect(phone.role('textbox', 'Minato Bank')).toHaveValue('100,000');
+  await phone.type('Client 1', '株式会社青空');
+  await phone.type('Amount due 1', 498_950);
+  await phone.tap('Save');
+  await phone.sees(/^Agrees with the statement/);
+  await phone.page.reload();
+
+  await phone.tab('Return');
+  await phone.tap('Filing');
+  await phone.tap(/^¥498,950 of sales or costs seems to be counted twice/);
+  await phone.tap('1 to match');
+  await phone.tap('Match');
+  await booksOf(user).toMatchObject({sales: -550_000, withheldTax: 51_050});
+});

@@ -121,3 +121,11 @@ test.each([
 ])('%s with %s of ¥%i and the answer %s gives %s', (list, account, yen, answer, severity) => {
   expect(severityOf(list, [moved(account, 'bank', yen)], {[list]: answer})).toBe(severity);
 });
+
+test('cash that is drawn all year and never spent is questioned', () => {
+  const drawn = moved('cash', 'bank', 1_800_000);
+  expect(severityOf('idleCash:cash', [drawn])).toBe('warning');
+  expect(
+    severityOf('idleCash:cash', [drawn, moved('purchases', 'cash', 1_400_000)]),
+  ).toBeUndefined();
+});

@@ -1,4 +1,5 @@
 import {endOfMonth, type IsoDate} from '../../dates';
+import {shortMonthName} from '../../dateWords';
 import {sortBy} from '../../lists';
 import {formatYen, sumBy} from '../../money';
 import type {Finding, Place} from '../../place';
@@ -37,6 +38,26 @@ function negativeCash({balances, totals, chart, opening}: AdjustedYear): Finding
       const fix: Place = {at: 'journal', filter: {accountIds: [accountId], to: short.date}};
       return [{id: `negativeCash:${accountId}`, severity: 'warning', message, fix}];
     });
+}
+
+const IDLE_CASH_YEN = 300_000;
+
+/** A bank's withdrawals are suggested as cash, also those that were for living. */
+function idleCash({balances}: AdjustedYear): Finding[] {
+  return balances
+    .filter(
+      ({role, debitYen, openingYen, closingYen}) =>
+        role === 'cash' && closingYen - openingYen > Math.max(IDLE_CASH_YEN, debitYen / 2),
+    )
+    .map(({accountId, closingYen}) => ({
+      id: `idleCash:${accountId}`,
+      severity: 'warning',
+      message: text(
+        `帳簿では、年末に事業用の現金が${formatYen(closingYen)}残っています。生活費に使った分は「私用」で記録してください`,
+        `The books end the year with ${formatYen(closingYen)} of business cash. Record what went on living costs as Private`,
+      ),
+      fix: journalOf(accountId),
+    }));
 }
 
 function negativeBalances({balances, chart}: AdjustedYear): Finding[] {
@@ -80,7 +101,7 @@ function emptyMonths({totals, yearEnd, taxYear}: AdjustedYear, today: IsoDate): 
   });
   const message = text(
     `${empty.join('、')}月の記録がありません。記録もれがないか確認してください`,
-    `Nothing is booked in ${empty.length > 1 ? 'months' : 'month'} ${empty.join(', ')}. Check that no records are missing`,
+    `Nothing is booked in ${empty.map(month => shortMonthName(month).en).join(', ')}. Check that no records are missing`,
   );
   const fix: Place = {at: 'journal', filter: {month: empty[0]}};
   return empty.length > 0 ? [{id: 'emptyMonths', severity: 'warning', message, fix}] : [];
@@ -135,7 +156,12 @@ export function bookFindings(
 ): Finding[] {
   const ofBusiness =
     year.profile.mode === 'business'
-      ? [...negativeCash(year), ...negativeBalances(year), ...emptyMonths(year, today)]
+      ? [
+          ...negativeCash(year),
+          ...idleCash(year),
+          ...negativeBalances(year),
+          ...emptyMonths(year, today),
+        ]
       : [];
   return [
     ...openingDiffers(year),

@@ -111,8 +111,8 @@ export const fileWords = {
     'Export the journal (仕訳帳) as CSV from Money Forward, freee, Yayoi or Choba, then choose that file.',
   ),
   journalOverlap: text(
-    '口座の連携や明細より先に取り込んでください。仕訳帳にある取引は、あとから届いても二重には登録されません。',
-    'Import it before you link accounts or import statements. Lines that it already has are then not booked again.',
+    '銀行やカードの明細と日付・金額が同じ取引は、二重には登録されません。',
+    'A payment that a statement also has, on the same day, is booked once.',
   ),
   unknownAccounts: text(
     '帳場にない科目が{{n, digits}}個あります',

@@ -127,6 +127,7 @@ test('equipment bought in the new year opens that year and offers the lawful tre
 
   await phone.tap('Add entry');
   await phone.type('Amount', 180_000);
+  await phone.type('Date', '3/27');
   await phone.choose('Kind of entry', 'Transfer');
   await phone.choose('From', 'Bank account');
   await phone.choose('To', 'Credit card');

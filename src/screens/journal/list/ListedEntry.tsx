@@ -1,7 +1,8 @@
 import {type DerivedEntry, isDerived} from '@choba/core/books/closing/derivedEntry';
 import type {IsoDate} from '@choba/core/dates';
 import {shortDate, WEEKDAYS} from '@choba/core/dateWords';
-import {memo, type ReactElement} from 'react';
+import {remembering} from '@choba/core/remembering';
+import {memo, type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {EntryRow} from '../../../components/books/EntryRow';
@@ -36,6 +37,8 @@ type Props = {entry: Listed; partYen?: number; act: Act};
 /** A derived entry cannot be edited, so it leads to the year-end answers that it comes from. */
 export const ListedEntry = memo(function SwipeableEntry({entry, partYen, act}: Props) {
   const {t} = useTranslation('journal');
+  // A row is reused for one entry after another.
+  const labelOf = useMemo(() => remembering((name: keyof typeof LOOKS) => t(name)), [t]);
   const navigation = useAppNavigation();
   const row = (
     <View style={useStyles().inset}>
@@ -51,7 +54,7 @@ export const ListedEntry = memo(function SwipeableEntry({entry, partYen, act}: P
   }
   const actions = offeredFor(entry).map(name => ({
     ...LOOKS[name],
-    label: t(name),
+    label: labelOf(name),
     onPress: () => act(name, entry),
   }));
   return (

@@ -31,6 +31,7 @@ CREATE TABLE journal_entries (
   FOREIGN KEY (user_id, document_id) REFERENCES documents DEFERRABLE INITIALLY DEFERRED
 );
 CREATE INDEX ON journal_entries (user_id, document_id) WHERE document_id IS NOT NULL;
+CREATE INDEX ON journal_entries (user_id, tax_year) WHERE status = 'toReview';
 
 -- One check for each statement, not each row, keeps a large import fast.
 CREATE FUNCTION require_balanced_entries() RETURNS trigger LANGUAGE plpgsql SET jit = off AS $$

@@ -4,7 +4,11 @@ import type {Logger} from 'pino';
 
 type Statement = string | {name: string; text: string};
 
-/** Runs parameterised SQL, on the pool or inside a transaction. */
+/**
+ * Runs parameterised SQL, on the pool or inside a transaction. There, statements given to
+ * `Promise.all` are sent at once and run in order. Give it single statements only: a longer chain
+ * could go on after another's failure has ended the transaction.
+ */
 export type Sql = {
   rows<Row = Record<string, unknown>>(
     statement: Statement,
@@ -78,6 +82,7 @@ export function openDatabase(url: string, log: Logger): Database {
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_MS,
     keepAlive: true,
+    pipeline: true,
   });
   // A dropped connection fails the query that was using it. Unheard, it would end the process.
   const noteDrop = (err: Error) => log.warn({err}, 'database connection lost');

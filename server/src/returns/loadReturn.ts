@@ -31,13 +31,18 @@ export async function loadReturn(
   loaded?: Books,
 ): Promise<PreparedReturn> {
   const books = loaded ?? (await loadBooks(scope));
-  const slips = await slipStore.list(scope);
-  const items = await deductionItemStore.list(scope);
+  const [slips, items, returns, entriesToReview, numberHolders] = await Promise.all([
+    slipStore.list(scope),
+    deductionItemStore.list(scope),
+    returnStore.list(scope),
+    countToReview(scope, taxYear),
+    numberHolderStore.list(scope),
+  ]);
   const records = {
     papers: gatherPapers(books, slips, items, taxYear, today),
-    returns: await returnStore.list(scope),
-    entriesToReview: await countToReview(scope, taxYear),
-    numbersHeld: (await numberHolderStore.list(scope)).map(({id}) => id),
+    returns,
+    entriesToReview,
+    numbersHeld: numberHolders.map(({id}) => id),
   };
   return prepareReturn(records, today);
 }

@@ -16,15 +16,18 @@ export function tableStore<C extends Collection>(collection: C, table: string): 
   const columns = fields.map(({column}) => `"${column}"`);
   const select = `SELECT ${fields.map(({field, column}) => `"${column}" AS "${field}"`)}
     FROM ${table} WHERE user_id = $1`;
+  // OFFSET 0 keeps this a look-up for each id. Otherwise a page of them reads all the user's rows.
+  const lookUp = `SELECT found.* FROM unnest($2::text[]) AS wanted,
+    LATERAL (${select} AND id = wanted OFFSET 0) AS found`;
   const upsert = prepared(`INSERT INTO ${table} (user_id, ${columns})
-    SELECT $1, ${columns} FROM json_populate_recordset(NULL::${table}, $2)
+    SELECT $1, ${columns} FROM jsonb_populate_recordset(NULL::${table}, $2)
     ON CONFLICT (user_id, id) DO UPDATE SET ${columns.map(column => `${column} = excluded.${column}`)}`);
   const asRow = (record: RecordOf<C>) =>
     Object.fromEntries(fields.map(({field, column}) => [column, record[field]]));
 
   return {
     collection,
-    read: ({sql, userId}, ids) => sql.rows(`${select} AND id = ANY($2)`, [userId, ids]),
+    read: ({sql, userId}, ids) => sql.rows(lookUp, [userId, [...new Set(ids)]]),
     list: ({sql, userId}, taxYear) =>
       taxYear === undefined
         ? sql.rows(`${select} ORDER BY id`, [userId])

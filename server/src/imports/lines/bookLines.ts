@@ -1,11 +1,32 @@
+import {chunk} from '@choba/core/lists';
 import type {JournalEntry} from '@choba/core/records/entry';
 import {entryStore} from '../../journal/entryStore';
 import {putRecords, removeRecords, type Write} from '../../sync/write';
 import {loadChoices} from '../loadChoices';
 import {newEntry, revisedEntry} from './lineEntries';
-import {replaceLines} from './lineTable';
+import {insertLines, replaceLines} from './lineTable';
 import type {ObstacleOn} from './openYears';
 import type {HeldLine} from './sourceRow';
+
+/** Few enough to fit a socket's buffer, so that sending them does not wait for the event loop. */
+const LINES_AT_A_TIME = 300;
+
+/** Keeps lines that have not been seen before, and gives each booked one its entry. */
+export async function bookNewLines(write: Write, lines: readonly HeldLine[]): Promise<void> {
+  if (lines.length === 0) {
+    return;
+  }
+  const choices = await loadChoices(write);
+  const entriesFor = async (batch: readonly HeldLine[]) =>
+    batch.filter(line => line.state === 'booked').map(line => newEntry(line, choices));
+  const entries: JournalEntry[] = [];
+  for (const batch of chunk(lines, LINES_AT_A_TIME)) {
+    // PostgreSQL stores the lines while their suggestions are worked out here.
+    const [, suggested] = await Promise.all([insertLines(write, batch), entriesFor(batch)]);
+    entries.push(...suggested);
+  }
+  await putRecords(write, entryStore, entries);
+}
 
 /**
  * Makes the journal agree with lines that are already held: each gets its entry, or its entry

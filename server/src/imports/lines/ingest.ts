@@ -2,12 +2,10 @@ import {randomUUID} from 'node:crypto';
 import type {SourceFacts} from '@choba/core/api/imports';
 import {EMPTY_TALLY, type Tally} from '@choba/core/records/statementImport';
 import {entryStore} from '../../journal/entryStore';
-import {putRecords, removeRecords, type Scope, type Write} from '../../sync/write';
-import {loadChoices} from '../loadChoices';
-import {bookHeldLines} from './bookLines';
+import {removeRecords, type Scope, type Write} from '../../sync/write';
+import {bookHeldLines, bookNewLines} from './bookLines';
 import {journalTwins, statementTwins} from './journalTwins';
-import {newEntry} from './lineEntries';
-import {insertLines, linesNear, replaceLines} from './lineTable';
+import {linesNear, replaceLines} from './lineTable';
 import {matchRows} from './matchRows';
 import {loadObstacles, type ObstacleOn} from './openYears';
 import {type Batch, type HeldLine, isBookedElsewhere, type SourceRow} from './sourceRow';
@@ -147,16 +145,5 @@ export async function carryOut(write: Write, {steps, obstacleOn}: IngestPlan): P
     entryStore,
     displaced.map(line => line.id),
   );
-
-  const fresh = linesTo('insert');
-  if (fresh.length > 0) {
-    const choices = await loadChoices(write);
-    await insertLines(write, fresh);
-    const booked = fresh.filter(line => line.state === 'booked');
-    await putRecords(
-      write,
-      entryStore,
-      booked.map(line => newEntry(line, choices)),
-    );
-  }
+  await bookNewLines(write, linesTo('insert'));
 }

@@ -27,7 +27,7 @@ const LOCK_USER = prepared('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE');
  * `signedOut` once the account is gone, so nothing can bring a deleted user's data back.
  */
 export function withWrite<T>(
-  {db, now}: Services,
+  {db, now}: Pick<Services, 'db' | 'now'>,
   userId: string,
   work: (write: Write) => Promise<T>,
 ): Promise<T> {

@@ -5,7 +5,7 @@ import type {Mail} from '@choba/server/support/mailer';
 import PostalMime from 'postal-mime';
 import {SMTPServer} from 'smtp-server';
 
-export type MailCatcher = {url: string; mailbox: Mail[]; close(): Promise<void>};
+type MailCatcher = {url: string; mailbox: Mail[]; close(): Promise<void>};
 
 /** A local SMTP server that keeps what it is sent and delivers nothing. */
 export async function startMailCatcher(onMail?: (mail: Mail) => void): Promise<MailCatcher> {

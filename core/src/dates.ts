@@ -62,7 +62,7 @@ export const ERAS = [
   {code: 2, name: '大正', initial: 'T', from: '1912-07-30'},
   {code: 1, name: '明治', initial: 'M', from: '1868-01-25'},
 ] as const;
-export type Era = (typeof ERAS)[number];
+type Era = (typeof ERAS)[number];
 
 export function eraYearOf(date: IsoDate): {era: Era; year: number} {
   const era = ERAS.find(({from}) => from <= date) ?? ERAS[4];

@@ -22,7 +22,7 @@ export const MODE_HINTS: Record<Mode, Text> = {
   ),
 };
 
-export type FinderQuestion = {
+type FinderQuestion = {
   id: keyof FinderAnswers;
   ask: Text;
   help: Text;

@@ -8,8 +8,23 @@ export function text(ja: string, en: string): Text {
   return {ja, en};
 }
 
-/** Folds width, case, kana type and spacing, so that ｱﾏｿﾞﾝ, アマゾン and あまぞん compare equal. */
-export function searchKey(words: string): string {
+/** A name, or anything else that reads the same in both languages. */
+export function asWritten(words: string): Text {
+  return text(words, words);
+}
+
+/** 見出し：内容, Heading: words */
+export function headed(heading: Text, words: Text): Text {
+  return text(`${heading.ja}：${words.ja}`, `${heading.en}: ${words.en}`);
+}
+
+/** 甲、乙、丙 or A, B, C */
+export function commaList(items: readonly Text[]): Text {
+  return text(items.map(({ja}) => ja).join('、'), items.map(({en}) => en).join(', '));
+}
+
+/** Full-width kana and half-width Latin letters and digits. */
+export function inUsualWidth(words: string): string {
   return (
     words
       // Some banks print voicing marks as characters of their own (ト゛).
@@ -18,8 +33,13 @@ export function searchKey(words: string): string {
       .normalize('NFKC')
       // On iOS, NFKC may leave a half-width voicing mark uncombined.
       .normalize('NFC')
-      .toLowerCase()
-      .replace(/[ぁ-ゖ]/g, kana => String.fromCharCode(kana.charCodeAt(0) + 0x60))
-      .replace(/\s+/g, '')
   );
+}
+
+/** Folds width, case, kana type and spacing, so that ｱﾏｿﾞﾝ, アマゾン and あまぞん compare equal. */
+export function searchKey(words: string): string {
+  return inUsualWidth(words)
+    .toLowerCase()
+    .replace(/[ぁ-ゖ]/g, kana => String.fromCharCode(kana.charCodeAt(0) + 0x60))
+    .replace(/\s+/g, '');
 }

@@ -93,7 +93,7 @@ function tooBig(origin: string, limit: string): Text {
     : text(`${limit}以下で入力してください`, `Enter ${limit} or less`);
 }
 
-export type Checked<T> = {ok: true; value: T} | {ok: false; fields: FieldErrors};
+type Checked<T> = {ok: true; value: T} | {ok: false; fields: FieldErrors};
 
 export function check<T>(schema: z.ZodType<T>, input: unknown): Checked<T> {
   const result = schema.safeParse(input, {reportInput: true});

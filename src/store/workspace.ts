@@ -54,7 +54,7 @@ export type Workspace = {
   close(): Promise<void>;
 };
 
-export type WorkspaceEvents = {
+type WorkspaceEvents = {
   onData(data: Data): void;
   onStatus(status: Partial<SyncStatus>): void;
 };

@@ -6,7 +6,7 @@ import {certificateXml, code, eraDate, eraYear, type Fields, westernDate, wester
 export const HOLDER = '佐藤 健太';
 
 const SLIP_PREFIXES = {TEG108: 'ZP', TEG109: 'EW', TEG158: 'WS', TEG159: 'EX'};
-export type SlipFormat = keyof typeof SLIP_PREFIXES;
+type SlipFormat = keyof typeof SLIP_PREFIXES;
 
 /** `boxes` are those between the employee and the payer, with `_` for the format's prefix. */
 export function slipXml(format: SlipFormat, year: number, payer: string, boxes: Fields): string {
@@ -36,7 +36,7 @@ export function medicalNoticeXml(visits: readonly Visit[]): string {
   });
 }
 
-export type Gift = {date: IsoDate; to: string; yen: number; number?: string};
+type Gift = {date: IsoDate; to: string; yen: number; number?: string};
 type SiteGift = Gift & {cancelled?: boolean};
 
 export function siteCertificateXml(

@@ -4,7 +4,7 @@ import {drawPdf} from '../support/drawPaper';
 import {type Cell, drawForm, type Form} from './drawForm';
 
 /** An invented paper, with the item that it should give. */
-export type SamplePaper = {
+type SamplePaper = {
   kind: PaperKind;
   draw(fontFile?: string): Promise<Buffer>;
   item: Partial<DeductionItem>;

@@ -74,7 +74,7 @@ export const SLIPS = {
 };
 
 /** `ruled` spaces the headings out and parts thousands by gaps, as on the tax office's own blanks. */
-export type SlipStyle = {ruled?: boolean; font?: string};
+type SlipStyle = {ruled?: boolean; font?: string};
 
 type Column = [heading: string, box: SlipBox, inner?: SlipBox];
 const LEFT = 5;

@@ -11,7 +11,7 @@ import {Promises} from './promises';
 
 const TURNS = 120;
 
-export type Tally = {entries: number; conflicts: number; refusals: number};
+type Tally = {entries: number; conflicts: number; refusals: number};
 
 /** The app may say no. It may not fail in any other way. */
 function allowRefusal(error: unknown): void {

@@ -4,7 +4,7 @@ import {openTextLayer} from '@choba/server/reading/openTextLayer';
 import sharp from 'sharp';
 
 /** What the stand-in reads from any file that it has no script for. */
-export const FIXED_RECEIPT: ReceiptReading = {
+const FIXED_RECEIPT: ReceiptReading = {
   looksLike: 'receipt',
   vendor: 'あおぞら文具店',
   vendorCandidates: ['あおぞら文具店'],

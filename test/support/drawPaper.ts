@@ -6,7 +6,7 @@ import {renderPdfPage} from '@choba/server/reading/pdf/pdfPage';
 import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
 
-export type PaperOptions = {
+type PaperOptions = {
   /** In points. The default is a till roll that holds 22 full-width characters. */
   width?: number;
   paperColour?: string;

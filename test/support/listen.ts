@@ -2,7 +2,7 @@ import {once} from 'node:events';
 import {createServer, type Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
 
-export type Listening = {server: Server; url: string; close(): Promise<void>};
+type Listening = {server: Server; url: string; close(): Promise<void>};
 
 /** An HTTP server on a free loopback port. Its handler is added after, since some need the URL. */
 export async function listen(): Promise<Listening> {

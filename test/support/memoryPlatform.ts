@@ -1,7 +1,7 @@
 import type {Files, Platform, Storage} from '../../src/services/device';
 
 /** What survives a restart. */
-export type Disk = {values: Map<string, string>; files: Map<string, string>; secret: string | null};
+type Disk = {values: Map<string, string>; files: Map<string, string>; secret: string | null};
 
 /** `fail` throws and changes nothing. `failLate` throws although the change was made. */
 export type Fault = 'fail' | 'failLate' | null;

@@ -10,7 +10,7 @@ import {type PreparedReturn, prepareReturn} from '@choba/core/return/prepare';
 import {booksFrom, type Records} from './books';
 
 /** A user's records with only what a test cares about filled in. All are for 2026 unless they say. */
-export type Filer = Records & {
+type Filer = Records & {
   slips?: Partial<InputOf<'slips'>>[];
   items?: Partial<InputOf<'deductionItems'>>[];
   returns?: Partial<InputOf<'returns'>>[];

@@ -15,7 +15,7 @@ const email = z
     rule(text('メールアドレスを確認してください', 'Enter a valid email address')),
   );
 
-export const mailedCode = z
+const mailedCode = z
   .string()
   .max(40)
   .overwrite(typed => typed.normalize('NFKC').replace(/[\s-]/g, ''))

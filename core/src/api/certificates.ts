@@ -9,7 +9,6 @@ export const CERTIFICATE_MIME = 'application/xml';
 
 /** Sent beside the file in `POST /certificates`: the open year, which rows with no date are given. */
 export const certificateUploadSchema = z.object({taxYear});
-export type CertificateUpload = z.infer<typeof certificateUploadSchema>;
 
 /** Another way that the law allows of claiming one proposed item. */
 export type Alternative = {insteadOf: string; label: Text; items: DeductionItem[]};

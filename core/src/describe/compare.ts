@@ -1,7 +1,7 @@
-import {type Text, text} from '../text';
+import {headed, type Text, text} from '../text';
 import {joined, NONE, type Part, type Told} from './telling';
 
-export type Fact = {label: Text; words: Text};
+type Fact = {label: Text; words: Text};
 
 /** Each side has several lines where a whole group, such as a relative, is on that side alone. */
 export type Difference = {label: Text; mine: Text[]; theirs: Text[]};
@@ -30,9 +30,7 @@ function linesOf(told: Told): Text[] {
   const lines = told
     .filter(isFilled)
     .flatMap(({label, told: inner}) =>
-      Array.isArray(inner)
-        ? [label, ...linesOf(inner)]
-        : text(`${label.ja}：${inner.ja}`, `${label.en}: ${inner.en}`),
+      Array.isArray(inner) ? [label, ...linesOf(inner)] : headed(label, inner),
     );
   return lines.length > 0
     ? lines

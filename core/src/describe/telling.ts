@@ -1,5 +1,5 @@
 import {formatYen, groupDigits} from '../money';
-import {type Text, text} from '../text';
+import {asWritten, type Text, text} from '../text';
 
 /** A value in words: one phrase, or its labelled parts. */
 export type Told = Text | Part[];
@@ -25,7 +25,7 @@ export const NOT_ENTERED = text('未入力', 'Not entered');
 export const UNANSWERED = text('未回答', 'Not answered');
 
 export function written(words: string): Text {
-  return words ? text(words, words) : NONE;
+  return words ? asWritten(words) : NONE;
 }
 
 export function inYen(amountYen: number): Text {

@@ -10,7 +10,6 @@ const chargedRate = z.literal([10, 8]);
 export type ChargedRate = z.infer<typeof chargedRate>;
 
 export const RECEIPT_FIELDS = ['vendor', 'date', 'total', 'taxRate', 'registrationNo'] as const;
-export type ReceiptField = (typeof RECEIPT_FIELDS)[number];
 
 /** What the server read from a receipt, an invoice or a bill. Null is "not found". */
 export const receiptReadingSchema = z.object({

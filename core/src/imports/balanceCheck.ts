@@ -5,7 +5,7 @@ import {type Text, text} from '../text';
 
 /** A change to the account: negative for money out. A line and its entry have the same id. */
 export type Move = {id: string; date: IsoDate; description: string; amountYen: number};
-export type SourceMove = Move & {balanceYen: number | null};
+type SourceMove = Move & {balanceYen: number | null};
 
 export type BalanceCause =
   | {kind: 'opening'; openingYen: number}

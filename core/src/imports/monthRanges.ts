@@ -1,5 +1,5 @@
 import {shortMonthName} from '../dateWords';
-import {type Text, text} from '../text';
+import {commaList, type Text, text} from '../text';
 
 /** Months in rising order as 1〜3月、7月 or Jan–Mar, Jul. */
 export function monthRanges(months: readonly number[]): Text {
@@ -12,5 +12,5 @@ export function monthRanges(months: readonly number[]): Text {
         ? text(ja, en)
         : text(`${first}〜${ja}`, `${shortMonthName(first).en}–${en}`);
     });
-  return text(ranges.map(({ja}) => ja).join('、'), ranges.map(({en}) => en).join(', '));
+  return commaList(ranges);
 }

@@ -1,3 +1,4 @@
+import {inUsualWidth} from '../text';
 import {type KnownPayee, knownPayee} from './knownPayees';
 import {type Purpose, purposeOf, PURPOSES} from './purposes';
 import type {Transaction} from './transaction';
@@ -45,15 +46,10 @@ export function payeeKey(description: string): string {
 export function payeeName(description: string): string {
   const words = description.split(/\s+/);
   const isName = words.map(word => !CHANNEL_WORD.test(plainWording(word)));
-  return words
-    .slice(isName.indexOf(true), isName.lastIndexOf(true) + 1)
-    .join(' ')
-    .replaceAll('\u309b', '\u3099')
-    .replaceAll('\u309c', '\u309a')
-    .normalize('NFKC');
+  return inUsualWidth(words.slice(isName.indexOf(true), isName.lastIndexOf(true) + 1).join(' '));
 }
 
-export type Recognised = {
+type Recognised = {
   wording: string;
   purpose: Purpose | undefined;
   payee: KnownPayee | null;

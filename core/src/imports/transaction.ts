@@ -47,7 +47,7 @@ export function statementTypeOf(role: BuiltInId): StatementType | null {
 }
 
 /** The line of an imported entry that stands for the bank, card or e-money account itself. */
-export function statementLineOf(entry: JournalEntry, chart: Chart): JournalLine | null {
+function statementLineOf(entry: JournalEntry, chart: Chart): JournalLine | null {
   const lines = entry.lines.filter(
     line => statementTypeOf(chart.get(line.accountId).role) === entry.source,
   );

@@ -66,7 +66,7 @@ export const assetFields = z.object({
 });
 export type FixedAsset = z.infer<typeof assetFields>;
 
-export type AssetFacts = Pick<
+type AssetFacts = Pick<
   FixedAsset,
   'accountId' | 'costYen' | 'acquiredOn' | 'inServiceOn' | 'lifeYears'
 > &

@@ -9,7 +9,7 @@ export const FILE_TOO_LARGE = text('ファイルは10MBまでです', 'A file ca
 
 /** These become journal entries. */
 const SCAN_KINDS = ['receipt', 'invoice', 'bill'] as const;
-export type ScanKind = (typeof SCAN_KINDS)[number];
+type ScanKind = (typeof SCAN_KINDS)[number];
 
 /** These become deduction items and slips. */
 const PAPER_KINDS = [

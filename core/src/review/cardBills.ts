@@ -8,7 +8,7 @@ import {type Pair, pairOf, type Search} from './search';
 // Most card statements leave repayments out, so the bank's line has to reach the card by itself.
 
 /** Points a bank's card bill at the card that it pays. Any other line comes back as it was. */
-export type BillAddresser = (line: Line) => Line;
+type BillAddresser = (line: Line) => Line;
 
 const WHICH_CARD = text(
   'カード代金の支払いです。どのカードか選んでください。帳簿にないカードなら「プライベート」です',

@@ -44,7 +44,7 @@ export function signedYen({direction, amountYen}: Pick<Leg, 'direction' | 'amoun
   return direction === 'in' ? amountYen : -amountYen;
 }
 
-export function largestFirst(lines: readonly JournalLine[]): JournalLine[] {
+function largestFirst(lines: readonly JournalLine[]): JournalLine[] {
   return sortBy(lines, line => -line.amountYen);
 }
 

@@ -10,7 +10,7 @@ import {nothingTaken, type Pair, pairOf, type Search} from './search';
 
 export const MOST_DAYS_TO_REFUND = 120;
 
-export type Refunds = {
+type Refunds = {
   pairs: Pair[];
   /** By refund: its purchase, where that is waiting too. One decision then books both. */
   waitingPurchases: Map<Line, Leg>;

@@ -28,7 +28,7 @@ export type Review = {
   others: HeldEntry[];
 };
 
-export type ReviewRecords = {
+type ReviewRecords = {
   books: Books;
   /** Of every year, since a pair can cross New Year. */
   entries: readonly HeldEntry[];

@@ -1,6 +1,6 @@
 import type {IsoDate} from '../dates';
 import {PAYMENT_METHODS, type PaymentMethod, type RefundAccount} from '../return/inputs/filer';
-import {type Text, text} from '../text';
+import {asWritten, type Text, text} from '../text';
 
 /** The most that the agency's collecting agents (納付受託者) take in one payment. */
 const LIMITS_YEN: Partial<Record<PaymentMethod, number>> = {
@@ -9,7 +9,7 @@ const LIMITS_YEN: Partial<Record<PaymentMethod, number>> = {
   card: 9_999_999,
 };
 
-export type Payment = {
+type Payment = {
   dueOn: IsoDate;
   late: boolean;
   /** Those that can take this payment. */
@@ -35,5 +35,5 @@ export function accountName(account: RefundAccount): Text {
     return text(`ゆうちょ銀行 ${ending}`, `Japan Post Bank ${ending}`);
   }
   const name = `${account.bankName} ${account.branchName} ${ending}`;
-  return text(name, name);
+  return asWritten(name);
 }

@@ -5,8 +5,9 @@ import {sumBy} from '../money';
 import {
   depreciationInYear,
   depreciationSchedule,
-  lawfulTreatments,
   smallAssetsOverCap,
+  TREATMENT_NAMES,
+  treatmentProblem,
   usedAssetLife,
 } from './depreciation';
 
@@ -92,7 +93,11 @@ test.each([
   [400_000, '2026-04-01', 'blue', 'straight declining'],
   [250_000, '2029-04-01', 'blue', 'straight declining'],
 ])('%i bought on %s by a %s filer may take: %s', (costYen, acquiredOn, returnType, choices) => {
-  expect(lawfulTreatments({costYen, acquiredOn, lifeYears: 4}, returnType).join(' ')).toBe(choices);
+  const purchase = {costYen, acquiredOn, lifeYears: 4};
+  const open = Object.keys(TREATMENT_NAMES).filter(
+    each => !treatmentProblem(each, purchase, returnType),
+  );
+  expect(open.join(' ')).toBe(choices);
 });
 
 test('write-offs fit whole within ¥3,000,000, cut by months in an opening year', () => {

@@ -3,8 +3,7 @@ import {formatYen, shareCeil, shareFloor} from '../money';
 import {Refusal} from '../refusal';
 import {type Text, text} from '../text';
 
-export const TREATMENTS = ['expense', 'smallAsset', 'pooled', 'straight', 'declining'] as const;
-export type Treatment = (typeof TREATMENTS)[number];
+export type Treatment = 'expense' | 'smallAsset' | 'pooled' | 'straight' | 'declining';
 
 export const TREATMENT_NAMES: Record<Treatment, Text> = {
   expense: text('全額をその年の経費にする', 'Expense at once'),
@@ -61,7 +60,8 @@ export type DepreciationYear = {
   closingYen: number;
 };
 
-const EXPENSE_UNDER_YEN = 100_000;
+/** From this cost an item is a fixed asset (所得税法施行令 第138条). */
+export const ASSET_FROM_YEN = 100_000;
 const POOLED_UNDER_YEN = 200_000;
 const SMALL_ASSET_YEARLY_CAP_YEN = 3_000_000;
 
@@ -150,8 +150,8 @@ export function treatmentProblem(
   purchase: Purchase,
   returnType: 'blue' | 'white',
 ): Text | null {
-  if (treatment !== 'expense' && purchase.costYen < EXPENSE_UNDER_YEN) {
-    const limit = formatYen(EXPENSE_UNDER_YEN);
+  if (treatment !== 'expense' && purchase.costYen < ASSET_FROM_YEN) {
+    const limit = formatYen(ASSET_FROM_YEN);
     return text(
       `${limit}未満のものは、全額をその年の経費にします`,
       `An item under ${limit} is an ordinary expense`,
@@ -159,7 +159,7 @@ export function treatmentProblem(
   }
   switch (treatment) {
     case 'expense':
-      return onlyUnder(EXPENSE_UNDER_YEN, purchase.costYen);
+      return onlyUnder(ASSET_FROM_YEN, purchase.costYen);
     case 'smallAsset':
       return smallAssetProblem(purchase, returnType);
     case 'pooled':
@@ -169,11 +169,6 @@ export function treatmentProblem(
     case 'declining':
       return decliningProblem(purchase);
   }
-}
-
-/** The choices open to a purchase, shortcuts first. */
-export function lawfulTreatments(purchase: Purchase, returnType: 'blue' | 'white'): Treatment[] {
-  return TREATMENTS.filter(treatment => !treatmentProblem(treatment, purchase, returnType));
 }
 
 /** The year's limit on small-asset write-offs, cut by months in an opening or closing year. */

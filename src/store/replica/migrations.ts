@@ -3,7 +3,7 @@ import {text} from '@choba/core/text';
 import type {Items, PagedStorage} from './pagedStorage';
 
 /** Gives the items that change from one format to the next; null removes one. */
-export type Migration = (items: Items) => Items;
+type Migration = (items: Items) => Items;
 
 /** The first entry takes format 1 to 2, and so on. A change to a stored record's shape adds one. */
 const MIGRATIONS: readonly Migration[] = [];

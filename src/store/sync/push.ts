@@ -16,7 +16,7 @@ const FINAL: readonly RefusalCode[] = ['invalid', 'malformed', 'tooLarge', 'notF
 /** After this many server errors a change steps aside, if the server answers other requests. */
 const MAX_SERVER_ERRORS = 3;
 
-export type Pusher = {
+type Pusher = {
   /** Sends the outbox in order. Throws if the server cannot be reached. */
   push(): Promise<void>;
   lineage: Lineage;

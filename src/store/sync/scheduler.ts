@@ -13,7 +13,7 @@ export type SyncStatus = {
   failure: Text | null;
 };
 
-export type Scheduler = {
+type Scheduler = {
   /** Resolves after a whole round that began after this call. Throws if that round fails. */
   now(): Promise<void>;
   /** Starts a round unless the device is offline. A failure shows in the status. */

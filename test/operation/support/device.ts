@@ -6,7 +6,7 @@ import type {Workspace} from '../../../src/store/workspace';
 import {accepted, codeMailedTo, httpClient} from '../../support/apiUser';
 import {emptyDisk, memoryPlatform} from '../../support/memoryPlatform';
 
-export type Device = {
+type Device = {
   signIn(email: string): Promise<void>;
   /** Null once the server has ended the session. */
   workspace(): Workspace | null;

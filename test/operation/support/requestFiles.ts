@@ -7,11 +7,11 @@ import {codeMailedTo} from '../../support/apiUser';
 import {PHOTO_BYTES} from '../../support/photo';
 import type {TestServer} from '../../support/testServer';
 
-export type Call = {method: string; url: string; headers?: Record<string, string>; body?: string};
-export type Reply = {status: number; type: string; bytes: Buffer};
+type Call = {method: string; url: string; headers?: Record<string, string>; body?: string};
+type Reply = {status: number; type: string; bytes: Buffer};
 
 /** One request of a file in http/, with the status that its comment shows. */
-export type Example = Required<Call> & {title: string; status: number; script: string};
+type Example = Required<Call> & {title: string; status: number; script: string};
 
 const FOLDER = new URL('../../../http/', import.meta.url);
 const EXAMPLE =

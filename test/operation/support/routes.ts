@@ -2,7 +2,7 @@ import {FEATURES} from '@choba/server/features';
 import type {Services} from '@choba/server/services';
 import {Router} from 'express';
 
-export type Route = {name: string; method: string; path: string};
+type Route = {name: string; method: string; path: string};
 
 /** Every route that any feature adds, public or not, in the order in which they are tried. */
 export function routesOf(services: Services): Route[] {

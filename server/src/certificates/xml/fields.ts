@@ -6,7 +6,7 @@ import type {XmlElement} from './parseXml';
 // Each tag has one place in its format, so a field is found by its tag at any depth. An absent or
 // empty field reads as blank. One that holds something unreadable refuses the file.
 
-export function find(parent: XmlElement | undefined, tag: string): XmlElement | undefined {
+function find(parent: XmlElement | undefined, tag: string): XmlElement | undefined {
   for (const child of parent?.children ?? []) {
     const found = child.name === tag ? child : find(child, tag);
     if (found) {

@@ -11,8 +11,6 @@ export type Block = {content: Elements; part: Part};
 /** The rows of a list on one sheet, and all those on the sheets after it. */
 export type Leaf<Row> = {rows: readonly Row[]; later: readonly Row[]; room: number};
 
-export const LATER_ROWS = '次葉合計';
-
 /** A list that outgrows its table gives the last row to 次葉合計 and goes on over the leaf. */
 export function leavesOf<Row>(all: readonly Row[], room: number): [Leaf<Row>, ...Leaf<Row>[]] {
   if (all.length <= room) {

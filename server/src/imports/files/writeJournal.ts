@@ -11,7 +11,7 @@ import {
 } from './journal/ownFormat';
 import {BUSINESS_TYPE_NUMERALS} from './journal/taxClasses';
 
-export type WrittenEntry = Pick<
+type WrittenEntry = Pick<
   JournalEntry,
   'date' | 'description' | 'counterparty' | 'status' | 'adjustment' | 'lines'
 >;

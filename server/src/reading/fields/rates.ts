@@ -4,7 +4,7 @@ import {type Amount, amountsIn} from './amounts';
 import type {Transcript} from './picked';
 import {isTaxOn, isTaxWithin, RATES, valuesOf} from './sums';
 
-export type PickedRates = Pick<ReceiptReading, 'taxRate' | 'rates'> & {sure: boolean};
+type PickedRates = Pick<ReceiptReading, 'taxRate' | 'rates'> & {sure: boolean};
 
 /** A small percent sign is often read as 96, X, a digit or nothing. Next to 税 or 対象 it still counts. */
 function ratePattern(digits: string): RegExp {

@@ -5,7 +5,7 @@ import search, {type Match} from 'approx-string-match';
 import {cellsOf} from '../text/rows';
 import {CHAINS, LANDLORDS} from './chains';
 
-export type ChainMatch = {name: string; errors: number; isLandlord: boolean};
+type ChainMatch = {name: string; errors: number; isLandlord: boolean};
 
 /** In each pair, the recognisers cannot tell the first from the second. */
 const LOOK_ALIKES = new Map(

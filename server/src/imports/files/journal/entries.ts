@@ -13,7 +13,7 @@ import {isBalanced, type Posting, withoutClearing} from './postings';
 import {invoiceByCredit, taxTreatmentOf, withRate} from './taxClasses';
 import {taxIncluded} from './taxIncluded';
 
-export type EntryReading =
+type EntryReading =
   {entry: JournalFileEntry; unknownTaxClasses: string[]; taxAdded: boolean} | LeftOutReason;
 
 type Reader = {

@@ -1,7 +1,7 @@
 import type {JournalFileLine} from '@choba/core/imports/statementFile';
 import type {TaxRate} from '@choba/core/records/entry';
 
-export type TaxTreatment = Pick<JournalFileLine, 'taxRate' | 'qualifiedInvoice' | 'businessType'>;
+type TaxTreatment = Pick<JournalFileLine, 'taxRate' | 'qualifiedInvoice' | 'businessType'>;
 
 /** 第一種 to 第六種事業 of the simplified method. */
 export const BUSINESS_TYPE_NUMERALS = {

@@ -24,7 +24,7 @@ export type Reader = {
 };
 
 /** The chief facts of a line, before it is known to be a transaction. */
-export type Printed = {
+type Printed = {
   cells: string[];
   dateCell: string;
   description: string;

@@ -1,7 +1,7 @@
 import {type IsoDate, yearOf} from '@choba/core/dates';
 import type {StatementQuestion} from '@choba/core/imports/statementFile';
 import {formatYen} from '@choba/core/money';
-import {text} from '@choba/core/text';
+import {asWritten, text} from '@choba/core/text';
 import {fitWords} from '@choba/core/validation';
 import type {DateOrder} from '../dateCells';
 
@@ -81,7 +81,7 @@ export function whichAccount(accounts: readonly string[]): Ambiguity {
     ),
     options: accounts
       .slice(0, 100)
-      .map(account => ({label: text(account, account), answer: {account}})),
+      .map(account => ({label: asWritten(account), answer: {account}})),
   });
 }
 

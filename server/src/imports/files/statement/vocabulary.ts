@@ -1,4 +1,5 @@
 import type {StatementRow, StatementType} from '@choba/core/imports/statementFile';
+import {inUsualWidth} from '@choba/core/text';
 import {fitWords} from '@choba/core/validation';
 import {yenIn} from '../cells';
 
@@ -7,10 +8,7 @@ export type Direction = number;
 
 /** ﾗｸﾃﾝｶ-ﾄﾞ and ラクテンカ－ト゛ become ラクテンカード. The patterns below expect this form. */
 export function readable(cell: string): string {
-  const words = cell
-    .replace(/\u309b/g, '\u3099')
-    .replace(/\u309c/g, '\u309a')
-    .normalize('NFKC')
+  const words = inUsualWidth(cell)
     .replace(/(?<=[ァ-ヴ])[-−‐―]/g, 'ー')
     .replace(/\s+/g, ' ');
   return fitWords(words, 200);

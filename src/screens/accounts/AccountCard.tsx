@@ -72,8 +72,6 @@ export function AccountCard({held, check, tally, onSynced}: Props): ReactElement
       <Txt kind="caption" tone="muted" centred>
         {times.filter(Boolean).join('\n')}
       </Txt>
-      {check && <CoverageNote coverage={check.coverage} />}
-      {check && keepsBalances && <BalanceNote check={check} />}
       {connection && (
         <ConnectionControls connection={connection} tally={tally} onSynced={onSynced} />
       )}
@@ -89,6 +87,9 @@ export function AccountCard({held, check, tally, onSynced}: Props): ReactElement
           onPress={() => navigation.navigate('StatementImport', {accountId: account.id})}
         />
       </View>
+      {/* These arrive late, so they go where they move none of the card's buttons. */}
+      {check && <CoverageNote coverage={check.coverage} />}
+      {check && keepsBalances && <BalanceNote check={check} />}
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import {describe, expect, test} from 'vitest';
 import {HOLDER} from '../../../test/certificates/builders';
 import {aBill, aGift, aNoticeLine, aPremium, aSlip} from '../../../test/certificates/records';
 import {sumBy} from '../money';
-import {countedItems, countedMedicalBills, overlapNotes} from './counted';
+import {countedItems, overlapNotes} from './counted';
 import {patientNames} from './patients';
 import {countedSlips, slipPremiums} from './slipOverlap';
 
@@ -39,7 +39,7 @@ describe('receipts beside the insurer’s notice', () => {
 
   test('a payout larger than its bill leaves the others alone', () => {
     const stay = aNoticeLine(6, 120_000, {reimbursedYen: 200_000});
-    expect(countedMedicalBills([stay, aBill(180_000), aGift(1)], HOLDER)).toMatchObject([
+    expect(countedItems([stay, aBill(180_000)], [], HOLDER)).toMatchObject([
       {amountYen: 120_000, reimbursedYen: 120_000},
       {amountYen: 180_000, reimbursedYen: 0},
     ]);
@@ -70,7 +70,7 @@ describe('a patient written another way than on the notice', () => {
     'Misaki Sato',
   ])('%s is her, and her payout goes to her line', patient => {
     const receipts = [aBill(4_000, {patient}), aBill(6_000, {patient, reimbursedYen: 6_000})];
-    expect(countedMedicalBills([his, hers, ...receipts], HOLDER)).toEqual([
+    expect(countedItems([his, hers, ...receipts], [], HOLDER)).toEqual([
       his,
       {...hers, reimbursedYen: 6_000},
     ]);

@@ -74,15 +74,6 @@ export function countedItems(
     }));
 }
 
-/** Of one year's items, the bills that count toward the medical deduction. */
-export function countedMedicalBills(
-  items: readonly DeductionItem[],
-  filerName: string,
-): DeductionItem[] {
-  const bills = items.filter(item => item.kind === 'medical');
-  return countedItems(bills, [], filerName);
-}
-
 const COVERS = {
   notice: text('医療費通知', 'the insurer’s notice'),
   certificate: text('取り込んだ証明書や明細', 'an imported certificate or list'),

@@ -4,15 +4,13 @@ import {sortBy} from '../lists';
 import {formatYen} from '../money';
 import type {DeductionItem} from '../records/deductionItem';
 import type {WithholdingSlip} from '../records/slip';
-import {type Text, text} from '../text';
+import {asWritten, type Text, text} from '../text';
 import {DONATION_KIND_NAMES, KIND_NAMES, SCHEME_NAMES} from './itemNames';
 import {dateOf} from './likeness';
 import {type SlipOrItem, topicOf} from './topics';
 
 /** A slip or an item as one row of a list. */
-export type Description = {name: Text; details: Text[]};
-
-const asWritten = (words: string) => text(words, words);
+type Description = {name: Text; details: Text[]};
 
 function describeSlip(slip: WithholdingSlip): Description {
   const withheld = formatYen(slip.withheldTaxYen);

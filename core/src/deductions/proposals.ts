@@ -1,5 +1,5 @@
 import type {Proposals} from '../api/certificates';
-import {type Text, text} from '../text';
+import {asWritten, headed, type Text} from '../text';
 
 export function mergeProposals(parts: readonly Partial<Proposals>[]): Proposals {
   const notes = parts.flatMap(part => part.notes ?? []);
@@ -12,6 +12,6 @@ export function mergeProposals(parts: readonly Partial<Proposals>[]): Proposals 
 }
 
 /** Says which of several files could not be read, and why. */
-export function fileNote(fileName: string, {ja, en}: Text): Text {
-  return text(`${fileName}：${ja}`, `${fileName}: ${en}`);
+export function fileNote(fileName: string, reason: Text): Text {
+  return headed(asWritten(fileName), reason);
 }

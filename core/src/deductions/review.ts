@@ -21,7 +21,7 @@ export type Reviewed<R> = {
   note: Text | null;
 };
 
-export type Review = {
+type Review = {
   items: Reviewed<DeductionItem>[];
   slips: Reviewed<WithholdingSlip>[];
   /** Records that the user already has and that the proposals include, each with the reason. */

@@ -2,10 +2,7 @@ import {parseYen, sumBy} from '../money';
 import {type FormerJob, MAX_FORMER_JOBS, type WithholdingSlip} from '../records/slip';
 import {fitWords} from '../validation';
 
-export type SlipRemarks = Pick<
-  WithholdingSlip,
-  'formerJobs' | 'flatCutGivenYen' | 'flatCutUnusedYen'
->;
+type SlipRemarks = Pick<WithholdingSlip, 'formerJobs' | 'flatCutGivenYen' | 'flatCutUnusedYen'>;
 
 const labelled = (label: string) =>
   new RegExp(

@@ -34,7 +34,7 @@ export type TopicFigures = {
   remarks: Text[];
 };
 
-export type DeductionFigures = {
+type DeductionFigures = {
   /** No income is known yet, so the limits that depend on it are left out. */
   provisional: boolean;
   pay: {grossYen: number; incomeYen: number; withheldYen: number};

@@ -9,7 +9,7 @@ import {
   type MedicalClaim,
 } from '../tax/income/facts';
 import {isFileable} from '../taxYears';
-import {type Text, text} from '../text';
+import {commaList, headed, type Text, text} from '../text';
 import type {Circumstances} from './circumstances';
 import {blueFilingOf, filingWayOf} from './facts/incomeFacts';
 import {GIFTS} from './facts/paymentFacts';
@@ -46,10 +46,7 @@ export function creditName(kinds: readonly CreditableGift[]): Text {
   const names = kinds.map(kind => GIFTS[kind]);
   return kinds.length === 0
     ? text('すべて所得控除', 'All as a deduction')
-    : text(
-        `税額控除：${names.map(name => name.ja).join('、')}`,
-        `As a tax credit: ${names.map(name => name.en).join(', ')}`,
-      );
+    : headed(text('税額控除', 'As a tax credit'), commaList(names));
 }
 
 type Caveat<Value> = (value: Value) => Text | undefined;

@@ -4,7 +4,7 @@ import {steps} from '../tax/income/explain';
 import {type Text, text} from '../text';
 
 /** A part of the return: the lines that apply to this filer, and what they come to. */
-export type OutlinePart = {
+type OutlinePart = {
   id: 'income' | 'deductions' | 'tax';
   title: Text;
   lines: readonly Figure[];

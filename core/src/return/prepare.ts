@@ -5,7 +5,7 @@ import {blankReturn, type TaxReturn} from '../records/taxReturn';
 import {computeIncomeTax} from '../tax/income/compute';
 import {rulesFor} from '../tax/income/rules/byYear';
 import {INCOME_TAX_DEADLINES} from '../taxYears';
-import {text} from '../text';
+import {asWritten} from '../text';
 import {settleChoices} from './choices';
 import type {Circumstances} from './circumstances';
 import {factsOf, soFar} from './facts/factsOf';
@@ -23,7 +23,7 @@ import {interview} from './questions/interview';
 import {type Section, sectionsOf} from './sections';
 import type {NumberHolder, WorkedReturn} from './worked';
 
-export type ReturnRecords = {
+type ReturnRecords = {
   /** From `gatherPapers`, for the year to prepare. */
   papers: Papers;
   /** Those of all years. */
@@ -75,7 +75,7 @@ function holdersOf({fullName, family}: Particulars, held: readonly string[]): Nu
       ? {id: person.id, name: nameOf(person)}
       : [],
   );
-  return [{id: FILER_ID, name: text(fullName, fullName)}, ...others].map(holder => ({
+  return [{id: FILER_ID, name: asWritten(fullName)}, ...others].map(holder => ({
     ...holder,
     held: held.includes(holder.id),
   }));

@@ -5,7 +5,7 @@ import {useProfile} from '../../store/hooks';
 import type {Tone} from '../../theme/palette';
 import {usePalette} from '../../theme/theme';
 
-export type Series = {field: keyof Earnings; name: string; fill: string; tone: Tone};
+type Series = {field: keyof Earnings; name: string; fill: string; tone: Tone};
 
 /** Sales, expenses and profit, each with its name and colours. */
 export function useSeries(): Series[] {

@@ -6,11 +6,11 @@ import {Card} from '../../components/Card';
 import {Segmented, YesNo} from '../../components/form/Segmented';
 import {TextField} from '../../components/form/TextField';
 import type {Draft} from '../../components/form/useDraft';
+import {ModeField, ReturnTypeField} from '../../components/ModeFields';
 import {Notice} from '../../components/Notice';
 import {Txt} from '../../components/Txt';
 import {useText} from '../../i18n/useText';
 import {useToday} from '../../store/hooks';
-import {ModeField, ReturnTypeField} from './ModeFields';
 import {chosenReturnType, type FinderValues} from './useModeFinder';
 
 type Props = {draft: Draft<FinderValues>; asksYear?: boolean};

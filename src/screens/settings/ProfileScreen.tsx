@@ -7,9 +7,9 @@ import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
 import {useDraft} from '../../components/form/useDraft';
 import {LockedNotice} from '../../components/LockedNotice';
+import {ModeField, ReturnTypeField} from '../../components/ModeFields';
 import type {ScreenProps} from '../../navigation/routes';
 import {useProfile, useWorkspace} from '../../store/hooks';
-import {ModeField, ReturnTypeField} from '../onboarding/ModeFields';
 
 const TIERS = ['650k', '550k', '100k'] as const;
 const WHITE = {returnType: 'white', blueDeductionTier: 'none'} as const;

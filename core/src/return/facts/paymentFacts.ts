@@ -13,7 +13,7 @@ import {
 } from '../../records/deductionItem';
 import {total} from '../../tax/income/explain';
 import type {Bill, IncomeTaxFacts} from '../../tax/income/facts';
-import {type Text, text} from '../../text';
+import {asWritten, type Text, text} from '../../text';
 import type {Circumstances} from '../circumstances';
 import type {Answers} from '../inputs/answers';
 import {atQuestion, entered, labelled} from './figures';
@@ -44,7 +44,7 @@ const FROM_PENSION = text('年金から天引き', 'Taken from the pension');
 function itemFigure(item: DeductionItem): Figure {
   const {id, payee, amountYen} = item;
   const date = dateOf(item);
-  const label = date ? labelled(payee, shortDate(date)) : text(payee, payee);
+  const label = date ? labelled(payee, shortDate(date)) : asWritten(payee);
   return entered(label, amountYen, {at: 'deductionItem', id});
 }
 

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {yearOf} from '../../dates';
-import {type Text, text} from '../../text';
+import {asWritten, type Text, text} from '../../text';
 import {calendarDate, recordId, REQUIRED, rule, words, yen} from '../../validation';
 
 export const MAX_RELATIVES = 20;
@@ -93,5 +93,5 @@ export function diedBy({diedOn}: {diedOn?: string | null}, year: number): boolea
 /** A slip may count a person without naming them. */
 export function nameOf({name, relation}: Pick<FamilyMember, 'name' | 'relation'>): Text {
   const unnamed = relation ? RELATION_NAMES[relation] : text('扶養親族', 'Dependant');
-  return name ? text(name, name) : unnamed;
+  return name ? asWritten(name) : unnamed;
 }

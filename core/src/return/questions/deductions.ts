@@ -1,6 +1,6 @@
 import type {ItemKind} from '../../records/deductionItem';
 import {steps} from '../../tax/income/explain';
-import {type Text, text} from '../../text';
+import {asWritten, type Text, text} from '../../text';
 import type {Circumstances} from '../circumstances';
 import {quakePair} from '../facts/paymentFacts';
 import {amountNeeded, formDetail, itemDetail} from './details';
@@ -147,7 +147,7 @@ function casualtyLoss({record: {casualty}}: Circumstances): Question {
     detail: formDetail(
       {name: 'casualty'},
       amountNeeded(text('災害や盗難の損害', 'Casualty loss')),
-      casualty ? [{title: text(casualty.cause, casualty.cause), amountYen: casualty.lossYen}] : [],
+      casualty ? [{title: asWritten(casualty.cause), amountYen: casualty.lossYen}] : [],
     ),
   };
 }

@@ -1,7 +1,7 @@
 import {topicOf} from '../../deductions/topics';
 import {sumBy} from '../../money';
 import type {ItemKind} from '../../records/deductionItem';
-import {type Text, text} from '../../text';
+import {asWritten, type Text, text} from '../../text';
 import type {Circumstances} from '../circumstances';
 import {INCOME_NAMES, type TypedIncomeKind} from '../inputs/amounts';
 import {backedBy, type Detail, type DetailRow, type Form, type Question} from './question';
@@ -30,7 +30,7 @@ export function incomeDetail({record}: Circumstances, kind: TypedIncomeKind): Ba
     rows: record.incomes
       .filter(income => income.kind === kind)
       .map(({id, payer, grossYen}) => ({
-        title: text(payer, payer),
+        title: asWritten(payer),
         amountYen: grossYen,
         form: {name: 'income', kind, id},
       })),
@@ -61,7 +61,7 @@ export function itemDetail(
       own.length > MOST_ITEMS_LISTED
         ? [summed]
         : own.map(({id, kind, payee, amountYen}) => ({
-            title: text(payee, payee),
+            title: asWritten(payee),
             amountYen,
             form: {name: 'item', kind, id},
           })),

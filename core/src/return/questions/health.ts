@@ -2,7 +2,7 @@ import {medicinesAsBills} from '../../deductions/medicines';
 import {formatYen, sumBy} from '../../money';
 import type {DeductionItem} from '../../records/deductionItem';
 import {medicalDeduction} from '../../tax/income/deductions/medical';
-import {text} from '../../text';
+import {asWritten, text} from '../../text';
 import type {Circumstances} from '../circumstances';
 import {soFar} from '../facts/factsOf';
 import {billOf, medicalItems} from '../facts/paymentFacts';
@@ -72,7 +72,7 @@ function healthCheck({taxYear, rules, items, record}: Circumstances): Question {
   const which = formDetail(
     {name: 'healthCheck'},
     text('受けた健康診断や予防接種を入力してください', 'Enter which health check you had'),
-    taken ? [{title: HEALTH_CHECK_NAMES[taken.kind], note: text(taken.issuer, taken.issuer)}] : [],
+    taken ? [{title: HEALTH_CHECK_NAMES[taken.kind], note: asWritten(taken.issuer)}] : [],
   );
   return {
     key: 'healthCheck',

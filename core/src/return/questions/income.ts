@@ -1,7 +1,7 @@
 import {possibleFormerJobs} from '../../deductions/slipOverlap';
 import {formatYen} from '../../money';
 import {yenOf} from '../../tax/income/explain';
-import {text} from '../../text';
+import {asWritten, text} from '../../text';
 import type {Circumstances} from '../circumstances';
 import {soFar} from '../facts/factsOf';
 import {booksIncome, papersOfYear} from '../papers';
@@ -25,7 +25,7 @@ function employed({taxYear, slips, profile}: Circumstances): Question {
     known: knownFrom(FROM_FINDER, profile.finderAnswers.employmentIncome),
     ...backedBy(text('給与', 'Pay'), {
       rows: slips.map(({id, payer, grossPayYen}) => ({
-        title: text(payer, payer),
+        title: asWritten(payer),
         amountYen: grossPayYen,
         form: {name: 'slip', id},
       })),

@@ -1,4 +1,4 @@
-import {type Text, text} from '../../text';
+import {headed, type Text} from '../../text';
 import type {Circumstances} from '../circumstances';
 import type {Answers} from '../inputs/answers';
 import {blueQuestions} from './blue';
@@ -48,7 +48,7 @@ export function questionsOf(year: Circumstances): [QuestionSection, Question[]][
 function gapIn({rows, needed}: Detail): Text | undefined {
   const {title, gap} = rows.find(row => row.gap) ?? {};
   if (title && gap) {
-    return text(`${title.ja}：${gap.ja}`, `${title.en}: ${gap.en}`);
+    return headed(title, gap);
   }
   return rows.length === 0 ? needed : undefined;
 }

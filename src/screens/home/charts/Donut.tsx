@@ -10,7 +10,7 @@ const OUTER = SIZE / 2 - GAP;
 const INNER = OUTER * 0.57;
 
 /** `share` runs from 0 to 1. */
-export type Slice = {share: number; color: string; onPress(): void};
+type Slice = {share: number; color: string; onPress(): void};
 
 type Props = {slices: readonly Slice[]; label: string; children: ReactNode};
 

@@ -2,10 +2,10 @@ import {MODE_HINTS, MODE_NAMES} from '@choba/core/modes';
 import {type Mode, MODES, type TaxProfile} from '@choba/core/records/profile';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChoiceList} from '../../components/form/ChoiceList';
-import type {FieldProps} from '../../components/form/Field';
-import {Segmented} from '../../components/form/Segmented';
-import {useText} from '../../i18n/useText';
+import {useText} from '../i18n/useText';
+import {ChoiceList} from './form/ChoiceList';
+import type {FieldProps} from './form/Field';
+import {Segmented} from './form/Segmented';
 
 type Props<Value> = Omit<FieldProps<Value>, 'label'>;
 

@@ -24,7 +24,7 @@ export type RunningApi = Running & {
   signIn(email?: string): Promise<ApiUser>;
 };
 
-type Deployment = {
+export type Deployment = {
   settings: Record<string, string>;
   db: Database;
   mailbox: Mail[];

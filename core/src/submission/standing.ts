@@ -15,7 +15,7 @@ export type FilingFacts = PreparedTaxes & {
   drafts: readonly WaitingDraft[];
   /** How many changes only this device has. */
   unsynced: number;
-  /** From the review of the whole journal, which only a device runs. */
+  /** From the review of the whole journal, which a mere report of status leaves out. */
   countedTwice?: Finding[];
 };
 

@@ -290,3 +290,27 @@ describe('the day of filing', () => {
     expect([(await reportOf(user)).status, await isLocked(user)]).toEqual(['submitted', true]);
   });
 });
+
+test('the server too refuses a sale that is booked again as its own deposit', async () => {
+  const user = await sampleFiler(server, 'side-job');
+  const sale = (accountId, changes) =>
+    anEntry({
+      counterparty: '北斗出版',
+      lines: [debit(accountId, 77_700), credit('sales', 77_700)],
+      ...changes,
+    });
+  await user.save('entries', sale('receivable', {date: '2026-05-31'}));
+  await user.save(
+    'entries',
+    sale('bank', {
+      date: '2026-06-30',
+      description: '北斗出版',
+      source: 'bank',
+      externalTxnId: 't1',
+    }),
+  );
+  const {data} = await user.http.post('/returns/2026/submit', {tax: 'incomeTax', digest: 'x'});
+  expect(data.fields.countedTwice.en).toContain(
+    '¥77,700 of sales or costs seems to be counted twice',
+  );
+});

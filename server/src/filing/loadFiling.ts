@@ -1,12 +1,19 @@
+import {NEW_RECORD} from '@choba/core/api/sync';
 import {japanDate} from '@choba/core/dates';
 import type {TaxKind} from '@choba/core/filing/printouts';
 import {isBlocking, type PreparedTaxes} from '@choba/core/filing/taxFindings';
+import type {Finding} from '@choba/core/place';
 import type {SubmissionWay} from '@choba/core/records/submission';
 import {Refusal} from '@choba/core/refusal';
+import {countedTwice} from '@choba/core/review/countedTwice';
+import {reviewOf} from '@choba/core/review/review';
 import {precheck, UNDER_WAY} from '@choba/core/submission/precheck';
 import {type FilingFacts, standingOf, type WaitingDraft} from '@choba/core/submission/standing';
 import {text} from '@choba/core/text';
+import {loadBooks} from '../books/loadBooks';
 import {type FilingYear, loadFilingYear} from '../forms/filingYear';
+import {dismissalStore} from '../journal/dismissalStore';
+import {entryStore} from '../journal/entryStore';
 import {loadTaxes} from '../returns/loadReturn';
 import type {Services} from '../services';
 import type {Scope} from '../sync/write';
@@ -44,13 +51,24 @@ export async function loadFilingFacts(
   return withProgress(scope, await loadTaxes(scope, taxYear, japanDate(now())));
 }
 
-/** The same, with all that its forms are made from. */
+async function findCountedTwice(scope: Scope, taxYear: number): Promise<Finding[]> {
+  const records = {
+    books: await loadBooks(scope),
+    // A version matters only for saving a decision, and none is made here.
+    entries: (await entryStore.list(scope)).map(entry => ({...entry, version: NEW_RECORD})),
+    dismissals: await dismissalStore.list(scope),
+  };
+  return countedTwice(reviewOf(records, taxYear), taxYear);
+}
+
+/** The same, with all that its forms are made from and a review of the whole journal. */
 export async function loadFiling(
   services: Services,
   scope: Scope,
   taxYear: number,
 ): Promise<LoadedFiling> {
-  return withProgress(scope, await loadFilingYear(services, scope, taxYear));
+  const filing = await withProgress(scope, await loadFilingYear(services, scope, taxYear));
+  return {...filing, countedTwice: await findCountedTwice(scope, taxYear)};
 }
 
 /** The pre-check again, on the server's own data. The refusal's fields hold every reason, by id. */

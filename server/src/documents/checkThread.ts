@@ -1,12 +1,11 @@
-import {parentPort} from 'node:worker_threads';
 import {Refusal} from '@choba/core/refusal';
 import {checkFile} from '../reading/checkFile';
+import {answerWith} from '../support/thread';
 
-// Answers each file with the reason to refuse it, or null. Any other error ends the thread.
-parentPort!.on('message', async (bytes: Uint8Array) => {
-  const reason = await checkFile(Buffer.from(bytes)).then(
+// The reason to refuse the file, or null.
+answerWith((bytes: Uint8Array) =>
+  checkFile(Buffer.from(bytes)).then(
     () => null,
     (error: unknown) => (error instanceof Refusal ? error.reason : Promise.reject(error)),
-  );
-  parentPort!.postMessage(reason);
-});
+  ),
+);

@@ -2,7 +2,7 @@ import {acceptedMime} from './acceptedMime';
 import {checkImageSize, isHeic, PDF} from './checkFile';
 import type {Bitmap} from './ocr/bitmap';
 import {decodeImage} from './ocr/decodeImage';
-import {inTurn} from './ocr/inTurn';
+import {inTurn, twoAtATime} from './ocr/inTurn';
 import {layOutPage} from './ocr/layOutPage';
 import type {Paddle} from './ocr/paddle';
 import {readKana} from './ocr/readKana';
@@ -33,7 +33,7 @@ export async function openTextLayer(bytes: Buffer, engines: Engines): Promise<Te
     const paddle = await engines.paddle();
     const layout = await layOutPage(paddle, picture);
     pictures.set(page, layout.page);
-    const rows = await inTurn(layout.rows, frames => readRow(paddle, layout.page, frames));
+    const rows = await twoAtATime(layout.rows, frames => readRow(paddle, layout.page, frames));
     return rows.map(lines => rowOf(lines.map(line => ({...line, page}))));
   }
 
@@ -54,6 +54,6 @@ export async function openTextLayer(bytes: Buffer, engines: Engines): Promise<Te
   return {
     rows: pages.flat(),
     readKana: lines => reread(lines, withKana),
-    lookAgain: rows => inTurn(rows, async row => rowOf(await reread(row.lines, again))),
+    lookAgain: rows => twoAtATime(rows, async row => rowOf(await reread(row.lines, again))),
   };
 }

@@ -1,8 +1,10 @@
-import {sortBy} from '@choba/core/lists';
+import {chunk, sortBy} from '@choba/core/lists';
 import {sumBy} from '@choba/core/money';
 import {around, type Frame, intoRows, leftOf, rightOf, typical} from '../text/frames';
+import type {Words} from '../text/textLayer';
 import {type Bitmap, cut} from './bitmap';
 import {WORKING_PIXELS} from './decodeImage';
+import {twoAtATime} from './inTurn';
 import type {Paddle} from './paddle';
 import {lineImage} from './readLine';
 
@@ -32,16 +34,20 @@ function halfTurned(frame: Frame): Frame {
   return {...frame, angle: frame.angle + Math.PI};
 }
 
+/** Digits can read well upside down, but words cannot. */
+function isSurelyUpright({text, confidence}: Words): boolean {
+  return confidence > 0.93 && /\p{L}.*\p{L}.*\p{L}/u.test(text) && new Set(text).size > 4;
+}
+
 async function legibility(paddle: Paddle, page: Bitmap, frames: Frame[]): Promise<number> {
   const samples = sortBy(frames, ({width, height}) => Math.abs(width / height - 6)).slice(0, 10);
   let sum = 0;
-  for (const frame of samples) {
-    const {text, confidence} = await paddle.recognise(lineImage(page, frame));
-    // Digits can read well upside down, but words cannot.
-    if (confidence > 0.93 && /\p{L}.*\p{L}.*\p{L}/u.test(text) && new Set(text).size > 4) {
+  for (const pair of chunk(samples, 2)) {
+    const read = await twoAtATime(pair, frame => paddle.recognise(lineImage(page, frame)));
+    if (read.some(isSurelyUpright)) {
       return 1;
     }
-    sum += confidence * Math.min(1, text.length / 4);
+    sum += sumBy(read, ({text, confidence}) => confidence * Math.min(1, text.length / 4));
   }
   return sum / samples.length;
 }

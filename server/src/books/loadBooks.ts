@@ -14,11 +14,14 @@ import {assetStore, yearEndStore} from './stores';
  * snapshot or a write.
  */
 export async function loadBooks(scope: Scope): Promise<Books> {
-  const chart = chartOf(await accountStore.list(scope));
-  const profiles = await profileStore.list(scope);
-  const yearEnds = await yearEndStore.list(scope);
-  const assets = await assetStore.list(scope);
-  const returns = await consumptionReturnStore.list(scope);
+  const [accounts, profiles, yearEnds, assets, returns] = await Promise.all([
+    accountStore.list(scope),
+    profileStore.list(scope),
+    yearEndStore.list(scope),
+    assetStore.list(scope),
+    consumptionReturnStore.list(scope),
+  ]);
+  const chart = chartOf(accounts);
   const totals = new Map<number, YearTotals>();
   for (const {taxYear} of profiles) {
     const cutDate = cutDateOf(returns.find(each => each.taxYear === taxYear));

@@ -5,12 +5,12 @@ import {Logo} from './Logo';
 import {Screen} from './Screen';
 import {Txt} from './Txt';
 
-type Props = {title: string; message?: string; footer?: ReactNode; children: ReactNode};
+type Props = {title: string; message?: string; children: ReactNode};
 
 /** A screen that comes before the tabs: no header, and the logo above its cards. */
-export function BareScreen({title, message, footer, children}: Props): ReactElement {
+export function BareScreen({title, message, children}: Props): ReactElement {
   return (
-    <Screen top={<View style={{height: useSafeAreaInsets().top}} />} footer={footer}>
+    <Screen top={<View style={{height: useSafeAreaInsets().top}} />}>
       <View style={styles.masthead}>
         <Logo size={72} />
         <Txt kind="counter" role="heading" centred>

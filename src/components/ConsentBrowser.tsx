@@ -9,7 +9,7 @@ import {Notice} from './Notice';
 
 type Visit = ConsentStart & {title: string; finish(result: ConsentResult | null): void};
 
-export type ConsentBrowser = {
+type ConsentBrowser = {
   /** Shows the consent page. Gives what it returned with, or null if the user closed it. */
   open(title: string, start: ConsentStart): Promise<ConsentResult | null>;
   /** Render this anywhere in the screen. */

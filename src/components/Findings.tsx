@@ -1,4 +1,4 @@
-import type {Finding} from '@choba/core/place';
+import type {Finding} from '@choba/core/finding';
 import type {ReactElement} from 'react';
 import {useText} from '../i18n/useText';
 import {useGoTo} from '../navigation/useGoTo';

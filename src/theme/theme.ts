@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {DARK, LIGHT, type Palette, type Tone, TONES} from './palette';
 
 export const TOUCH_TARGET = 48;
-export const FONT_FAMILY = 'Noto Sans JP';
+const FONT_FAMILY = 'Noto Sans JP';
 
 const size = (fontSize: number, lineHeight: number, fontWeight: '400' | '700') =>
   ({fontFamily: FONT_FAMILY, fontSize, lineHeight, fontWeight, includeFontPadding: false}) as const;

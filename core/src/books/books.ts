@@ -21,7 +21,7 @@ export type YearBooks = {
  */
 export type Books = {chart: Chart; assets: readonly FixedAsset[]; years: readonly YearBooks[]};
 
-export type BookRecords = {
+type BookRecords = {
   chart: Chart;
   assets: readonly FixedAsset[];
   profiles: readonly TaxProfile[];

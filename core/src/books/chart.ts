@@ -1,6 +1,6 @@
 import type {LedgerAccount} from '../records/account';
 import type {JournalLine, Side} from '../records/entry';
-import {text} from '../text';
+import {asWritten} from '../text';
 import {BUILT_IN_ACCOUNTS, type BuiltInAccount, type BuiltInId} from './builtInAccounts';
 
 export type Account = BuiltInAccount & {
@@ -19,7 +19,7 @@ export function chartOf(own: readonly LedgerAccount[]): Chart {
     const parent = {...BUILT_IN_ACCOUNTS[role], id: role, role, builtIn: true, archived: false};
     const children = own
       .filter(account => account.parentId === role)
-      .map(account => ({...parent, ...account, name: text(account.name, account.name)}));
+      .map(account => ({...parent, ...account, name: asWritten(account.name)}));
     return [parent, ...children];
   });
   const byId = new Map(accounts.map(account => [account.id, account]));

@@ -1,5 +1,5 @@
 import type {IsoDate} from '../dates';
-import type {Finding} from '../place';
+import type {Finding} from '../finding';
 import type {Worker} from '../records/yearEnd';
 import {type Books, type Period, periodOf, yearIn} from './books';
 import {type AdjustedYear, adjustYear} from './closing/adjustYear';

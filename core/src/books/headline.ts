@@ -5,7 +5,7 @@ import type {Account, Chart} from './chart';
 import {holdsMoney} from './shortcuts';
 
 /** An entry as one row of a list. */
-export type Headline = {
+type Headline = {
   /** `money` comes in or goes out without touching profit; a `transfer` does neither. */
   kind: 'income' | 'expense' | 'money' | 'transfer';
   /** Positive for income, a refund or money in; negative for the reverse. A transfer is positive. */

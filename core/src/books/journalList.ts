@@ -2,7 +2,7 @@ import {type IsoDate, isoDate, monthOf, yearOf} from '../dates';
 import {groupBy, sameItems} from '../lists';
 import {groupDigits, sumBy} from '../money';
 import {byDateAndId, type JournalEntry} from '../records/entry';
-import {type Text, text} from '../text';
+import {asWritten, type Text, text} from '../text';
 import type {Chart} from './chart';
 import type {JournalFilter} from './journalFilter';
 import {type JournalMatches, searchFor, searchJournal} from './searchJournal';
@@ -87,7 +87,7 @@ export function briefYen(yen: number): Text {
     return `${sign}${Math.floor((size * steps) / unit) / steps}${mark}`;
   };
   if (size < 100_000) {
-    return text(sign + groupDigits(size), sign + groupDigits(size));
+    return asWritten(sign + groupDigits(size));
   }
   return text(
     size < 1e8 ? inUnits(1e4, '万') : inUnits(1e8, '億'),

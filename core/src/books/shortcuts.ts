@@ -54,7 +54,7 @@ function linesOf(chart: Chart, ...parts: Part[]): JournalLine[] {
     }));
 }
 
-export type Expense = TaxDetails & {accountId: string; amountYen: number; paidFromId: string};
+type Expense = TaxDetails & {accountId: string; amountYen: number; paidFromId: string};
 
 export function expenseLines(expense: Expense, chart: Chart): JournalLine[] {
   const {accountId, amountYen, paidFromId} = expense;
@@ -65,7 +65,7 @@ export function expenseLines(expense: Expense, chart: Chart): JournalLine[] {
   );
 }
 
-export type Sale = TaxDetails & {
+type Sale = TaxDetails & {
   accountId?: string;
   /** Gross: before any tax is withheld. */
   amountYen: number;
@@ -84,7 +84,7 @@ export function saleLines(sale: Sale, chart: Chart): JournalLine[] {
 }
 
 /** `amountYen` arrives; a charge leaves the first account on top of it. */
-export type Transfer = {fromId: string; toId: string; amountYen: number; chargeYen?: number};
+type Transfer = {fromId: string; toId: string; amountYen: number; chargeYen?: number};
 
 export function transferLines(
   {fromId, toId, amountYen, chargeYen = 0}: Transfer,
@@ -110,7 +110,7 @@ export function ownerLines(
 }
 
 /** `settledYen` of what is owed is cleared, and arrives less the bank's charge and any tax withheld. */
-export type Settlement = {
+type Settlement = {
   receivedInId: string;
   settledYen: number;
   chargeYen?: number;

@@ -58,7 +58,7 @@ export type YearTotals = {
   cashDays: CashDay[];
 };
 
-export type WatchedAccounts = Record<'byParty' | 'receivable' | 'withheld' | 'cash', Set<string>>;
+type WatchedAccounts = Record<'byParty' | 'receivable' | 'withheld' | 'cash', Set<string>>;
 
 /** The accounts that `YearTotals` follows more closely than by month. */
 export function watchedAccounts(chart: Chart): WatchedAccounts {

@@ -9,6 +9,7 @@ import {
 } from '../records/asset';
 import type {JournalLine} from '../records/entry';
 import {
+  ASSET_FROM_YEN,
   smallAssetsOverCap,
   TREATMENT_LAWS,
   TREATMENT_NAMES,
@@ -18,7 +19,6 @@ import {type Text, text} from '../text';
 import {type Books, periodOf} from './books';
 import type {Chart} from './chart';
 import {overCapReason} from './closing/assetFindings';
-import {ASSET_FROM_YEN} from './closing/bookFindings';
 import {expensedYen, scheduleOf} from './closing/register';
 
 /** Statutory lives of what sole proprietors most often buy (耐用年数省令 別表第一). */

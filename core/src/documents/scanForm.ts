@@ -44,7 +44,7 @@ export type ScanContext = {
   booked: readonly BookedScan[];
 };
 
-export type ScanDraft = {reading: ScanReading | null; form: ScanForm};
+type ScanDraft = {reading: ScanReading | null; form: ScanForm};
 
 export function isIssued({isInvoice, issued}: ScanForm): boolean {
   return isInvoice && issued === true;

@@ -6,7 +6,7 @@ import {searchKey} from '../text';
 import {type LinkingRecord, particularsOf} from './particulars';
 
 /** A document with the records that link to it. What they say counts for more than what was read. */
-export type Filed<Document, Link> = Particulars & {
+type Filed<Document, Link> = Particulars & {
   document: Document;
   links: Link[];
   /** What a search can find it by: the whole, and each record of a document that has several. */

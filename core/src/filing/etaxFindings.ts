@@ -1,5 +1,5 @@
-import type {Finding, Place} from '../place';
-import {blocking, warning} from '../return/findings/finding';
+import {blocking, type Finding, warning} from '../finding';
+import type {Place} from '../place';
 import {FILER_ID} from '../return/myNumber';
 import type {WorkedReturn} from '../return/worked';
 import {yenOf} from '../tax/income/explain';

@@ -4,11 +4,12 @@ import {shopConsumptionReturn} from '../../../dev/filers/consumptionAnswers';
 import {aGift, aSlip} from '../../../test/certificates/records';
 import {filingYearOf, type YearRecords} from '../../../test/support/filingYear';
 import {anEntry, aProfile, credit, debit} from '../../../test/support/records';
+import {isBlocking} from '../finding';
 import {NO_INCOME} from '../return/inputs/familyMember';
 import {etaxSpelling, etaxText, forbiddenCharacters} from './characters';
 import {etaxFindings, isEtaxOnly} from './etaxFindings';
 import {offeredPrintouts} from './printouts';
-import {isBlocking, taxFindings} from './taxFindings';
+import {taxFindings} from './taxFindings';
 
 const findings = (records: YearRecords) =>
   etaxFindings(filingYearOf({slips: [aSlip()], ...records}).prepared, 'incomeTax');

@@ -1,6 +1,6 @@
-import type {Finding, Place} from '../place';
+import {blocking, type Finding, warning} from '../finding';
+import type {Place} from '../place';
 import {atQuestion} from '../return/facts/figures';
-import {blocking, warning} from '../return/findings/finding';
 import {LAST_YEAR_WITH_HOUSEHOLDER} from '../return/inputs/filer';
 import type {WorkedReturn} from '../return/worked';
 import {text} from '../text';

@@ -1,6 +1,5 @@
+import {blocking, type Finding, isBlocking, warning} from '../finding';
 import {sortBy} from '../lists';
-import type {Finding} from '../place';
-import {blocking, warning} from '../return/findings/finding';
 import type {PreparedReturn} from '../return/prepare';
 import type {ConsumptionTax} from '../tax/consumption/prepare';
 import {text} from '../text';
@@ -43,10 +42,6 @@ const EXPORT_DETAILS = warning(
     'The refund schedule leaves the customs office, bank and customs broker for your exports empty, which changes no figure. On paper, fill them in by hand. With e-Tax, be ready for the tax office to ask',
   ),
 );
-
-export function isBlocking({severity}: Finding): boolean {
-  return severity === 'blocking';
-}
 
 const blockingFirst = (findings: Finding[]) =>
   sortBy(findings, finding => (isBlocking(finding) ? 0 : 1));

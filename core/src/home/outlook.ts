@@ -1,7 +1,7 @@
 import {daysBetween} from '../dates';
 import {longDate} from '../dateWords';
 import type {Figure} from '../figure';
-import type {Finding} from '../place';
+import type {Finding} from '../finding';
 import type {NextStep} from '../return/nextStep';
 import {balanceOf} from '../return/outline';
 import type {PreparedReturn} from '../return/prepare';

@@ -1,4 +1,5 @@
-import type {Finding, Place} from '../place';
+import {type Finding, isBlocking} from '../finding';
+import type {Place} from '../place';
 import {type Text, text} from '../text';
 import type {Section} from './sections';
 import type {WorkedReturn} from './worked';
@@ -33,7 +34,7 @@ export function nextStepOf(
   if (entriesToReview > 0) {
     return step('未確認の仕訳を確認する', 'Review your entries', {at: 'review'});
   }
-  const blockers = findings.filter(finding => finding.severity === 'blocking');
+  const blockers = findings.filter(isBlocking);
   if (!computed.forecast && blockers.some(({fix}) => fix?.at === 'yearEnd')) {
     return step('決算を進める', 'Close your books', {at: 'yearEnd'});
   }

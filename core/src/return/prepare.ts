@@ -1,6 +1,6 @@
 import type {IsoDate} from '../dates';
+import {type Finding, isBlocking} from '../finding';
 import {sortBy} from '../lists';
-import type {Finding} from '../place';
 import {blankReturn, type TaxReturn} from '../records/taxReturn';
 import {computeIncomeTax} from '../tax/income/compute';
 import {rulesFor} from '../tax/income/rules/byYear';
@@ -109,7 +109,7 @@ export function prepareReturn(records: ReturnRecords, today: IsoDate): PreparedR
     ...worked,
     sections,
     findings,
-    ready: findings.every(finding => finding.severity !== 'blocking'),
+    ready: !findings.some(isBlocking),
     next: nextStepOf(worked, sections, findings),
   };
 }

@@ -1,4 +1,4 @@
-import type {Finding} from '../place';
+import {type Finding, isBlocking} from '../finding';
 import {type Text, text} from '../text';
 import type {Choice} from './choices';
 import {missingDetails, missingNumbers} from './findings/missingDetails';
@@ -42,7 +42,7 @@ export function sectionsOf(worked: WorkedReturn): Section[] {
     const choices = worked.choices.filter(choice => CHOICE_SECTIONS[choice.id] === id);
     const section = {id, title: SECTION_TITLES[id], steps, choices};
     if (id === 'details' || id === 'myNumbers') {
-      const left = forms[id].filter(finding => finding.severity === 'blocking').length;
+      const left = forms[id].filter(isBlocking).length;
       return worked.computed.forecast ? [] : {...section, left};
     }
     return steps.length > 0 ? {...section, left: steps.filter(isOpen).length} : [];

@@ -1,6 +1,7 @@
 import type {ClosedYear} from '../books/closeYear';
+import {isBlocking} from '../finding';
 import {formatYen} from '../money';
-import type {Finding, Place} from '../place';
+import type {Place} from '../place';
 import type {ConsumptionTax} from '../tax/consumption/prepare';
 import {type Text, text} from '../text';
 import {missingDetails} from './findings/missingDetails';
@@ -16,9 +17,6 @@ export type Stage = {
   place: Place;
 };
 
-const blocks = (findings: readonly Finding[]) =>
-  findings.some(finding => finding.severity === 'blocking');
-
 function stateOf(left: number, blocked: boolean): Stage['state'] {
   if (left > 0) {
     return 'open';
@@ -29,7 +27,7 @@ function stateOf(left: number, blocked: boolean): Stage['state'] {
 function yearEndStage({checklist, findings}: ClosedYear): Stage {
   const open = checklist.filter(step => step.state === 'unanswered');
   const left = open.filter(step => step.required).length;
-  const state = stateOf(left, blocks(findings));
+  const state = stateOf(left, findings.some(isBlocking));
   return {
     title: text('決算', 'Year end'),
     state: state === 'done' && open.length === checklist.length ? 'optional' : state,
@@ -74,7 +72,9 @@ function consumptionStage({profile, computed}: PreparedReturn, tax: ConsumptionT
   return {
     title: text('消費税', 'Consumption tax'),
     note: consumptionNote(tax),
-    state: unchecked ? 'optional' : stateOf(left, !computed.forecast && blocks(tax.findings)),
+    state: unchecked
+      ? 'optional'
+      : stateOf(left, !computed.forecast && tax.findings.some(isBlocking)),
     left,
     place: {at: 'consumptionTax'},
   };

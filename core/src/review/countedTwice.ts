@@ -1,5 +1,5 @@
+import type {Finding} from '../finding';
 import {formatYen, groupDigits, sumBy} from '../money';
-import type {Finding} from '../place';
 import {text} from '../text';
 import type {Review} from './review';
 

@@ -1,8 +1,8 @@
 import type {IsoDate} from '../dates';
 import {offeredTaxes, TAXES, type TaxKind} from '../filing/printouts';
 import {type PreparedTaxes, taxBalanceYen} from '../filing/taxFindings';
+import type {Finding} from '../finding';
 import {sortBy} from '../lists';
-import type {Finding} from '../place';
 import type {StoredDocument} from '../records/document';
 import {isUnderWay, type Submission} from '../records/submission';
 

@@ -1,5 +1,4 @@
-import {isBlocking} from '../filing/taxFindings';
-import type {Finding} from '../place';
+import {type Finding, isBlocking} from '../finding';
 import {type Text, text} from '../text';
 import {precheck} from './precheck';
 import {type FilingFacts, type Standing, standingsOf} from './standing';

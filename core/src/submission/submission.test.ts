@@ -1,7 +1,7 @@
 import {describe, expect, test} from 'vitest';
 import {filingYearOf} from '../../../test/support/filingYear';
 import {anEntry, credit, debit} from '../../../test/support/records';
-import {isBlocking} from '../filing/taxFindings';
+import {isBlocking} from '../finding';
 import {accountName, paymentOf} from './payment';
 import {precheck} from './precheck';
 import {unsettledTaxes} from './standing';

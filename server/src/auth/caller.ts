@@ -5,7 +5,7 @@ import {signedOut} from '../http/errors';
 import type {Services} from '../services';
 import {readToken} from './tokens';
 
-export type Caller = {
+type Caller = {
   userId: string;
   sessionId: string;
   /** The last two let a pull that has nothing to fetch, the commonest request, need no other query. */

@@ -1,8 +1,8 @@
 import {NEW_RECORD} from '@choba/core/api/sync';
 import {japanDate} from '@choba/core/dates';
 import type {TaxKind} from '@choba/core/filing/printouts';
-import {isBlocking, type PreparedTaxes} from '@choba/core/filing/taxFindings';
-import type {Finding} from '@choba/core/place';
+import type {PreparedTaxes} from '@choba/core/filing/taxFindings';
+import {type Finding, isBlocking} from '@choba/core/finding';
 import type {SubmissionWay} from '@choba/core/records/submission';
 import {Refusal} from '@choba/core/refusal';
 import {countedTwice} from '@choba/core/review/countedTwice';

@@ -10,7 +10,7 @@ import {settleYear} from './settleYear';
 import {findSubmission, submissionStore} from './submissionStore';
 
 /** What has been learnt of a submission. */
-export type Outcome = Pick<Submission, 'state'> & Partial<Submission> & {notices?: FiledFile[]};
+type Outcome = Pick<Submission, 'state'> & Partial<Submission> & {notices?: FiledFile[]};
 
 /** Null if the answer tells nothing new. */
 export function outcomeOf(answer: GatewayAnswer): Outcome | null {

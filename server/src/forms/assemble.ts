@@ -1,8 +1,8 @@
 import {createHash} from 'node:crypto';
 import {sentPrintouts} from '@choba/core/filing/attachments';
 import type {TaxKind} from '@choba/core/filing/printouts';
-import {isBlocking, taxFindings} from '@choba/core/filing/taxFindings';
-import type {Finding} from '@choba/core/place';
+import {taxFindings} from '@choba/core/filing/taxFindings';
+import {type Finding, isBlocking} from '@choba/core/finding';
 import {writeXtx} from './etax/envelope';
 import type {FilingYear} from './filingYear';
 import {fillForms, sourceOf} from './fillForms';

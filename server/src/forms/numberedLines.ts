@@ -44,7 +44,7 @@ export type Formula = readonly [
 ];
 
 /** In points. The names take the rest of the width. */
-export type LineSizes = {number: number; cells: number; text?: number};
+type LineSizes = {number: number; cells: number; text?: number};
 
 const UPRIGHT_COLUMN = 9;
 

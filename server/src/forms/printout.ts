@@ -1,7 +1,8 @@
 import {journalBook} from '@choba/core/books/ledger';
 import {isEtaxOnly} from '@choba/core/filing/etaxFindings';
 import {offeredPrintouts, PRINTOUT_NAMES, type Printout} from '@choba/core/filing/printouts';
-import {isBlocking, taxFindings} from '@choba/core/filing/taxFindings';
+import {taxFindings} from '@choba/core/filing/taxFindings';
+import {isBlocking} from '@choba/core/finding';
 import {Refusal} from '@choba/core/refusal';
 import {text} from '@choba/core/text';
 import {entryStore} from '../journal/entryStore';

@@ -13,7 +13,7 @@ import {pdfRows, renderPdfPage} from './pdf/pdfPage';
 import {rowOf} from './text/rows';
 import type {Line, Row, TextLayer, Words} from './text/textLayer';
 
-export type Engines = {paddle(): Promise<Paddle>; tesseract(): Promise<Tesseract>};
+type Engines = {paddle(): Promise<Paddle>; tesseract(): Promise<Tesseract>};
 
 /** Each page as the text that it holds, or else as a picture. */
 async function pagesOf(bytes: Buffer): Promise<(Row[] | Bitmap)[]> {

@@ -9,7 +9,7 @@ import {currentState} from './changes';
 import {STORES} from './stores';
 import {putRecords, removeRecords, type Write} from './write';
 
-export type DeviceWrite<C extends Collection> = {
+type DeviceWrite<C extends Collection> = {
   key: string;
   collection: C;
   id: string;

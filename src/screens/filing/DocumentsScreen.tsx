@@ -1,6 +1,6 @@
 import {isEtaxOnly} from '@choba/core/filing/etaxFindings';
 import {offeredPrintouts, type Printout} from '@choba/core/filing/printouts';
-import {isBlocking} from '@choba/core/filing/taxFindings';
+import {isBlocking} from '@choba/core/finding';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';

@@ -1,5 +1,5 @@
 import {sentPrintouts} from '@choba/core/filing/attachments';
-import {isBlocking} from '@choba/core/filing/taxFindings';
+import {isBlocking} from '@choba/core/finding';
 import {OWN_WAYS, type OwnWay} from '@choba/core/records/submission';
 import type {FilingWay} from '@choba/core/records/taxReturn';
 import {precheck, suitsWay} from '@choba/core/submission/precheck';

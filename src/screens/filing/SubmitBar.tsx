@@ -1,4 +1,4 @@
-import {isBlocking} from '@choba/core/filing/taxFindings';
+import {isBlocking} from '@choba/core/finding';
 import type {TaxFiling} from '@choba/core/submission/status';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,6 +1,6 @@
 import {longDate} from '@choba/core/dateWords';
 import {TAX_NAMES} from '@choba/core/filing/printouts';
-import {isBlocking} from '@choba/core/filing/taxFindings';
+import {isBlocking} from '@choba/core/finding';
 import {taxOfficeOf} from '@choba/core/return/taxOffices';
 import type {TaxFiling} from '@choba/core/submission/status';
 import type {ReactElement, ReactNode} from 'react';

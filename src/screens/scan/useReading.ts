@@ -5,10 +5,10 @@ import {asRefusal} from '../../services/failures';
 import {selectDrafts} from '../../store/documents';
 import {useAppSelector, useOnline, useUnsent, useWorkspace} from '../../store/hooks';
 
-export type ReadingStage = 'queued' | 'uploading' | 'reading' | 'done' | 'failed' | 'refused';
+type ReadingStage = 'queued' | 'uploading' | 'reading' | 'done' | 'failed' | 'refused';
 
 /** `reason` says why the reading failed, or why the server refused the file. */
-export type ReadingProgress = {stage: ReadingStage; reason: Text | null};
+type ReadingProgress = {stage: ReadingStage; reason: Text | null};
 
 const POLL_MS = 400;
 /** For a document that has others ahead of it. The sync that follows each of those brings news too. */

@@ -33,7 +33,7 @@ export type AdjustedYear = YearBooks & {
   balances: AccountBalance[];
 };
 
-export type Owing = {counterparty: string; amountYen: number};
+type Owing = {counterparty: string; amountYen: number};
 
 /** Names the clients behind a carried receivable, unless the user keeps an account for each. */
 function byClient(

@@ -14,7 +14,7 @@ import {isHeldAtOpening, type OpeningSource} from './opening';
 import {type AssetYear, businessPart} from './register';
 
 /** A year with its balances so far. Each adjustment leaves out what the journal already holds. */
-export type Unadjusted = YearBooks & {chart: Chart; balances: readonly AccountBalance[]};
+type Unadjusted = YearBooks & {chart: Chart; balances: readonly AccountBalance[]};
 
 function isImported({totals}: Unadjusted, kind: AdjustmentKind): boolean {
   return totals.lines.some(line => line.adjustment === kind);

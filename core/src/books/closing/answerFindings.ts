@@ -1,5 +1,5 @@
+import type {Finding} from '../../finding';
 import {formatYen, sumBy} from '../../money';
-import type {Finding} from '../../place';
 import type {Worker} from '../../records/yearEnd';
 import {text} from '../../text';
 import {BUILT_IN_ACCOUNTS} from '../builtInAccounts';

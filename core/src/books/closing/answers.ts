@@ -1,5 +1,5 @@
 import type {IsoDate} from '../../dates';
-import type {Finding} from '../../place';
+import type {Finding} from '../../finding';
 import {
   type PartyDetails,
   type YearEnd,

@@ -1,6 +1,7 @@
 import {yearOf} from '../../dates';
+import {blocking, type Finding} from '../../finding';
 import {formatYen, sumBy} from '../../money';
-import type {Finding, Place} from '../../place';
+import type {Place} from '../../place';
 import {
   asDepreciable,
   ASSET_ACCOUNTS,
@@ -8,7 +9,7 @@ import {
   type FixedAsset,
 } from '../../records/asset';
 import {smallAssetCapYen, smallAssetsOverCap, treatmentProblem} from '../../tax/depreciation';
-import {type Text, text} from '../../text';
+import {asWritten, headed, type Text, text} from '../../text';
 import {periodOf} from '../books';
 import {BUILT_IN_ACCOUNTS} from '../builtInAccounts';
 import {closingIn} from '../statements/trialBalance';
@@ -19,9 +20,8 @@ const REGISTER: Place = {at: 'yearEnd', step: 'assets'};
 /** 譲渡所得の特別控除額 (所得税法 第33条第4項): gains up to this bear no tax. */
 const TAX_FREE_GAINS_YEN = 500_000;
 
-function blocking(kind: string, {id, name}: FixedAsset, reason: Text): Finding {
-  const message = text(`${name}：${reason.ja}`, `${name}: ${reason.en}`);
-  return {id: `${kind}:${id}`, severity: 'blocking', message, fix: {at: 'asset', id}};
+function blockedBy(kind: string, {id, name}: FixedAsset, reason: Text): Finding {
+  return blocking(`${kind}:${id}`, headed(asWritten(name), reason), {at: 'asset', id});
 }
 
 export function overCapReason(monthsInBusiness: number): Text {
@@ -42,7 +42,7 @@ function unlawfulWriteOffs({register, profile, yearEnd}: AdjustedYear): Finding[
     const problem =
       treatmentProblem('smallAsset', asDepreciable(asset, 'smallAsset'), profile.returnType) ??
       (overCap.includes(asset) && overCapReason(months));
-    return problem ? blocking('writeOff', asset, problem) : [];
+    return problem ? blockedBy('writeOff', asset, problem) : [];
   });
 }
 
@@ -112,11 +112,11 @@ function taxableSales({register, taxYear}: AdjustedYear, assets: readonly FixedA
   );
   return sold.flatMap((asset): Finding[] => {
     if (asset.treatment === 'pooled') {
-      return [{...blocking('sale', asset, pooled), severity: 'warning'}];
+      return [{...blockedBy('sale', asset, pooled), severity: 'warning'}];
     }
     const isBuilding = asDepreciable(asset, 'straight').nature === 'building';
     return isBuilding || gainsYen > TAX_FREE_GAINS_YEN
-      ? [blocking('sale', asset, unsupported)]
+      ? [blockedBy('sale', asset, unsupported)]
       : [];
   });
 }

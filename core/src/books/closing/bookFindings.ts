@@ -1,18 +1,17 @@
 import {endOfMonth, type IsoDate} from '../../dates';
 import {shortMonthName} from '../../dateWords';
+import type {Finding} from '../../finding';
 import {sortBy} from '../../lists';
 import {formatYen, sumBy} from '../../money';
-import type {Finding, Place} from '../../place';
+import type {Place} from '../../place';
 import {isAssetAccount} from '../../records/asset';
-import {text} from '../../text';
+import {ASSET_FROM_YEN} from '../../tax/depreciation';
+import {commaList, headed, text} from '../../text';
 import {periodOf} from '../books';
 import {idsInRoles, isCarried} from '../chart';
 import type {Receivables} from '../receivables';
 import {MONTHS} from '../statements/months';
 import type {AdjustedYear} from './adjustYear';
-
-/** From this cost an item is a fixed asset (所得税法施行令 第138条). */
-export const ASSET_FROM_YEN = 100_000;
 
 const journalOf = (accountId: string): Place => ({
   at: 'journal',
@@ -130,9 +129,9 @@ function openingDiffers({lastClosing, balances, chart}: AdjustedYear): Finding[]
     const openedYen = balances.find(({accountId}) => accountId === account.id)?.openingYen ?? 0;
     return lastClosing && isCarried(account) && closedYen !== openedYen;
   });
-  const message = text(
-    `期首残高が前年の期末残高と違います：${differing.map(({name}) => name.ja).join('、')}`,
-    `These open differently from how last year closed: ${differing.map(({name}) => name.en).join(', ')}`,
+  const message = headed(
+    text('期首残高が前年の期末残高と違います', 'These open differently from how last year closed'),
+    commaList(differing.map(({name}) => name)),
   );
   const fix: Place = {at: 'yearEnd', step: 'opening'};
   return differing.length > 0 ? [{id: 'openingDiffers', severity: 'warning', message, fix}] : [];

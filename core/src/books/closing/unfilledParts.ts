@@ -1,5 +1,6 @@
+import type {Finding} from '../../finding';
 import {formatYen} from '../../money';
-import type {Finding, Place} from '../../place';
+import type {Place} from '../../place';
 import {type Text, text} from '../../text';
 import {idsInRoles} from '../chart';
 import {closingIn} from '../statements/trialBalance';

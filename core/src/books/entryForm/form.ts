@@ -123,7 +123,7 @@ export function withAccount<Part extends Categorised>(
   return {...part, ...(!alike && fresh), accountId};
 }
 
-export type Withholding = {basis: 'beforeTax' | 'whole'; feeYen: number; withheldYen: number};
+type Withholding = {basis: 'beforeTax' | 'whole'; feeYen: number; withheldYen: number};
 
 /** What a client may have withheld. It can leave out consumption tax that the invoice shows apart. */
 export function possibleWithholding({amountYen, income}: EntryForm, chart: Chart): Withholding[] {

@@ -3,7 +3,7 @@ import {affectsProfit, type Chart} from '../chart';
 import type {Categorised} from './form';
 
 /** The rate in force, and which further questions it raises. */
-export type TaxQuestions = {taxRate: TaxRate; invoice: boolean; businessType: boolean};
+type TaxQuestions = {taxRate: TaxRate; invoice: boolean; businessType: boolean};
 
 /** Null for a line that consumption tax has nothing to do with, such as cash. */
 export function taxQuestionsOf(line: Categorised, chart: Chart): TaxQuestions | null {

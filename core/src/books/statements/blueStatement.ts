@@ -1,4 +1,5 @@
 import {groupBy} from '../../lists';
+import {type FileableYear, formYearOf, requireTaxYear} from '../../taxYears';
 import type {Account} from '../chart';
 import type {AdjustedYear} from '../closing/adjustYear';
 import {type Columns, columnTotals} from './balanceSheet';
@@ -51,10 +52,15 @@ export type BlueStatement = {
 };
 
 const SPARE_EXPENSE_ROWS = 6;
-const SPARE_LIABILITY_ROWS = 7;
-const spareAssetRows = (taxYear: number) => (taxYear >= 2026 ? 5 : 7);
+export const SPARE_LIABILITY_ROWS = 7;
+const SPARE_ASSET_ROWS: Record<FileableYear, number> = {2024: 7, 2025: 7, 2026: 5};
 
-export const isSales = ({role}: Account): boolean => role === 'sales' || role === 'salesReturns';
+/** How many unnamed rows the year's balance sheet has among the assets. */
+export function spareAssetRows(taxYear: number): number {
+  return SPARE_ASSET_ROWS[formYearOf(requireTaxYear(taxYear))];
+}
+
+const isSales = ({role}: Account): boolean => role === 'sales' || role === 'salesReturns';
 export const isPurchases = ({role}: Account): boolean =>
   role === 'purchases' || role === 'purchaseReturns';
 

@@ -5,7 +5,7 @@ import {type Account, affectsProfit, type Chart} from '../chart';
 import {type Columns, columnTotals} from './balanceSheet';
 import type {AccountBalance} from './trialBalance';
 
-export type Form = 'blue' | 'white';
+type Form = 'blue' | 'white';
 
 // A printed box goes by the id of the built-in account that heads it. Lists are in printed order.
 // prettier-ignore
@@ -54,7 +54,7 @@ const PRINTED_NAMES: Partial<Record<BuiltInId, Text>> = {
 };
 
 /** `printed` is false for a spare row, where the filer writes the name in. */
-export type Box = {id: string; name: Text; printed: boolean};
+type Box = {id: string; name: Text; printed: boolean};
 
 /** Where an account lands. Null off the white statement, which has no balance sheet. */
 export function boxOf(account: Account, form: Form): Box | null {

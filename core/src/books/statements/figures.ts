@@ -2,7 +2,7 @@ import type {Figure} from '../../figure';
 import {formatYen, sumBy} from '../../money';
 import type {Place} from '../../place';
 import {TREATMENT_LAWS, TREATMENT_NAMES} from '../../tax/depreciation';
-import {type Text, text} from '../../text';
+import {asWritten, type Text, text} from '../../text';
 import type {BuiltInId} from '../builtInAccounts';
 import type {AdjustedYear} from '../closing/adjustYear';
 import {shareToApply} from '../closing/adjustments';
@@ -44,7 +44,7 @@ function assetFigure({asset, amountYen, businessPercent, expenseYen}: AssetYear)
     treatment === 'startup' ? text('開業費の償却', 'Start-up costs') : TREATMENT_NAMES[treatment];
   const share = timesShare(amountYen, businessPercent);
   return {
-    label: text(asset.name, asset.name),
+    label: asWritten(asset.name),
     amountYen: expenseYen,
     how: text(`${method.ja}：${share.ja}`, `${method.en}: ${share.en}`),
     law: treatment === 'startup' ? '所得税法施行令 第137条' : TREATMENT_LAWS[treatment],
@@ -93,7 +93,7 @@ function byClient(
   return clients
     .filter(client => client[field] > 0)
     .map(({name, [field]: amountYen}) => ({
-      label: name ? text(name, name) : text('取引先の記載なし', 'No client named'),
+      label: name ? asWritten(name) : text('取引先の記載なし', 'No client named'),
       amountYen,
       origin: {at: 'journal', filter: name ? {counterparty: name} : {accountIds: ['withheldTax']}},
     }));

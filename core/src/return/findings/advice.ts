@@ -1,12 +1,13 @@
 import {longDate} from '../../dateWords';
 import {checkSlip} from '../../deductions/slipCheck';
+import {notice, warning} from '../../finding';
 import {formatYen as yen} from '../../money';
 import {yenOf} from '../../tax/income/explain';
 import {text} from '../../text';
 import {atQuestion} from '../facts/figures';
 import {relativesOn} from '../family';
 import {isOpen} from '../questions/interview';
-import {type Check, notice, warning} from './finding';
+import type {Check} from './check';
 
 const noIncome: Check = ({hasIncome, steps}) =>
   !hasIncome &&

@@ -1,11 +1,12 @@
 import {nameKey} from '../../deductions/likeness';
+import {blocking} from '../../finding';
 import {groupBy} from '../../lists';
 import {formatYen, groupDigits} from '../../money';
 import {searchKey, text} from '../../text';
 import {atQuestion} from '../facts/figures';
 import {booksIncome} from '../papers';
 import {SECTION_TITLES} from '../sections';
-import {blocking, type Check} from './finding';
+import type {Check} from './check';
 
 /** Above this the minimum tax on very high incomes may apply, from 2025 (租税特別措置法 第41条の19). */
 const MINIMUM_TAX = {fromYear: 2025, incomeYen: 330_000_000};

@@ -1,8 +1,8 @@
-import type {Finding, Place} from '../../place';
+import {blocking, type Finding, warning} from '../../finding';
+import type {Place} from '../../place';
 import {text} from '../../text';
 import {FILER_ID} from '../myNumber';
 import type {WorkedReturn} from '../worked';
-import {blocking, warning} from './finding';
 
 const DETAILS: Place = {at: 'wizard', step: 'details'};
 

@@ -4,6 +4,7 @@ import {employee} from '../../../../dev/filers/people/employee';
 import {aYearEnd} from '../../../../test/support/books';
 import {prepared} from '../../../../test/support/preparedReturn';
 import {anEntry, aProfile, credit, debit} from '../../../../test/support/records';
+import {isBlocking} from '../../finding';
 import {YEAR_END_STEPS} from '../../records/yearEnd';
 import {QUESTION_KEYS} from '../inputs/answers';
 import {NO_INCOME} from '../inputs/familyMember';
@@ -107,7 +108,7 @@ function follow({record, forms, now}, reply) {
 }
 
 function expectReturnOrReason({ready, findings, next, sections, computed}) {
-  const reasons = findings.filter(finding => finding.severity === 'blocking');
+  const reasons = findings.filter(isBlocking);
   expect(sections.filter(section => section.left > 0)).toEqual([]);
   expect(Number.isSafeInteger(computed.tax.balance.amountYen)).toBe(true);
   expect(next.place).toEqual(ready ? {at: 'filing'} : reasons[0].fix);

@@ -33,7 +33,7 @@ export type AccountRow = {account: Account; totalYen: number; cells: readonly Ce
 /** 課税取引金額計算表: the business's amounts by account and tax treatment. */
 export type AccountTable = Record<'sales' | 'costs' | 'assets', readonly AccountRow[]>;
 
-export type TableSettings = {
+type TableSettings = {
   taxYear: number;
   chart: Chart;
   /** The first day that the lines cover. */

@@ -1,6 +1,6 @@
 import type {Books} from '../../books/books';
 import type {IsoDate} from '../../dates';
-import type {Finding} from '../../place';
+import {type Finding, isBlocking} from '../../finding';
 import type {ConsumptionReturn} from '../../records/consumptionReturn';
 import type {AccountTable} from './accountTable';
 import {assessYear} from './assessment';
@@ -49,7 +49,7 @@ export function prepareConsumptionTax(
     steps: year.interview.steps,
     liability: year.liability,
     presumedLiable: year.presumedLiable,
-    filing: findings.some(({severity}) => severity === 'blocking') ? null : filingOf(year),
+    filing: findings.some(isBlocking) ? null : filingOf(year),
     findings,
     table: year.table,
     deadline: YEAR_RULES[year.taxYear].deadline,

@@ -1,4 +1,4 @@
-import type {Finding} from '../../place';
+import type {Finding} from '../../finding';
 import {isFileable, type TaxYear} from '../../taxYears';
 import {computeDeductions, type Deductions} from './deductions/deductions';
 import type {IncomeTaxFacts} from './facts';

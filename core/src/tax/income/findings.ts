@@ -1,5 +1,6 @@
+import type {Finding} from '../../finding';
 import {formatYen as yen, sumBy} from '../../money';
-import type {Finding, Place} from '../../place';
+import type {Place} from '../../place';
 import {isFileable} from '../../taxYears';
 import {type Text, text} from '../../text';
 import {inExtension} from './credits/housingLoan';

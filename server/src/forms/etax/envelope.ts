@@ -16,7 +16,7 @@ import {sharedFacts} from './sharedFacts';
 import {assertSums} from './sums';
 
 /** One return as it goes to e-Tax. */
-export type Envelope = {
+type Envelope = {
   taxYear: TaxYear;
   taxpayer: Taxpayer;
   forms: readonly FilledForm[];

@@ -31,7 +31,7 @@ const INDEX_COLUMNS: BookColumn<string>[] = [
   {key: 'page', heading: '頁', width: 36, align: 'right'},
 ];
 
-export type LedgerSource = {
+type LedgerSource = {
   /** The entries that touch each account, in the journal's order. */
   entries: ReadonlyMap<string, readonly JournalEntry[]>;
   /** Each entry's number in the 仕訳帳. */

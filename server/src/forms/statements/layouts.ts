@@ -6,21 +6,19 @@ type Layout = {
   blue: RowLimits & {
     /** The page that repeats the year and the name. */
     namedPage: 2 | 3;
-    /** Unnamed rows among the assets, and again under 貸倒引当金. 製造原価 has one more. */
-    spareBalanceRows: number;
   };
   white: RowLimits;
 };
 
 /** KOA210 11.0 and KOA110 12.0. */
 const FROM_2023: Layout = {
-  blue: {parties: 4, staff: 4, family: 4, assets: 7, namedPage: 2, spareBalanceRows: 7},
+  blue: {parties: 4, staff: 4, family: 4, assets: 7, namedPage: 2},
   white: {parties: 4, staff: 3, family: 3, assets: 6},
 };
 
 /** KOA210 12.0 and KOA110 13.0. */
 const FROM_2026: Layout = {
-  blue: {parties: 3, staff: 4, family: 4, assets: 7, namedPage: 3, spareBalanceRows: 5},
+  blue: {parties: 3, staff: 4, family: 4, assets: 7, namedPage: 3},
   white: {parties: 3, staff: 2, family: 3, assets: 6},
 };
 

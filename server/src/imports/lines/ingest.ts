@@ -19,7 +19,7 @@ type Step = {
   displaces?: HeldLine[];
 };
 
-export type IngestPlan = {steps: Step[]; tally: Tally; obstacleOn: ObstacleOn};
+type IngestPlan = {steps: Step[]; tally: Tally; obstacleOn: ObstacleOn};
 
 /** UUIDs that count up in their last digits, so that a day's entries sort as their source has them. */
 function idSequence(): (place: number) => string {

@@ -11,7 +11,7 @@ import {ITS_ENTRY, USERS_LINES} from './lineTable';
 import type {Batch, HeldLine, SourceRow} from './sourceRow';
 
 /** Gives the id of the journal's entry that a new row repeats. Each payment answers for one row. */
-export type TakeTwin = (row: SourceRow) => string | null;
+type TakeTwin = (row: SourceRow) => string | null;
 
 /** Where a journal books what went through a card or an account that it has no name for. */
 const STAND_INS: readonly BuiltInId[] = ['accrued', 'ownerFunds', 'ownerDrawings'];
@@ -55,7 +55,7 @@ export async function journalTwins(
 }
 
 /** The statements' lines that a journal's row repeats. An `untouched` one holds no work of the user's. */
-export type TakeStatementTwins = (row: SourceRow) => {line: HeldLine; untouched: boolean}[];
+type TakeStatementTwins = (row: SourceRow) => {line: HeldLine; untouched: boolean}[];
 
 /** The same switch made the other way round. The lines of `takenIds` answer for a row already. */
 export async function statementTwins(

@@ -6,7 +6,7 @@ import type {TextLayer} from '../../reading/text/textLayer';
 import {isExact} from '../fields';
 import {type Bought, boughtLines, priceOf} from './boughtLines';
 
-export type Basket = {
+type Basket = {
   goods: Goods[];
   /** Whether the lines come to the receipt's total. */
   addsUp: boolean;

@@ -9,7 +9,7 @@ import type {Paddle} from './paddle';
 import {lineImage} from './readLine';
 
 /** A page set upright, and its lines of print in rows. */
-export type PageLayout = {page: Bitmap; rows: Frame[][]};
+type PageLayout = {page: Bitmap; rows: Frame[][]};
 
 /** The detector's time and memory follow these. Most receipts need only the first look. */
 const FIRST_LOOK_PIXELS = 650_000;

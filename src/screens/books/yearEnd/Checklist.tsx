@@ -1,4 +1,5 @@
 import {isReminder} from '@choba/core/books/closing/answerFindings';
+import {isBlocking} from '@choba/core/finding';
 import {formatYen} from '@choba/core/money';
 import {yearId} from '@choba/core/records/profile';
 import type {YearEndStep} from '@choba/core/records/yearEnd';
@@ -45,7 +46,7 @@ export function Checklist(): ReactElement {
   }
 
   const next = checklist.find(({state, required}) => required && state === 'unanswered');
-  const ready = !locked && findings.every(({severity}) => severity !== 'blocking');
+  const ready = !locked && !findings.some(isBlocking);
   const answered = checklist.every(({state}) => state !== 'unanswered');
   const toCheck = <ToCheckCard findings={findings.filter(finding => !isReminder(finding))} />;
   const onward = (

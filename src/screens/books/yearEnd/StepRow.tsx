@@ -1,5 +1,6 @@
 import {findingsAt, skipStep} from '@choba/core/books/closing/answers';
 import {type ChecklistStep, STEP_TEXTS, unpaidAtClose} from '@choba/core/books/closing/checklist';
+import {isBlocking} from '@choba/core/finding';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -47,7 +48,7 @@ export function StepRow({item, next}: {item: ChecklistStep; next: boolean}): Rea
   }
 
   if (!next) {
-    const blocked = findingsAt(step, closed).some(({severity}) => severity === 'blocking');
+    const blocked = findingsAt(step, closed).some(isBlocking);
     return (
       <Row
         {...LOOKS[blocked ? 'blocked' : state]}

@@ -1,4 +1,4 @@
-import type {Finding} from '@choba/core/place';
+import type {Finding} from '@choba/core/finding';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';

@@ -1,4 +1,4 @@
-import type {Finding} from '@choba/core/place';
+import type {Finding} from '@choba/core/finding';
 import {awaitsFiler} from '@choba/core/tax/consumption/findings/blockers';
 import type {ConsumptionTax} from '@choba/core/tax/consumption/prepare';
 import {nextOpenPage, type Page} from '@choba/core/tax/consumption/questions/pages';

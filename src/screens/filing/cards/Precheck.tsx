@@ -1,5 +1,4 @@
-import {isBlocking} from '@choba/core/filing/taxFindings';
-import type {Finding} from '@choba/core/place';
+import {type Finding, isBlocking} from '@choba/core/finding';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';

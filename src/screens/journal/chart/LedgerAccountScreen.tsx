@@ -1,7 +1,7 @@
 import {taxQuestionsOf} from '@choba/core/books/entryForm/taxQuestions';
 import {type AccountForm, ownAccountOf, possibleParents} from '@choba/core/books/ownAccount';
 import {TAX_RATES} from '@choba/core/records/entry';
-import {text} from '@choba/core/text';
+import {asWritten} from '@choba/core/text';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAccountOption} from '../../../components/books/useAccountOption';
@@ -58,7 +58,7 @@ export function LedgerAccountScreen({
           {...draft.field('parentId')}
         />
         {parent && name !== '' && (
-          <Notice message={boxWords({...parent, builtIn: false, name: text(name, name)})} />
+          <Notice message={boxWords({...parent, builtIn: false, name: asWritten(name)})} />
         )}
         {parent && consumptionTaxLiable && taxQuestionsOf({accountId: parentId}, chart) && (
           <Chips

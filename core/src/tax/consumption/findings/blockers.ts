@@ -1,5 +1,5 @@
+import type {Finding} from '../../../finding';
 import {formatYen, sumBy} from '../../../money';
-import type {Finding} from '../../../place';
 import {type Text, text} from '../../../text';
 import {RATES} from '../rates';
 import {YEAR_RULES} from '../rules';

@@ -1,4 +1,5 @@
-import type {Finding, Place} from '../../../place';
+import type {Finding} from '../../../finding';
+import type {Place} from '../../../place';
 import type {AnswerKey} from '../../../records/consumptionReturn';
 import type {Text} from '../../../text';
 import type {Assessment} from '../assessment';

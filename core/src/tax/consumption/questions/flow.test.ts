@@ -8,6 +8,7 @@ import {
   LARGE_ISSUER,
   SMALL_ISSUER,
 } from '../../../../../test/support/consumptionTax';
+import {isBlocking} from '../../../finding';
 import {type AnswerKey, type ConsumptionAnswers, METHODS} from '../../../records/consumptionReturn';
 import {TAX_YEARS} from '../../../taxYears';
 import type {ConsumptionTax} from '../prepare';
@@ -219,7 +220,7 @@ describe('every path through the questions', () => {
           }
           const profile = {consumptionTaxLiable: liability.status === 'liable'};
           const tax = consumptionTaxOf({...year, answers, profile});
-          const [reason] = tax.findings.filter(({severity}) => severity === 'blocking');
+          const [reason] = tax.findings.filter(isBlocking);
           const ending = [
             tax.filing?.method,
             liability.status === 'notLiable' && 'exempt',

@@ -16,7 +16,7 @@ export type Hint<Key extends AnswerKey> = {
 export type Hints = {[Key in AnswerKey]?: Hint<Key>};
 
 /** What the year's books say about which questions are worth asking. */
-export type Situation = {
+type Situation = {
   taxYear: number;
   hints: Hints;
   hasOpeningStock: boolean;

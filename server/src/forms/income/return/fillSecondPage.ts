@@ -16,7 +16,7 @@ import {type FamilyRows, fillFamily} from './fillFamily';
 
 export const ROWS = {schemes: 3, payers: PAYERS_ON_RETURN, relatives: 4, workers: 2};
 
-export type SchemeRow = Particulars['schemes'][number];
+type SchemeRow = Particulars['schemes'][number];
 
 /** What stands once, on the first sheet. */
 type Details = Pick<Particulars, 'premiums' | 'schemes' | 'widowCause' | 'residentTax'> &

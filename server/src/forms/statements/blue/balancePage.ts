@@ -1,7 +1,11 @@
 import type {Period} from '@choba/core/books/books';
 import type {Chart} from '@choba/core/books/chart';
 import type {Columns} from '@choba/core/books/statements/balanceSheet';
-import type {BlueBalanceSheet} from '@choba/core/books/statements/blueStatement';
+import {
+  type BlueBalanceSheet,
+  SPARE_LIABILITY_ROWS,
+  spareAssetRows,
+} from '@choba/core/books/statements/blueStatement';
 import {
   BLUE_ASSETS,
   BLUE_LIABILITIES,
@@ -19,7 +23,6 @@ import type {Part} from '../../pdf/sheet';
 import {circled, eraDateWords} from '../../pdf/wording';
 import type {BooksSource} from '../../source';
 import {drawPageNumber, monthDayWords} from '../heading';
-import {layoutOf} from '../layouts';
 import {amountColumn} from '../profitLines';
 
 /** A row that the form names. The owner's accounts and the profit have no opening box. */
@@ -27,7 +30,6 @@ type Row = {name: string; tags: Partial<Record<keyof Columns, string>>} & Partia
 
 const SPARE_ASSET = {name: 'AMG00030', openingYen: 'AMG00220', closingYen: 'AMG00420'};
 const SPARE_LIABILITY = {name: 'AMG00470', openingYen: 'AMG00570', closingYen: 'AMG00700'};
-const SPARE_LIABILITY_ROWS = 7;
 
 function row(name: string, amounts: Columns, openingTag: string, closingTag: string): Row {
   return {name, ...amounts, tags: {openingYen: openingTag, closingYen: closingTag}};
@@ -129,7 +131,8 @@ function manufacturingLines(spareRows: number): Lines {
 export function balancePage({taxYear, books, closed}: BooksSource, homeWorkerYen: number): Page {
   const {period, blue} = closed;
   const {spareAssets, spareLiabilities, ownerFundsYen} = blue.balanceSheet;
-  const {spareBalanceRows} = layoutOf(taxYear).blue;
+  // The form has as many again under 貸倒引当金, and one more in 製造原価.
+  const spareRows = spareAssetRows(taxYear);
   // Nobody paid a home worker's extra expenses, so they stand in 事業主借 and the profit is ㊸.
   const rows = rowsOf(
     {...blue.balanceSheet, ownerFundsYen: ownerFundsYen + homeWorkerYen},
@@ -140,14 +143,14 @@ export function balancePage({taxYear, books, closed}: BooksSource, homeWorkerYen
   const credits = [...rows.debts, rows.reserve, ...rows.capital, rows.creditsTotal];
   const left = half('資産の部', period, [
     ...rows.assets.map(printed),
-    ...writtenIn(spareAssets, spareBalanceRows),
+    ...writtenIn(spareAssets, spareRows),
     ...[rows.drawings, rows.assetsTotal].map(printed),
   ]);
   const right = half('負債・資本の部', period, [
     ...rows.debts.map(printed),
     ...writtenIn(spareLiabilities, SPARE_LIABILITY_ROWS),
     printed(rows.reserve),
-    ...writtenIn([], spareBalanceRows),
+    ...writtenIn([], spareRows),
     ...[...rows.capital, rows.creditsTotal].map(printed),
   ]);
   return {
@@ -177,7 +180,7 @@ export function balancePage({taxYear, books, closed}: BooksSource, homeWorkerYen
       sheet.place(64, 74, 504, 472, across(left, right));
       sheet.place(614, 45, 128, 17, caption('製造原価の計算', {size: 11, align: 'spread'}));
       sheet.place(578, 61, 200, 12, caption(onlyIf, {size: 6.5, align: 'center'}));
-      sheet.place(578, 74, 200, 472, amountColumn(manufacturingLines(spareBalanceRows + 1), 84));
+      sheet.place(578, 74, 200, 472, amountColumn(manufacturingLines(spareRows + 1), 84));
       drawPageNumber(sheet, 4);
     },
   };

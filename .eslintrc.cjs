@@ -1,6 +1,21 @@
+const {readdirSync} = require('node:fs');
+const {join} = require('node:path');
+
 const tooling = ['./dev', './test', './bench'];
 const forbid = (...patterns) => ({'no-restricted-imports': ['error', {patterns}]});
 const tests = ['*.test.ts'];
+
+/** All that one area's screens may take from another's. What they share is in components and hooks. */
+const lentCards = [
+  './accounts/RelinkBanner.tsx',
+  './deductions/DeductionsSummary.tsx',
+  './filing/SubmissionsCard.tsx',
+];
+const areaZones = readdirSync(join(__dirname, 'src/screens')).map(area => ({
+  target: `./src/screens/${area}`,
+  from: './src/screens',
+  except: [`./${area}`, ...lentCards],
+}));
 
 /** What works in a browser, but on a phone's Hermes is missing, incomplete or differs by system. */
 const hermesRules = {
@@ -60,7 +75,8 @@ module.exports = {
               {target: ['./App.tsx', './index.js', './src'], from: ['./server', ...tooling]},
               {target: './server', from: ['./src', ...tooling]},
               {target: './core', from: ['./src', './server', ...tooling]},
-              {target: './src/components', from: './src/screens'},
+              ...areaZones,
+              {target: ['./src/components', './src/hooks'], from: './src/screens'},
               {target: './src/store', from: ['./src/screens', './src/components']},
               {
                 target: './src/services',

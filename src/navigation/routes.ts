@@ -1,3 +1,4 @@
+import type {Preset} from '@choba/core/books/entryForm/presets';
 import type {JournalFilter} from '@choba/core/books/journalFilter';
 import type {Topic} from '@choba/core/deductions/topics';
 import type {Figure} from '@choba/core/figure';
@@ -28,6 +29,7 @@ export interface Routes {
   Slip: {id?: string} | undefined;
   DeductionItem: {id?: string; kind?: ItemKind; countSeparately?: boolean};
   Asset: {id?: string; fromEntry?: string} | undefined;
+  PresetEntry: {preset: Preset};
   /** The filtered Journal on the stack, so that Back returns to the figure that led to it. */
   Entries: {filter: JournalFilter};
   Chart: undefined;

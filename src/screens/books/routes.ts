@@ -1,4 +1,3 @@
-import type {Preset} from '@choba/core/books/entryForm/presets';
 import type {OpenSale} from '@choba/core/books/receivables';
 import {booksWords} from '../../i18n/catalogs/books';
 import {journalWords} from '../../i18n/catalogs/journal';
@@ -8,12 +7,10 @@ import {DepositScreen} from './receivables/DepositScreen';
 import {ReceivablesScreen} from './receivables/ReceivablesScreen';
 import {LedgerScreen} from './reports/LedgerScreen';
 import {ReportsScreen} from './reports/ReportsScreen';
-import {PresetEntryScreen} from './yearEnd/PresetEntryScreen';
 import {YearEndScreen} from './yearEnd/YearEndScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    PresetEntry: {preset: Preset};
     /** `dueYen` is what is left of that sale, or of all its client's sales from it on. */
     Deposit: {sale: OpenSale; dueYen: number};
     Ledger: {accountId: string};
@@ -22,7 +19,6 @@ declare module '../../navigation/routes' {
 
 export const booksScreens: Screens = {
   YearEnd: {title: journalWords.page_YearEnd, component: YearEndScreen},
-  PresetEntry: {title: journalWords.addEntry, component: PresetEntryScreen},
   Asset: {title: booksWords.asset, component: AssetScreen},
   Receivables: {title: journalWords.page_Receivables, component: ReceivablesScreen},
   Deposit: {title: booksWords.recordDeposit, component: DepositScreen},

@@ -5,6 +5,7 @@ import {ChartScreen} from './chart/ChartScreen';
 import {LedgerAccountScreen} from './chart/LedgerAccountScreen';
 import {EntriesScreen} from './EntriesScreen';
 import {EntryScreen} from './entry/EntryScreen';
+import {PresetEntryScreen} from './entry/PresetEntryScreen';
 import {HistoryScreen} from './history/HistoryScreen';
 
 declare module '../../navigation/routes' {
@@ -15,6 +16,7 @@ declare module '../../navigation/routes' {
 
 export const journalScreens: Screens = {
   Entry: {title: journalWords.addEntry, component: EntryScreen},
+  PresetEntry: {title: journalWords.addEntry, component: PresetEntryScreen},
   Entries: {title: text('取引の一覧', 'Entries'), component: EntriesScreen},
   Chart: {title: journalWords.page_Chart, component: ChartScreen},
   LedgerAccount: {title: text('自分の科目', 'Your own account'), component: LedgerAccountScreen},

@@ -4,13 +4,13 @@ import {Card} from '../../components/Card';
 import {CardList} from '../../components/CardList';
 import {SourceTiles} from '../../components/files/SourceTiles';
 import {Row} from '../../components/Row';
+import {ScanDraftRow} from '../../components/scans/ScanDraftRow';
 import {toast} from '../../components/Toasts';
 import {Txt} from '../../components/Txt';
 import type {ScreenProps} from '../../navigation/routes';
 import type {PickedFile} from '../../services/device';
 import {selectScanDrafts} from '../../store/documents';
 import {useAppSelector, useOnline, useProfile, useWorkspace} from '../../store/hooks';
-import {ScanDraftRow} from './ScanDraftRow';
 
 export function ScanScreen({navigation}: ScreenProps<'Scan'>): ReactElement {
   const {t} = useTranslation('scan');

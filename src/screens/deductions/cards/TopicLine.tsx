@@ -3,6 +3,7 @@ import {collectionOf} from '@choba/core/deductions/topics';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../components/Badge';
+import {ScanDraftRow} from '../../../components/scans/ScanDraftRow';
 import {SwipeRow} from '../../../components/SwipeRow';
 import {SyncBadge} from '../../../components/SyncBadge';
 import {toast} from '../../../components/Toasts';
@@ -11,7 +12,6 @@ import {useAppNavigation} from '../../../navigation/routes';
 import {asRefusal} from '../../../services/failures';
 import {type Held, type Listed, selectOverlapNotes} from '../../../store/deductions';
 import {useAppSelector} from '../../../store/hooks';
-import {ScanDraftRow} from '../../scan/ScanDraftRow';
 import {RecordLine} from '../RecordLine';
 import {useRecordActions} from '../useRecordActions';
 

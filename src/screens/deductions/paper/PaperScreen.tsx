@@ -5,14 +5,14 @@ import {Card} from '../../../components/Card';
 import {useConfirm} from '../../../components/Confirm';
 import {Failure} from '../../../components/Failure';
 import {Notice} from '../../../components/Notice';
+import {ReadingPreview} from '../../../components/scans/ReadingPreview';
+import {useReading} from '../../../components/scans/useReading';
 import {Screen} from '../../../components/Screen';
 import {useAction} from '../../../hooks/useAction';
 import {useText} from '../../../i18n/useText';
 import {type ScreenProps, useAppNavigation} from '../../../navigation/routes';
 import {useRecord, useWorkspace} from '../../../store/hooks';
 import type {Local} from '../../../store/replica/view';
-import {ReadingPreview} from '../../scan/ReadingPreview';
-import {useReading} from '../../scan/useReading';
 import {Gone} from '../Gone';
 import {PaperForm} from './PaperForm';
 

@@ -2,6 +2,7 @@ import {runsOnPrivateMoney} from '@choba/core/books/entryForm/form';
 import {shortDate} from '@choba/core/dateWords';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useAfterSave} from '../../../components/books/useAfterSave';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {AttachmentField} from '../../../components/files/AttachmentField';
@@ -19,7 +20,6 @@ import {EntryNotices} from './EntryNotices';
 import {EntryPills} from './EntryPills';
 import {LineCards} from './LineCards';
 import {ShortcutCard} from './ShortcutCard';
-import {useAfterSave} from './useAfterSave';
 import {type EntryStart, useEntryDraft} from './useEntryDraft';
 
 type Props = EntryStart & {dateGuessed: boolean};

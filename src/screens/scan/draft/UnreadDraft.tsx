@@ -5,11 +5,11 @@ import {Button, ButtonRow} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {Failure} from '../../../components/Failure';
+import {ReadingPreview} from '../../../components/scans/ReadingPreview';
+import {useReading} from '../../../components/scans/useReading';
 import {Screen} from '../../../components/Screen';
 import {Txt} from '../../../components/Txt';
 import {useText} from '../../../i18n/useText';
-import {ReadingPreview} from '../ReadingPreview';
-import {useReading} from '../useReading';
 import {useDraftQueue} from './useDraftQueue';
 
 type Props = {document: StoredDocument; onTypeIn(): void};

@@ -8,6 +8,7 @@ import {scanReadingOf, type StoredDocument} from '@choba/core/records/document';
 import {Refusal} from '@choba/core/refusal';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useAfterSave} from '../../../components/books/useAfterSave';
 import {useConfirm} from '../../../components/Confirm';
 import {type Draft, useDraft} from '../../../components/form/useDraft';
 import {toast} from '../../../components/Toasts';
@@ -16,7 +17,6 @@ import {scanWords} from '../../../i18n/catalogs/scan';
 import {selectBookedScans, selectScanDrafts} from '../../../store/documents';
 import {useAppSelector, useChart, useProfile, useRecords, useWorkspace} from '../../../store/hooks';
 import type {Local} from '../../../store/replica/view';
-import {useAfterSave} from '../../journal/entry/useAfterSave';
 import type {DraftQueue} from './useDraftQueue';
 
 export type ScanDraftForm = Draft<ScanForm> & {

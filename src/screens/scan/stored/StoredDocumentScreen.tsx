@@ -12,6 +12,7 @@ import {Notice} from '../../../components/Notice';
 import {OfflineBanner} from '../../../components/Offline';
 import {Row} from '../../../components/Row';
 import {Rows} from '../../../components/Rows';
+import {draftScreenOf} from '../../../components/scans/ScanDraftRow';
 import {Screen} from '../../../components/Screen';
 import {toast} from '../../../components/Toasts';
 import {Txt} from '../../../components/Txt';
@@ -25,7 +26,6 @@ import {
   selectFiledDocuments,
 } from '../../../store/documents';
 import {useAppSelector, useWorkspace} from '../../../store/hooks';
-import {draftScreenOf} from '../ScanDraftRow';
 import {DocumentRow} from './DocumentRow';
 
 const formOf = (link: LinkingRecord) =>

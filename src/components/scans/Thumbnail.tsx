@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
-import {useDocumentFile} from '../../components/files/useDocumentFile';
-import {Icon} from '../../components/Icon';
 import {themedStyles} from '../../theme/theme';
+import {useDocumentFile} from '../files/useDocumentFile';
+import {Icon} from '../Icon';
 
 type Props = {documentId: string; size: number; children?: ReactNode};
 

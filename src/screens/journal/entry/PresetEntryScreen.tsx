@@ -3,7 +3,7 @@ import {nearestDayIn} from '@choba/core/books/journalList';
 import type {ReactElement} from 'react';
 import type {ScreenProps} from '../../../navigation/routes';
 import {useProfile, useToday} from '../../../store/hooks';
-import {EntryEditor} from '../../journal/entry/EntryEditor';
+import {EntryEditor} from './EntryEditor';
 
 /** The ordinary entry form, started off for what a year-end step asks. */
 export function PresetEntryScreen({route}: ScreenProps<'PresetEntry'>): ReactElement {

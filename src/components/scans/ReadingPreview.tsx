@@ -7,9 +7,9 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import {ProgressBar} from '../../components/ProgressBar';
-import {Txt} from '../../components/Txt';
 import {themedStyles} from '../../theme/theme';
+import {ProgressBar} from '../ProgressBar';
+import {Txt} from '../Txt';
 import {Thumbnail} from './Thumbnail';
 
 const SIZE = 200;

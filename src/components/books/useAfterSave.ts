@@ -1,10 +1,10 @@
 import {likelyAssetLine} from '@choba/core/books/treatments';
 import type {JournalEntry} from '@choba/core/records/entry';
 import {useTranslation} from 'react-i18next';
-import {useConfirm} from '../../../components/Confirm';
-import {toast} from '../../../components/Toasts';
-import {useAppNavigation} from '../../../navigation/routes';
-import {useChart, useRecords} from '../../../store/hooks';
+import {useAppNavigation} from '../../navigation/routes';
+import {useChart, useRecords} from '../../store/hooks';
+import {useConfirm} from '../Confirm';
+import {toast} from '../Toasts';
 
 /** Closes the form. The first time that an entry looks like equipment, it offers the register instead. */
 export function useAfterSave(before?: JournalEntry): (saved: JournalEntry) => Promise<void> {

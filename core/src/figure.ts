@@ -14,3 +14,7 @@ export type Figure = {
   /** Where the user entered it. */
   origin?: Place;
 };
+
+export function nonZero(...figures: (Figure | null | undefined)[]): Figure[] {
+  return figures.filter((figure): figure is Figure => !!figure && figure.amountYen !== 0);
+}

@@ -1,4 +1,4 @@
-import type {Figure} from '../figure';
+import {type Figure, nonZero} from '../figure';
 import type {IncomeTax} from '../tax/income/compute';
 import {steps} from '../tax/income/explain';
 import {type Text, text} from '../text';
@@ -15,8 +15,6 @@ const MINUS_IS_REFUND = text(
   'マイナスは納めすぎた税金で、この分が戻ります。',
   'A minus means that you have paid too much, and it comes back.',
 );
-
-const nonZero = (...lines: Figure[]) => lines.filter(line => line.amountYen !== 0);
 
 /** The refund or the tax to pay, as an amount without a sign under the name that fits. */
 export function balanceOf({tax: {balance, declared, prepaid}}: IncomeTax): Figure {

@@ -1,9 +1,8 @@
-import type {Figure} from '../../figure';
+import {type Figure, nonZero} from '../../figure';
 import {sortBy} from '../../lists';
 import type {Text} from '../../text';
 import {type Comparison, costYen} from './comparison';
 import type {ComputedTax} from './compute';
-import {nonZero} from './forms/columns';
 
 /** The tax to pay or the refund, as an amount without a sign under the name that fits. */
 export function payableOf({settlement: {payable}}: ComputedTax): Figure {

@@ -1,4 +1,4 @@
-import type {Figure} from '../../figure';
+import {type Figure, nonZero} from '../../figure';
 import {formatYen as yen, sumBy} from '../../money';
 import {type Language, type Text, text} from '../../text';
 
@@ -26,10 +26,6 @@ export function yenOf(figure: Figure | null | undefined): number {
   return figure?.amountYen ?? 0;
 }
 
-function nonZero(figures: Figures): Figure[] {
-  return figures.filter((figure): figure is Figure => yenOf(figure) !== 0);
-}
-
 export function line(head: Heading, amountYen: number, how: Text, parts: Figures = []): Figure {
   return {label: head.label, amountYen, how, law: head.law, parts: parts.filter(part => !!part)};
 }
@@ -49,7 +45,7 @@ export function steps(...given: (Text | string | false | null | undefined)[]): T
 
 /** "Sales ¥900 − Expenses ¥200 = ¥700", a term to a line. Nothing is said of a ¥0 taken away. */
 function equation(added: readonly Figure[], taken: Figures = []): Text {
-  const subtracted = nonZero(taken);
+  const subtracted = nonZero(...taken);
   const result = yen(sumBy(added, yenOf) - sumBy(subtracted, yenOf));
   const write = (language: Language) => {
     const term = (figure: Figure) => `${figure.label[language]} ${yen(figure.amountYen)}`;
@@ -66,7 +62,7 @@ function worthShowing(figures: Figures): Figures {
 }
 
 export function total(head: Heading, figures: Figures): Figure {
-  const terms = nonZero(figures);
+  const terms = nonZero(...figures);
   const parts = worthShowing(figures);
   if (terms.length === 0) {
     return none(head, parts.length > 0 ? ALL_ZERO : NOTHING, parts);

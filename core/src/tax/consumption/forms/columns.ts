@@ -1,4 +1,4 @@
-import type {Figure} from '../../../figure';
+import {type Figure, nonZero} from '../../../figure';
 import {formatYen, shareFloor, sumBy} from '../../../money';
 import {type Text, text} from '../../../text';
 import {type ByRate, byRate, type Rate, RATES, taxFraction, taxWithin} from '../rates';
@@ -9,10 +9,6 @@ export type Working = Pick<Figure, 'amountYen' | 'how' | 'parts' | 'origin'>;
 
 export function yenOf(figure: Working): string {
   return formatYen(figure.amountYen);
-}
-
-export function nonZero(...figures: Figure[]): Figure[] {
-  return figures.filter(figure => figure.amountYen !== 0);
 }
 
 /** What a step means, then its arithmetic. */

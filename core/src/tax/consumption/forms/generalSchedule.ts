@@ -1,4 +1,4 @@
-import type {Figure} from '../../../figure';
+import {type Figure, nonZero} from '../../../figure';
 import {sortBy} from '../../../lists';
 import {formatYen, shareFloor} from '../../../money';
 import {type Text, text} from '../../../text';
@@ -13,7 +13,6 @@ import {
   explainFloor,
   lessReturns,
   netOf,
-  nonZero,
   taxInside,
   type Working,
   yenOf,

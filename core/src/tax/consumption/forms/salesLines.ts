@@ -1,4 +1,4 @@
-import type {Figure} from '../../../figure';
+import {type Figure, nonZero} from '../../../figure';
 import {floorTo, shareFloor} from '../../../money';
 import {type Text, text} from '../../../text';
 import {type Dealing, type DealingKind, totalOf} from '../dealings';
@@ -10,7 +10,6 @@ import {
   explainFloor,
   lessReturns,
   netOf,
-  nonZero,
   taxInside,
   type Working,
   yenOf,

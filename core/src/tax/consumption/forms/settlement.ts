@@ -1,18 +1,9 @@
-import type {Figure} from '../../../figure';
+import {type Figure, nonZero} from '../../../figure';
 import {floorTo, shareFloor} from '../../../money';
 import {type Text, text} from '../../../text';
 import {type Dealing, totalOf} from '../dealings';
 import {LOCAL_SHARE} from '../rates';
-import {
-  balance,
-  type Columns,
-  columns,
-  excessOf,
-  explainFloor,
-  netOf,
-  nonZero,
-  yenOf,
-} from './columns';
+import {balance, type Columns, columns, excessOf, explainFloor, netOf, yenOf} from './columns';
 import type {SalesLines} from './salesLines';
 
 /** The boxes that 第一表 has twice: national tax first, local tax second. None is negative. */

@@ -1,3 +1,4 @@
+import {nonZero} from '../../../figure';
 import {formatYen, shareFloor, sumBy} from '../../../money';
 import type {BusinessType} from '../../../records/entry';
 import {Refusal} from '../../../refusal';
@@ -12,7 +13,6 @@ import {
   explainFloor,
   lessReturns,
   netOf,
-  nonZero,
   percentOf,
   type Working,
   yenOf,

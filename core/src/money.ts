@@ -38,6 +38,11 @@ export function formatYen(yen: number): string {
   return `${yen < 0 ? '−' : ''}¥${groupDigits(Math.abs(yen))}`;
 }
 
+/** A change, with its plus or minus. */
+export function formatSignedYen(yen: number): string {
+  return (yen > 0 ? '+' : '') + formatYen(yen);
+}
+
 const TYPED_YEN = /^([-−▲△+]?)[¥\\]?([-−]?)(\d+|\d{1,3}(?:,\d{3})+)(?:\.0{1,2})?円?$/;
 
 /**

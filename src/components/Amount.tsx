@@ -1,4 +1,4 @@
-import {formatYen} from '@choba/core/money';
+import {formatSignedYen, formatYen} from '@choba/core/money';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Txt, type TxtProps} from './Txt';
@@ -17,7 +17,7 @@ export function Amount({yen, signed, kind = 'strong', style, ...rest}: Props): R
       tone={signed && yen !== 0 ? direction : 'body'}
       style={[styles.amount, style]}
       {...rest}>
-      {(signed && yen > 0 ? '+' : '') + formatYen(yen)}
+      {signed ? formatSignedYen(yen) : formatYen(yen)}
     </Txt>
   );
 }

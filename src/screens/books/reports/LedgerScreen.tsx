@@ -1,7 +1,7 @@
 import {growthOf} from '@choba/core/books/chart';
 import {isDerived} from '@choba/core/books/closing/derivedEntry';
 import {journalBook, ledgerOf, type LedgerRow} from '@choba/core/books/ledger';
-import {formatYen} from '@choba/core/money';
+import {formatSignedYen, formatYen} from '@choba/core/money';
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -16,7 +16,6 @@ import type {ScreenProps} from '../../../navigation/routes';
 import {useGoTo} from '../../../navigation/useGoTo';
 import {selectClosedYear} from '../../../store/books';
 import {useAppSelector, useChart, useYearRecords} from '../../../store/hooks';
-import {signedYen} from '../signedYen';
 
 const keyOf = ({entry, line}: LedgerRow) => `${entry.id} ${entry.lines.indexOf(line)}`;
 const renderRow = (row: LedgerRow) => <Posting row={row} />;
@@ -36,7 +35,7 @@ export function LedgerScreen({route}: ScreenProps<'Ledger'>): ReactElement {
     trialBalance.find(({accountId}) => accountId === account.id) ?? {};
   const before = [
     {label: t('ledgerOpening'), value: formatYen(openingYen)},
-    {label: t('ledgerChange'), value: signedYen(closingYen - openingYen)},
+    {label: t('ledgerChange'), value: formatSignedYen(closingYen - openingYen)},
   ];
   return (
     <CardList items={rows} keyOf={keyOf} renderRow={renderRow}>

@@ -1,6 +1,6 @@
 import {isReminder} from '@choba/core/books/closing/answerFindings';
 import {isBlocking} from '@choba/core/finding';
-import {formatYen} from '@choba/core/money';
+import {formatSignedYen, formatYen} from '@choba/core/money';
 import {yearId} from '@choba/core/records/profile';
 import type {YearEndStep} from '@choba/core/records/yearEnd';
 import type {ReactElement} from 'react';
@@ -22,7 +22,6 @@ import {useAppNavigation} from '../../../navigation/routes';
 import {selectClosedYear} from '../../../store/books';
 import {useAppSelector, useProfile} from '../../../store/hooks';
 import {selectCountedTwice} from '../../../store/review';
-import {signedYen} from '../signedYen';
 import {StepRow} from './StepRow';
 import {ToCheckCard} from './ToCheckCard';
 
@@ -80,7 +79,7 @@ function ProfitCard() {
       <Stats
         stats={[
           {label: t('asBooked'), value: formatYen(profitYen - changeYen)},
-          {label: t('adjustments'), value: signedYen(changeYen)},
+          {label: t('adjustments'), value: formatSignedYen(changeYen)},
           {label: t('profit'), value: formatYen(profitYen), tone: 'link'},
         ]}
       />

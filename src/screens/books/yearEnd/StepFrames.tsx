@@ -1,7 +1,7 @@
 import type {ClosedYear} from '@choba/core/books/closeYear';
 import {type Answers, answerStep, findingsAt, skipStep} from '@choba/core/books/closing/answers';
 import {type ChecklistStep, STEP_TEXTS} from '@choba/core/books/closing/checklist';
-import {formatYen} from '@choba/core/money';
+import {formatSignedYen, formatYen} from '@choba/core/money';
 import type {YearEnd, YearEndStep} from '@choba/core/records/yearEnd';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -20,7 +20,6 @@ import {useAppNavigation} from '../../../navigation/routes';
 import {selectClosedYear} from '../../../store/books';
 import {useAppSelector, useProfile} from '../../../store/hooks';
 import {useChangeYearEnd} from '../../../store/yearEnd';
-import {signedYen} from '../signedYen';
 import {ToCheckCard} from './ToCheckCard';
 
 type Props = {item: ChecklistStep; children: ReactNode};
@@ -108,7 +107,7 @@ function Outcome({step, year}: {step: YearEndStep; year: ClosedYear}) {
         <Card>
           <Stats
             stats={[
-              {label: t('effect'), value: signedYen(effectYen)},
+              {label: t('effect'), value: formatSignedYen(effectYen)},
               {label: t('profit'), value: formatYen(year.profitAndLoss.profitYen), tone: 'link'},
             ]}
           />

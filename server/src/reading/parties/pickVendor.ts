@@ -11,7 +11,7 @@ import {ADDRESS, COMPANY_FORM, couldBeName, HONORIFIC, tidyName, TRADE} from './
 
 export type PickedVendor = {candidates: string[]; sure: boolean; chain?: string};
 
-type Candidate = {name: string; score: number; sure: boolean; chain?: string};
+type Candidate = {name: string; score: number; sure: boolean; chain?: string; garbled?: boolean};
 
 const BRANCH = /(?<![商書酒茶貨門琲理])店$|営業所$|駅$|発行$/;
 const LEGIBLE = 0.85;
@@ -73,7 +73,8 @@ function asPrinted({line, placeScore}: NameLine, all: readonly NameLine[]): Cand
     (isEchoed ? 2 : 0) -
     (isBareBranch ? (name.length > 9 ? 0.7 : 2.8) : 0) -
     8 * Math.max(0, FLAWLESS - line.confidence);
-  return [{name, score, sure: score > 5 && line.confidence >= LEGIBLE}];
+  const garbled = line.confidence < LEGIBLE;
+  return [{name, score, sure: score > 5 && !garbled, garbled}];
 }
 
 function byHouseStyle(rows: Transcript): Candidate[] {
@@ -93,7 +94,9 @@ export function pickVendor(lines: readonly NameLine[], rows: Transcript): Picked
     ],
     ({score}) => -score,
   );
-  const names = new Set(ranked.map(({name}) => fitWords(name, MAX_NAME_LENGTH)));
+  // A garbled best guess can be corrected, but nobody would choose a garbled alternative.
+  const offered = ranked.filter(({garbled}, n) => n === 0 || !garbled);
+  const names = new Set(offered.map(({name}) => fitWords(name, MAX_NAME_LENGTH)));
   return {
     candidates: [...names].slice(0, MAX_VENDOR_CANDIDATES),
     sure: ranked[0]?.sure ?? false,

@@ -11,7 +11,7 @@ export function Badge({label, tone = 'muted', icon}: Props): ReactElement {
   return (
     <View style={[styles.badge, {borderColor: usePalette()[tone]}]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
-      <Txt kind="caption" tone={tone}>
+      <Txt kind="caption" tone={tone} style={styles.label}>
         {label}
       </Txt>
     </View>
@@ -23,8 +23,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
+    maxWidth: '100%',
     borderWidth: 1,
     borderRadius: 16,
     paddingHorizontal: 8,
   },
+  label: {flexShrink: 1},
 });

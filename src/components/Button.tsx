@@ -63,6 +63,6 @@ export function ButtonRow({children}: {children: ReactNode[]}): ReactElement {
 const styles = StyleSheet.create({
   container: {alignSelf: 'stretch'},
   outline: {borderWidth: 1},
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10},
   cell: {flexGrow: 1, flexBasis: 120},
 });

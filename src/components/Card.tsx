@@ -1,6 +1,8 @@
 import {Card as ElementsCard} from '@rneui/themed';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {TOUCH_TARGET} from '../theme/theme';
+import {Beside} from './Beside';
 import {Icon, type IconName} from './Icon';
 import {Txt} from './Txt';
 
@@ -19,10 +21,17 @@ export function Card({title, icon, corner, children}: Props): ReactElement {
         {title ? (
           <View style={styles.heading}>
             {icon && <Icon name={icon} />}
-            <Txt kind="title" role="heading" centred={!icon && !corner} style={styles.title}>
-              {title}
-            </Txt>
-            {corner ? <View style={styles.corner}>{corner}</View> : null}
+            {corner ? (
+              <Beside narrowest={80} end={<View style={styles.corner}>{corner}</View>}>
+                <Txt kind="title" role="heading">
+                  {title}
+                </Txt>
+              </Beside>
+            ) : (
+              <Txt kind="title" role="heading" centred={!icon} style={styles.title}>
+                {title}
+              </Txt>
+            )}
           </View>
         ) : null}
         {children}
@@ -34,5 +43,10 @@ export function Card({title, icon, corner, children}: Props): ReactElement {
 const styles = StyleSheet.create({
   heading: {flexDirection: 'row', alignItems: 'center', gap: 8},
   title: {flex: 1},
-  corner: {flexDirection: 'row', alignItems: 'center', marginVertical: -12},
+  corner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET,
+    marginVertical: -12,
+  },
 });

@@ -72,7 +72,13 @@ export function MonthCalendar({
       </View>
       <View style={styles.row} aria-hidden>
         {WEEKDAYS.map(day => (
-          <Txt key={day.en} kind="caption" tone="muted" centred style={styles.weekday}>
+          <Txt
+            key={day.en}
+            kind="caption"
+            tone="muted"
+            centred
+            maxFontSizeMultiplier={1.4}
+            style={styles.weekday}>
             {say(day)}
           </Txt>
         ))}

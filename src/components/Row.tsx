@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Tone} from '../theme/palette';
 import {TOUCH_TARGET} from '../theme/theme';
+import {Beside} from './Beside';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
 import {Txt} from './Txt';
@@ -33,21 +34,23 @@ export function Row({
   onPress,
   disabled,
 }: Props): ReactElement {
+  const words = (
+    <>
+      <Txt kind={strong ? 'strong' : 'body'} tone={tone === 'bad' ? tone : 'body'}>
+        {title}
+      </Txt>
+      {subtitle ? (
+        <Txt kind="caption" tone="muted">
+          {subtitle}
+        </Txt>
+      ) : null}
+      {children}
+    </>
+  );
   const row = (
     <View style={[styles.row, !onPress && styles.inset]}>
       {icon && <Icon name={icon} size={20} tone={tone} />}
-      <View style={styles.words}>
-        <Txt kind={strong ? 'strong' : 'body'} tone={tone === 'bad' ? tone : 'body'}>
-          {title}
-        </Txt>
-        {subtitle ? (
-          <Txt kind="caption" tone="muted">
-            {subtitle}
-          </Txt>
-        ) : null}
-        {children}
-      </View>
-      {end}
+      {end ? <Beside end={end}>{words}</Beside> : <View style={styles.words}>{words}</View>}
       {onPress && <Icon name="chevron-right" size={20} tone="muted" />}
     </View>
   );

@@ -3,13 +3,15 @@ import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {themedStyles} from '../theme/theme';
+import {useTextSpace} from '../theme/useTextSpace';
 import {Touchable} from './Touchable';
 import {Txt} from './Txt';
 
 type ToastAction = {label: string; onPress(): void};
 
-/** Clear of the tab bar and of a screen's footer. */
-const BOTTOM_OFFSET = 80;
+// A toast clears the tab bar with a screen's main button above it, which grows with its text.
+const BAR_AND_MARGINS = 88;
+const MAIN_BUTTON = 52;
 
 /** A passing notice. Anything that the user must act on belongs on the screen instead. */
 export function toast(message: string, action?: ToastAction): void {
@@ -27,7 +29,7 @@ export function Toasts(): ReactElement {
     <Toast
       config={CONFIG}
       position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
+      bottomOffset={useSafeAreaInsets().bottom + BAR_AND_MARGINS + useTextSpace(MAIN_BUTTON)}
     />
   );
 }

@@ -34,7 +34,7 @@ export function DocumentTile({attachment, size = TILE_SIZE, onRemove}: Props): R
           <Image aria-hidden source={{uri}} style={StyleSheet.absoluteFill} />
         ) : null}
         {unsent && (
-          <Txt kind="caption" centred style={styles.tag}>
+          <Txt kind="caption" centred allowFontScaling={false} style={styles.tag}>
             {t('notSynced')}
           </Txt>
         )}

@@ -2,11 +2,12 @@ import {longDate} from '@choba/core/dateWords';
 import {isScanKind, type StoredDocument} from '@choba/core/records/document';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 import {useText} from '../../i18n/useText';
 import {useAppNavigation} from '../../navigation/routes';
 import {usePalette} from '../../theme/theme';
 import {Amount} from '../Amount';
+import {Beside} from '../Beside';
 import {Icon} from '../Icon';
 import {SyncBadge} from '../SyncBadge';
 import {Touchable} from '../Touchable';
@@ -40,7 +41,7 @@ export function ScanDraftRow({document, onPress}: Props): ReactElement {
       }
       style={styles.row}>
       <Thumbnail documentId={id} size={48} />
-      <View style={styles.words}>
+      <Beside end={amountYen !== null && <Amount yen={amountYen} />} wordsStyle={styles.words}>
         <Txt kind="strong" numberOfLines={2}>
           {vendor || fileName}
         </Txt>
@@ -48,8 +49,7 @@ export function ScanDraftRow({document, onPress}: Props): ReactElement {
           {stage === 'done' ? read : stage === 'refused' && reason ? say(reason) : t(stage)}
         </Txt>
         <SyncBadge collection="documents" id={id} />
-      </View>
-      {amountYen !== null && <Amount yen={amountYen} />}
+      </Beside>
       {(stage === 'uploading' || stage === 'reading') && (
         <ActivityIndicator aria-hidden color={colors.link} />
       )}
@@ -60,5 +60,5 @@ export function ScanDraftRow({document, onPress}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 8},
-  words: {flex: 1, alignItems: 'flex-start', gap: 2},
+  words: {gap: 2},
 });

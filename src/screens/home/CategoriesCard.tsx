@@ -1,8 +1,9 @@
 import type {YearEarnings} from '@choba/core/home/earnings';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Amount} from '../../components/Amount';
+import {Beside} from '../../components/Beside';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {Rows} from '../../components/Rows';
@@ -13,6 +14,8 @@ import {useGoTo} from '../../navigation/useGoTo';
 import {usePalette} from '../../theme/theme';
 import {Donut} from './charts/Donut';
 import {Swatch} from './charts/Swatch';
+
+const FITS_THE_HOLE = 1.1;
 
 const percent = (share: number) => (share < 0.01 ? '<1%' : `${Math.round(share * 100)}%`);
 
@@ -36,20 +39,30 @@ export function CategoriesCard({earnings}: {earnings: YearEarnings}): ReactEleme
   return (
     <Card title={t('categories')} icon="chart-donut">
       <Donut slices={slices} label={t('donut', {slices: spoken})}>
-        <Txt kind="caption" tone="muted">
+        <Txt kind="caption" tone="muted" maxFontSizeMultiplier={FITS_THE_HOLE}>
           {t('total')}
         </Txt>
-        <Amount yen={earnings.total.expensesYen} kind="title" />
+        <Amount
+          yen={earnings.total.expensesYen}
+          kind="title"
+          maxFontSizeMultiplier={FITS_THE_HOLE}
+        />
       </Donut>
       <Rows>
         {categories.map(({name, amountYen, share, color, onPress}) => (
           <Touchable key={color} onPress={onPress} style={styles.row}>
             <Swatch color={color} />
-            <Txt style={styles.name}>{name}</Txt>
-            <Amount yen={amountYen} />
-            <Txt kind="caption" tone="muted" style={styles.share}>
-              {share > 0 && percent(share)}
-            </Txt>
+            <Beside
+              end={
+                <View style={styles.figures}>
+                  <Amount yen={amountYen} />
+                  <Txt kind="caption" tone="muted" style={styles.share}>
+                    {share > 0 && percent(share)}
+                  </Txt>
+                </View>
+              }>
+              <Txt>{name}</Txt>
+            </Beside>
             <Icon name="chevron-right" size={20} tone="muted" />
           </Touchable>
         ))}
@@ -60,6 +73,6 @@ export function CategoriesCard({earnings}: {earnings: YearEarnings}): ReactEleme
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 8},
-  name: {flex: 1},
+  figures: {flexDirection: 'row', alignItems: 'center', gap: 8},
   share: {minWidth: 32, textAlign: 'right'},
 });

@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Amount} from '../../components/Amount';
+import {Beside} from '../../components/Beside';
 import {Txt} from '../../components/Txt';
 
 type Props = {
@@ -19,10 +20,11 @@ export function Facts({name, yen, facts, children}: Props): ReactElement {
   return (
     <View style={styles.rows}>
       <View style={styles.headline}>
-        <Txt kind="strong" numberOfLines={2} style={styles.name}>
-          {name || t('noDescription')}
-        </Txt>
-        <Amount yen={yen} signed />
+        <Beside end={<Amount yen={yen} signed style={styles.amount} />}>
+          <Txt kind="strong" numberOfLines={2}>
+            {name || t('noDescription')}
+          </Txt>
+        </Beside>
       </View>
       <View style={styles.facts}>
         <Txt kind="caption" tone="muted" style={styles.words}>
@@ -36,8 +38,8 @@ export function Facts({name, yen, facts, children}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   rows: {gap: 2, paddingVertical: 4},
-  headline: {flexDirection: 'row', gap: 10},
-  name: {flex: 1},
+  headline: {flexDirection: 'row'},
+  amount: {alignSelf: 'flex-start'},
   facts: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 2},
   words: {flexShrink: 1},
 });

@@ -50,7 +50,7 @@ export const STEP_TEXTS: Record<YearEndStep, {title: Text; question: Text}> = {
     ),
   },
   details: {
-    title: text('取引先・家賃・給料の内訳', 'Clients, landlords and staff'),
+    title: text('取引先・家賃・給料の内訳', 'Clients, rent and staff'),
     question: text(
       '決算書に載せる取引先や家主の住所、従業員の給料を確認しましょう',
       'Check the addresses and wages that the statement lists',

@@ -7,8 +7,12 @@ import type {FieldProps} from '../../../components/form/Field';
 import {Txt} from '../../../components/Txt';
 import {useLanguage} from '../../../i18n/useText';
 import {themedStyles} from '../../../theme/theme';
+import {useTextSpace} from '../../../theme/useTextSpace';
 
-/** Ruled boxes, two abreast, as on the paper. */
+/** Holds an amount of eight digits. */
+const NARROWEST_BOX = 130;
+
+/** Ruled boxes, two abreast as on the paper, unless large text needs the whole width. */
 export function Boxes({children}: {children: ReactNode}): ReactElement {
   return <View style={useStyles().grid}>{children}</View>;
 }
@@ -24,9 +28,10 @@ export function Box({name, people, doubted, ...field}: Props): ReactElement {
   const {t} = useTranslation('deductions');
   const styles = useStyles();
   const language = useLanguage();
+  const minWidth = useTextSpace(NARROWEST_BOX);
   const Input = people ? NumberField : AmountField;
   return (
-    <View style={[styles.box, doubted && styles.doubted]}>
+    <View style={[styles.box, {minWidth}, doubted && styles.doubted]}>
       <View aria-hidden style={[styles.heading, doubted && styles.doubted]}>
         <Txt kind="caption" centred style={styles.printed}>
           {name.ja}

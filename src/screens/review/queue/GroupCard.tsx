@@ -6,6 +6,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge} from '../../../components/Badge';
+import {Beside} from '../../../components/Beside';
 import {useLineWords} from '../../../components/books/useLineWords';
 import {Button, ButtonRow} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -70,15 +71,16 @@ export function GroupCard({group, queue, onChangeAccount}: Props): ReactElement 
           disabled={n === 0}
           onPress={onChangeAccount}
           style={[styles.row, styles.account]}>
-          <View style={[styles.fill, styles.words]}>
+          <Beside
+            end={!sure && <Badge label={t('check')} tone="caution" />}
+            wordsStyle={styles.words}>
             <Txt kind="strong">{accountName}</Txt>
             {taxWords ? (
               <Txt kind="caption" tone="muted">
                 {taxWords}
               </Txt>
             ) : null}
-          </View>
-          {!sure && <Badge label={t('check')} tone="caution" />}
+          </Beside>
           <Txt kind="caption" tone="link">
             {t('change')}
           </Txt>

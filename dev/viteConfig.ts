@@ -6,6 +6,13 @@ import {worklets} from './workletsPlugin';
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 /** Some React Native libraries ship JSX in `.js` files. */
 const moduleTypes = {'.js': 'jsx'} as const;
+/** Loading these changes nothing outside them, so the parts that the app never uses can be left out. */
+const moduleSideEffects = [
+  {
+    test: /node_modules\/(react-native-calendars|recyclerlistview|lodash|@rneui)\//,
+    sideEffects: false,
+  },
+];
 
 /** The app for a browser, where react-native-web renders it. */
 export function viteConfig(mode: 'development' | 'production'): InlineConfig {
@@ -15,19 +22,25 @@ export function viteConfig(mode: 'development' | 'production'): InlineConfig {
     cacheDir: fileURLToPath(new URL('../.dev/vite', import.meta.url)),
     mode,
     logLevel: 'warn',
-    plugins: [worklets, react()],
+    plugins: [worklets(mode), react()],
     define: {
       __DEV__: mode === 'development',
       global: 'globalThis',
       'process.env.NODE_ENV': JSON.stringify(mode),
     },
     resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions},
-    optimizeDeps: {rolldownOptions: {resolve: {extensions}, moduleTypes, plugins: [worklets]}},
+    optimizeDeps: {
+      rolldownOptions: {resolve: {extensions}, moduleTypes, plugins: [worklets(mode)]},
+    },
     build: {
       minify: mode === 'production',
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
-      rolldownOptions: {moduleTypes, checks: {pluginTimings: false}},
+      rolldownOptions: {
+        moduleTypes,
+        treeshake: {moduleSideEffects},
+        checks: {pluginTimings: false},
+      },
     },
   };
 }

@@ -10,9 +10,10 @@ const {version} = createRequire(import.meta.url)('react-native-worklets/package.
 // Babel takes most of a build's time, and the libraries that need it seldom change.
 const cache = directoryFileStore(fileURLToPath(new URL('../.dev/worklets', import.meta.url)));
 
-async function compile(code: string, filename: string): Promise<Buffer> {
+async function compile(code: string, filename: string, envName: string): Promise<Buffer> {
   const result = await transformAsync(code, {
     filename,
+    envName,
     babelrc: false,
     configFile: false,
     parserOpts: {plugins: ['jsx', 'typescript']},
@@ -21,8 +22,11 @@ async function compile(code: string, filename: string): Promise<Buffer> {
   return Buffer.from(result?.code ?? code);
 }
 
-/** Reanimated needs its Babel plugin in a browser too. This compiles; it replaces no module. */
-export const worklets: Plugin = {
+/**
+ * Reanimated needs its Babel plugin in a browser too. This compiles; it replaces no module.
+ * In development, each worklet takes a stack trace whenever it is made.
+ */
+export const worklets = (mode: string): Plugin => ({
   name: 'worklets',
   transform: {
     filter: {
@@ -30,13 +34,13 @@ export const worklets: Plugin = {
       code: /['"]worklet['"]|react-native-reanimated/,
     },
     async handler(code, filename) {
-      const key = hash('sha1', version + code);
+      const key = hash('sha1', version + mode + code);
       const compiled = await cache.read(key).catch(async () => {
-        const fresh = await compile(code, filename);
+        const fresh = await compile(code, filename, mode);
         await cache.put(key, fresh);
         return fresh;
       });
       return {code: compiled.toString(), map: null};
     },
   },
-};
+});

@@ -6,16 +6,9 @@ import {useDispatch, useSelector} from 'react-redux';
 import type {Device} from '../services/device';
 import {type Preferences, preferred} from './preferences';
 import {type Pending, refKey} from './replica/data';
-import type {Local} from './replica/view';
+import {type Local, localRecord} from './replica/view';
 import type {Runtime} from './runtime';
-import {
-  selectAll,
-  selectById,
-  selectChart,
-  selectInYear,
-  selectProfile,
-  selectUnsent,
-} from './selectors';
+import {selectAll, selectChart, selectInYear, selectProfile, selectUnsent} from './selectors';
 import type {RootState} from './store';
 import type {Workspace} from './workspace';
 
@@ -84,7 +77,7 @@ export function useRecord<C extends Collection>(
   collection: C,
   id: string | null | undefined,
 ): Local<C> | undefined {
-  return useAppSelector(state => (id ? selectById[collection](state).get(id) : undefined));
+  return useAppSelector(state => (id ? localRecord(state.data, collection, id) : undefined));
 }
 
 /** The record's change that the server has not yet taken, if there is one. */

@@ -42,8 +42,8 @@ const selectPending: Record<Collection, Selector<readonly Pending[]>> = each(
     ),
 );
 
-/** Each collection by id, as the user sees it: the server's records under the outbox. */
-export const selectById: {[C in Collection]: Selector<ReadonlyMap<string, Local<C>>>} = each(
+/** Each collection as the user sees it: the server's records under the outbox. */
+export const selectAll: {[C in Collection]: Selector<readonly Local<C>[]>} = each(
   COLLECTION_NAMES,
   collection =>
     derive(
@@ -52,9 +52,10 @@ export const selectById: {[C in Collection]: Selector<ReadonlyMap<string, Local<
     ),
 );
 
-export const selectAll: {[C in Collection]: Selector<readonly Local<C>[]>} = each(
+export const selectById: {[C in Collection]: Selector<ReadonlyMap<string, Local<C>>>} = each(
   COLLECTION_NAMES,
-  collection => derive([selectById[collection]], records => [...records.values()]),
+  collection =>
+    derive([selectAll[collection]], all => new Map(all.map(record => [record.id, record]))),
 );
 
 /**
@@ -73,9 +74,7 @@ export const selectCounted: typeof selectAll = each(COLLECTION_NAMES, collection
       const standing = pending.filter(
         change => !isRefused(change) && !change.replacedBy?.some(key => refused.has(key)),
       );
-      return standing.length < pending.length
-        ? [...overlay<Collection>(records, standing).values()]
-        : all;
+      return standing.length < pending.length ? overlay<Collection>(records, standing) : all;
     },
   ),
 );

@@ -4,13 +4,20 @@ import {blankReturn, type TaxReturn} from '@choba/core/records/taxReturn';
 import {gatherPapers} from '@choba/core/return/papers';
 import {type PreparedReturn, prepareReturn} from '@choba/core/return/prepare';
 import {useCallback} from 'react';
-import {selectBooks} from './books';
+import {selectBooks, selectClosedYear} from './books';
 import {useAppSelector, useWorkspace} from './hooks';
 import {derive, selectAll, selectCounted, selectOpenYear, selectToday} from './selectors';
 
 /** Kept apart from the answers, so that answering never closes the books again. */
 const selectPapers = derive(
-  [selectBooks, selectCounted.slips, selectCounted.deductionItems, selectOpenYear, selectToday],
+  [
+    selectBooks,
+    selectCounted.slips,
+    selectCounted.deductionItems,
+    selectOpenYear,
+    selectToday,
+    selectClosedYear,
+  ],
   gatherPapers,
 );
 

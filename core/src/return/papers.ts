@@ -26,13 +26,17 @@ export type Papers = {
   earlier: Papers | null;
 };
 
-/** Takes the slips and items of all years. Their order makes no difference. */
+/**
+ * Takes the slips and items of all years. Their order makes no difference. A caller that has closed
+ * the year already can pass it in.
+ */
 export function gatherPapers(
   books: Books,
   allSlips: readonly WithholdingSlip[],
   allItems: readonly DeductionItem[],
   taxYear: number,
   today: IsoDate,
+  closed = closeYear(books, taxYear, today),
 ): Papers {
   const {profile, totals} = yearIn(books, taxYear);
   const ofYear = <Paper extends {id: string; taxYear: number}>(all: readonly Paper[]) =>
@@ -43,7 +47,6 @@ export function gatherPapers(
   const slips = sortBy(ofYear(allSlips), slip => -slip.grossPayYen);
   const items = sortBy(ofYear(allItems), item => item.paidDate ?? item.donationDate ?? '');
   const earlier = books.years.filter(year => year.taxYear < taxYear).at(-1);
-  const closed = closeYear(books, taxYear, today);
   return {
     profile,
     books: closed,

@@ -1,5 +1,5 @@
 import type {Collection} from '@choba/core/api/collections';
-import type {Change, Stored} from '@choba/core/api/sync';
+import type {Stored} from '@choba/core/api/sync';
 import {Refusal} from '@choba/core/refusal';
 import {text} from '@choba/core/text';
 import type {Storage} from '../../services/device';
@@ -30,24 +30,21 @@ export const NOT_STORED = text(
 
 const MARKS = 'meta/marks';
 
-function patchFrom(items: Items): Patch {
-  const changes: Change[] = [];
+function dataFrom(items: Items): Data {
+  const records: Record<string, Map<string, unknown>> = {};
   const queued: Pending[] = [];
   items.forEach((value, name) => {
     const group = name.slice(0, name.indexOf('/'));
     if (group === 'outbox') {
       queued.push(value as Pending);
     } else if (group !== 'meta') {
-      const record = value as Stored<Collection>;
-      changes.push({
-        collection: group as Collection,
-        id: record.id,
-        version: record.version,
-        record,
-      });
+      (records[group] ??= new Map()).set((value as Stored<Collection>).id, value);
     }
   });
-  return {changes, queued, marks: items.get(MARKS) as Marks | undefined};
+  return applyPatch(
+    {...EMPTY_DATA, records: {...EMPTY_DATA.records, ...records}},
+    {queued, marks: items.get(MARKS) as Marks | undefined},
+  );
 }
 
 function itemsFrom({changes, queued, dropped, marks}: Patch): Items {
@@ -64,7 +61,7 @@ export async function openReplica(
   onChange: (data: Data) => void = () => {},
 ): Promise<Replica> {
   const stored = await openPagedStorage(storage, prefix);
-  let data = applyPatch(EMPTY_DATA, patchFrom(await migrate(stored)));
+  let data = dataFrom(await migrate(stored));
   let idle = Promise.resolve();
   let closed = false;
 

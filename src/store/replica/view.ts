@@ -18,20 +18,12 @@ function shown<C extends Collection>(change: Pending): Local<C> | undefined {
 export function overlay<C extends Collection>(
   records: ReadonlyMap<string, Local<C>>,
   pending: readonly Pending[],
-): ReadonlyMap<string, Local<C>> {
-  if (pending.length === 0) {
-    return records;
-  }
-  const view = new Map(records);
-  for (const change of pending) {
-    const record = shown<C>(change);
-    if (record) {
-      view.set(change.id, record);
-    } else {
-      view.delete(change.id);
-    }
-  }
-  return view;
+): Local<C>[] {
+  const changed = new Map(pending.map(change => [change.id, shown<C>(change)]));
+  const all: (Local<C> | undefined)[] = [];
+  records.forEach((record, id) => all.push(changed.has(id) ? changed.get(id) : record));
+  changed.forEach((record, id) => all.push(records.has(id) ? undefined : record));
+  return all.filter(record => record !== undefined);
 }
 
 export function localRecord<C extends Collection>(

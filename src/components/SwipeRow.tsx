@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import {themedStyles, usePalette} from '../theme/theme';
@@ -15,7 +15,13 @@ export type SwipeAction = {
   onPress(): void;
 };
 
-type Props = {id?: string; actions: readonly SwipeAction[]; onPress(): void; children: ReactNode};
+type Props = {
+  id?: string;
+  actions: readonly SwipeAction[];
+  onPress(): void;
+  style?: ViewStyle;
+  children: ReactNode;
+};
 
 const ACTION_WIDTH = 50;
 
@@ -23,7 +29,7 @@ const ACTION_WIDTH = 50;
  * A tappable row whose left swipe uncovers actions. In a recycling list give it the record's `id`,
  * so that an open row closes when it is reused. A `key` would rebuild its gesture each time.
  */
-export function SwipeRow({id, actions, onPress, children}: Props): ReactElement {
+export function SwipeRow({id, actions, onPress, style, children}: Props): ReactElement {
   const styles = useStyles();
   const colors = usePalette();
   const swipe = useSwipe(actions.length * ACTION_WIDTH, id);
@@ -37,7 +43,7 @@ export function SwipeRow({id, actions, onPress, children}: Props): ReactElement 
 
   return (
     <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
-      <View collapsable={false} style={styles.frame}>
+      <View collapsable={false} style={[styles.frame, style]}>
         {swipe.uncovered && (
           <View style={[StyleSheet.absoluteFill, styles.actions]}>
             {actions.map(action => (

@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
 import {anEntry, credit, debit} from '../../../test/support/records';
 import {chartOf} from './chart';
-import {briefYen, firstMonthShown, listerFor, nearestDayIn, partOfSum} from './journalList';
+import {briefYen, byDay, firstMonthShown, listerFor, nearestDayIn, partOfSum} from './journalList';
 
 const march = anEntry({id: 'a', date: '2026-03-05'});
 const alsoMarch = anEntry({id: 'b', date: '2026-03-05'});
@@ -10,16 +10,20 @@ const june = anEntry({id: 'c', date: '2026-06-01'});
 test('entries stand under their dates, newest first, however they were stored', () => {
   const listed = ['2026-06-01', june, '2026-03-05', alsoMarch, march];
   const list = listerFor({}, chartOf([]));
-  expect(list([march, june, alsoMarch]).items).toEqual(listed);
-  expect(list([alsoMarch, march, june]).items).toEqual(listed);
+  expect(list(byDay([march, june, alsoMarch])).items).toEqual(listed);
+  expect(list(byDay([alsoMarch, march, june])).items).toEqual(listed);
 });
 
 test('listing again follows an edit, a move and a deletion', () => {
   const list = listerFor({text: 'こぴー'}, chartOf([]));
-  expect(list([march, alsoMarch, june])).toMatchObject({count: 3, sumYen: 3300, expenseYen: 3300});
+  expect(list(byDay([march, alsoMarch, june]))).toMatchObject({
+    count: 3,
+    sumYen: 3300,
+    expenseYen: 3300,
+  });
   const renamed = {...march, description: '切手'};
   const moved = {...june, date: '2026-03-05', lines: [debit('supplies', 500), credit('cash', 500)]};
-  expect(list([renamed, moved])).toMatchObject({
+  expect(list(byDay([renamed, moved]))).toMatchObject({
     items: ['2026-03-05', moved],
     count: 1,
     sumYen: 500,

@@ -1,5 +1,5 @@
 import {type IsoDate, isoDate, monthOf, yearOf} from '../dates';
-import {groupBy, sameItems} from '../lists';
+import {groupBy, sameItems, sortBy} from '../lists';
 import {groupDigits, sumBy} from '../money';
 import {byDateAndId, type JournalEntry} from '../records/entry';
 import {asWritten, type Text, text} from '../text';
@@ -14,11 +14,21 @@ export type Listing<Entry> = Omit<JournalMatches<Entry>, 'entries'> & {
 
 type Day<Entry> = {date: IsoDate; all: Entry[]; matches: JournalMatches<Entry>};
 
+type Days<Entry> = readonly [IsoDate, Entry[]][];
+
+/** Newest first. It is apart from listing, so that each key of a search need not do it again. */
+export function byDay<Entry extends JournalEntry>(entries: readonly Entry[]): Days<Entry> {
+  return sortBy(
+    groupBy(entries, entry => entry.date),
+    ([date]) => date,
+  ).reverse();
+}
+
 /** Lists what matches the filter. Listing again searches only the days whose entries changed. */
 export function listerFor<Entry extends JournalEntry>(
   filter: JournalFilter,
   chart: Chart,
-): (entries: readonly Entry[]) => Listing<Entry> {
+): (journal: Days<Entry>) => Listing<Entry> {
   const search = searchFor(filter, chart);
   const known = new Map<IsoDate, Day<Entry>>();
 
@@ -32,12 +42,9 @@ export function listerFor<Entry extends JournalEntry>(
     return day;
   }
 
-  return entries => {
-    const byDate = groupBy(entries, entry => entry.date);
-    const days = [...byDate.keys()]
-      .sort()
-      .reverse()
-      .map(date => dayOf(date, byDate.get(date)!))
+  return journal => {
+    const days = journal
+      .map(([date, all]) => dayOf(date, all))
       .filter(day => day.matches.count > 0);
     const items: Listing<Entry>['items'] = [];
     for (const {date, matches} of days) {

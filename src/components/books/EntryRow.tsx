@@ -4,7 +4,7 @@ import {shortDate} from '@choba/core/dateWords';
 import type {JournalEntry, Side} from '@choba/core/records/entry';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
 import {useText} from '../../i18n/useText';
 import {useChart, useProfile} from '../../store/hooks';
 import {Amount} from '../Amount';
@@ -19,12 +19,13 @@ type Props = {
   dated?: boolean;
   /** The entry's part in some total, shown instead of its own amount. */
   partYen?: number;
+  style?: ViewStyle;
   /** Under the facts. */
   children?: ReactNode;
 };
 
 /** An entry in a list. Put it inside a `SwipeRow` or a `Touchable` to make it open. */
-export function EntryRow({entry, dated, partYen, children}: Props): ReactElement {
+export function EntryRow({entry, dated, partYen, style, children}: Props): ReactElement {
   const {t} = useTranslation('journal');
   const say = useText();
   const chart = useChart();
@@ -46,7 +47,7 @@ export function EntryRow({entry, dated, partYen, children}: Props): ReactElement
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <View style={styles.headline}>
         <Txt kind="strong" numberOfLines={2} style={styles.title}>
           {title}

@@ -3,7 +3,7 @@ import {monthName, shortDate} from '@choba/core/dateWords';
 import {type RouteProp, useRoute} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
@@ -11,7 +11,7 @@ import {useText} from '../../i18n/useText';
 import {type TabParams, useAppNavigation} from '../../navigation/routes';
 import {useAppSelector, useProfile} from '../../store/hooks';
 import {selectInYear} from '../../store/selectors';
-import {themedStyles} from '../../theme/theme';
+import {AddButtons} from './AddButtons';
 import {CalendarCard} from './CalendarCard';
 import {EmptyJournal} from './EmptyJournal';
 import {JournalPills} from './JournalPills';
@@ -27,7 +27,6 @@ export function JournalScreen(): ReactElement {
   const route = useRoute<RouteProp<TabParams, 'Journal'>>();
   const {t} = useTranslation('journal');
   const say = useText();
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const {taxYear, mode} = useProfile();
   const {filter, setFilter, period, setPeriod, month, shown} = useJournalView(route.params?.filter);
@@ -67,18 +66,7 @@ export function JournalScreen(): ReactElement {
           onPress={() => setCalendarOpen(!calendarOpen)}
         />
       )}
-      <IconButton
-        icon="camera-outline"
-        label={t('scan')}
-        onPress={() => navigation.navigate('Scan')}
-      />
-      <IconButton
-        icon="plus"
-        tone="onFill"
-        label={t('addEntry')}
-        style={styles.add}
-        onPress={() => navigation.navigate('Entry', {date: narrowed ? undefined : period?.day})}
-      />
+      <AddButtons date={narrowed ? undefined : period?.day} />
     </>
   );
   return (
@@ -96,8 +84,7 @@ export function JournalScreen(): ReactElement {
   );
 }
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   browsing: {gap: 10},
   hidden: {display: 'none'},
-  add: {borderRadius: 24, backgroundColor: colors.blue},
-}));
+});

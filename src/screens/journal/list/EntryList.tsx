@@ -1,6 +1,6 @@
 import type {DerivedEntry} from '@choba/core/books/closing/derivedEntry';
 import {type JournalFilter, sumsLines, takesAdjustments} from '@choba/core/books/journalFilter';
-import {listerFor, partOfSum} from '@choba/core/books/journalList';
+import {byDay, listerFor, partOfSum} from '@choba/core/books/journalList';
 import type {IsoDate} from '@choba/core/dates';
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
@@ -49,7 +49,8 @@ export function EntryList({
     takesAdjustments(filter) ? selectClosedYear(state).derivedEntries : NONE,
   );
   const lister = useMemo(() => listerFor<Listed>(filter, chart), [filter, chart]);
-  const matches = useMemo(() => lister([...stored, ...derived]), [lister, stored, derived]);
+  const days = useMemo(() => byDay<Listed>([...stored, ...derived]), [stored, derived]);
+  const matches = useMemo(() => lister(days), [lister, days]);
   const {items} = matches;
   const summed = sumsLines(filter) ? filter : undefined;
   const {act, element} = useRowActions();
@@ -61,15 +62,17 @@ export function EntryList({
   }, [rewindOn]);
 
   const renderItem = useCallback(
-    ({item}: {item: Item}) => (
-      <View style={styles.strip}>
-        {typeof item === 'string' ? (
-          <DateHeading date={item} />
-        ) : (
-          <ListedEntry entry={item} partYen={summed && partOfSum(item, summed, chart)} act={act} />
-        )}
-      </View>
-    ),
+    ({item}: {item: Item}) =>
+      typeof item === 'string' ? (
+        <DateHeading date={item} style={styles.strip} />
+      ) : (
+        <ListedEntry
+          entry={item}
+          partYen={summed && partOfSum(item, summed, chart)}
+          act={act}
+          style={styles.strip}
+        />
+      ),
     [styles, summed, chart, act],
   );
 

@@ -4,7 +4,7 @@ import {shortDate, WEEKDAYS} from '@choba/core/dateWords';
 import {remembering} from '@choba/core/remembering';
 import {memo, type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
 import {EntryRow} from '../../../components/books/EntryRow';
 import {SwipeRow} from '../../../components/SwipeRow';
 import {Touchable} from '../../../components/Touchable';
@@ -32,22 +32,18 @@ function offeredFor({status, documentId}: Local<'entries'>): (keyof typeof LOOKS
   return documentId ? ['copy', 'edit', 'delete'] : ['attach', 'copy', 'edit', 'delete'];
 }
 
-type Props = {entry: Listed; partYen?: number; act: Act};
+type Props = {entry: Listed; partYen?: number; act: Act; style: ViewStyle};
 
 /** A derived entry cannot be edited, so it leads to the year-end answers that it comes from. */
-export const ListedEntry = memo(function SwipeableEntry({entry, partYen, act}: Props) {
+export const ListedEntry = memo(function SwipeableEntry({entry, partYen, act, style}: Props) {
   const {t} = useTranslation('journal');
   // A row is reused for one entry after another.
   const labelOf = useMemo(() => remembering((name: keyof typeof LOOKS) => t(name)), [t]);
   const navigation = useAppNavigation();
-  const row = (
-    <View style={useStyles().inset}>
-      <EntryRow entry={entry} partYen={partYen} />
-    </View>
-  );
+  const row = <EntryRow entry={entry} partYen={partYen} style={useStyles().inset} />;
   if (isDerived(entry)) {
     return (
-      <Touchable onPress={() => navigation.navigate('YearEnd', {step: entry.step})}>
+      <Touchable style={style} onPress={() => navigation.navigate('YearEnd', {step: entry.step})}>
         {row}
       </Touchable>
     );
@@ -58,18 +54,18 @@ export const ListedEntry = memo(function SwipeableEntry({entry, partYen, act}: P
     onPress: () => act(name, entry),
   }));
   return (
-    <SwipeRow id={entry.id} actions={actions} onPress={() => act('edit', entry)}>
+    <SwipeRow id={entry.id} style={style} actions={actions} onPress={() => act('edit', entry)}>
       {row}
     </SwipeRow>
   );
 });
 
-export function DateHeading({date}: {date: IsoDate}): ReactElement {
+export function DateHeading({date, style}: {date: IsoDate; style: ViewStyle}): ReactElement {
   const {t} = useTranslation('journal');
   const say = useText();
   const weekday = say(WEEKDAYS[new Date(date).getUTCDay()]!);
   return (
-    <View style={useStyles().date}>
+    <View style={[style, useStyles().date]}>
       <Txt kind="caption" tone="link" role="heading">
         {t('dayHeading', {date: say(shortDate(date)), weekday})}
       </Txt>

@@ -181,7 +181,7 @@ test('cash that dips below zero for a day is found', () => {
   const opening = amountYen =>
     closed({entries, yearEnds: [aYearEnd({openingBalances: [{accountId: 'cash', amountYen}]})]});
   expect(found(opening(699), 'negativeCash:cash').message.en).toContain(
-    'Cash falls to −¥1 on 2026-05-10',
+    'Cash falls to −¥1 on 10 May',
   );
   expect(found(opening(700), 'negativeCash:cash')).toBeUndefined();
   const imported = move(699, 'capital', 'cash', {date: '2026-01-01', adjustment: 'opening'});

@@ -1,5 +1,5 @@
 import {endOfMonth, type IsoDate} from '../../dates';
-import {shortMonthName} from '../../dateWords';
+import {shortDate, shortMonthName} from '../../dateWords';
 import type {Finding} from '../../finding';
 import {sortBy} from '../../lists';
 import {formatYen, sumBy} from '../../money';
@@ -30,9 +30,10 @@ function negativeCash({balances, totals, chart, opening}: AdjustedYear): Finding
         return [];
       }
       const {name} = chart.get(accountId);
+      const when = shortDate(short.date);
       const message = text(
-        `${short.date}に${name.ja}の残高が${formatYen(heldYen)}になります。引き出しの記録もれか、個人のお金で払ったものがないか確認してください`,
-        `${name.en} falls to ${formatYen(heldYen)} on ${short.date}. Look for a missing withdrawal, or something paid with private money`,
+        `${when.ja}に${name.ja}の残高が${formatYen(heldYen)}になります。引き出しの記録もれか、個人のお金で払ったものがないか確認してください`,
+        `${name.en} falls to ${formatYen(heldYen)} on ${when.en}. Look for a missing withdrawal, or something paid with private money`,
       );
       const fix: Place = {at: 'journal', filter: {accountIds: [accountId], to: short.date}};
       return [{id: `negativeCash:${accountId}`, severity: 'warning', message, fix}];

@@ -2,9 +2,10 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../components/IconButton';
+import {Txt} from '../components/Txt';
 import {useText} from '../i18n/useText';
 import {LIGHT} from '../theme/palette';
-import {TYPE, usePalette} from '../theme/theme';
+import {usePalette} from '../theme/theme';
 import {type Screens, useAppNavigation} from './routes';
 import {framed} from './ScreenFrame';
 
@@ -18,6 +19,13 @@ type Props = {
 
 const backButton = () => <BackButton />;
 
+// A header has one line, so its title grows little with large text, as the system's own do.
+const headline = ({children}: {children: string}) => (
+  <Txt kind="headline" tone="onFill" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+    {children}
+  </Txt>
+);
+
 export function Stack({first, screens}: Props): ReactElement {
   const colors = usePalette();
   const say = useText();
@@ -27,7 +35,7 @@ export function Stack({first, screens}: Props): ReactElement {
       screenOptions={{
         headerStyle: {backgroundColor: colors.blue},
         headerTintColor: colors.onFill,
-        headerTitleStyle: TYPE.headline,
+        headerTitle: headline,
         headerShadowVisible: false,
         headerLeft: backButton,
         statusBarStyle: 'light',

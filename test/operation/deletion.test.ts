@@ -1,6 +1,6 @@
 import {EventEmitter, once} from 'node:events';
 import {readdir} from 'node:fs/promises';
-import {forgetSpentJobs} from '@choba/server/support/jobs';
+import {enqueue, forgetSpentJobs} from '@choba/server/support/jobs';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {accepted, codeMailedTo, httpClient} from '../support/apiUser';
 import {PICKED_PHOTO} from '../support/photo';
@@ -106,6 +106,13 @@ test('nor do uploads and saves that are on their way', async () => {
     ...writers.map(write => expect(untilRefused(write)).rejects.toThrow('answered 401')),
     accepted(deleteWith(user, code)),
   ]);
+  await expectNoTrace(user);
+});
+
+test('nor does a job that a slow request queues afterwards', async () => {
+  const user = await server.signIn();
+  await deleteAccount(user);
+  await enqueue(db, 'removeUserFiles', {userId: user.session.user.id});
   await expectNoTrace(user);
 });
 

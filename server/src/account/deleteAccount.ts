@@ -10,9 +10,9 @@ const FILE_SWEEP_DELAY_MS = 60_000;
 export async function deleteAccount(services: Services, userId: string): Promise<void> {
   await Promise.all([revokeAllConsents(services, userId), revokeCardTokens(services, userId)]);
   await withWrite(services, userId, async ({sql}) => {
-    await sql.rows('DELETE FROM users WHERE id = $1', [userId]);
     // In case this process dies between the rows and the files.
     await enqueue(sql, 'removeUserFiles', {userId}, {delayMs: FILE_SWEEP_DELAY_MS});
+    await sql.rows('DELETE FROM users WHERE id = $1', [userId]);
   });
   // The id now leads to no one. It lets `after-restore` erase what an older backup brings back.
   services.log.warn({userId}, 'account deleted');

@@ -9,7 +9,10 @@ type JobOptions = {
   priority?: number;
 };
 
-/** Queues a job in the caller's transaction, so that it commits or rolls back with the data. */
+/**
+ * Queues a job in the caller's transaction, so that it commits or rolls back with the data. It
+ * queues nothing for an account that has been deleted, or is being deleted.
+ */
 export async function enqueue<Payload extends {userId: string}>(
   sql: Sql,
   task: string,
@@ -18,10 +21,11 @@ export async function enqueue<Payload extends {userId: string}>(
 ): Promise<void> {
   // The queue's public view has no payloads, so a flag says whose job it is.
   await sql.rows(
-    `SELECT FROM graphile_worker.add_job($1, $2::json,
+    `WITH owner AS MATERIALIZED (SELECT id FROM users WHERE id = $7 FOR KEY SHARE)
+     SELECT FROM owner, graphile_worker.add_job($1, $2::json,
        run_at => now() + $3 * interval '1 millisecond', max_attempts => $4, job_key => $5,
-       priority => $6, flags => $7)`,
-    [task, JSON.stringify(payload), delayMs, maxAttempts, key, priority, [payload.userId]],
+       priority => $6, flags => ARRAY[owner.id::text])`,
+    [task, JSON.stringify(payload), delayMs, maxAttempts, key, priority, payload.userId],
   );
 }
 

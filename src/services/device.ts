@@ -68,6 +68,8 @@ export type Platform = {
   files: Files;
   watchConnection(probeUrl: string, listener: (online: boolean) => void): Unsubscribe;
   watchForeground(listener: (active: boolean) => void): Unsubscribe;
+  /** Runs `work` once the screen has had time to show a change. */
+  afterDrawing(work: () => void): void;
 };
 
 /** All that only a phone has. The entry point hands it to `<App>`. */

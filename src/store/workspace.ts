@@ -59,9 +59,6 @@ type WorkspaceEvents = {
   onStatus(status: Partial<SyncStatus>): void;
 };
 
-/** Lets the screen show a change before the work of sending it begins. */
-const SEND_AFTER_MS = 150;
-
 export function newRecord(): {id: string; version: number} {
   return {id: uuid(), version: NEW_RECORD};
 }
@@ -96,7 +93,7 @@ export async function openWorkspace(
 
   async function commit(plan: (data: Data) => Patch): Promise<void> {
     await replica.commit(plan);
-    setTimeout(scheduler.soon, SEND_AFTER_MS);
+    platform.afterDrawing(scheduler.soon);
   }
   const apply = (edits: readonly Edit[]) => commit(data => planEdits(data, edits, lineage));
 

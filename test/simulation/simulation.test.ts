@@ -1,4 +1,4 @@
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {serverForFile} from '../support/serverForFile';
 import {simulate} from './simulate';
 
@@ -12,5 +12,8 @@ test.each([1, 2, 3, 4, 5, 6])(
 );
 
 test('a seed plays the same way twice', async () => {
+  // On a slow machine the half-minute sync could otherwise fall inside one of the two runs.
+  vi.useFakeTimers({toFake: ['setInterval', 'clearInterval']});
+  onTestFinished(() => vi.useRealTimers());
   expect(await simulate(server, 7)).toEqual(await simulate(server, 7));
 });

@@ -87,5 +87,6 @@ export function memoryPlatform(
     files: filesOn(disk, guard),
     watchConnection: () => () => {},
     watchForeground: () => () => {},
+    afterDrawing: work => work(),
   };
 }

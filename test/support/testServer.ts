@@ -90,8 +90,10 @@ export async function startTestServer(overrides: Partial<Services> = {}): Promis
     logLines,
     signIn: (email = `${randomUUID()}@example.com`) => signInByMail(api.url, mailbox, email),
     async runJobs() {
+      // Jobs that are already due keep their times, which are what orders those of one priority.
       await services.db.rows(
-        'SELECT graphile_worker.reschedule_jobs(array(SELECT id FROM graphile_worker.jobs), now())',
+        `SELECT graphile_worker.reschedule_jobs(
+           array(SELECT id FROM graphile_worker.jobs WHERE run_at > now()), now())`,
       );
       await runOnce({
         pgPool: services.db.pool,

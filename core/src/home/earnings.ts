@@ -65,10 +65,14 @@ function categoriesOf({trialBalance}: ClosedYear, chart: Chart): Category[] {
   });
 }
 
+export function hasFigures({revenueYen, expensesYen}: Earnings): boolean {
+  return revenueYen !== 0 || expensesYen !== 0;
+}
+
 /** Null while the books hold no confirmed sale or expense. */
 export function earningsOf(year: ClosedYear, chart: Chart): YearEarnings | null {
   const parts = [...year.monthly.months, year.monthly.adjustments];
-  if (parts.every(part => part.revenueYen === 0 && part.expensesYen === 0)) {
+  if (!parts.some(hasFigures)) {
     return null;
   }
   const revenueYen = sumBy(parts, part => part.revenueYen);

@@ -15,7 +15,8 @@ export type Outlook = {
   taxYear: number;
   /** Null while so little is known that a figure would mislead. */
   incomeTax: (Figure & {refund: boolean; caveat?: Text}) | null;
-  standing: 'estimate' | 'forecast' | 'ready' | 'filed';
+  /** Null between sending and filing, when each tax has a status of its own. */
+  standing: 'estimate' | 'forecast' | 'ready' | 'filed' | null;
   deadline: {date: Text; left?: Text; urgent: boolean};
   next: NextStep | null;
   lines: OutlookLine[];
@@ -125,7 +126,13 @@ function nextOf(prepared: PreparedReturn, consumptionTax: ConsumptionTax): NextS
   return next && isOfferedAbove(next, prepared) ? null : next;
 }
 
-export function outlookOf(prepared: PreparedReturn, consumptionTax: ConsumptionTax): Outlook {
+/** `sent` says that a return for the year has gone out, whatever came of it. */
+export function outlookOf(
+  prepared: PreparedReturn,
+  consumptionTax: ConsumptionTax,
+  sent = false,
+): Outlook {
+  const standing = standingOf(prepared, consumptionTax);
   const incomeTax = incomeTaxOf(prepared);
   const findings = [
     ...(prepared.profile.locked ? [] : prepared.findings),
@@ -134,7 +141,7 @@ export function outlookOf(prepared: PreparedReturn, consumptionTax: ConsumptionT
   return {
     taxYear: prepared.taxYear,
     incomeTax,
-    standing: standingOf(prepared, consumptionTax),
+    standing: sent && standing === 'ready' ? null : standing,
     deadline: deadlineOf(prepared),
     next: nextOf(prepared, consumptionTax),
     lines: [

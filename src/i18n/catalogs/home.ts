@@ -16,8 +16,8 @@ export const homeWords = {
   monthlyChart: text('月ごとのグラフ', 'Monthly chart'),
   monthByMonth: text('月ごとの金額', 'Month by month'),
   adjusted: text(
-    '年間の合計は、減価償却や家事按分などの決算整理を含みます。月ごとの金額には入りません。',
-    "The year's totals include year-end adjustments such as depreciation. The months do not.",
+    '減価償却などの決算整理は、年間の合計にだけ入ります。',
+    "Year-end adjustments are in the year's totals only.",
   ),
   adjustments: text('決算整理', 'Year-end adjustments'),
 

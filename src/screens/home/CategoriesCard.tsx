@@ -1,5 +1,6 @@
-import type {YearEarnings} from '@choba/core/home/earnings';
-import type {ReactElement} from 'react';
+import type {Category, YearEarnings} from '@choba/core/home/earnings';
+import isEqual from 'fast-deep-equal';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Amount} from '../../components/Amount';
@@ -17,28 +18,35 @@ import {Swatch} from './charts/Swatch';
 
 const FITS_THE_HOLE = 1.1;
 
-const percent = (share: number) => (share < 0.01 ? '<1%' : `${Math.round(share * 100)}%`);
+/** Nothing for a category whose refunds outweigh what was spent. */
+function percent(share: number): string {
+  if (share === 0) {
+    return '';
+  }
+  return share < 0.01 ? '<1%' : `${Math.round(share * 100)}%`;
+}
 
 /** The donut and its legend. It draws nothing until something has been spent. */
-export function CategoriesCard({earnings}: {earnings: YearEarnings}): ReactElement | null {
+export const CategoriesCard = memo(function Categories({earnings}: {earnings: YearEarnings}) {
   const {t} = useTranslation('home');
   const say = useText();
   const goTo = useGoTo();
   const colors = usePalette();
-  const categories = earnings.categories.map(({name, filter, ...figures}, n) => ({
-    ...figures,
-    name: say(name),
+  const categories = earnings.categories.map((category, n) => ({
+    ...category,
     color: colors.slices[n] ?? colors.outline,
-    onPress: () => goTo({at: 'journal', filter}),
   }));
   const slices = categories.filter(({share}) => share > 0);
   if (slices.length === 0) {
     return null;
   }
-  const spoken = slices.map(({name, share}) => `${name} ${percent(share)}`).join(', ');
+  const spoken = slices.map(({name, share}) => `${say(name)} ${percent(share)}`).join(', ');
   return (
     <Card title={t('categories')} icon="chart-donut">
-      <Donut slices={slices} label={t('donut', {slices: spoken})}>
+      <Donut
+        slices={slices}
+        label={t('donut', {slices: spoken})}
+        onPress={({filter}) => goTo({at: 'journal', filter})}>
         <Txt kind="caption" tone="muted" maxFontSizeMultiplier={FITS_THE_HOLE}>
           {t('total')}
         </Txt>
@@ -49,27 +57,38 @@ export function CategoriesCard({earnings}: {earnings: YearEarnings}): ReactEleme
         />
       </Donut>
       <Rows>
-        {categories.map(({name, amountYen, share, color, onPress}) => (
-          <Touchable key={color} onPress={onPress} style={styles.row}>
-            <Swatch color={color} />
-            <Beside
-              end={
-                <View style={styles.figures}>
-                  <Amount yen={amountYen} />
-                  <Txt kind="caption" tone="muted" style={styles.share}>
-                    {share > 0 && percent(share)}
-                  </Txt>
-                </View>
-              }>
-              <Txt>{name}</Txt>
-            </Beside>
-            <Icon name="chevron-right" size={20} tone="muted" />
-          </Touchable>
+        {categories.map(({share, ...category}) => (
+          <LegendRow key={category.color} {...category} share={percent(share)} />
         ))}
       </Rows>
     </Card>
   );
-}
+});
+
+type RowProps = Omit<Category, 'share'> & {share: string; color: string};
+
+/** One more expense seldom changes any row but its own. */
+const LegendRow = memo(function Legend({name, amountYen, share, color, filter}: RowProps) {
+  const say = useText();
+  const goTo = useGoTo();
+  return (
+    <Touchable onPress={() => goTo({at: 'journal', filter})} style={styles.row}>
+      <Swatch color={color} />
+      <Beside
+        end={
+          <View style={styles.figures}>
+            <Amount yen={amountYen} />
+            <Txt kind="caption" tone="muted" style={styles.share}>
+              {share}
+            </Txt>
+          </View>
+        }>
+        <Txt>{say(name)}</Txt>
+      </Beside>
+      <Icon name="chevron-right" size={20} tone="muted" />
+    </Touchable>
+  );
+}, isEqual);
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 8},

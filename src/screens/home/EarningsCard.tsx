@@ -1,5 +1,5 @@
 import type {YearEarnings} from '@choba/core/home/earnings';
-import {type ReactElement, useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Amount} from '../../components/Amount';
@@ -10,15 +10,13 @@ import {Touchable} from '../../components/Touchable';
 import {Txt} from '../../components/Txt';
 import {useGoTo} from '../../navigation/useGoTo';
 import {useProfile} from '../../store/hooks';
-import {MonthlyBars} from './charts/MonthlyBars';
 import {Swatch} from './charts/Swatch';
-import {MonthRows} from './MonthRows';
+import {MonthsChart, MonthsList} from './Months';
 import {useSeries} from './useSeries';
 
 /** The year's totals over its months, which show as bars or as figures. */
-export function EarningsCard({earnings}: {earnings: YearEarnings | null}): ReactElement {
+export const EarningsCard = memo(function Earnings({earnings}: {earnings: YearEarnings | null}) {
   const {t} = useTranslation('home');
-  const goTo = useGoTo();
   const [listed, setListed] = useState(false);
   const title = t('earnings', {year: useProfile().taxYear});
   if (!earnings) {
@@ -28,9 +26,7 @@ export function EarningsCard({earnings}: {earnings: YearEarnings | null}): React
       </Card>
     );
   }
-  const {months, adjustments} = earnings;
-  const adjusted = adjustments.revenueYen !== 0 || adjustments.expensesYen !== 0;
-  const open = (month: number) => goTo({at: 'journal', filter: {month, status: 'confirmed'}});
+  const Months = listed ? MonthsList : MonthsChart;
   const toggle = (
     <IconButton
       icon={listed ? 'chart-bar' : 'format-list-bulleted'}
@@ -42,19 +38,10 @@ export function EarningsCard({earnings}: {earnings: YearEarnings | null}): React
   return (
     <Card title={title} icon="finance" corner={toggle}>
       <Totals earnings={earnings} />
-      {listed ? (
-        <MonthRows months={months} adjustments={adjusted ? adjustments : null} onOpen={open} />
-      ) : (
-        <MonthlyBars months={months} onOpen={open} />
-      )}
-      {adjusted && !listed && (
-        <Txt kind="caption" tone="muted">
-          {t('adjusted')}
-        </Txt>
-      )}
+      <Months months={earnings.months} adjustments={earnings.adjustments} />
     </Card>
   );
-}
+});
 
 /** They are also the chart's legend. */
 function Totals({earnings: {total, profit}}: {earnings: YearEarnings}) {

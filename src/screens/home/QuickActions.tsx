@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
@@ -15,7 +15,7 @@ const ACTIONS = [
 ] as const;
 
 /** The three ways to get something into the books. */
-export function QuickActions(): ReactElement {
+export const QuickActions = memo(function Tiles() {
   const {t} = useTranslation('journal');
   const navigation = useAppNavigation();
   const styles = useStyles();
@@ -34,7 +34,7 @@ export function QuickActions(): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 export function NoRecords(): ReactElement {
   const {t} = useTranslation('journal');

@@ -1,6 +1,6 @@
 import type {Outlook} from '@choba/core/home/outlook';
 import type {OutlookLine} from '@choba/core/home/outlookLines';
-import type {ReactElement} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Amount} from '../../components/Amount';
@@ -26,7 +26,7 @@ const ICONS = {
 } as const;
 
 /** The year so far: what is owed or comes back, by when, and the next thing to do. */
-export function TaxCard({outlook}: {outlook: Outlook}): ReactElement {
+export const TaxCard = memo(function Tax({outlook}: {outlook: Outlook}) {
   const {t} = useTranslation('home');
   const say = useText();
   const goTo = useGoTo();
@@ -37,7 +37,7 @@ export function TaxCard({outlook}: {outlook: Outlook}): ReactElement {
     <Card
       title={t('tax', {year: taxYear})}
       icon="calculator-variant-outline"
-      corner={incomeTax && <Badge label={t(standing)} tone={TONES[standing]} />}>
+      corner={incomeTax && standing && <Badge label={t(standing)} tone={TONES[standing]} />}>
       {incomeTax ? (
         <View style={styles.inset}>
           <BalanceRow
@@ -64,9 +64,6 @@ export function TaxCard({outlook}: {outlook: Outlook}): ReactElement {
           onPress={() => goTo(next.place)}
         />
       )}
-      {notices.map(({id, message}) => (
-        <Notice key={id} message={say(message)} />
-      ))}
       {lines.length > 0 && (
         <Rows>
           {lines.map(line => (
@@ -74,9 +71,12 @@ export function TaxCard({outlook}: {outlook: Outlook}): ReactElement {
           ))}
         </Rows>
       )}
+      {notices.map(({id, message}) => (
+        <Notice key={id} message={say(message)} />
+      ))}
     </Card>
   );
-}
+});
 
 function Line({line: {id, label, note, figure, place}}: {line: OutlookLine}) {
   const say = useText();

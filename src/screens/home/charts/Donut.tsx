@@ -10,9 +10,9 @@ const OUTER = SIZE / 2 - GAP;
 const INNER = OUTER * 0.57;
 
 /** `share` runs from 0 to 1. */
-type Slice = {share: number; color: string; onPress(): void};
+type Slice = {share: number; color: string};
 
-type Props = {slices: readonly Slice[]; label: string; children: ReactNode};
+type Props<S> = {slices: readonly S[]; label: string; onPress(slice: S): void; children: ReactNode};
 
 /** `turn` runs clockwise from the top, from 0 to 1. */
 function pointAt(radius: number, turn: number): string {
@@ -35,13 +35,14 @@ const pressing = (onPress: () => void): object =>
   Platform.OS === 'web' ? {onClick: onPress, onPress: null} : {onPress};
 
 /** The children sit in the hole. */
-export function Donut({slices, label, children}: Props): ReactElement {
+export function Donut<S extends Slice>({slices, label, onPress, children}: Props<S>): ReactElement {
   const colors = usePalette();
   return (
     <View style={styles.donut}>
       <View accessible role="img" aria-label={label}>
         <Svg width={SIZE} height={SIZE}>
-          {slices.map(({share, color, onPress}, n) => {
+          {slices.map((slice, n) => {
+            const {share, color} = slice;
             const from = sumBy(slices.slice(0, n), earlier => earlier.share);
             return (
               <Path
@@ -50,7 +51,7 @@ export function Donut({slices, label, children}: Props): ReactElement {
                 fill={color}
                 stroke={colors.card}
                 strokeWidth={slices.length > 1 ? GAP : 0}
-                {...pressing(onPress)}
+                {...pressing(() => onPress(slice))}
               />
             );
           })}

@@ -90,7 +90,7 @@ export const BUILT_IN_ACCOUNTS = {
   wages: expense('523', text('給料賃金', 'Wages'), text('家族以外の従業員への給料', 'Pay to staff outside your family')),
   outsourcing: expense('524', text('外注工賃', 'Subcontracting'), text('外部の人に頼んだ仕事の代金', 'Work that others did for you'), 10),
   interest: expense('525', text('利子割引料', 'Interest'), text('事業の借入金の利息', 'Interest on business loans'), 'exempt'),
-  rent: expense('526', text('地代家賃', 'Rent'), text('事務所、店舗、駐車場の賃料', 'An office, shop or parking space'), 10),
+  rent: expense('526', text('地代家賃', 'Rent'), text('事務所、店舗、駐車場、仕事に使う自宅の賃料', 'An office, shop, parking space or the home that you work in'), 10),
   badDebts: expense('527', text('貸倒金', 'Bad debts'), text('回収できなくなった売掛金', 'Sales that will never be paid'), 10),
   fees: expense('531', text('支払手数料', 'Fees and charges'), text('振込手数料、決済手数料、専門家への報酬', 'Bank charges, payment fees and advisers'), 10),
   books: expense('532', text('新聞図書費', 'Books and news'), text('仕事のための本、雑誌、新聞', 'Books, magazines and newspapers for work'), 10),

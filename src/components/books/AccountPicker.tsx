@@ -23,9 +23,12 @@ export function AccountPicker({use, ...field}: Props): ReactElement {
   const optionOf = useAccountOption(use);
   const {accountIds} = useHabits();
   const [open, setOpen] = useState(false);
+  const likely = likelyAccounts(use, chart, accountIds, field.value).map(optionOf);
+  // A category's name is a bookkeeper's word, unlike Cash or Bank account.
+  const explained = use === 'expense' ? likely.find(({value}) => value === field.value) : undefined;
   return (
     <>
-      <Chips {...field} options={likelyAccounts(use, chart, accountIds, field.value).map(optionOf)}>
+      <Chips help={explained?.hint} {...field} options={likely}>
         <Chip label={t('more')} icon="dots-horizontal" onPress={() => setOpen(true)} />
       </Chips>
       <OptionSheet

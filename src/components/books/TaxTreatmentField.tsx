@@ -1,6 +1,6 @@
 import type {Categorised} from '@choba/core/books/entryForm/form';
 import {taxQuestionsOf} from '@choba/core/books/entryForm/taxQuestions';
-import {TAX_RATES} from '@choba/core/records/entry';
+import {TAX_RATES, type TaxRate} from '@choba/core/records/entry';
 import {BUSINESS_TYPE_NUMBERS, BUSINESS_TYPES} from '@choba/core/tax/consumption/rules';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,6 +9,7 @@ import {useChart, useProfile} from '../../store/hooks';
 import {Button} from '../Button';
 import {CheckField} from '../form/CheckField';
 import {ChoiceList} from '../form/ChoiceList';
+import {Segmented} from '../form/Segmented';
 import {SelectField} from '../form/SelectField';
 import {Row} from '../Row';
 import {Sheet} from '../Sheet';
@@ -40,6 +41,18 @@ export function TaxTreatmentField<Line extends Categorised>({
   }));
   return (
     <>
+      {asked.lease && (
+        <Segmented<TaxRate>
+          label={t('lease')}
+          help={t('leaseHelp')}
+          options={[
+            {value: 10, label: t('businessLease')},
+            {value: 'exempt', label: t('homeLease')},
+          ]}
+          value={asked.taxRate}
+          onChange={taxRate => onChange({...value, taxRate})}
+        />
+      )}
       <Row
         strong
         icon="percent-outline"

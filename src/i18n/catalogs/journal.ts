@@ -42,6 +42,13 @@ const tax = {
   rateHint_0: text('海外への販売やサービス', 'Goods and services sold abroad'),
   rateHint_exempt: text('住まいの家賃、保険料、利息など', "A home's rent, insurance and interest"),
   rateHint_outOfScope: text('給料、税金、補助金など', 'Wages, taxes and grants'),
+  lease: text('借りているもの', 'What you rent'),
+  businessLease: text('店舗・事務所など', 'Business premises'),
+  homeLease: text('住まい・土地', 'A home or land'),
+  leaseHelp: text(
+    '住まいの家賃は、仕事に使っていても非課税です',
+    "A home's rent bears no consumption tax, even if you work there",
+  ),
   invoice: text('インボイスあり', 'Qualified invoice'),
   noInvoice: text('インボイスなし', 'No qualified invoice'),
   invoiceHelp: text(

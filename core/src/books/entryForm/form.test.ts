@@ -12,7 +12,7 @@ import {
   runsOnPrivateMoney,
   withAccount,
 } from './form';
-import {habitsOf} from './habits';
+import {habitsOf, withUsualRates} from './habits';
 import {finishedLines, formProblems} from './problems';
 import {asShortcut, formOf} from './readLines';
 
@@ -171,4 +171,16 @@ test('chips follow recent habits, and leave out archived accounts', () => {
   ]);
   expect(accountsFor('expense', own, 'old')).toContain(own.get('old'));
   expect(habits.clients).toEqual(['あおば企画']);
+});
+
+test('sales, purchases and rent start at their usual rate, which stays with them', () => {
+  const booked = (id, ...rates) =>
+    rates.map(taxRate => anEntry({lines: [debit(id, 1, {taxRate}), credit('cash', 1)]}));
+  const entries = [booked('purchases', 8, 10, 8), booked('sales', 8, 10), booked('meetings', 8)];
+  const usual = withUsualRates(chart, habitsOf(entries.flat(), chart));
+  const rateAfter = (...ids) =>
+    ids.reduce((part, id) => withAccount(part, id, usual), {accountId: ''}).taxRate;
+  expect(['purchases', 'sales', 'meetings'].map(id => rateAfter(id))).toEqual([8, 10, 10]);
+  expect(rateAfter('purchases', 'supplies')).toBe(10);
+  expect(withAccount({accountId: 'rent', taxRate: 'exempt'}, 'utilities', chart).taxRate).toBe(10);
 });

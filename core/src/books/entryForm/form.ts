@@ -108,7 +108,7 @@ export function nextLine(lines: readonly LineForm[], side: Side): LineForm {
   };
 }
 
-/** Changes the account. A receipt's own rate and invoice status outlast a move to a like account. */
+/** Changes the account. A receipt's own rate and invoice status, unlike a lease's, outlast a move to a like account. */
 export function withAccount<Part extends Categorised>(
   part: Part,
   accountId: string,
@@ -118,7 +118,8 @@ export function withAccount<Part extends Categorised>(
   const to = chart.get(accountId);
   const alike =
     from?.defaultTaxRate === to.defaultTaxRate &&
-    (from.kind === 'revenue') === (to.kind === 'revenue');
+    (from.kind === 'revenue') === (to.kind === 'revenue') &&
+    (from.role !== 'rent' || to.role === 'rent');
   const fresh = {taxRate: to.defaultTaxRate, qualifiedInvoice: undefined, businessType: undefined};
   return {...part, ...(!alike && fresh), accountId};
 }

@@ -3,7 +3,13 @@ import {affectsProfit, type Chart} from '../chart';
 import type {Categorised} from './form';
 
 /** The rate in force, and which further questions it raises. */
-type TaxQuestions = {taxRate: TaxRate; invoice: boolean; businessType: boolean};
+type TaxQuestions = {
+  taxRate: TaxRate;
+  invoice: boolean;
+  businessType: boolean;
+  /** Rent is taxed or not by what was let, and few know that a home's is not. */
+  lease: boolean;
+};
 
 /** Null for a line that consumption tax has nothing to do with, such as cash. */
 export function taxQuestionsOf(line: Categorised, chart: Chart): TaxQuestions | null {
@@ -21,5 +27,10 @@ export function taxQuestionsOf(line: Categorised, chart: Chart): TaxQuestions | 
   }
   const taxed = taxRate === 10 || taxRate === 8;
   const sold = account.kind === 'revenue';
-  return {taxRate, invoice: taxed && !sold, businessType: taxed && sold};
+  return {
+    taxRate,
+    invoice: taxed && !sold,
+    businessType: taxed && sold,
+    lease: account.role === 'rent',
+  };
 }

@@ -31,8 +31,8 @@ const checklist = {
   ),
   optional: text('任意', 'Optional'),
   purpose_opening: text(
-    '帳簿の出発点になる金額です。もうけは変わりませんが、年末の残高が通帳と合うようになります。',
-    'This is where your books start. It leaves the profit alone, and makes the closing balances match your bank.',
+    '帳簿の出発点になる金額です。年末の残高が通帳と合うようになり、年初の在庫は今年の経費に入ります。',
+    "This is where your books start. It makes the closing balances match your bank, and opening stock becomes this year's cost.",
   ),
   purpose_unpaid: text(
     '売上と経費は、お金が動いた日ではなく、仕事を終えた日や品物を受け取った日の年に数えます。',
@@ -133,6 +133,7 @@ const stockAndShares = {
   ),
   costOfSales: text('売れた分の仕入（売上原価）', 'Cost of goods sold'),
   stockAtStart: text('年初の在庫', 'Stock at the start'),
+  hadStock: text('1月1日にも在庫があった', 'I had stock on 1 January too'),
   plusPurchases: text('＋ 今年の仕入', '+ Bought this year'),
   lessStockLeft: text('− 年末の在庫', '− Left at the end'),
 
@@ -144,6 +145,14 @@ const stockAndShares = {
   shareEffect: text(
     '支払い {{paid, yen}} のうち、経費は {{expense, yen}}',
     '{{expense, yen}} of the {{paid, yen}} paid is an expense',
+  ),
+  homeLease: text(
+    '家賃は、住まいとして借りている家のものですか？',
+    'Is the place leased as a home?',
+  ),
+  homeLeaseHelp: text(
+    '住まいの家賃には消費税がかからず、仕事に使った分も消費税からは引けません。「はい」なら、課税で記録した{{n, digits}}件を非課税に直します。経費の額は変わりません。',
+    "A home's rent bears no consumption tax, so there is none to deduct. Yes marks {{n, counted(one: entry; other: entries)}} as non-taxable. The expense stays the same.",
   ),
   addShare: text('ほかの経費を追加', 'Add another cost'),
 };

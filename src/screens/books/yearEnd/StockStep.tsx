@@ -6,11 +6,13 @@ import {REQUIRED} from '@choba/core/validation';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Amount} from '../../../components/Amount';
+import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {AmountField} from '../../../components/form/AmountField';
 import {Notice} from '../../../components/Notice';
 import {Row} from '../../../components/Row';
 import {Rows} from '../../../components/Rows';
+import {useGoTo} from '../../../navigation/useGoTo';
 import {selectClosedYear} from '../../../store/books';
 import {useAppSelector} from '../../../store/hooks';
 import {selectYearEnd} from '../../../store/yearEnd';
@@ -30,8 +32,10 @@ const RULES: StepRules<Pick<YearEnd, 'closingStockYen'>> = {
 export function StockStep({item}: {item: ChecklistStep}): ReactElement {
   const {t} = useTranslation('books');
   const {closingStockYen} = useAppSelector(selectYearEnd);
+  const goTo = useGoTo();
   const {costOfSales} = useAppSelector(selectClosedYear);
   const draft = useStepDraft(RULES, {closingStockYen});
+  const cost = draft.values.closingStockYen === null ? null : draft.preview.costOfSales;
   return item.inBooks ? (
     <StepPage item={item}>
       <Card>
@@ -47,7 +51,14 @@ export function StockStep({item}: {item: ChecklistStep}): ReactElement {
           help={t('closingStockHelp')}
           {...draft.field('closingStockYen')}
         />
-        {draft.values.closingStockYen !== null && <Working cost={draft.preview.costOfSales} />}
+        {cost && <Working cost={cost} />}
+        {cost?.openingStockYen === 0 && (
+          <Button
+            look="clear"
+            title={t('hadStock')}
+            onPress={() => goTo({at: 'yearEnd', step: 'opening'})}
+          />
+        )}
       </Card>
     </StepForm>
   );

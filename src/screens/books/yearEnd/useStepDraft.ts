@@ -1,6 +1,6 @@
 import type {ClosedYear} from '@choba/core/books/closeYear';
 import {type Answers, answerStep, previewStep} from '@choba/core/books/closing/answers';
-import type {YearEndStep} from '@choba/core/records/yearEnd';
+import type {YearEnd, YearEndStep} from '@choba/core/records/yearEnd';
 import {useDeferredValue, useMemo} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {type Draft, useDraft} from '../../../components/form/useDraft';
@@ -21,10 +21,14 @@ export type StepRules<Values> = {
   require?(values: Values): void;
 };
 
-/** A step's form. Saving replaces its answers alone, marks it done and closes it. */
+/**
+ * A step's form. Saving replaces its answers alone, marks it done and closes it. `saveOthers` changes
+ * other records, once the answers are known to be good and before the step counts as done.
+ */
 export function useStepDraft<Values extends FieldValues>(
   rules: StepRules<Values>,
   initial: NoInfer<Values>,
+  saveOthers?: (values: Values) => Promise<void>,
 ): StepDraft<Values> {
   const navigation = useAppNavigation();
   const change = useChangeYearEnd();
@@ -35,7 +39,10 @@ export function useStepDraft<Values extends FieldValues>(
 
   const draft = useDraft<Values>(initial, async values => {
     rules.require?.(values);
-    await change(latest => answerStep(latest, rules.step, rules.answersOf(values)));
+    const answered = (held: YearEnd) => answerStep(held, rules.step, rules.answersOf(values));
+    answered(record);
+    await saveOthers?.(values);
+    await change(answered);
     navigation.goBack();
   });
   const typed = useDeferredValue(draft.values);

@@ -11,7 +11,7 @@ import {TaxTreatmentField} from '../../../components/books/TaxTreatmentField';
 import {Card} from '../../../components/Card';
 import {AmountField} from '../../../components/form/AmountField';
 import {Segmented} from '../../../components/form/Segmented';
-import {useChart, useProfile} from '../../../store/hooks';
+import {useProfile} from '../../../store/hooks';
 import {CounterpartyField} from './CounterpartyField';
 import type {EntryDraft} from './useEntryDraft';
 import {WithheldField} from './WithheldField';
@@ -72,7 +72,6 @@ function fieldsOf<S extends Shortcut>({values: {form}, set, problems}: EntryDraf
 
 function CategoryField({draft, of}: {draft: EntryDraft; of: 'expense' | 'income'}) {
   const {t} = useTranslation('journal');
-  const chart = useChart();
   const {form} = draft.values;
   return (
     <AccountPicker
@@ -80,7 +79,7 @@ function CategoryField({draft, of}: {draft: EntryDraft; of: 'expense' | 'income'
       label={t('category')}
       value={form[of].accountId}
       error={draft.problems.accountId}
-      onChange={id => draft.set('form', {...form, [of]: withAccount(form[of], id, chart)})}
+      onChange={id => draft.set('form', {...form, [of]: withAccount(form[of], id, draft.starting)})}
     />
   );
 }
@@ -92,8 +91,8 @@ function ExpenseFields({draft, simple}: FieldsProps) {
   return (
     <>
       <CategoryField draft={draft} of="expense" />
-      {!simple && <AccountPicker use="paidFrom" label={label} {...field('paidFromId')} />}
       <TaxTreatmentField {...draft.field('form.expense')} />
+      {!simple && <AccountPicker use="paidFrom" label={label} {...field('paidFromId')} />}
     </>
   );
 }
@@ -103,13 +102,13 @@ function IncomeFields({draft, simple}: FieldsProps) {
   const field = fieldsOf(draft, 'income');
   return (
     <>
+      <TaxTreatmentField {...draft.field('form.income')} />
       <CounterpartyField shortcut="income" {...draft.field('counterparty')} />
       <WithheldField form={draft.values.form} {...field('withheldYen')} />
       {!simple && (
         <AccountPicker use="receivedIn" label={t('receivedIn')} {...field('receivedInId')} />
       )}
       <CategoryField draft={draft} of="income" />
-      <TaxTreatmentField {...draft.field('form.income')} />
     </>
   );
 }

@@ -1,5 +1,7 @@
+import type {Chart} from '@choba/core/books/chart';
 import {withYear} from '@choba/core/books/entryForm/entryDate';
 import {blankForm, type EntryForm, formLines} from '@choba/core/books/entryForm/form';
+import {withUsualRates} from '@choba/core/books/entryForm/habits';
 import {finishedLines, formProblems} from '@choba/core/books/entryForm/problems';
 import {formOf, sameLines} from '@choba/core/books/entryForm/readLines';
 import {type IsoDate, yearOf} from '@choba/core/dates';
@@ -8,6 +10,7 @@ import type {FieldErrors} from '@choba/core/refusal';
 import {parse} from '@choba/core/validation';
 import isEqual from 'fast-deep-equal';
 import {useRef, useState} from 'react';
+import {useHabits} from '../../../components/books/useHabits';
 import {type Draft, useDraft} from '../../../components/form/useDraft';
 import {useYearForDate} from '../../../hooks/useOpenYear';
 import type {PickedFile} from '../../../services/device';
@@ -27,6 +30,8 @@ type EntryValues = {
 export type EntryDraft = Draft<EntryValues> & {
   /** Empty until the user first tries to save; from then on each clears as it is put right. */
   problems: FieldErrors;
+  /** Gives the rate at which a newly chosen account starts. */
+  starting: Chart;
 };
 
 /** `held` is the entry being edited, and a new one starts from `copied` or else from `preset`. */
@@ -41,8 +46,11 @@ export function useEntryDraft(
   {held, copied, preset, date}: EntryStart,
   onSaved: (entry: JournalEntry) => Promise<void>,
 ): EntryDraft {
-  const {mode, taxYear: openYear} = useProfile();
+  const {mode, taxYear: openYear, consumptionTaxLiable} = useProfile();
   const chart = useChart();
+  const habits = useHabits();
+  const model = held ?? copied;
+  const starting = consumptionTaxLiable && !model ? withUsualRates(chart, habits) : chart;
   const yearForDate = useYearForDate();
   const save = useSaveEntry();
   const [base] = useState(() => held ?? {...newRecord(), source: 'manual'});
@@ -50,9 +58,10 @@ export function useEntryDraft(
   // The button can still be tapped while the screen slides away.
   const saved = useRef(false);
   const [first] = useState((): EntryValues => {
-    const model = held ?? copied;
+    const blank = preset ?? blankForm(mode);
+    const income = {taxRate: starting.get(blank.income.accountId).defaultTaxRate, ...blank.income};
     return {
-      form: model ? formOf(model.lines, mode, chart) : (preset ?? blankForm(mode)),
+      form: model ? formOf(model.lines, mode, chart) : {...blank, income},
       date,
       description: model?.description ?? '',
       counterparty: model?.counterparty ?? '',
@@ -82,5 +91,5 @@ export function useEntryDraft(
   const unchanged =
     isEqual({...draft.values, form: first.form}, first) &&
     sameLines(formLines(form, chart), formLines(first.form, chart));
-  return {...draft, changed: !unchanged, problems: tried ? formProblems(form, mode) : {}};
+  return {...draft, starting, changed: !unchanged, problems: tried ? formProblems(form, mode) : {}};
 }

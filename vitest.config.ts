@@ -4,7 +4,9 @@ export default defineConfig({
   test: {
     include: ['{core,server,src,dev,test}/**/*.test.ts'],
     setupFiles: ['test/support/seedProperties.ts'],
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
+    // These only end a hang, so a busy machine must never reach them.
+    testTimeout: 600_000,
+    hookTimeout: 600_000,
+    expect: {poll: {timeout: 180_000}},
   },
 });

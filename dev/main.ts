@@ -1,10 +1,11 @@
 import {once} from 'node:events';
 import {fileURLToPath} from 'node:url';
+import type {Mail} from '@choba/server/support/mailer';
 import {createServer} from 'vite';
 import {startStandIn} from '../test/standIn/server';
 import {listen} from '../test/support/listen';
 import {asAdmin, ensureDatabase} from '../test/support/postgres';
-import {freePort, standInEnv, startServerProcess} from '../test/support/serverProcess';
+import {standInEnv, startServerProcess} from '../test/support/serverProcess';
 import {startMailCatcher} from './mailCatcher';
 import {panelApi} from './panelApi';
 import {apiProxy, viteConfig} from './viteConfig';
@@ -26,14 +27,35 @@ async function devDatabase(): Promise<string> {
   );
 }
 
+function showMail({to, subject, text}: Mail): void {
+  const code = text.match(/\d{6}/);
+  console.log(code ? `Code for ${to}: ${code}` : `Mail for ${to}: ${subject}`);
+}
+
 const databaseUrl = await devDatabase();
-const [standIn, mail, panel, apiPort] = await Promise.all([
+const [standIn, mail, panel] = await Promise.all([
   startStandIn(),
-  startMailCatcher(({to, text}) => console.log(`Code for ${to}: ${text.match(/\d{6}/)}`)),
+  startMailCatcher(showMail),
   listen(),
-  freePort(),
 ]);
-const apiUrl = `http://127.0.0.1:${apiPort}`;
+
+const env = {
+  ...standInEnv(standIn),
+  DATABASE_URL: databaseUrl,
+  FILES_DIR: fileURLToPath(new URL('../.dev/files', import.meta.url)),
+  PUBLIC_URL: `${pageUrl}/api`,
+  SMTP_URL: mail.url,
+  MAIL_FROM: 'Choba <choba@example.com>',
+  TOKEN_SECRET: 'a token secret for development only',
+  DATA_SECRET: 'a data secret for development only',
+};
+const showTrouble = (line: string) => line.startsWith('{"level":30') || console.log(line);
+const [api, worker] = await Promise.all([
+  startServerProcess('api', env, showTrouble),
+  startServerProcess('worker', env, showTrouble),
+]).catch(() => process.exit(1));
+const processes = [api.child, worker.child];
+const apiUrl = `http://127.0.0.1:${api.port}`;
 panel.server.on('request', panelApi(apiUrl, mail.mailbox));
 
 const web = await createServer({
@@ -50,23 +72,6 @@ await web
   .catch(() =>
     giveUp(`Port ${port} is busy: stop what is using it, or run PORT=${port + 1} npm run dev.`),
   );
-
-const env = {
-  ...standInEnv(standIn),
-  DATABASE_URL: databaseUrl,
-  FILES_DIR: fileURLToPath(new URL('../.dev/files', import.meta.url)),
-  PUBLIC_URL: `${pageUrl}/api`,
-  PORT: String(apiPort),
-  SMTP_URL: mail.url,
-  MAIL_FROM: 'Choba <choba@example.com>',
-  TOKEN_SECRET: 'a token secret for development only',
-  DATA_SECRET: 'a data secret for development only',
-};
-const showTrouble = (line: string) => line.startsWith('{"level":30') || console.log(line);
-const processes = await Promise.all([
-  startServerProcess('api', env, showTrouble),
-  startServerProcess('worker', env, showTrouble),
-]).catch(() => process.exit(1));
 console.log(`Choba is running at ${pageUrl} (Ctrl-C stops it)`);
 
 // Leaving, for whatever reason, stops both processes.

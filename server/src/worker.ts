@@ -1,12 +1,12 @@
 import {Refusal} from '@choba/core/refusal';
-import {parseCrontab, run, type Runner, type TaskList} from 'graphile-worker';
+import {parseCrontab, run, type Runner, type RunnerOptions, type TaskList} from 'graphile-worker';
 import {FEATURES} from './features';
 import type {Services} from './services';
 import {jobLogger} from './support/log';
 
 const CONCURRENT_JOBS = 4;
 
-export function taskList(services: Services): TaskList {
+function taskList(services: Services): TaskList {
   const tasks = FEATURES.flatMap(feature => Object.entries(feature.tasks ?? {}));
   return Object.fromEntries(
     tasks.map(([name, task]) => [
@@ -25,15 +25,21 @@ export function taskList(services: Services): TaskList {
   );
 }
 
-export function startWorker(services: Services): Promise<Runner> {
-  return run({
+export function queueOptions(services: Services): RunnerOptions {
+  return {
     pgPool: services.db.pool,
-    concurrency: CONCURRENT_JOBS,
     noHandleSignals: true,
     // Only in batches does the queue keep trying to record an outcome, and wait for it on stopping.
     preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
     logger: jobLogger(services.log),
     taskList: taskList(services),
+  };
+}
+
+export function startWorker(services: Services): Promise<Runner> {
+  return run({
+    ...queueOptions(services),
+    concurrency: CONCURRENT_JOBS,
     parsedCronItems: parseCrontab(FEATURES.flatMap(feature => feature.schedule ?? []).join('\n')),
   });
 }

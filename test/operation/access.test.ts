@@ -107,8 +107,9 @@ test('a user’s own requests, repeated by a stranger, neither read, change nor 
 test('no route gives way to any kind of another user’s id, in its path, query or body', async () => {
   const userId = (await userOfEverything(server)).session.user.id;
   const records = await db.rows(
-    `SELECT DISTINCT ON (collection) id, version FROM record_versions WHERE user_id = $1 AND NOT deleted
-     UNION SELECT min(id), 0 FROM imported_lines WHERE user_id = $1`,
+    `(SELECT DISTINCT ON (collection) id, version FROM record_versions
+      WHERE user_id = $1 AND NOT deleted ORDER BY collection, version)
+     UNION SELECT min(id), 0 FROM imported_lines WHERE user_id = $1 ORDER BY version`,
     [userId],
   );
   const versions = new Map([[userId, 0], ...records.map(({id, version}) => [id, version])]);

@@ -58,7 +58,7 @@ test('no table or file keeps anything of a user who had used every feature', asy
   ]);
   expect(await rowsMentioning(db, neighbourId)).toEqual(neighboursRows);
   expect(server.standIn.aggregator.consents).toMatchObject([{ended: true}]);
-  expect(server.standIn.portal.consents).toMatchObject([{ended: true}]);
+  await expect.poll(() => server.standIn.portal.consents).toMatchObject([{ended: true}]);
   expect((await user.http.get('/sync')).status).toBe(401);
   expect((await httpClient(server.url).post('/auth/refresh', user.session)).status).toBe(401);
 });
@@ -86,7 +86,7 @@ test('a job that is running at the time brings nothing back', async () => {
   await deleteAccount(user);
   reading.emit('mayEnd');
   await jobs;
-  await vi.waitFor(() => expectNoTrace(user), 10_000);
+  await expectNoTrace(user);
 });
 
 test('nor do uploads and saves that are on their way', async () => {
@@ -147,5 +147,5 @@ test('jobs finish a deletion that broke off between the rows and the files', asy
   await deleteWith(user, await deletionCode(user));
   await server.runJobs();
   await forgetSpentJobs(db);
-  await vi.waitFor(() => expectNoTrace(user), 10_000);
+  await expectNoTrace(user);
 });

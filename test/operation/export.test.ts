@@ -134,7 +134,7 @@ test('a slow reader holds the export back, sees one moment, and frees the databa
     return {out, chunks, finished: exportAccount(services, user.id, out)};
   }
   const [patient, leaving] = [stalledExport(), stalledExport()];
-  await expect.poll(openSnapshots, {timeout: 30_000}).toBe(2);
+  await expect.poll(openSnapshots).toBe(2);
 
   leaving.out.destroy();
   await expect(leaving.finished).rejects.toThrow('Premature close');
@@ -154,7 +154,7 @@ test('a client that hangs up is no error, and no more files are read for it', as
   const read = vi.spyOn(services.files, 'read').mockResolvedValue(Buffer.alloc(10_000_000));
   onTestFinished(() => read.mockRestore());
   const {data} = await user.http.get('/account/export', {responseType: 'stream'});
-  await expect.poll(() => read.mock.calls.length, {timeout: 30_000}).toBeGreaterThan(0);
+  await expect.poll(() => read.mock.calls.length).toBeGreaterThan(0);
   data.destroy();
   await expect.poll(() => server.logLines.join()).toContain('"status":"broken off"');
   expect((await user.http.get('/sync')).status).toBe(200);

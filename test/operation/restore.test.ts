@@ -2,13 +2,14 @@ import {cp, mkdtemp, readdir, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {afterAll, expect, onTestFinished, test} from 'vitest';
-import {accepted, codeMailedTo} from '../support/apiUser';
+import {accepted, apiUser, codeMailedTo} from '../support/apiUser';
 import {PHOTO_BYTES, PICKED_PHOTO} from '../support/photo';
 import {asAdmin, ensureDatabase} from '../support/postgres';
 import {anEntry, aProfile} from '../support/records';
 import {newDeployment, runCommand} from './support/deployment';
 import {aDevice} from './support/device';
 import {addReceipt} from './support/documents';
+import {frontDoorOf} from './support/frontDoor';
 import {rowsMentioning} from './support/tables';
 
 const deployment = await newDeployment();
@@ -46,7 +47,8 @@ const reword = (device, {id}, description) =>
   device.workspace().update('entries', id, held => ({...held, description}));
 
 test('after a restore, devices give back what was saved since the backup', async () => {
-  const api = await deployment.startApi();
+  let api = await deployment.startApi();
+  const url = await frontDoorOf(() => api.url);
   const [user, leaver] = [await api.signIn(), await api.signIn()];
   const {email} = user.session.user;
   await user.save('profiles', aProfile());
@@ -57,7 +59,7 @@ test('after a restore, devices give back what was saved since the backup', async
   const editedTwice = await user.save('entries', anEntry());
   const restore = await backUp();
 
-  const [phone, tablet] = [await aDevice({...api, mailbox}), await aDevice({...api, mailbox})];
+  const [phone, tablet] = [await aDevice({url, mailbox}), await aDevice({url, mailbox})];
   await phone.signIn(email);
   const attachment = {taxYear: 2026, kind: 'receipt', awaitingReview: false};
   const photo = await phone.workspace().stageDocument(PICKED_PHOTO, attachment);
@@ -83,9 +85,9 @@ test('after a restore, devices give back what was saved since the backup', async
   const deletedIds = api.logLines.flatMap(line => JSON.parse(line).userId ?? []);
   const {stdout} = await deployment.npmRun(['after-restore', '--', ...deletedIds]);
   expect(stdout).toContain('Accounts ready for their devices: 1. Erased again: 1.');
-  await deployment.startApi(api.port);
+  api = await deployment.startApi();
 
-  expect((await user.http.get('/sync')).status).toBe(401);
+  expect((await apiUser(url, user.session).http.get('/sync')).status).toBe(401);
   expect(Object.values(await rowsMentioning(deployment.db, leaver.session.user.id)).flat()).toEqual(
     [],
   );

@@ -3,6 +3,7 @@ import type {Local} from '../../src/store/replica/view';
 import {createRuntime, type Runtime} from '../../src/store/runtime';
 import type {RootState} from '../../src/store/store';
 import {codeMailedTo, httpClient} from '../support/apiUser';
+import {TEST_START} from '../support/clock';
 import {emptyDisk, type Fault, memoryPlatform} from '../support/memoryPlatform';
 import type {TestServer} from '../support/testServer';
 import type {Dice} from './dice';
@@ -41,7 +42,7 @@ export class SimulatedDevice {
     };
     this.runtime = createRuntime({
       ...memoryPlatform(this.disk, faultFor),
-      now: () => new Date(Date.now() + skew),
+      now: () => new Date(TEST_START + skew),
     });
     await this.runtime.start();
   }

@@ -1,4 +1,5 @@
 import type {Files, Platform, Storage} from '../../src/services/device';
+import {TEST_START} from './clock';
 
 /** What survives a restart. */
 type Disk = {values: Map<string, string>; files: Map<string, string>; secret: string | null};
@@ -77,7 +78,7 @@ export function memoryPlatform(
   }
   return {
     serverUrl: '',
-    now: () => new Date(),
+    now: () => new Date(TEST_START),
     keychain: {
       read: () => guard('read', () => disk.secret),
       write: keepSecret,

@@ -2,13 +2,6 @@ import {type ChildProcess, spawn} from 'node:child_process';
 import {createInterface} from 'node:readline';
 import {fileURLToPath} from 'node:url';
 import type {StandIn} from '../standIn/server';
-import {listen} from './listen';
-
-export async function freePort(): Promise<number> {
-  const {url, close} = await listen();
-  await close();
-  return Number(new URL(url).port);
-}
 
 /** The settings that point a production process at the stand-in services. */
 export function standInEnv({settings}: StandIn): Record<string, string> {
@@ -21,22 +14,22 @@ export function standInEnv({settings}: StandIn): Record<string, string> {
   );
 }
 
-/** Runs a production entry point as a process of its own, and resolves once it is working. */
+/** Runs a production entry point as a process, and resolves once it works. An API picks its `port`. */
 export function startServerProcess(
   entry: 'api' | 'worker',
   env: Record<string, string>,
   onLog: (line: string) => void = () => {},
-): Promise<ChildProcess> {
+): Promise<{child: ChildProcess; port: number}> {
   const file = fileURLToPath(new URL(`../../server/src/main/${entry}.ts`, import.meta.url));
   const child = spawn(process.execPath, ['--import', 'tsx', file], {
-    env: {...process.env, LOG_LEVEL: 'info', HOST: '127.0.0.1', ...env},
+    env: {...process.env, LOG_LEVEL: 'info', HOST: '127.0.0.1', PORT: '0', ...env},
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const stop = () => child.kill();
   process.on('exit', stop);
   return new Promise((resolve, reject) => {
     createInterface(child.stdout).on('line', line =>
-      line.includes(' started"') ? resolve(child) : onLog(line),
+      line.includes(' started"') ? resolve({child, port: JSON.parse(line).port}) : onLog(line),
     );
     child.on('exit', () => {
       process.off('exit', stop);

@@ -8,20 +8,18 @@ import {openDatabase} from '@choba/server/db/database';
 import {migrate} from '@choba/server/db/migrate';
 import type {Services} from '@choba/server/services';
 import {directoryFileStore} from '@choba/server/support/fileStore';
-import {createLog, jobLogger} from '@choba/server/support/log';
+import {createLog} from '@choba/server/support/log';
 import type {Mail} from '@choba/server/support/mailer';
 import {createSecrets} from '@choba/server/support/secrets';
-import {taskList} from '@choba/server/worker';
+import {queueOptions} from '@choba/server/worker';
 import {runOnce} from 'graphile-worker';
 import {pino} from 'pino';
 import {type StandInReader, standInReader} from '../standIn/reader';
 import {startStandIn, type StandIn} from '../standIn/server';
 import {type ApiUser, signInByMail} from './apiUser';
+import {TEST_START, tickingOnRead} from './clock';
 import {listen} from './listen';
 import {throwawayDatabase} from './postgres';
-
-/** Noon in Japan, in the filing season for 2026. Tests start here whatever the real date is. */
-export const TEST_START = Date.parse('2027-02-20T03:00:00Z');
 
 export type TestServer = {
   url: string;
@@ -34,14 +32,17 @@ export type TestServer = {
   logLines: string[];
   /** Signs in as that address, or as someone new. */
   signIn(email?: string): Promise<ApiUser>;
-  /** Runs every queued job once, delayed ones too. */
+  /** Runs every queued job once, delayed ones too, and waits until their outcomes are recorded. */
   runJobs(): Promise<void>;
   advanceClock(ms: number): void;
   close(): Promise<void>;
 };
 
 /** The real server on a throwaway database, with mail caught and stand-ins for outside services. */
-export async function startTestServer(overrides: Partial<Services> = {}): Promise<TestServer> {
+export async function startTestServer(
+  overrides: Partial<Services> = {},
+  readMs = tickingOnRead(),
+): Promise<TestServer> {
   const [database, filesDir, standIn, api] = await Promise.all([
     throwawayDatabase(),
     mkdtemp(join(tmpdir(), 'choba-files-')),
@@ -55,11 +56,11 @@ export async function startTestServer(overrides: Partial<Services> = {}): Promis
   const log = process.env.SHOW_ERRORS
     ? pino({level: 'warn'})
     : createLog('info', {write: line => logLines.push(line)});
-  let clockOffset = TEST_START - Date.now();
+  let clockOffset = TEST_START - readMs();
   const services: Services = {
     db: openDatabase(database.url, log),
     log,
-    now: () => new Date(Date.now() + clockOffset),
+    now: () => new Date(readMs() + clockOffset),
     mailer: {
       async send(mail) {
         mailbox.push(mail);
@@ -90,17 +91,13 @@ export async function startTestServer(overrides: Partial<Services> = {}): Promis
     logLines,
     signIn: (email = `${randomUUID()}@example.com`) => signInByMail(api.url, mailbox, email),
     async runJobs() {
-      // Jobs that are already due keep their times, which are what orders those of one priority.
+      // Times order the jobs of one priority, so each gets its own, long past.
       await services.db.rows(
-        `SELECT graphile_worker.reschedule_jobs(
-           array(SELECT id FROM graphile_worker.jobs WHERE run_at > now()), now())`,
+        `SELECT FROM
+           (SELECT id, row_number() OVER (ORDER BY run_at, id) FROM graphile_worker.jobs) AS job,
+           graphile_worker.reschedule_jobs(ARRAY[job.id], to_timestamp(row_number))`,
       );
-      await runOnce({
-        pgPool: services.db.pool,
-        logger: jobLogger(log),
-        noHandleSignals: true,
-        taskList: taskList(services),
-      });
+      await runOnce(queueOptions(services));
     },
     advanceClock(ms) {
       clockOffset += ms;

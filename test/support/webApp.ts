@@ -29,7 +29,7 @@ export async function serveWebApp(
   overrides?: Partial<Services>,
 ): Promise<WebApp> {
   const page = await listen();
-  const server = await startTestServer({publicUrl: `${page.url}/api`, ...overrides});
+  const server = await startTestServer({publicUrl: `${page.url}/api`, ...overrides}, Date.now);
   const worker = await startWorker(server.services);
   page.server.on(
     'request',

@@ -26,6 +26,7 @@ function scaled(lines: readonly LineTotal[], kept: number, whole: number): LineT
       line.month,
       line.beforeCut,
       line.businessType,
+      line.accountId,
     ].join(),
   );
   let paidYen = 0;

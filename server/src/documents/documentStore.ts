@@ -14,7 +14,7 @@ async function unlink<C extends LinkingCollection>(
   documentIds: readonly string[],
 ): Promise<void> {
   const linked = await write.sql.rows<{id: string}>(
-    `SELECT id FROM ${tableName} WHERE user_id = $1 AND document_id = ANY($2)`,
+    `SELECT id FROM ${tableName} WHERE user_id = $1 AND document_id = ANY($2) ORDER BY id`,
     [write.userId, documentIds],
   );
   const records = await store.read(

@@ -2,7 +2,6 @@ import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {readdir} from 'node:fs/promises';
 import {join} from 'node:path';
-import {setTimeout as sleep} from 'node:timers/promises';
 import {documentSchema} from '@choba/core/records/document';
 import sharp from 'sharp';
 import {describe, expect, test, vi} from 'vitest';
@@ -12,6 +11,8 @@ import {drawPdf, drawPhoto, stationeryReceipt} from '../../../test/support/drawP
 import {anEntry, aProfile, credit, debit} from '../../../test/support/records';
 import {serverForFile} from '../../../test/support/serverForFile';
 import {startServerProcess} from '../../../test/support/serverProcess';
+import {withWrite} from '../sync/write';
+import {readDocument} from './readDocument';
 import {resumeReadings} from './readingQueue';
 
 const server = await serverForFile();
@@ -140,7 +141,7 @@ describe('while it is being read', () => {
     const photo = await reader.photoOf(() => meanwhile(user, added).then(() => ({})));
     const added: {id: string; version: number} = await accepted(upload(user, photo));
     await server.runJobs();
-    await expect.poll(jobsLeft, {timeout: 5_000}).toEqual([]);
+    expect(await jobsLeft()).toEqual([]);
     return services.db.rows('SELECT * FROM documents WHERE id = $1', [added.id]);
   }
 
@@ -234,34 +235,37 @@ describe('a worker that dies', () => {
     expect(await poll(user, added)).toMatchObject({extractStatus: 'failed'});
   });
 
-  test('in mid-reading leaves the document to the next sweep', {timeout: 120_000}, async () => {
+  test('in mid-reading leaves the document to the next sweep', async () => {
     const user = await aFiler();
-    const worker = await startServerProcess('worker', {
-      DATABASE_URL: server.databaseUrl,
-      FILES_DIR: server.filesDir,
-      PUBLIC_URL: server.url,
-      SMTP_URL: server.url.replace('http', 'smtp'),
-      MAIL_FROM: 'choba@example.com',
-      TOKEN_SECRET: randomUUID(),
-      DATA_SECRET: randomUUID(),
+    const userId = user.session.user.id;
+    const {id} = await accepted(upload(user, await drawPhoto(stationeryReceipt())));
+    const begun = () =>
+      services.db.rows('SELECT readings_begun AS n FROM documents WHERE id = $1', [id]);
+    // While this holds the user's lock, the worker cannot save what it reads.
+    await withWrite(services, userId, async () => {
+      const {child: worker} = await startServerProcess('worker', {
+        DATABASE_URL: server.databaseUrl,
+        FILES_DIR: server.filesDir,
+        PUBLIC_URL: server.url,
+        SMTP_URL: server.url.replace('http', 'smtp'),
+        MAIL_FROM: 'choba@example.com',
+        TOKEN_SECRET: randomUUID(),
+        DATA_SECRET: randomUUID(),
+      });
+      try {
+        await expect.poll(begun).toEqual([{n: 1}]);
+        await readDocument(services, {userId, id});
+        expect(await begun(), 'a live worker keeps its document').toEqual([{n: 1}]);
+      } finally {
+        worker.kill('SIGKILL');
+        await once(worker, 'exit');
+      }
     });
-    const sweep = async (document: {id: string}) => {
+    async function sweep() {
       await resumeReadings(services);
       await server.runJobs();
-      return (await poll(user, document)).extractStatus;
-    };
-    const added = await accepted(upload(user, await drawPhoto(stationeryReceipt())));
-    try {
-      const begun = 'SELECT FROM documents WHERE id = $1 AND readings_begun > 0';
-      while ((await services.db.rows(begun, [added.id])).length === 0) {
-        await sleep(10);
-      }
-      worker.kill('SIGSTOP');
-      expect(await sweep(added), 'a live worker keeps its document').toBe('pending');
-    } finally {
-      worker.kill('SIGKILL');
-      await once(worker, 'exit');
+      return (await poll(user, {id})).extractStatus;
     }
-    await expect.poll(() => sweep(added), {timeout: 10_000}).toBe('done');
+    await expect.poll(sweep).toBe('done');
   });
 });

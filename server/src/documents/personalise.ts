@@ -20,7 +20,7 @@ async function loadPrecedent(scope: Scope, issuer: Issuer): Promise<JournalEntry
      FROM documents JOIN journal_entries entry
        ON (entry.user_id, entry.document_id) = (documents.user_id, documents.id)
      WHERE documents.user_id = $1 AND extracted IS NOT NULL AND entry.status = 'confirmed'
-     ORDER BY added_at DESC LIMIT $2`,
+     ORDER BY added_at DESC, entry.id LIMIT $2`,
     [scope.userId, SCANS_RECALLED],
   );
   const precedent = findPrecedent(issuer, earlier);

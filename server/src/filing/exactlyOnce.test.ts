@@ -1,6 +1,7 @@
-import {afterEach, describe, expect, test} from 'vitest';
+import {afterEach, describe, expect, test, vi} from 'vitest';
 import {answerConsent} from '../../../test/standIn/oauthProvider';
 import {accepted} from '../../../test/support/apiUser';
+import {TEST_START} from '../../../test/support/clock';
 import {serverForFile} from '../../../test/support/serverForFile';
 import {
   authenticate,
@@ -12,7 +13,6 @@ import {
   submissionOf,
   submit,
 } from '../../../test/support/submitting';
-import {TEST_START} from '../../../test/support/testServer';
 import {deleteAccount} from '../account/deleteAccount';
 import {followUpSubmission, resumeSubmissions} from './followUp';
 import {finishSubmission} from './submit';
@@ -41,9 +41,15 @@ async function after(minutes) {
   await server.runJobs();
 }
 
-function giveUpOnUploadsQuickly() {
+/** The next upload times out as soon as the gateway has heard it. */
+function timeOutUpload() {
+  const patience = new AbortController();
+  vi.spyOn(gateway.uploads, 'push').mockImplementationOnce(reference => {
+    patience.abort();
+    return gateway.uploads.push(reference);
+  });
   const request = (token, path, init) =>
-    client.request(token, path, {...init, signal: AbortSignal.timeout(1500)});
+    client.request(token, path, {...init, signal: patience.signal});
   services.gateway = {...client, request};
 }
 
@@ -117,7 +123,7 @@ test.each([
   ['loseRequest', 2],
 ])('after a time-out (%s) the gateway is asked, and gets %i upload(s)', async (card, uploads) => {
   const user = await newFiler();
-  giveUpOnUploadsQuickly();
+  timeOutUpload();
   const id = await send(user, {card});
   services.gateway = client;
   expect(await reportOf(user)).toMatchObject({status: 'submitting', receiptNo: null});

@@ -3,6 +3,7 @@ import {sampleMyNumber} from '../../../dev/filers/sampleYear';
 import {siteCertificateXml} from '../../../test/certificates/builders';
 import {REJECTIONS} from '../../../test/standIn/gateway';
 import {accepted} from '../../../test/support/apiUser';
+import {TEST_START} from '../../../test/support/clock';
 import {pagesOf} from '../../../test/support/filedForms';
 import {anEntry, credit, debit} from '../../../test/support/records';
 import {serverForFile} from '../../../test/support/serverForFile';
@@ -16,7 +17,6 @@ import {
   submissionOf,
   submit,
 } from '../../../test/support/submitting';
-import {TEST_START} from '../../../test/support/testServer';
 import {resumeAfterRestore} from '../sync/resumeAfterRestore';
 import {listFiledFiles} from './filedFiles';
 

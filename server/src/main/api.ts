@@ -1,5 +1,6 @@
 import {once} from 'node:events';
 import {createServer, type Server} from 'node:http';
+import type {AddressInfo} from 'node:net';
 import {createApp} from '../app';
 import {runUntilSignal} from './runProcess';
 import {CannotStart} from './settings';
@@ -21,5 +22,5 @@ await runUntilSignal('API', async (services, {HOST, PORT}) => {
   await once(server.listen(PORT, HOST), 'listening').catch(error => {
     throw new CannotStart(`PORT ${PORT} cannot be used (${error.code})`);
   });
-  return () => drain(server);
+  return {port: (server.address() as AddressInfo).port, stop: () => drain(server)};
 });

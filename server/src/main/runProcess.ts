@@ -5,7 +5,7 @@ import type {Services} from '../services';
 import {productionServices} from './productionServices';
 import {CannotStart, readSettings, type Settings} from './settings';
 
-type Stop = () => Promise<unknown>;
+type Started = {port?: number; stop(): Promise<unknown>};
 
 /** Under the 30 seconds after which supervisors commonly kill. */
 const STOP_PATIENCE_MS = 25_000;
@@ -47,14 +47,14 @@ export async function runProcess(
 /** The API or a worker: it runs until a signal, then finishes what it has in hand. */
 export function runUntilSignal(
   name: string,
-  start: (services: Services, settings: Settings) => Promise<Stop>,
+  start: (services: Services, settings: Settings) => Promise<Started>,
 ): Promise<never> {
   return runProcess(async (services, settings) => {
     const {log} = services;
     // These stay on, since npm passes on a Ctrl-C that the terminal has already sent.
     const signalled = new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
-    const stop = await start(services, settings);
-    log.info(`${name} started`);
+    const {port, stop} = await start(services, settings);
+    log.info({port}, `${name} started`);
     await signalled;
     void sleep(STOP_PATIENCE_MS).then(() => {
       log.fatal(`${name} stopped with work unfinished`);

@@ -9,8 +9,10 @@ await runUntilSignal('worker', async services => {
     process.exit(1);
   }
   runner.events.once('stop', giveUp);
-  return () => {
-    runner.events.off('stop', giveUp);
-    return runner.stop();
+  return {
+    stop() {
+      runner.events.off('stop', giveUp);
+      return runner.stop();
+    },
   };
 });

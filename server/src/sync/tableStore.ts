@@ -17,8 +17,8 @@ export function tableStore<C extends Collection>(collection: C, table: string): 
   const select = `SELECT ${fields.map(({field, column}) => `"${column}" AS "${field}"`)}
     FROM ${table} WHERE user_id = $1`;
   // OFFSET 0 keeps this a look-up for each id. Otherwise a page of them reads all the user's rows.
-  const lookUp = `SELECT found.* FROM unnest($2::text[]) AS wanted,
-    LATERAL (${select} AND id = wanted OFFSET 0) AS found`;
+  const lookUp = `SELECT found.* FROM unnest($2::text[]) WITH ORDINALITY AS asked (wanted, place),
+    LATERAL (${select} AND id = wanted OFFSET 0) AS found ORDER BY place`;
   const upsert = prepared(`INSERT INTO ${table} (user_id, ${columns})
     SELECT $1, ${columns} FROM jsonb_populate_recordset(NULL::${table}, $2)
     ON CONFLICT (user_id, id) DO UPDATE SET ${columns.map(column => `${column} = excluded.${column}`)}`);

@@ -12,6 +12,7 @@ export type Write = Scope & {now: Date};
 /** One collection's SQL. Call `putRecords` and `removeRecords`, which also tell devices. */
 export type RecordStore<C extends Collection> = {
   collection: C;
+  /** Those that are there, in the order of `ids`. */
   read(scope: Scope, ids: readonly string[]): Promise<RecordOf<C>[]>;
   /** All of the user's, or those of one tax year. */
   list(scope: Scope, taxYear?: number): Promise<RecordOf<C>[]>;

@@ -11,7 +11,7 @@ import type {Mail} from '@choba/server/support/mailer';
 import {startMailCatcher} from '../../../dev/mailCatcher';
 import {type ApiUser, signInByMail} from '../../support/apiUser';
 import {throwawayDatabase} from '../../support/postgres';
-import {freePort, startServerProcess} from '../../support/serverProcess';
+import {startServerProcess} from '../../support/serverProcess';
 
 export type Running = {
   logLines: string[];
@@ -28,7 +28,7 @@ export type Deployment = {
   settings: Record<string, string>;
   db: Database;
   mailbox: Mail[];
-  startApi(port?: number): Promise<RunningApi>;
+  startApi(): Promise<RunningApi>;
   startWorker(): Promise<Running>;
   /** Runs `npm run` with these settings, as an operator would. It rejects unless that succeeds. */
   npmRun(args: string[], changes?: NodeJS.ProcessEnv): Promise<{stdout: string}>;
@@ -64,25 +64,23 @@ export async function newDeployment(): Promise<Deployment> {
   const db = openDatabase(database.url, createLog('silent'));
   const children: ChildProcess[] = [];
 
-  async function start(entry: 'api' | 'worker', more = {}): Promise<Running> {
+  async function start(entry: 'api' | 'worker'): Promise<Running & {port: number}> {
     const logLines: string[] = [];
-    const child = await startServerProcess(entry, {...settings, ...more}, line =>
-      logLines.push(line),
-    );
+    const {child, port} = await startServerProcess(entry, settings, line => logLines.push(line));
     children.push(child);
-    return {logLines, stop: signal => stop(child, signal)};
+    return {logLines, port, stop: signal => stop(child, signal)};
   }
 
   return {
     settings,
     db,
     mailbox: mail.mailbox,
-    async startApi(given) {
-      const port = given ?? (await freePort());
-      const url = `http://127.0.0.1:${port}`;
+    async startApi() {
+      const api = await start('api');
+      const url = `http://127.0.0.1:${api.port}`;
       const signIn = (email = `${randomUUID()}@example.com`) =>
         signInByMail(url, mail.mailbox, email);
-      return {...(await start('api', {PORT: String(port)})), url, port, signIn};
+      return {...api, url, signIn};
     },
     startWorker: () => start('worker'),
     npmRun: (args, changes) =>

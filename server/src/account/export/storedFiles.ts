@@ -41,7 +41,7 @@ async function listDocuments({files}: Services, {sql, userId}: Scope): Promise<S
   const documents = await sql.rows<Named>(
     `SELECT id, tax_year AS "taxYear", file_name AS "fileName", mime, date, vendor,
        amount_yen AS "amountYen"
-     FROM documents WHERE user_id = $1 ORDER BY added_at`,
+     FROM documents WHERE user_id = $1 ORDER BY added_at, id`,
     [userId],
   );
   return documents.map(document => ({

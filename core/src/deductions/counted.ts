@@ -3,6 +3,7 @@ import {formatYen} from '../money';
 import type {DeductionItem} from '../records/deductionItem';
 import type {WithholdingSlip} from '../records/slip';
 import {type Text, text} from '../text';
+import {FROM_BOOKS, subjectOf} from './importKey';
 import {comparables, dateOf, samePayment, takeMatch} from './likeness';
 import {coverByNotice} from './noticeOverlap';
 import {patientOf} from './patients';
@@ -17,10 +18,30 @@ function evidenceRank({source, importKey}: DeductionItem): number {
   return source === 'hometownSite' ? 0 : importKey ? 1 : 2;
 }
 
+const isFromBooks = ({importKey}: DeductionItem) => subjectOf(importKey) === FROM_BOOKS;
+
+/** A total from the journal stands in only until the scheme's own figure is entered. */
+function coverBookedTotals(tallies: readonly Tally[]): void {
+  for (const tally of tallies.filter(({item}) => isFromBooks(item) && !item.countSeparately)) {
+    const {kind, scheme} = tally.item;
+    const isReplaced = tallies.some(
+      ({item, coveredBy}) =>
+        item !== tally.item &&
+        !coveredBy &&
+        item.kind === kind &&
+        (item.scheme ?? scheme) === scheme,
+    );
+    if (isReplaced) {
+      tally.amountYen = 0;
+      tally.coveredBy = 'sameScheme';
+    }
+  }
+}
+
 /** A payment seen on papers of different ranks counts once. Twins of one rank are two payments. */
 function coverCopies(tallies: readonly Tally[]): void {
   const payments = sortBy(
-    tallies.filter(({item}) => !item.notice && !item.countSeparately),
+    tallies.filter(({item}) => !item.notice && !item.countSeparately && !isFromBooks(item)),
     ({item}) => `${evidenceRank(item)} ${dateOf(item) ?? 'undated'} ${item.id}`,
   );
   for (const alike of groupBy(payments, ({item}) => item.amountYen).values()) {
@@ -50,6 +71,7 @@ function tallyItems(
     return {...each, amountYen, reimbursedYen, coveredBy: null};
   });
   const spouseName = slips.map(slip => slip.spouse?.name).find(Boolean) ?? '';
+  coverBookedTotals(tallies);
   coverCopies(tallies);
   coverByNotice(tallies, patientOf(spouseName, filerName));
   coverBySlips(tallies, slips);
@@ -77,6 +99,7 @@ export function countedItems(
 const COVERS = {
   notice: text('医療費通知', 'the insurer’s notice'),
   certificate: text('取り込んだ証明書や明細', 'an imported certificate or list'),
+  sameScheme: text('同じ種類のほかの入力', 'your other entry for this scheme'),
   slip: text('源泉徴収票（年末調整）', 'the year-end adjustment on your slip'),
 };
 

@@ -6,3 +6,6 @@ export function joinImportKey(subject: string, figures: string): string {
 export function subjectOf(importKey: string | null): string | null {
   return importKey?.split('-')[0] ?? null;
 }
+
+/** The subject of a year's premiums as the journal totals them, which no paper certifies. */
+export const FROM_BOOKS = 'books';

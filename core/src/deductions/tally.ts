@@ -4,5 +4,5 @@ import type {Comparable} from './likeness';
 export type Tally = Comparable & {
   amountYen: number;
   reimbursedYen: number;
-  coveredBy: 'notice' | 'certificate' | 'slip' | null;
+  coveredBy: 'notice' | 'certificate' | 'sameScheme' | 'slip' | null;
 };

@@ -60,6 +60,7 @@ export const returnWords = {
   noToRest: text('残りは全部いいえ', 'No to all the rest'),
   later: text('あとで入力する', 'Leave it for later'),
   stillOpen: text('未回答：{{question}}', 'Still to answer: {{question}}'),
+  acceptOffer: text('この金額を申告に入れる', 'Put this on my return'),
   showEarlier: text('これより前の質問を表示', 'Show the earlier questions'),
   saveAndGoOn: text('保存して次へ', 'Save and go on'),
   saveAndFinish: text('保存して完了', 'Save and finish'),

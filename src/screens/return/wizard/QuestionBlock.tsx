@@ -1,3 +1,4 @@
+import type {Offer} from '@choba/core/return/offers/offers';
 import type {Step} from '@choba/core/return/questions/interview';
 import type {Detail} from '@choba/core/return/questions/question';
 import {CHOOSE} from '@choba/core/validation';
@@ -14,22 +15,27 @@ import {Rows} from '../../../components/Rows';
 import {Txt} from '../../../components/Txt';
 import {useText} from '../../../i18n/useText';
 import type {Answering} from '../useAnswering';
+import {OfferBox} from './OfferBox';
 import {useOpenForm} from './useOpenForm';
 
 type Props = {
   step: Step;
+  offers: readonly Offer[];
   /** Marks it as wanting an answer, if it has none. */
   urged: boolean;
   onAnswer: Answering['answer'];
 };
 
-function Question({step, urged, onAnswer}: Props): ReactElement {
+function Question({step, offers, urged, onAnswer}: Props): ReactElement {
   const say = useText();
   const {key, ask, help, answer, settledAs, source, detail, blocked} = step;
   const wanted = urged && answer === undefined;
   return (
     <View style={styles.question}>
       <Wording title={say(settledAs ?? ask)} help={say(help)} wanted={wanted} />
+      {offers.map(offer => (
+        <OfferBox key={offer.id} offer={offer} />
+      ))}
       {!settledAs && (
         <YesNo
           label={say(ask)}

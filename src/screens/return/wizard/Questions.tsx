@@ -1,8 +1,11 @@
+import {groupBy} from '@choba/core/lists';
+import type {QuestionKey} from '@choba/core/return/inputs/answers';
 import {isOpen, noToTheRest} from '@choba/core/return/questions/interview';
 import type {Section} from '@choba/core/return/sections';
 import type {IncomeTax} from '@choba/core/tax/income/compute';
 import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {Button, ButtonRow} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Failure} from '../../../components/Failure';
@@ -11,6 +14,8 @@ import {OfflineBanner} from '../../../components/Offline';
 import {Rows} from '../../../components/Rows';
 import {Screen} from '../../../components/Screen';
 import {useText} from '../../../i18n/useText';
+import {useAppSelector} from '../../../store/hooks';
+import {selectOffers} from '../../../store/offers';
 import {ChoiceCard} from '../ChoiceCard';
 import {useAnswering} from '../useAnswering';
 import {QuestionBlock} from './QuestionBlock';
@@ -56,7 +61,8 @@ export function Questions({
     section.steps.findIndex(step => step.key === first),
   );
   const steps = section.steps.slice(folded);
-  const noes = noToTheRest(steps);
+  const offers = groupBy(useAppSelector(selectOffers), (offer): QuestionKey => offer.question);
+  const noes = noToTheRest(steps.filter(step => !offers.has(step.key)));
   const hasNoes = Object.keys(noes).length > 0;
   const outstanding = steps.find(step => isOpen(step) && !(step.key in noes));
 
@@ -97,7 +103,9 @@ export function Questions({
       )}
       <ButtonRow>
         {onPrevious && <Button look="outline" title={t('previous')} onPress={onPrevious} />}
-        <Button title={goOnLabel()} onPress={goOn} disabled={hasNoes && justShown} />
+        <View style={hasNoes && justShown && styles.deaf}>
+          <Button title={goOnLabel()} onPress={goOn} />
+        </View>
       </ButtonRow>
     </>
   );
@@ -118,6 +126,7 @@ export function Questions({
             <QuestionBlock
               key={step.key}
               step={step}
+              offers={offers.get(step.key) ?? []}
               urged={reminded}
               onAnswer={answering.answer}
             />
@@ -128,3 +137,5 @@ export function Questions({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({deaf: {pointerEvents: 'none'}});

@@ -40,6 +40,8 @@ type ReturnInputs = {
   }[];
   openingStockFromExemptPeriod?: Amounts;
   closingStockBeforeExemptPeriod?: Amounts;
+  /** National tax paid at customs. */
+  importTax?: Amounts;
   interim?: {national?: number; local?: number};
 };
 
@@ -89,6 +91,7 @@ function dealingsOf(inputs: ReturnInputs): Dealing[] {
     ),
     ...atEachRate('openingStock', inputs.openingStockFromExemptPeriod),
     ...atEachRate('closingStock', inputs.closingStockBeforeExemptPeriod),
+    ...atEachRate('importTax', inputs.importTax),
     dealing('interimNational', inputs.interim?.national ?? 0),
     dealing('interimLocal', inputs.interim?.local ?? 0),
   ];

@@ -78,7 +78,9 @@ function returnLines({household, incomes, deductions, tax}: IncomeTax): object {
     baseTax: tax.base,
     surtax: tax.surtax,
     totalTax: tax.total,
+    withheld: tax.withheld,
     declaredTax: tax.declared,
+    prepaid: tax.prepaid,
     balance: tax.balance,
   });
 }

@@ -49,6 +49,20 @@ const aCar = (changes: object) =>
 describe('choosing a method', () => {
   const entries = [aSale('2026-05-01', 6_600_000), aPurchase('2026-05-02', 1_100_000)];
 
+  test('a year of costs and no sales earns no credit, and is told the refund at stake', () => {
+    const tax = consumptionTaxOf({entries: entries.slice(1), answers: SMALL_ISSUER});
+    expect(costs(tax)).toEqual([0, 0, 0]);
+    expect(finding(tax, 'proportionalCredit')?.message.en).toContain('up to about ¥100,000');
+  });
+
+  test('a low ratio goes unmentioned where the relief wins even against a full credit', () => {
+    const mixed = [...entries, aSale('2026-06-01', 6_000_000, {taxRate: 'exempt'})];
+    const on = answers =>
+      finding(consumptionTaxOf({entries: mixed, answers}), 'proportionalCredit');
+    expect(on(SMALL_ISSUER)).toBeUndefined();
+    expect(on(LARGE_ISSUER)?.message.en).toContain('up to about ¥50,000');
+  });
+
   test('the lowest open one is recommended, and a closed one is shown beside it', () => {
     const tax = consumptionTaxOf({entries, answers: SMALL_ISSUER});
     expect(costs(tax)).toEqual([120_000, 300_000, 500_000]);

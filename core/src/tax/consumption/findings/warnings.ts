@@ -1,12 +1,13 @@
 import {idsInRoles} from '../../../books/chart';
 import type {LineTotal} from '../../../books/totals';
-import {formatYen, sumBy} from '../../../money';
+import {formatYen, shareFloor, sumBy} from '../../../money';
 import {text} from '../../../text';
 import {bearsTax, sectionOf} from '../accountTable';
 import {mayElectLate} from '../availability';
 import {costYen} from '../comparison';
 import type {DealingKind} from '../dealings';
 import {overInBasePeriod} from '../liability';
+import {LOCAL_SHARE} from '../rates';
 import {METHOD_NAMES} from '../rules';
 import {momentOf} from '../trade';
 import {type Check, warning} from './finding';
@@ -73,16 +74,26 @@ const lateElectionSaves: Check = ({taxYear, interview: {answers}, methods, recom
   );
 };
 
-const proportionalCredit: Check = ({chosen}) => {
-  const schedule = chosen?.schedule;
+/** The ratio can make a relief look the cheaper, above all in a year of costs and no sales. */
+const proportionalCredit: Check = ({methods, recommended}) => {
+  const general = methods.find(
+    ({method, status}) => method === 'general' && status === 'open',
+  )?.tax;
+  if (!recommended || general?.schedule.kind !== 'general') {
+    return null;
+  }
+  const {purchaseTax, allocated, taxablePercent} = general.schedule;
+  const lostYen = purchaseTax.total.amountYen - allocated.total.amountYen;
+  const localYen = shareFloor(lostYen, LOCAL_SHARE.numerator, LOCAL_SHARE.denominator);
+  const mostYen = lostYen + localYen - (costYen(general) - costYen(recommended));
+  const most = formatYen(mostYen);
   return (
-    schedule?.kind === 'general' &&
-    schedule.allocated.total.amountYen < schedule.purchaseTax.total.amountYen &&
+    mostYen > 0 &&
     warning(
       'proportionalCredit',
       text(
-        `課税売上の割合が${schedule.taxablePercent}%なので、支払った消費税もその割合だけ差し引きます（一括比例配分方式、2年間継続）。帳場が対応していない個別対応方式のほうが有利な場合があります`,
-        `${schedule.taxablePercent}% of your sales are taxable, so only that share of the tax on purchases comes off (一括比例配分方式, which binds you for two years). Matching each purchase to its sales (個別対応方式), which Choba does not do, may save more`,
+        `課税売上の割合が${taxablePercent}%なので、一般課税では支払った消費税もその割合だけ差し引きます（一括比例配分方式、2年間継続）。帳場が対応していない個別対応方式なら、最大で約${most}有利になります。提出する前に、税務署か税理士に相談してください`,
+        `${taxablePercent}% of your sales are taxable, so the general method deducts only that share of the tax on purchases (一括比例配分方式, which binds you for two years). Matching each purchase to its sales (個別対応方式), which Choba does not do, could save up to about ${most}. Ask your tax office or a tax accountant before you file`,
       ),
     )
   );

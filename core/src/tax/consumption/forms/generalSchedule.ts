@@ -62,7 +62,7 @@ export function generalSchedule(dealings: readonly Dealing[], sales: SalesLines)
       nonTaxableSales,
     ]),
   };
-  // A year with no taxable sales has a ratio of 0%, not 100%.
+  // A year with no taxable sales has a ratio of 0%, not 100% (国税庁 質疑応答事例).
   const taxableShareOf = (yen: number) =>
     taxableSales.amountYen > 0
       ? shareFloor(

@@ -91,7 +91,7 @@ export const WORDING: {[Key in AnswerKey]: (y: number) => Wording<Key>} = {
   businessType: () => ({
     kind: 'businessType',
     question: text('主な仕事はどれに当たりますか？', 'Which of these is your main line of work?'),
-    help: text('簡易課税の税額を計算して比べるために使います。別の区分の売上は、仕訳ごとに変えられます。', 'It sets the tax under the simplified method, so that you can compare. A sale of another type can be marked on its own entry.'),
+    help: text('簡易課税の税額の計算に使います。届出をしていない方も、届け出ると得になるかが分かります。別の区分の売上は、取引ごとに変えられます。', 'It sets the tax under the simplified method. If you have not elected that, it shows whether electing would pay. A sale of another type can be marked on its own entry.'),
   }),
   firstHalfSalesLarge: y => ({
     kind: 'yesNo',

@@ -28,7 +28,7 @@ export const RULES_2027: IncomeTaxRules = {
     ...heading(
       '復興特別所得税・防衛特別所得税',
       'Reconstruction and defence surtaxes',
-      '復興財源確保法 第13条、防衛財源確保法',
+      '復興財源確保法 第13条、防衛財源確保法 第5条の9',
     ),
     perMille: 21,
   },

@@ -37,3 +37,14 @@ export const shopConsumptionReturn: ConsumptionReturn = {
     interimAssessed: false,
   },
 };
+
+/** Small sales and no invoice registration. */
+export const exemptConsumptionReturn: ConsumptionReturn = {
+  ...blankConsumptionReturn(2026),
+  answers: {
+    invoiceRegistered: false,
+    basePeriodOverLimit: false,
+    firstHalfSalesOverLimit: false,
+    unusualCase: false,
+  },
+};

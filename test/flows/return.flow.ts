@@ -81,7 +81,7 @@ test('the side job begins offline, and ends on a second device owing ¥108,200',
   app,
   openPhone,
 }) => {
-  const user = await withPapers(app, sideJob);
+  const user = await withPapers(app, {...sideJob, consumptionReturn: undefined});
   const first = await openPhone(user);
   await startWizard(first);
   await first.setOffline(true);
@@ -101,6 +101,8 @@ test('the side job begins offline, and ends on a second device owing ¥108,200',
   await noToTheRestOf(second, ...LATER_SECTIONS);
   await enterDetails(second, sideJob);
   await seesBalance(second, 'Tax to pay', '¥108,200');
+  await second.tap('Check for consumption tax');
+  await inSection(second, 'Whether you must file');
 });
 
 test('the part-timer’s refund rises to ¥22,133 with her pension premiums', async ({
@@ -329,4 +331,45 @@ test('a job changer’s former pay counts once, and a forgotten premium in full'
   await phone.tap('Save');
   await seesBalance(phone, 'Refund', '¥1,173');
   await phone.audit('forgotten-premium');
+});
+
+test('premiums and prepaid tax in the journal are offered, and a certificate then replaces its total', async ({
+  app,
+  openPhone,
+}) => {
+  const user = await withPapers(app, {...designer, items: []});
+  const paid = (date, description, yen) =>
+    user.save(
+      'entries',
+      anEntry({date, description, lines: [debit('ownerDrawings', yen), credit('bank', yen)]}),
+    );
+  await paid('2026-04-30', 'ｺｸﾐﾝﾈﾝｷﾝ', 213_810);
+  await paid('2026-06-30', '国民健康保険料', 486_190);
+  await paid('2026-12-28', 'ｶｸﾃｲｷﾖｼﾕﾂｶｹｷﾝ', 276_000);
+  await paid('2026-07-31', 'ｼﾝｺｸｼﾖﾄｸｾﾞｲ', 50_000);
+  await paid('2026-11-30', 'ｼﾝｺｸｼﾖﾄｸｾﾞｲ', 50_000);
+  const phone = await openPhone(user);
+  const accept = async name => {
+    const offer = phone.group(`${name} in your journal`);
+    await offer.tap('Put this on my return');
+    await expect(offer.root).toHaveCount(0);
+  };
+  await phone.tab('Return');
+  await phone.tap(/^Prepaid tax in your journal comes to ¥100,000/);
+  await accept('Prepaid tax');
+  await phone.tap('Back');
+
+  await phone.tap(/^Premiums and other deductions/);
+  await noToTheRestOf(phone, 'Premiums and other deductions');
+  await phone.sees(/^Still to answer: Did you pay any national pension/);
+  await phone.audit('offers');
+  for (const name of ['National pension', 'National health insurance', 'iDeCo']) {
+    await accept(name);
+  }
+  await seesBalance(phone, 'Refund', '¥541,175');
+
+  await phone.tap('Add social insurance');
+  await fillItem(phone, {kind: 'socialInsurance', scheme: 'nationalPension', amountYen: 203_810});
+  await phone.tap('Save');
+  await seesBalance(phone, 'Refund', '¥540,154');
 });

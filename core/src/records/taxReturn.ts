@@ -70,6 +70,10 @@ export const taxReturnSchema = z
     rule(AFTER_YEAR, 'housingLoan', 'movedInDate'),
   )
   .refine(
+    record => !isAfter(record.casualty?.date, record.taxYear),
+    rule(AFTER_YEAR, 'casualty', 'date'),
+  )
+  .refine(
     record => !isAfter(record.filer?.birthDate, record.taxYear),
     rule(AFTER_YEAR, 'filer', 'birthDate'),
   );

@@ -1,6 +1,9 @@
 import {type Finding, isBlocking} from '../finding';
 import type {Place} from '../place';
+import {awaitsFiler} from '../tax/consumption/findings/blockers';
+import type {ConsumptionTax} from '../tax/consumption/prepare';
 import {type Text, text} from '../text';
+import type {PreparedReturn} from './prepare';
 import type {Section} from './sections';
 import type {WorkedReturn} from './worked';
 
@@ -51,4 +54,21 @@ export function nextStepOf(
   }
   const fix = computed.forecast ? undefined : blockers.find(finding => finding.fix)?.fix;
   return fix ? step('提出できない理由を見る', 'See what stops filing', fix) : null;
+}
+
+/** Many who are liable for consumption tax don't know it, so its questions come before filing. */
+export function nextOfBothTaxes(
+  {ready, profile, record, next}: PreparedReturn,
+  {findings, presumedLiable}: ConsumptionTax,
+): NextStep | null {
+  const place: Place = {at: 'consumptionTax'};
+  if (!ready || profile.locked || !findings.some(awaitsFiler)) {
+    return next;
+  }
+  if (presumedLiable) {
+    return step('消費税の申告を仕上げる', 'Finish your consumption tax', place);
+  }
+  return record.filedOn
+    ? next
+    : step('消費税の申告が必要か確認する', 'Check for consumption tax', place);
 }

@@ -11,6 +11,7 @@ import type {Circumstances} from './circumstances';
 import {factsOf, soFar} from './facts/factsOf';
 import {filingWayOf} from './facts/incomeFacts';
 import {familyOf} from './family';
+import {withFamilyVerdicts} from './familyVerdicts';
 import {ADVICE} from './findings/advice';
 import {BLOCKERS} from './findings/blockers';
 import {missingDetails, missingNumbers} from './findings/missingDetails';
@@ -94,7 +95,8 @@ export function prepareReturn(records: ReturnRecords, today: IsoDate): PreparedR
   const hasSales = booksIncome(year) !== null && year.books.figures.revenue.amountYen > 0;
   const worked: WorkedReturn = {
     ...year,
-    ...{steps, answers, facts, choices, computed, particulars},
+    ...{answers, facts, choices, computed, particulars},
+    steps: withFamilyVerdicts(steps, particulars.family),
     hasIncome: hasSales || year.slips.length + year.record.incomes.length > 0,
     filingWay: filingWayOf(year),
     numberHolders: holdersOf(particulars, records.numbersHeld),

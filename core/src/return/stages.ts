@@ -49,8 +49,8 @@ function sectionStage({id, title, steps, left}: Section, prepared: PreparedRetur
   };
 }
 
-function consumptionNote({liability, chosen}: ConsumptionTax): Text | undefined {
-  if (liability.status !== 'liable') {
+function consumptionNote({liability, presumedLiable, chosen}: ConsumptionTax): Text | undefined {
+  if (!presumedLiable) {
     return liability.status === 'unknown'
       ? text('申告が必要かどうかを確認します', 'Check whether you must file it')
       : text('申告は不要です', 'No return is due');
@@ -65,14 +65,13 @@ function consumptionNote({liability, chosen}: ConsumptionTax): Text | undefined 
     : text(`納付 ${amount}`, `${amount} to pay`);
 }
 
-/** The check is only offered to someone who has said that they are not liable. */
 function consumptionStage({profile, computed}: PreparedReturn, tax: ConsumptionTax): Stage {
   const left = tax.steps.filter(step => step.answer === undefined).length;
-  const unchecked = tax.liability.status === 'unknown' && !profile.consumptionTaxLiable;
+  const skipped = tax.liability.status === 'unknown' && profile.locked;
   return {
     title: text('消費税', 'Consumption tax'),
     note: consumptionNote(tax),
-    state: unchecked
+    state: skipped
       ? 'optional'
       : stateOf(left, !computed.forecast && tax.findings.some(isBlocking)),
     left,

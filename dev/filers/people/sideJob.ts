@@ -1,5 +1,6 @@
 import {aProfile} from '../../../test/support/records';
 import {sideJobBooks} from '../books/sideJob';
+import {exemptConsumptionReturn} from '../consumptionAnswers';
 import {type SampleYear, yesOnlyTo} from '../sampleYear';
 
 export const sideJob: SampleYear = {
@@ -7,6 +8,7 @@ export const sideJob: SampleYear = {
   story: 'An employee whose weekend work takes him over a basic-deduction cliff',
   profile: aProfile({mode: 'sideJob', fullName: '高橋 直樹', taxOffice: '01219'}),
   books: sideJobBooks,
+  consumptionReturn: exemptConsumptionReturn,
   slips: [
     {
       payer: '株式会社たまがわシステム',

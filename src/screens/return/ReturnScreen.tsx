@@ -1,3 +1,5 @@
+import {nextOfBothTaxes} from '@choba/core/return/nextStep';
+import {reminderOf} from '@choba/core/return/offers/offers';
 import {isToldBySections} from '@choba/core/return/sections';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +12,9 @@ import {useNextStep} from '../../hooks/useNextStep';
 import {usePullToSync} from '../../hooks/usePullToSync';
 import {useText} from '../../i18n/useText';
 import {useGoTo} from '../../navigation/useGoTo';
+import {selectConsumptionTax} from '../../store/consumptionTax';
+import {useAppSelector} from '../../store/hooks';
+import {selectOffers} from '../../store/offers';
 import {useReturn} from '../../store/taxReturn';
 import {SubmissionsCard} from '../filing/SubmissionsCard';
 import {BalanceBar} from './BalanceBar';
@@ -24,10 +29,13 @@ export function ReturnScreen(): ReactElement {
   const goTo = useGoTo();
   const prepared = useReturn();
   const answering = useAnswering();
-  const next = useNextStep(prepared.next);
+  const next = useNextStep(nextOfBothTaxes(prepared, useAppSelector(selectConsumptionTax)));
+  const reminders = useAppSelector(selectOffers).map(reminderOf);
   const {choices, computed, hasIncome, hasEntries, profile} = prepared;
   const isFinal = profile.locked || (prepared.record.filedOn && prepared.today > prepared.deadline);
-  const findings = isFinal ? [] : prepared.findings.filter(each => !isToldBySections(each));
+  const findings = isFinal
+    ? []
+    : [...prepared.findings.filter(each => !isToldBySections(each)), ...reminders];
   const urgent = findings[0]?.severity === 'blocking';
   const toCheck = findings.length > 0 && (
     <Card title={t('toCheck')} icon="clipboard-alert-outline">

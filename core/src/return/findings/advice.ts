@@ -1,8 +1,10 @@
+import {partyKey} from '../../books/partyKey';
 import {longDate} from '../../dateWords';
 import {checkSlip} from '../../deductions/slipCheck';
 import {notice, warning} from '../../finding';
-import {formatYen as yen} from '../../money';
+import {formatYen as yen, sumBy} from '../../money';
 import {yenOf} from '../../tax/income/explain';
+import type {YearLoss} from '../../tax/income/facts';
 import {text} from '../../text';
 import {atQuestion} from '../facts/figures';
 import {relativesOn} from '../family';
@@ -82,6 +84,38 @@ const unnamedPayer: Check = ({computed}) => {
   return row && warning('unnamedPayer', message, row.withheld.origin);
 };
 
+/** Totals typed in one mode stay on the return when the journal takes over in another. */
+const sideIncomeTwice: Check = ({profile, record, books}) => {
+  const clients = books.clients.filter(client => client.salesYen > 0);
+  const twin = record.incomes.find(
+    ({kind, payer}) =>
+      kind === 'sideWork' &&
+      clients.some(({name}) => profile.mode === 'sideJob' || partyKey(name) === partyKey(payer)),
+  );
+  if (!twin) {
+    return false;
+  }
+  const {payer, grossYen} = twin;
+  const message = text(
+    `${payer}からの収入${yen(grossYen)}を、帳簿の売上とは別に数えています。帳簿にも記録していれば、こちらの入力を削除してください`,
+    `${yen(grossYen)} from ${payer} counts on top of the sales in your journal. If it is in the journal too, delete it here`,
+  );
+  return warning('sideIncomeTwice', message, atQuestion('sideWork'));
+};
+
+/** Last year may be filed or corrected after this year's question was answered. */
+const lossesDiffer: Check = ({carried, facts, taxYear}) => {
+  const totalOf = (losses: readonly YearLoss[] = []) => sumBy(losses, loss => yenOf(loss.amount));
+  const [left, brought] = [carried?.losses, facts.lossesBroughtForward].map(totalOf).map(yen);
+  const message = text(
+    `${taxYear - 1}年分の申告で繰り越した赤字は${left}ですが、この申告では${brought}になっています`,
+    `Your ${taxYear - 1} return carries a loss of ${left} forward, but this return brings in ${brought}`,
+  );
+  return (
+    carried?.filed && left !== brought && warning('lossesDiffer', message, atQuestion('losses'))
+  );
+};
+
 const late: Check = ({today, deadline, profile, answers, computed}) => {
   const {ja, en} = longDate(deadline);
   const message = text(
@@ -153,6 +187,8 @@ export const ADVICE: readonly Check[] = [
   lessThanSlip,
   fewerThanSlip,
   unnamedPayer,
+  sideIncomeTwice,
+  lossesDiffer,
   smallSideIncome,
   oneStop,
   noHealthCheck,

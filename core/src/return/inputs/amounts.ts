@@ -114,7 +114,8 @@ export const housingLoanSchema = z.object({
   youngHousehold: z.boolean().default(false),
   earlyPermit: z.boolean().default(false),
   debtPercent: percentage,
-  livingPercent: percentage,
+  /** From 90%, the whole house counts as lived in (租税特別措置法通達 41-29). */
+  livingPercent: percentage.overwrite(typed => (+typed >= 90 && +typed < 100 ? '100' : typed)),
   buildingPriceYen: positiveYen.nullable().default(null),
 });
 export type HousingLoanDetails = z.infer<typeof housingLoanSchema>;

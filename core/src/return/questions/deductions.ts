@@ -30,16 +30,16 @@ function premiums(year: Circumstances): Question[] {
         )
       : text(`${ja}を自分で支払いましたか？`, `Did you pay any ${en} yourself?`);
   // Unless it is marked as separate, a premium is taken to be one that the slip already holds.
-  const detail = (kinds: [ItemKind, ...ItemKind[]], topic: Text, add: Text) =>
-    adjusted
-      ? itemDetail(
-          year,
-          kinds,
-          topic,
-          text(`源泉徴収票にない${add.ja}`, `${add.en} not on the slip`),
-          {countSeparately: true},
-        )
-      : itemDetail(year, kinds, topic, add);
+  const detail = (kinds: [ItemKind, ...ItemKind[]], topic: Text, add: Text, isUsual = false) => {
+    const offSlip = text(`源泉徴収票にない${add.ja}`, `${add.en} not on the slip`);
+    return {
+      ...itemDetail(year, kinds, topic, adjusted ? offSlip : add, {countSeparately: adjusted}),
+      deliberate: isUsual || year.earlier?.items.some(item => kinds.includes(item.kind)),
+    };
+  };
+  // Whoever is insured through no employer pays for their own pension and health cover.
+  const selfInsured =
+    year.profile.mode === 'business' && year.slips.every(slip => slip.socialInsuranceYen === 0);
   return [
     {
       key: 'socialInsurance',
@@ -56,6 +56,7 @@ function premiums(year: Circumstances): Question[] {
         ['socialInsurance'],
         text('社会保険料', 'Social insurance'),
         text('社会保険料を追加', 'Add social insurance'),
+        selfInsured,
       ),
     },
     {

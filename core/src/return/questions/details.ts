@@ -6,7 +6,7 @@ import type {Circumstances} from '../circumstances';
 import {INCOME_NAMES, type TypedIncomeKind} from '../inputs/amounts';
 import {backedBy, type Detail, type DetailRow, type Form, type Question} from './question';
 
-type Backing = Pick<Question, 'detail' | 'settledAs'>;
+type Backing = Pick<Question, 'detail' | 'settledAs' | 'deliberate'>;
 
 /** More than this are summed in one row, which leads to the whole list. */
 const MOST_ITEMS_LISTED = 4;
@@ -24,9 +24,9 @@ export function formDetail(form: Form, needed: Text, rows: Omit<DetailRow, 'form
   };
 }
 
-export function incomeDetail({record}: Circumstances, kind: TypedIncomeKind): Backing {
+export function incomeDetail({record, last}: Circumstances, kind: TypedIncomeKind): Backing {
   const topic = INCOME_NAMES[kind];
-  return backedBy(topic, {
+  const backing = backedBy(topic, {
     rows: record.incomes
       .filter(income => income.kind === kind)
       .map(({id, payer, grossYen}) => ({
@@ -40,6 +40,7 @@ export function incomeDetail({record}: Circumstances, kind: TypedIncomeKind): Ba
       form: {name: 'income', kind},
     },
   });
+  return {...backing, deliberate: last?.incomes.some(income => income.kind === kind)};
 }
 
 /** A new item starts as the first of `kinds`. */

@@ -1,4 +1,3 @@
-import {longDate} from '../../dateWords';
 import type {SlipMark} from '../../records/slip';
 import {type Text, text} from '../../text';
 import type {Circumstances} from '../circumstances';
@@ -27,13 +26,7 @@ function gapIn(member: FamilyMember, taxYear: number): Text | undefined {
 }
 
 function memberRow(member: FamilyMember, form: Form, taxYear: number): DetailRow {
-  const born = member.birthDate && longDate(member.birthDate);
-  return {
-    title: nameOf(member),
-    note: born ? text(`${born.ja}生まれ`, `Born ${born.en}`) : undefined,
-    gap: gapIn(member, taxYear),
-    form,
-  };
+  return {title: nameOf(member), gap: gapIn(member, taxYear), form};
 }
 
 function household({taxYear, family, record, last}: Circumstances): Question[] {

@@ -1,5 +1,5 @@
 import {possibleFormerJobs} from '../../deductions/slipOverlap';
-import {formatYen} from '../../money';
+import {formatYen, groupDigits} from '../../money';
 import {yenOf} from '../../tax/income/explain';
 import {asWritten, text} from '../../text';
 import type {Circumstances} from '../circumstances';
@@ -187,11 +187,12 @@ function aboutIncomes(year: Circumstances): Question[] {
         const works = [facts.business?.revenue, facts.sideWork?.revenue].some(yenOf);
         return works && Object.values(incomes.homeWorkerExpenses).some(yenOf);
       },
+      known: yesFrom(FROM_LAST_YEAR, last?.answers.homeWorker),
     },
     {
       key: 'sideReceiptsLarge',
       ask: text(
-        `${taxYear - 2}年の副業の収入は${limit}を超えましたか？`,
+        `${taxYear - 2}年の副業の収入は${groupDigits(STATEMENT_RECEIPTS_YEN / 10_000)}万円を超えましたか？`,
         `Were your side receipts in ${taxYear - 2} over ${limit}?`,
       ),
       help: text(

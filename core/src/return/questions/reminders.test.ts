@@ -1,5 +1,6 @@
 import {describe, expect, test} from 'vitest';
-import {aSale} from '../../../../test/support/consumptionTax';
+import {shop} from '../../../../dev/filers/people/shop';
+import {aPurchase, aSale} from '../../../../test/support/consumptionTax';
 import {prepared} from '../../../../test/support/preparedReturn';
 import {aProfile} from '../../../../test/support/records';
 import {NO_FINDER_ANSWERS} from '../../modes';
@@ -69,4 +70,74 @@ describe('insurance payouts', () => {
     expect(ids(entered)).not.toContain('missing:medicalReimbursed');
     expect(entered.computed.deductions.medical.amountYen).toBe(80_000);
   });
+});
+
+describe('after a change of mode or of an earlier year', () => {
+  test.each([
+    ['sideJob', 'みなと出版', true],
+    ['business', '青空', true],
+    ['business', 'みなと出版', false],
+  ])('typed side income beside a %s sale to %s is pointed out: %s', (mode, counterparty, told) => {
+    const result = prepared({
+      profiles: [aProfile({mode})],
+      entries: [{...aSale('2026-05-01', 300_000), counterparty}],
+      returns: [{incomes: [{id: 'a', kind: 'sideWork', payer: '株式会社青空', grossYen: 300_000}]}],
+    });
+    expect(ids(result).includes('sideIncomeTwice')).toBe(told);
+  });
+
+  test('a no to losses is questioned once last year is filed with one', () => {
+    const after = (locked, answers) =>
+      prepared({
+        profiles: [aProfile({taxYear: 2025, locked}), aProfile()],
+        entries: [aPurchase('2025-05-01', 400_000)],
+        returns: [{answers}],
+      }).findings.find(({id}) => id === 'lossesDiffer')?.message.en;
+    expect(after(true, {losses: false})).toBe(
+      'Your 2025 return carries a loss of ¥400,000 forward, but this return brings in ¥0',
+    );
+    expect(after(true, {})).toBeUndefined();
+    expect(after(false, {losses: false})).toBeUndefined();
+  });
+});
+
+describe('“no to all the rest”', () => {
+  const noes = records => noToTheRest(prepared(records).steps);
+
+  test('leaves social insurance open for someone whom no employer insures', () => {
+    const profiles = [aProfile()];
+    expect(noes({profiles})).not.toHaveProperty('socialInsurance');
+    expect(noes({profiles, slips: [{socialInsuranceYen: 1}]})).toHaveProperty('socialInsurance');
+  });
+
+  test('leaves open the incomes and premiums that last year had', () => {
+    const said = noes({
+      profiles: [aProfile({taxYear: 2025}), aProfile()],
+      items: [{taxYear: 2025, kind: 'care', amountYen: 30_000}],
+      returns: [{taxYear: 2025, incomes: [{id: 'a', kind: 'pension', payer: '国', grossYen: 1}]}],
+    });
+    expect(said).toMatchObject({dividends: false, earthquake: false});
+    expect([said.pension, said.lifeInsurance]).toEqual([undefined, undefined]);
+  });
+});
+
+test.each([
+  ['89.99', 62_900],
+  ['90', 70_000],
+])('a home that is %s percent lived in earns ¥%i', (livingPercent, creditYen) => {
+  const home = {movedInDate: '2023-04-01', condition: 'used', grade: 'other', purchase: 'plain'};
+  const housingLoan = {...home, balanceYen: 10_000_000, costYen: 30_000_000, livingPercent};
+  const {computed} = prepared({returns: [{answers: {housingLoan: true}, housingLoan}]});
+  expect(computed.tax.housingCredit.amountYen).toBe(creditYen);
+});
+
+test('each relative’s row says what they earn, or why nothing', () => {
+  const {spouse, relatives} = shop.taxReturn;
+  const result = prepared({slips: [{}], returns: [{spouse, relatives}]});
+  const rows = ['spouse', 'dependants'].flatMap(key => step(result, key).detail.rows);
+  expect(rows.map(({note, amountYen}) => [note.ja, amountYen])).toEqual([
+    ['配偶者特別控除', 380_000],
+    ['特定親族特別控除', 410_000],
+    ['16歳未満のため扶養控除なし（申告書には載ります）', undefined],
+  ]);
 });

@@ -40,6 +40,10 @@ export const housingLoanWords = {
   ),
   smallHome: text('床面積が40㎡以上50㎡未満', 'The floor area is 40 to under 50 m²'),
   livingPercent: text('居住用の割合（%）', 'Share that you live in (%)'),
+  livingPercentHelp: text(
+    '仕事に使う部分を除きます。90%以上なら100%として計算します',
+    'Leave out any part used for work. From 90%, it counts as 100%',
+  ),
   debtPercent: text('連帯債務の割合（%）', 'Your share of a joint loan (%)'),
   debtPercentHelp: text('ひとりで借りていれば100です', '100 if the loan is yours alone'),
 };

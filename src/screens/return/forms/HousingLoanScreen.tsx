@@ -123,6 +123,7 @@ function CertificateCard({draft}: {draft: Draft<Values>}) {
       <TextField
         {...draft.field('housingLoan.livingPercent')}
         label={t('livingPercent')}
+        help={t('livingPercentHelp')}
         inputMode="decimal"
       />
       <TextField

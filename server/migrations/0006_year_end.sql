@@ -32,8 +32,6 @@ CREATE TABLE year_ends (
   family_workers jsonb NOT NULL,
   staff jsonb NOT NULL,
   parties jsonb NOT NULL,
-  paid_private_lender boolean,
-  paid_adviser boolean,
   remarks text NOT NULL,
   PRIMARY KEY (user_id, id),
   FOREIGN KEY (user_id, tax_year) REFERENCES tax_profiles (user_id, tax_year) ON DELETE CASCADE

@@ -30,7 +30,8 @@ test('a new blue filer takes the equipment offer and closes the year', async ({
   openPhone,
 }) => {
   const user = await newFiler();
-  await user.save('entries', moved('bank', 'sales', 5_000_000, {counterparty: 'Aoba Design'}));
+  await user.save('entries', moved('bank', 'sales', 5_055_000, {counterparty: 'Aoba Design'}));
+  await user.save('entries', moved('fees', 'bank', 55_000, {counterparty: 'Sato Office'}));
   await user.save('entries', moved('rent', 'bank', 1_200_000, {counterparty: 'Keyaki Estate'}));
   const phone = await openPhone(user);
   const seesProfit = yen => phone.group('Profit').sees(yen);
@@ -103,19 +104,23 @@ test('a new blue filer takes the equipment offer and closes the year', async ({
   await phone.tap('Go over it');
   await phone.tap(/^Keyaki Estate/);
   await phone.type('Address', '東京都杉並区高円寺北9-3-3');
+  await phone.tap(/^Choose who is listed/);
+  await phone.root.getByRole('checkbox', {name: /^Sato Office/}).click();
+  await phone.root.getByRole('button', {name: /^Sato Office/}).click();
+  await phone.type('Tax that you withheld', 5105);
   await phone.audit('details');
-  await phone.choose('Did you pay a tax accountant or lawyer?', 'Yes');
   await phone.tap('I opened or closed the business this year');
   await phone.type('Opening date', '2026/2/1');
   await finish('Save', 7, '¥4,860,000');
-  await phone.sees(/^The statement's list of advisers/, 'Go on to the return');
+  await phone.sees('Go on to the return');
   await phone.audit('closed');
 
   await onServer(user).toMatchObject({
     period: {from: '2026-02-01'},
     blue: {profitYen: 4_860_000, expenses: {supplies: 0, depreciation: 110_000, rent: 360_000}},
     landlords: [{address: '東京都杉並区高円寺北9-3-3'}],
-    findings: [{id: 'paidAdviser'}, {id: 'emptyMonths'}],
+    feePayees: [{listed: true, paidYen: 55_000, withheldYen: 5105}],
+    findings: [{id: 'emptyMonths'}],
   });
 });
 

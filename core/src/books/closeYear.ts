@@ -11,20 +11,14 @@ import type {DerivedEntry} from './closing/derivedEntry';
 import {type FamilyRow, familyRows} from './closing/familyDeduction';
 import type {OpeningSource} from './closing/opening';
 import type {AssetYear} from './closing/register';
-import {unfilledParts} from './closing/unfilledParts';
+import {reserveFindings} from './closing/reserveFindings';
 import {type OpenSale, receivablesOf} from './receivables';
 import {type BalanceSheet, balanceSheetOf} from './statements/balanceSheet';
 import {type BlueStatement, blueStatementOf, isPurchases} from './statements/blueStatement';
 import {type BookFigures, figuresOf} from './statements/figures';
 import {growthIn, type MonthlyFigures, monthlyFiguresOf} from './statements/months';
-import {
-  type ClientRow,
-  clientRows,
-  type LandlordRow,
-  landlordRows,
-  type SupplierRow,
-  supplierRows,
-} from './statements/parties';
+import {type ClientRow, clientRows, type SupplierRow, supplierRows} from './statements/parties';
+import {feePayeeRows, landlordRows, lenderRows, type PayeeRow} from './statements/payees';
 import {type CostOfSales, type ProfitAndLoss, profitAndLossOf} from './statements/profitAndLoss';
 import type {AccountBalance} from './statements/trialBalance';
 import {type WhiteStatement, whiteStatementOf} from './statements/whiteStatement';
@@ -50,7 +44,9 @@ export type ClosedYear = {
   clients: ClientRow[];
   unpaidSales: OpenSale[];
   suppliers: SupplierRow[];
-  landlords: LandlordRow[];
+  landlords: PayeeRow[];
+  lenders: PayeeRow[];
+  feePayees: PayeeRow[];
   staff: Worker[];
   familyWorkers: FamilyRow[];
   remarks: string;
@@ -99,6 +95,8 @@ export function closeYear(books: Books, taxYear: number, today: IsoDate): Closed
     unpaidSales: receivables.unpaid,
     suppliers: supplierRows(year),
     landlords,
+    lenders: lenderRows(year),
+    feePayees: feePayeeRows(year),
     staff: yearEnd.staff,
     familyWorkers: familyRows(yearEnd.familyWorkers, profile, white.profitBeforeFamilyYen),
     remarks: yearEnd.remarks,
@@ -107,7 +105,7 @@ export function closeYear(books: Books, taxYear: number, today: IsoDate): Closed
     findings: [
       ...answerFindings(year, checklist, landlords),
       ...assetFindings(year, books.assets),
-      ...unfilledParts(year),
+      ...reserveFindings(year),
       ...bookFindings(year, receivables, today),
     ],
   };

@@ -31,7 +31,7 @@ export type LineTotal = {
   largestYen: number;
 };
 
-/** Debits less credits with one client, supplier or landlord, adjustments left out. */
+/** Debits less credits with one client, supplier or other payee, adjustments left out. */
 export type PartyTotal = {counterparty: string; accountId: string; netDebitYen: number};
 
 /** What one entry did to receivables: a sale on credit adds to them and a deposit takes away. */
@@ -58,6 +58,9 @@ export type YearTotals = {
   cashDays: CashDay[];
 };
 
+/** Where an adviser's fee may be booked. */
+export const FEE_ROLES = ['fees', 'outsourcing', 'misc'] as const;
+
 type WatchedAccounts = Record<'byParty' | 'receivable' | 'withheld' | 'cash', Set<string>>;
 
 /** The accounts that `YearTotals` follows more closely than by month. */
@@ -65,7 +68,7 @@ export function watchedAccounts(chart: Chart): WatchedAccounts {
   return {
     byParty: new Set([
       ...idsInRoles(chart, ['sales', 'salesReturns', 'otherIncome', 'withheldTax']),
-      ...idsInRoles(chart, ['purchases', 'purchaseReturns', 'rent']),
+      ...idsInRoles(chart, ['purchases', 'purchaseReturns', 'rent', 'interest', ...FEE_ROLES]),
     ]),
     receivable: new Set(idsInRoles(chart, ['receivable'])),
     withheld: new Set(idsInRoles(chart, ['withheldTax'])),

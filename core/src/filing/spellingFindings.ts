@@ -45,11 +45,11 @@ function ownNames({particulars, taxYear}: WorkedReturn, tax: TaxKind): Named[] {
   ];
 }
 
-function partyNames({books: {clients, suppliers, landlords}}: WorkedReturn): Named[] {
-  return [...clients, ...suppliers, ...landlords].map(({name}) => [
-    name,
-    {at: 'journal', filter: {counterparty: name}},
-  ]);
+function partyNames({books}: WorkedReturn): Named[] {
+  const payees = [...books.landlords, ...books.lenders, ...books.feePayees];
+  return [...books.clients, ...books.suppliers, ...payees.filter(row => row.listed)].map(
+    ({name}) => [name, {at: 'journal', filter: {counterparty: name}}],
+  );
 }
 
 /** Payers, payees and the like, whose names may be spread over hundreds of records. */

@@ -44,10 +44,12 @@ const familyWorkerSchema = workerSchema.extend({
   spouse: z.boolean(),
   /** 続柄 as the forms print it, such as 妻 or 長男. */
   relation: words(5).min(1),
+  /** 従事の程度・仕事の内容 */
+  duties: words(30).default(''),
 });
 export type FamilyWorker = z.infer<typeof familyWorkerSchema>;
 
-/** What the statements ask about a client, supplier or landlord that the journal does not hold. */
+/** What the statements ask about a client, supplier or other payee that the journal does not hold. */
 const partySchema = z.object({
   /** As the journal spells it, and as the forms should where that differs. */
   name: words(100).min(1),
@@ -66,6 +68,14 @@ const partySchema = z.object({
   /** The parts of the year's rent that were 権利金 and 更新料. */
   keyMoneyYen: yen.default(0),
   renewalYen: yen.default(0),
+  /** Whether the statement lists it as a tax accountant, lawyer or the like. Null goes by its name. */
+  adviser: z.boolean().nullable().default(null),
+  /** The income tax kept back from an adviser's fees. */
+  withheldYen: yen.default(0),
+  /** Whether it is listed as a lender that is no financial institution. Null goes by its name. */
+  privateLender: z.boolean().nullable().default(null),
+  /** What such a lender is still owed on 31 December. */
+  owedYen: yen.default(0),
 });
 export type PartyDetails = z.infer<typeof partySchema>;
 
@@ -97,9 +107,6 @@ export const yearEndSchema = z
     familyWorkers: z.array(familyWorkerSchema).max(MAX_FAMILY_WORKERS).default([]),
     staff: z.array(workerSchema).max(MAX_STAFF).default([]),
     parties: z.array(partySchema).max(200).default([]),
-    /** Whether the statement needs 利子割引料の内訳, or 税理士・弁護士等の報酬・料金の内訳. Null is unanswered. */
-    paidPrivateLender: z.boolean().nullable().default(null),
-    paidAdviser: z.boolean().nullable().default(null),
     /** 本年中における特殊事情 */
     remarks: words(275).default(''),
   })
@@ -130,6 +137,12 @@ export function newYearEnd(year: number, last?: YearEnd): YearEnd {
       bonusYen: 0,
       withheldYen: 0,
     })),
-    parties: last?.parties.map(party => ({...party, keyMoneyYen: 0, renewalYen: 0})),
+    parties: last?.parties.map(party => ({
+      ...party,
+      keyMoneyYen: 0,
+      renewalYen: 0,
+      withheldYen: 0,
+      owedYen: 0,
+    })),
   });
 }

@@ -65,6 +65,9 @@ export function generateBooks(
     registrationNo: pick(['', 'T7123456789012']),
     property: awkward(14),
     renewalYen: pick([0, 100]),
+    adviser: pick([true, null]),
+    withheldYen: yen(4),
+    owedYen: yen(7),
   }));
   const accounts = [ownAccount(awkward(20)), ownAccount('ｸﾗｳﾄﾞ利用料とドメイン更新料')];
   const booked = (...lines: JournalLine[]): JournalEntry =>

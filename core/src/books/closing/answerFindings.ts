@@ -3,7 +3,7 @@ import {formatYen, sumBy} from '../../money';
 import type {Worker} from '../../records/yearEnd';
 import {text} from '../../text';
 import {BUILT_IN_ACCOUNTS} from '../builtInAccounts';
-import type {LandlordRow} from '../statements/parties';
+import type {PayeeRow} from '../statements/payees';
 import {closingIn} from '../statements/trialBalance';
 import type {AdjustedYear} from './adjustYear';
 import {type ChecklistStep, STEP_TEXTS} from './checklist';
@@ -68,7 +68,7 @@ function payDiffers(
   return booked === listed ? [] : [finding];
 }
 
-function feesOverRent(landlords: readonly LandlordRow[]): Finding[] {
+function feesOverRent(landlords: readonly PayeeRow[]): Finding[] {
   return landlords
     .filter(({keyMoneyYen, renewalYen, paidYen}) => keyMoneyYen + renewalYen > Math.max(0, paidYen))
     .map(({name, paidYen}, index) => ({
@@ -86,7 +86,7 @@ function feesOverRent(landlords: readonly LandlordRow[]): Finding[] {
 export function answerFindings(
   year: AdjustedYear,
   checklist: readonly ChecklistStep[],
-  landlords: readonly LandlordRow[],
+  landlords: readonly PayeeRow[],
 ): Finding[] {
   const {familyWorkers, staff} = year.yearEnd;
   const onWages = familyAccount(year.profile) === 'familyWages' ? familyWorkers : [];

@@ -81,7 +81,7 @@ test("a bank's spelling is printed under the client's own name, in one row that 
   expect(year.clients).toMatchObject([{name: '株式会社青空', salesYen: 550_000}]);
   expect(partyRows(record, year)).toMatchObject({
     parties: [party],
-    listed: {clients: [{index: 0}]},
+    rows: {clients: [{index: 0}]},
   });
 });
 
@@ -95,7 +95,7 @@ test('a client who is also the landlord has one address, and key money cannot pa
   const year = closed({entries, yearEnds: [record]});
   expect(partyRows(record, year)).toMatchObject({
     parties: [{name: '青空', registrationNo: 'T7000012050002'}],
-    listed: {clients: [{index: 0, amountYen: 500_000}], landlords: [{index: 0, amountYen: 80_000}]},
+    rows: {clients: [{index: 0, amountYen: 500_000}], landlords: [{index: 0, amountYen: 80_000}]},
   });
   expect(findingsAt('details', year)).toMatchObject([{id: 'feesOverRent:0', severity: 'blocking'}]);
 });
@@ -112,15 +112,22 @@ test("adding to the bad-debt reserve blocks filing, and so does keeping last yea
 });
 
 test.each([
-  ['paidPrivateLender', 'interest', 1, null, 'notice'],
-  ['paidPrivateLender', 'interest', 1, true, 'warning'],
-  ['paidPrivateLender', 'interest', 1, false, undefined],
-  ['paidAdviser', 'fees', 9_999, null, undefined],
-  ['paidAdviser', 'fees', 10_000, null, 'notice'],
-  ['paidAdviser', 'outsourcing', 55_000, true, 'warning'],
-])('%s with %s of ¥%i and the answer %s gives %s', (list, account, yen, answer, severity) => {
-  expect(severityOf(list, [moved(account, 'bank', yen)], {[list]: answer})).toBe(severity);
-});
+  ['advisers', 'fees', '山田税理士事務所', true],
+  ['advisers', 'outsourcing', 'ｻｸﾗﾎｳﾘﾂｼﾞﾑｼﾖ', true],
+  ['advisers', 'fees', 'Stripe', false],
+  ['lenders', 'interest', '山田 太郎', true],
+  ['lenders', 'interest', '日本政策金融公庫', false],
+  ['lenders', 'interest', 'ﾆﾂﾎﾟﾝｾｲｻｸｷﾝﾕｳｺｳｺ', false],
+])(
+  'among %s, %s paid to %s is listed: %s, until the user says otherwise',
+  (kind, account, name, listed) => {
+    const entries = [moved(account, 'bank', 55_000, {counterparty: name})];
+    const rowsOf = record => partyRows(record, closed({entries, yearEnds: [record]})).rows[kind];
+    const parties = [{name, [kind === 'advisers' ? 'adviser' : 'privateLender']: !listed}];
+    expect(rowsOf(aYearEnd())).toEqual([{index: 0, amountYen: 55_000, listed}]);
+    expect(rowsOf(answerStep(aYearEnd(), 'details', {parties}))).toMatchObject([{listed: !listed}]);
+  },
+);
 
 test('cash that is drawn all year and never spent is questioned', () => {
   const drawn = moved('cash', 'bank', 1_800_000);

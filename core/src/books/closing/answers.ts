@@ -14,9 +14,8 @@ import {isReminder} from './answerFindings';
 /** The fields that one step's form replaces, as typed and not yet checked. */
 export type Answers = Partial<Record<keyof YearEnd, unknown>>;
 
-function hasDetails(party: PartyDetails): boolean {
-  const {printedName, address, registrationNo, property, keyMoneyYen, renewalYen} = party;
-  return [printedName, address, registrationNo, property, keyMoneyYen, renewalYen].some(Boolean);
+function hasDetails({name: _, ...details}: PartyDetails): boolean {
+  return Object.values(details).some(detail => detail || detail === false);
 }
 
 // Rows that say nothing go only after the check, so that an error names the row that the form shows.

@@ -115,7 +115,7 @@ function isInBooks(step: YearEndStep, year: AdjustedYear): boolean {
     case 'family':
       return closingIn(balances, 'familyWages') > 0;
     case 'details':
-      return closingIn(balances, 'rent', 'wages') > 0;
+      return closingIn(balances, 'rent', 'wages', 'interest') > 0;
   }
 }
 

@@ -8,6 +8,7 @@ import type {ClosedYear} from '../closeYear';
 import {suits} from '../entryForm/accountUses';
 import {growthIn} from '../statements/months';
 import {blankParty, partyPrintedAs} from '../statements/parties';
+import type {PayeeRow} from '../statements/payees';
 
 /** An empty amount is ¥0. */
 export type OpeningRow = Omit<OpeningBalance, 'amountYen'> & {amountYen: number | null};
@@ -77,35 +78,51 @@ export function shareRows({businessShares}: YearEnd, year: YearBooks, chart: Cha
   });
 }
 
-export const PARTY_KINDS = ['clients', 'suppliers', 'landlords'] as const;
+export const PARTY_KINDS = ['clients', 'suppliers', 'landlords', 'advisers', 'lenders'] as const;
 export type PartyKind = (typeof PARTY_KINDS)[number];
 
-export type PartyRows = {
-  /** Those known already and those newly listed, each once though it may be of several kinds. */
+/** `listed` is false for one that the statement leaves out unless the user ticks it. */
+export type PartyRow = {index: number; amountYen: number; listed: boolean};
+
+type PartyRows = {
+  /** Those known already and those newly shown, each once though it may be of several kinds. */
   parties: PartyDetails[];
-  listed: Record<PartyKind, {index: number; amountYen: number}[]>;
+  rows: Record<PartyKind, PartyRow[]>;
 };
 
 /** The statements name the four largest clients and suppliers, and sum the rest. */
 const NAMED_ROWS = 4;
 const MOST_LISTED = 30;
+/** A year's fees below this are nobody's adviser unless the name says so. */
+const ADVISER_FROM_YEN = 5000;
 
 /** Those whose addresses are printed. The return also names each client that withheld tax. */
 export function partyRows(record: YearEnd, closed: ClosedYear): PartyRows {
   const parties = [...record.parties];
-  function list(name: string, amountYen: number) {
+  function rowOf(name: string, amountYen: number, listed = true): PartyRow {
     const known = partyPrintedAs(name, parties);
-    return {index: known ? parties.indexOf(known) : parties.push(blankParty(name)) - 1, amountYen};
+    const index = known ? parties.indexOf(known) : parties.push(blankParty(name)) - 1;
+    return {index, amountYen, listed};
   }
+  const payees = (all: readonly PayeeRow[]) =>
+    sortBy(all, row => Number(!row.listed))
+      .filter(row => row.name)
+      .slice(0, MOST_LISTED)
+      .map(row => rowOf(row.name, row.paidYen, row.listed));
   const clients = closed.clients
     .filter(row => row.name && (row.salesYen > 0 || row.withheldYen > 0))
     .filter((row, place) => place < NAMED_ROWS || row.withheldYen > 0);
   const suppliers = closed.suppliers.filter(row => row.name);
-  const landlords = closed.landlords.filter(row => row.name);
-  const listed = {
-    clients: clients.slice(0, MOST_LISTED).map(row => list(row.name, row.salesYen)),
-    suppliers: suppliers.slice(0, NAMED_ROWS).map(row => list(row.name, row.purchasesYen)),
-    landlords: landlords.slice(0, MOST_LISTED).map(row => list(row.name, row.paidYen)),
+  const rows = {
+    clients: clients.slice(0, MOST_LISTED).map(row => rowOf(row.name, row.salesYen)),
+    suppliers: suppliers.slice(0, NAMED_ROWS).map(row => rowOf(row.name, row.purchasesYen)),
+    landlords: payees(closed.landlords),
+    advisers: payees(
+      closed.feePayees.filter(
+        row => row.listed || row.adviser === false || row.paidYen >= ADVISER_FROM_YEN,
+      ),
+    ),
+    lenders: payees(closed.lenders),
   };
-  return {parties, listed};
+  return {parties, rows};
 }

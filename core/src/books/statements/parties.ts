@@ -7,7 +7,6 @@ import type {BuiltInId} from '../builtInAccounts';
 import type {AdjustedYear} from '../closing/adjustYear';
 import {fullerName, partyKey} from '../partyKey';
 import type {Receivables} from '../receivables';
-import {spread} from '../spread';
 import type {PartyTotal} from '../totals';
 
 /** `name` is empty for the entries that name nobody. */
@@ -24,11 +23,11 @@ export type ClientRow = Party & {
   receivableYen: number;
 };
 export type SupplierRow = Party & {purchasesYen: number};
-export type LandlordRow = PartyDetails & {paidYen: number; expenseYen: number};
 
 export function blankParty(name: string): PartyDetails {
   const words = {printedName: '', address: '', registrationNo: '', property: ''};
-  return {name, ...words, keyMoneyYen: 0, renewalYen: 0};
+  const amounts = {keyMoneyYen: 0, renewalYen: 0, owedYen: 0, withheldYen: 0};
+  return {name, ...words, ...amounts, adviser: null, privateLender: null};
 }
 
 /** Of those that share a row, one that was renamed, so that the renaming can be taken back. */
@@ -45,7 +44,7 @@ export function partyPrintedAs(
 }
 
 /** One row for each party however its name was spelled, the largest first. */
-function rowsByParty<Item extends {counterparty: string}, Row>(
+export function rowsByParty<Item extends {counterparty: string}, Row>(
   {yearEnd}: AdjustedYear,
   items: readonly Item[],
   rowOf: (details: PartyDetails, items: Item[]) => Row,
@@ -68,7 +67,7 @@ function rowsByParty<Item extends {counterparty: string}, Row>(
   return sortBy(rows, row => -sizeOf(row));
 }
 
-function totalsIn({totals, chart}: AdjustedYear, ...roles: BuiltInId[]): PartyTotal[] {
+export function totalsIn({totals, chart}: AdjustedYear, ...roles: BuiltInId[]): PartyTotal[] {
   return totals.parties.filter(
     ({accountId, netDebitYen}) => netDebitYen !== 0 && roles.includes(chart.get(accountId).role),
   );
@@ -132,31 +131,5 @@ export function supplierRows(year: AdjustedYear): SupplierRow[] {
       purchasesYen: sumBy(own, total => total.netDebitYen),
     }),
     row => row.purchasesYen,
-  );
-}
-
-/** Each account's expense, after its private share, is spread over those who were paid from it. */
-export function landlordRows(year: AdjustedYear): LandlordRow[] {
-  const paid = sortBy(totalsIn(year, 'rent'), total => total.counterparty);
-  const parts = year.balances.flatMap(({accountId, closingYen}) =>
-    spread(
-      closingYen,
-      paid.filter(total => total.accountId === accountId),
-      total => total.netDebitYen,
-    ).map(([total, expenseYen]) => ({
-      counterparty: total.counterparty,
-      paidYen: total.netDebitYen,
-      expenseYen,
-    })),
-  );
-  return rowsByParty(
-    year,
-    parts,
-    (details, own) => ({
-      paidYen: sumBy(own, part => part.paidYen),
-      expenseYen: sumBy(own, part => part.expenseYen),
-      ...details,
-    }),
-    row => row.paidYen,
   );
 }

@@ -1,41 +1,59 @@
-import type {LandlordRow} from '@choba/core/books/statements/parties';
+import type {PayeeRow} from '@choba/core/books/statements/payees';
 import {etaxText} from '@choba/core/filing/characters';
 import {sortBy} from '@choba/core/lists';
 import {sumBy} from '@choba/core/money';
-import {tagAfter} from '../pagedForm';
-import {amount, blank, caption, entry, label, spread} from '../pdf/cells';
+import type {Elements} from '../etax/elements';
+import {gathered, tagAfter} from '../pagedForm';
+import {amount, caption, entry, label, spread} from '../pdf/cells';
 import {noted, titled} from '../pdf/headings';
 import {boxed, type Column, down, heavy, padded, table} from '../pdf/layout';
 import type {Part} from '../pdf/sheet';
 import type {Block} from './leaves';
+import {WITHHELD} from './workers';
 
 const ROWS = 2;
 const PAYEE = spread('支払先の住所・氏名', {pad: 18});
 const heading = (words: string) => label(words, {size: 6.5});
 
-/** `others` counts the landlords that are summed into the row besides the one that it names. */
-type Landlord = LandlordRow & {others: number};
+const AMOUNTS = [
+  'paidYen',
+  'expenseYen',
+  'keyMoneyYen',
+  'renewalYen',
+  'withheldYen',
+  'owedYen',
+] as const;
 
-/** The table has no total and no 次葉合計, so its last row takes all that are left. */
-function fitLandlords(all: readonly LandlordRow[]): Landlord[] {
-  const rows = sortBy(all, row => Number(!row.name));
+/** `others` counts the payees that are summed into the row besides the one that it names. */
+type Payee = PayeeRow & {others: number};
+
+/** These tables have no total and no 次葉合計, so the last row takes all that are left. */
+function fitPayees(all: readonly PayeeRow[]): Payee[] {
+  const rows = sortBy(
+    all.filter(row => row.listed),
+    row => Number(!row.name),
+  );
   return rows.slice(0, ROWS).map((row, n) => {
     const summed = n === ROWS - 1 ? rows.slice(n) : [row];
-    return {
-      ...row,
-      others: summed.length - 1,
-      keyMoneyYen: sumBy(summed, each => each.keyMoneyYen),
-      renewalYen: sumBy(summed, each => each.renewalYen),
-      paidYen: sumBy(summed, each => each.paidYen),
-      expenseYen: sumBy(summed, each => each.expenseYen),
-    };
+    const sums = AMOUNTS.map(key => [key, sumBy(summed, each => each[key])]);
+    return {...row, ...Object.fromEntries(sums), others: summed.length - 1};
   });
 }
 
-const andOthers = ({others}: Landlord) => (others > 0 ? ` ほか${others}件` : '');
-const rentYen = (row: Landlord) => row.paidYen - row.keyMoneyYen - row.renewalYen;
+const andOthers = ({others}: Payee) => (others > 0 ? ` ほか${others}件` : '');
+const rentYen = (row: Payee) => row.paidYen - row.keyMoneyYen - row.renewalYen;
 
-function payeeCell(row: Landlord): Part {
+/** The address and name, which come first in a row of any of these tables. */
+function payeeElements(tag: string, row: Payee): Elements {
+  return {
+    [tagAfter(tag, 1)]: {
+      [tagAfter(tag, 2)]: etaxText(row.address, 100),
+      [tagAfter(tag, 3)]: etaxText(row.name, 30 - andOthers(row).length) + andOthers(row),
+    },
+  };
+}
+
+function payeeCell(row: Payee): Part {
   return boxed(
     down(
       caption(row.address, {size: 7, ink: 'entry'}),
@@ -44,7 +62,7 @@ function payeeCell(row: Landlord): Part {
   );
 }
 
-function paidCell(row: Landlord): Part {
+function paidCell(row: Payee): Part {
   const part = (kind: string, yen: number) => noted(kind, amount(yen, {size: 8}));
   return down(part('権', row.keyMoneyYen), part('更', row.renewalYen), [
     1.3,
@@ -53,19 +71,16 @@ function paidCell(row: Landlord): Part {
 }
 
 /** 地代家賃の内訳, which the two statements number alike from `tag` on. */
-export function rentBlock(tag: string, landlords: readonly LandlordRow[]): Block {
-  const rows = fitLandlords(landlords);
+export function rentBlock(tag: string, landlords: readonly PayeeRow[]): Block {
+  const rows = fitPayees(landlords);
   const at = (steps: number) => tagAfter(tag, steps);
-  const written = (row: Landlord) => ({
-    [at(1)]: {
-      [at(2)]: etaxText(row.address, 100),
-      [at(3)]: etaxText(row.name, 30 - andOthers(row).length) + andOthers(row),
-    },
+  const written = (row: Payee) => ({
+    ...payeeElements(tag, row),
     [at(4)]: etaxText(row.property, 14),
     [at(5)]: {[at(6)]: row.keyMoneyYen, [at(7)]: row.renewalYen, [at(8)]: rentYen(row)},
     [at(9)]: row.expenseYen,
   });
-  const columns: Column<Landlord>[] = [
+  const columns: Column<Payee>[] = [
     [290, PAYEE, payeeCell],
     [130, spread('賃借物件', {pad: 10}), row => entry(row.property)],
     [120, heading('本年中の賃借\n料・権利金等'), paidCell],
@@ -77,25 +92,45 @@ export function rentBlock(tag: string, landlords: readonly LandlordRow[]): Block
   };
 }
 
-/** A list that the books cannot fill, drawn for the filer to complete by hand. */
-function emptyList(title: string, ...amounts: string[]): Part {
-  const columns = amounts.map((words): Column<never> => [1, heading(words), () => blank]);
-  return titled(title, heavy(table([[2.4, PAYEE, () => blank], ...columns], [], ROWS)));
+type AmountColumn = readonly [heading: string, amount: (typeof AMOUNTS)[number]];
+
+function amountsBlock(
+  title: string,
+  tag: string,
+  payees: readonly PayeeRow[],
+  amounts: readonly AmountColumn[],
+): Block {
+  const rows = fitPayees(payees);
+  const written = (row: Payee) => ({
+    ...payeeElements(tag, row),
+    ...gathered(amounts.map(([, key], n) => [tagAfter(tag, 4 + n), row[key]])),
+  });
+  const columns = amounts.map(([words, key]): Column<Payee> => [
+    1,
+    heading(words),
+    row => amount(row[key]),
+  ]);
+  return {
+    content: {[tag]: rows.map(written)},
+    part: titled(title, heavy(table([[2.4, PAYEE, payeeCell], ...columns], rows, ROWS, 0.8))),
+  };
 }
 
-export const LENDERS: Part = emptyList(
-  '○利子割引料の内訳（金融機関を除く）',
-  '期末現在の借\n入金等の金額',
-  '本年中の\n利子割引料',
-  '左のうち必要\n経費算入額',
-);
+export function lendersBlock(tag: string, lenders: readonly PayeeRow[]): Block {
+  return amountsBlock('○利子割引料の内訳（金融機関を除く）', tag, lenders, [
+    ['期末現在の借\n入金等の金額', 'owedYen'],
+    ['本年中の\n利子割引料', 'paidYen'],
+    ['左のうち必要\n経費算入額', 'expenseYen'],
+  ]);
+}
 
-export const ADVISERS: Part = emptyList(
-  '○税理士・弁護士等の報酬・料金の内訳',
-  '本年中の報\n酬等の金額',
-  '左のうち必要\n経費算入額',
-  '所得税及び復興特別\n所得税の源泉徴収税額',
-);
+export function advisersBlock(tag: string, feePayees: readonly PayeeRow[]): Block {
+  return amountsBlock('○税理士・弁護士等の報酬・料金の内訳', tag, feePayees, [
+    ['本年中の報\n酬等の金額', 'paidYen'],
+    ['左のうち必要\n経費算入額', 'expenseYen'],
+    [WITHHELD, 'withheldYen'],
+  ]);
+}
 
 export function remarksBlock(tag: string, remarks: string): Block {
   const words = caption(remarks, {size: 8.5, ink: 'entry', valign: 'top'});

@@ -174,6 +174,48 @@ describe('lists that outgrow their tables', () => {
     });
   });
 
+  test('advisers and private lenders are listed on either statement, and banks are not', () => {
+    const entries = [
+      paid('fees', 330_000, '山田税理士事務所'),
+      paid('outsourcing', 55_000, '鈴木 一郎'),
+      paid('misc', 11_000, 'さくら法律事務所'),
+      paid('fees', 400_000, 'Stripe'),
+      paid('interest', 90_000, 'ひので信用金庫'),
+      paid('interest', 30_000, '佐藤 茂'),
+    ];
+    const yearEnd = {
+      businessShares: [{accountId: 'interest', percent: 50}],
+      parties: [
+        {name: '山田税理士事務所', address: '東京都中野区中野9-1', withheldYen: 30_630},
+        {name: '鈴木 一郎', adviser: true},
+        {name: '佐藤 茂', owedYen: 1_500_000},
+      ],
+    };
+    expect(boxes({profile: BLUE, entries, yearEnd})).toMatchObject({
+      AMF01900: '佐藤 茂',
+      AMF01910: '1500000',
+      AMF01920: '30000',
+      AMF01930: '15000',
+      AMF02060: '東京都中野区中野9-1',
+      AMF02070: '山田税理士事務所|鈴木 一郎 ほか1件',
+      AMF02080: '330000|66000',
+      AMF02090: '330000|66000',
+      AMF02100: '30630',
+    });
+    expect(boxes({profile: WHITE, entries, yearEnd})).toMatchObject({
+      AII00040: '330000|66000',
+      AII00060: '30630',
+      AIO00040: '1500000',
+      AIO00060: '15000',
+    });
+  });
+
+  test('第二表 says how long a family worker worked, and at what', () => {
+    const familyWorkers = [{...worker(1), spouse: true, relation: '妻', duties: '販売 毎日6時間'}];
+    const year = {profile: WHITE, entries: [sale(5_000_000)], yearEnd: {familyWorkers}};
+    expect(boxes(year)).toMatchObject({ABE00060: '12か月 販売 毎日6時間', ABE00070: '860000'});
+  });
+
   test('assets go on to further leaves, each of which adds up', async () => {
     const assets = upTo(14, n => anAsset({name: `機材${n}号`, acquiredOn: `2025-01-${10 + n}`}));
     expect(boxes({profile: BLUE, assets})).toMatchObject({

@@ -172,6 +172,8 @@ const workers = {
   isSpouse: text('配偶者ですか？', 'Is this your spouse?'),
   relation: text('続柄', 'Relation'),
   relationExample: text('例: 妻、長男', 'In Japanese, e.g. 妻, 夫, 長男'),
+  duties: text('仕事の内容と時間', 'Their work and hours'),
+  dutiesExample: text('例: 販売 毎日6時間ほど', 'In Japanese, e.g. 販売 毎日6時間'),
   birthDate: text('生年月日', 'Date of birth'),
   birthDateExample: text('例: 1990/4/1', 'e.g. 1990/4/1'),
   monthsWorked: text('働いた月数', 'Months worked'),
@@ -188,6 +190,8 @@ const details = {
   parties_clients: text('主な売上先', 'Main clients'),
   parties_suppliers: text('主な仕入先', 'Main suppliers'),
   parties_landlords: text('家賃の支払先', 'Landlords'),
+  parties_advisers: text('税理士・弁護士などへの報酬', 'Tax accountants and lawyers'),
+  parties_lenders: text('金融機関以外への利息', 'Private lenders'),
   noAddress: text('住所は未入力', 'No address yet'),
   printedName: text('書類に載せる名前', 'Name on the forms'),
   printedNameHelp: text(
@@ -204,14 +208,15 @@ const details = {
     '家賃{{amount, yen}}に支払先の名前がありません。取引に名前を入れると、ここで住所を入力できます。',
     '{{amount, yen}} of rent names no landlord. Add the name to those entries, and you can give the address here.',
   ),
-  otherPayees: text('そのほかの支払先', 'Other payees'),
-  paidAdviser: text(
-    '税理士や弁護士に報酬を払いましたか？',
-    'Did you pay a tax accountant or lawyer?',
+  owedYen: text('年末の借入残高', 'Still owed on 31 December'),
+  choosePayees: text('載せる支払先を選ぶ', 'Choose who is listed'),
+  choose_advisers: text(
+    '手数料などの支払先のうち、税理士や弁護士などの専門家だけを決算書に載せます',
+    'Of those whom you paid a fee, the statement lists only such advisers',
   ),
-  paidPrivateLender: text(
-    '金融機関以外（親族や知人など）に利息を払いましたか？',
-    'Did you pay interest to anyone but a financial institution?',
+  choose_lenders: text(
+    '利息の支払先のうち、親族や知人など金融機関以外だけを決算書に載せます',
+    'Of those whom you paid interest, the statement lists all but financial institutions',
   ),
   period: text('今年、開業または廃業した', 'I opened or closed the business this year'),
   openedOn: text('開業日', 'Opening date'),

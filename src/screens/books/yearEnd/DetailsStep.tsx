@@ -9,7 +9,6 @@ import {Card} from '../../../components/Card';
 import {Fold} from '../../../components/Fold';
 import {DateField} from '../../../components/form/DateField';
 import {Repeated} from '../../../components/form/Repeated';
-import {YesNo} from '../../../components/form/Segmented';
 import {TextField} from '../../../components/form/TextField';
 import {Rows} from '../../../components/Rows';
 import {selectClosedYear} from '../../../store/books';
@@ -21,23 +20,15 @@ import {type DetailsDraft, useDetailsDraft} from './useDetailsDraft';
 import {BLANK_WORKER, WorkerFields} from './WorkerFields';
 
 export function DetailsStep({item}: {item: ChecklistStep}): ReactElement {
-  const {t} = useTranslation('books');
   const record = useAppSelector(selectYearEnd);
   const closed = useAppSelector(selectClosedYear);
-  const [{parties, listed}] = useState(() => partyRows(record, closed));
+  const [{parties, rows}] = useState(() => partyRows(record, closed));
   const draft = useDetailsDraft({...record, parties});
-  const paidInterest = closingIn(closed.trialBalance, 'interest') > 0 || record.paidPrivateLender;
   return (
     <StepForm item={item} draft={draft}>
       {PARTY_KINDS.map(kind => (
-        <PartyCard key={kind} kind={kind} listed={listed[kind]} draft={draft} />
+        <PartyCard key={kind} kind={kind} rows={rows[kind]} draft={draft} />
       ))}
-      <Card title={t('otherPayees')} icon="account-tie-outline">
-        <YesNo label={t('paidAdviser')} {...draft.field('paidAdviser')} />
-        {paidInterest && (
-          <YesNo label={t('paidPrivateLender')} {...draft.field('paidPrivateLender')} />
-        )}
-      </Card>
       <RareDetails draft={draft} />
     </StepForm>
   );

@@ -21,7 +21,9 @@ import {StepForm} from './StepFrames';
 import {type StepRules, useStepDraft} from './useStepDraft';
 import {BLANK_WORKER, type TypedWorker, WorkerFields} from './WorkerFields';
 
-type Values = {familyWorkers: (TypedWorker & {spouse: boolean | null; relation: string})[]};
+type Values = {
+  familyWorkers: (TypedWorker & {spouse: boolean | null; relation: string; duties: string})[];
+};
 
 const RULES: StepRules<Values> = {
   step: 'family',
@@ -46,7 +48,7 @@ export function FamilyStep({item}: {item: ChecklistStep}): ReactElement {
           label={t('familyWorker')}
           addLabel={t('addFamilyWorker')}
           most={MAX_FAMILY_WORKERS}
-          blank={{...BLANK_WORKER, spouse: null, relation: ''}}>
+          blank={{...BLANK_WORKER, spouse: null, relation: '', duties: ''}}>
           {n => (
             <WorkerFields
               name={draft.field(`familyWorkers.${n}.name`)}
@@ -59,6 +61,11 @@ export function FamilyStep({item}: {item: ChecklistStep}): ReactElement {
                 {...draft.field(`familyWorkers.${n}.relation`)}
               />
               <YesNo label={t('isSpouse')} {...draft.field(`familyWorkers.${n}.spouse`)} />
+              <TextField
+                label={t('duties')}
+                placeholder={t('dutiesExample')}
+                {...draft.field(`familyWorkers.${n}.duties`)}
+              />
             </WorkerFields>
           )}
         </Repeated>

@@ -1,11 +1,12 @@
 import {idsInRoles} from '@choba/core/books/chart';
-import type {PartyKind, PartyRows} from '@choba/core/books/closing/stepRows';
+import type {PartyKind, PartyRow} from '@choba/core/books/closing/stepRows';
 import {formatYen} from '@choba/core/money';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
 import {Fold} from '../../../components/Fold';
 import {AmountField} from '../../../components/form/AmountField';
+import {CheckField} from '../../../components/form/CheckField';
 import {TextField} from '../../../components/form/TextField';
 import {Notice} from '../../../components/Notice';
 import {Rows} from '../../../components/Rows';
@@ -17,35 +18,63 @@ const ICONS = {
   clients: 'handshake-outline',
   suppliers: 'truck-outline',
   landlords: 'home-city-outline',
+  advisers: 'account-tie-outline',
+  lenders: 'hand-coin-outline',
 } as const;
 
-type Props = {kind: PartyKind; listed: PartyRows['listed'][PartyKind]; draft: DetailsDraft};
+const AMOUNTS = {
+  clients: [],
+  suppliers: [],
+  landlords: ['keyMoneyYen', 'renewalYen'],
+  advisers: ['withheldYen'],
+  lenders: ['owedYen'],
+} as const;
 
-/** The journal's clients, suppliers or landlords, each unfolding to what the statement asks of it. */
-export function PartyCard({kind, listed, draft}: Props): ReactElement | null {
+/** The lists that take only some of their payees, with the field that holds the user's choice. */
+const CHOICES = {advisers: 'adviser', lenders: 'privateLender'} as const;
+const isChosen = (kind: PartyKind): kind is keyof typeof CHOICES => kind in CHOICES;
+
+type Props = {kind: PartyKind; rows: PartyRow[]; draft: DetailsDraft};
+
+/** One kind of the journal's parties, each unfolding to what the statement asks of it. */
+export function PartyCard({kind, rows, draft}: Props): ReactElement | null {
   const {t} = useTranslation('books');
   const navigation = useAppNavigation();
   const accountIds = idsInRoles(useChart(), ['rent']);
   const unnamed = kind === 'landlords' && draft.preview.landlords.find(({name}) => !name);
   const faults = Object.keys(draft.failure?.fields ?? {});
-  if (listed.length === 0 && !unnamed) {
+  const partyOf = ({index}: PartyRow) => draft.field(`parties.${index}`).value;
+  const nameOf = (row: PartyRow) => partyOf(row).printedName || partyOf(row).name;
+  const isListed = (row: PartyRow) =>
+    !isChosen(kind) || (partyOf(row)[CHOICES[kind]] ?? row.listed);
+  if (rows.length === 0 && !unnamed) {
     return null;
   }
   return (
     <Card title={t(`parties_${kind}`)} icon={ICONS[kind]}>
       <Rows>
-        {listed.map(({index, amountYen}) => {
-          const {name, printedName, address} = draft.field(`parties.${index}`).value;
-          return (
-            <Fold
-              key={index}
-              title={printedName || name}
-              hint={`${formatYen(amountYen)} · ${address || t('noAddress')}`}
-              wanted={faults.some(path => path.startsWith(`parties.${index}.`))}>
-              <PartyFields kind={kind} index={index} draft={draft} />
-            </Fold>
-          );
-        })}
+        {rows.filter(isListed).map(row => (
+          <Fold
+            key={row.index}
+            title={nameOf(row)}
+            hint={`${formatYen(row.amountYen)} · ${partyOf(row).address || t('noAddress')}`}
+            wanted={faults.some(path => path.startsWith(`parties.${row.index}.`))}>
+            <PartyFields kind={kind} index={row.index} draft={draft} />
+          </Fold>
+        ))}
+        {isChosen(kind) && (
+          <Fold title={t('choosePayees')} hint={t(`choose_${kind}`)}>
+            {rows.map(row => (
+              <CheckField
+                key={row.index}
+                label={nameOf(row)}
+                help={formatYen(row.amountYen)}
+                {...draft.field(`parties.${row.index}.${CHOICES[kind]}`)}
+                value={isListed(row)}
+              />
+            ))}
+          </Fold>
+        )}
       </Rows>
       {unnamed && (
         <Notice
@@ -61,7 +90,7 @@ export function PartyCard({kind, listed, draft}: Props): ReactElement | null {
   );
 }
 
-function PartyFields({kind, index, draft}: Omit<Props, 'listed'> & {index: number}) {
+function PartyFields({kind, index, draft}: Omit<Props, 'rows'> & {index: number}) {
   const {t} = useTranslation('books');
   return (
     <>
@@ -72,23 +101,22 @@ function PartyFields({kind, index, draft}: Omit<Props, 'listed'> & {index: numbe
         {...draft.field(`parties.${index}.printedName`)}
       />
       <TextField label={t('address')} {...draft.field(`parties.${index}.address`)} />
-      {kind === 'landlords' ? (
-        <>
-          <TextField
-            label={t('property')}
-            placeholder={t('propertyExample')}
-            {...draft.field(`parties.${index}.property`)}
-          />
-          {(['keyMoneyYen', 'renewalYen'] as const).map(name => (
-            <AmountField
-              key={name}
-              label={t(name)}
-              placeholder="0"
-              {...draft.field(`parties.${index}.${name}`)}
-            />
-          ))}
-        </>
-      ) : (
+      {kind === 'landlords' && (
+        <TextField
+          label={t('property')}
+          placeholder={t('propertyExample')}
+          {...draft.field(`parties.${index}.property`)}
+        />
+      )}
+      {AMOUNTS[kind].map(name => (
+        <AmountField
+          key={name}
+          label={t(name)}
+          placeholder="0"
+          {...draft.field(`parties.${index}.${name}`)}
+        />
+      ))}
+      {(kind === 'clients' || kind === 'suppliers') && (
         <TextField
           label={t('registrationNo')}
           placeholder={t('optional')}

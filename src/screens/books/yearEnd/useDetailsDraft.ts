@@ -3,9 +3,9 @@ import {filledIn, type Typed, zerosBlank} from '../../../components/form/blanks'
 import {type StepDraft, type StepRules, useStepDraft} from './useStepDraft';
 import type {TypedWorker} from './WorkerFields';
 
-type Plain = 'openedOn' | 'closedOn' | 'paidAdviser' | 'paidPrivateLender' | 'remarks';
+type Plain = 'openedOn' | 'closedOn' | 'remarks';
 type Values = Pick<YearEnd, Plain> & {
-  parties: Typed<PartyDetails, 'keyMoneyYen' | 'renewalYen'>[];
+  parties: Typed<PartyDetails, 'keyMoneyYen' | 'renewalYen' | 'withheldYen' | 'owedYen'>[];
   staff: TypedWorker[];
 };
 export type DetailsDraft = StepDraft<Values>;
@@ -20,12 +20,10 @@ const RULES: StepRules<Values> = {
 };
 
 export function useDetailsDraft(record: YearEnd): DetailsDraft {
-  const {openedOn, closedOn, paidAdviser, paidPrivateLender, remarks} = record;
+  const {openedOn, closedOn, remarks} = record;
   return useStepDraft(RULES, {
     openedOn,
     closedOn,
-    paidAdviser,
-    paidPrivateLender,
     remarks,
     parties: record.parties.map(zerosBlank),
     staff: record.staff.map(zerosBlank),

@@ -96,6 +96,7 @@ const familyWorker = fields<FamilyWorker>({
   ...worker,
   relation: [form.relation, written],
   spouse: [form.isSpouse, yesNo],
+  duties: [form.duties, written],
 });
 
 const party = fields<PartyDetails>({
@@ -106,6 +107,10 @@ const party = fields<PartyDetails>({
   property: [form.property, written],
   keyMoneyYen: [form.keyMoneyYen, inYen],
   renewalYen: [form.renewalYen, inYen],
+  adviser: [form.parties_advisers, yesNo],
+  withheldYen: [form.withheldYen, inYen],
+  privateLender: [form.parties_lenders, yesNo],
+  owedYen: [form.owedYen, inYen],
 });
 
 const checklist = fields<YearEnd['checklist']>(
@@ -140,8 +145,6 @@ export const yearEnds: Kind<YearEnd> = {
       familyWorkers: [STEP_TEXTS.family.title, listOf<FamilyWorker>(byName, familyWorker)],
       staff: [form.staff, listOf<Worker>(byName, fields<Worker>(worker))],
       parties: [own.parties, listOf<PartyDetails>(byName, party)],
-      paidPrivateLender: [form.paidPrivateLender, yesNo, UNANSWERED],
-      paidAdviser: [form.paidAdviser, yesNo, UNANSWERED],
       remarks: [form.remarks, written],
     })(yearEnd);
   },

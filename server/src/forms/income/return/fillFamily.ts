@@ -98,7 +98,13 @@ export function fillFamily({worked, myNumbers}: ReturnSource): FamilyRows {
     spouse: spouse && named.includes(spouse) ? rowOf(spouse) : null,
     relatives: named.filter(person => person !== spouse).map(rowOf),
     workers: everyone.flatMap(({id, worker}) =>
-      worker ? {...worker, myNumber: myNumbers.get(id) ?? null, work: `${worker.months}か月`} : [],
+      worker
+        ? {
+            ...worker,
+            myNumber: myNumbers.get(id) ?? null,
+            work: `${worker.months}か月 ${worker.duties}`.trim(),
+          }
+        : [],
     ),
     apart:
       apart.length > 0

@@ -45,7 +45,7 @@ function worker(row: WorkerRow): Elements {
     ABE00025: personalNumber(row.myNumber),
     ABE00030: eraDate(row.birthDate),
     ABE00040: etaxText(row.relation, 5),
-    ABE00060: row.work,
+    ABE00060: etaxText(row.work, 40),
     ABE00070: row.deductedYen,
   };
 }

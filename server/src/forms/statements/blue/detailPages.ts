@@ -6,7 +6,7 @@ import {drawPageNumber, yearAndName} from '../heading';
 import {layoutOf} from '../layouts';
 import {leavesOf, nextLeaf} from '../leaves';
 import {partyBlocks} from '../parties';
-import {ADVISERS, LENDERS, remarksBlock} from '../payees';
+import {advisersBlock, lendersBlock, remarksBlock} from '../payees';
 
 const ASSETS_SIZE = [752, 204] as const;
 
@@ -18,6 +18,8 @@ export function blueDetailPages(source: BooksSource): Page[] {
   const [firstLeaf, ...laterLeaves] = leavesOf(closed.depreciation, layout.assets);
   const {clients, suppliers, sums} = partyBlocks('blue', closed, layout.parties);
   const assets = depreciationBlock('blue', firstLeaf);
+  const lenders = lendersBlock('AMF01870', closed.lenders);
+  const advisers = advisersBlock('AMF02040', closed.feePayees);
   const remarks = remarksBlock('AMF02110', closed.remarks);
   const page: Page = {
     side: 3,
@@ -29,6 +31,8 @@ export function blueDetailPages(source: BooksSource): Page[] {
       ...clients.content,
       ...suppliers.content,
       ...assets.content,
+      ...lenders.content,
+      ...advisers.content,
       ...remarks.content,
     },
     sums: [...sums, ...depreciationSums('blue')],
@@ -40,8 +44,8 @@ export function blueDetailPages(source: BooksSource): Page[] {
       }
       sheet.place(594, 72, 214, 216, remarks.part);
       sheet.place(56, 280, ...ASSETS_SIZE, assets.part);
-      sheet.place(56, 488, 369, 70, LENDERS);
-      sheet.place(439, 488, 369, 70, ADVISERS);
+      sheet.place(56, 488, 369, 70, lenders.part);
+      sheet.place(439, 488, 369, 70, advisers.part);
       drawPageNumber(sheet, 3);
     },
   };

@@ -5,7 +5,7 @@ import {drawPageNumber} from '../heading';
 import {layoutOf} from '../layouts';
 import {leavesOf, nextLeaf} from '../leaves';
 import {partyBlocks} from '../parties';
-import {LENDERS, remarksBlock, rentBlock} from '../payees';
+import {lendersBlock, remarksBlock, rentBlock} from '../payees';
 
 const ASSETS_SIZE = [752, 180] as const;
 
@@ -17,6 +17,7 @@ export function whiteDetailPages(source: BooksSource): Page[] {
   const {clients, suppliers, sums} = partyBlocks('white', closed, layout.parties);
   const assets = depreciationBlock('white', firstLeaf);
   const rent = rentBlock('AIN00000', closed.landlords);
+  const lenders = lendersBlock('AIO00000', closed.lenders);
   const remarks = remarksBlock('AIP00000', closed.remarks);
   const page: Page = {
     side: 2,
@@ -25,6 +26,7 @@ export function whiteDetailPages(source: BooksSource): Page[] {
       ...suppliers.content,
       ...assets.content,
       ...rent.content,
+      ...lenders.content,
       ...remarks.content,
     },
     sums: [...sums, ...depreciationSums('white')],
@@ -33,7 +35,7 @@ export function whiteDetailPages(source: BooksSource): Page[] {
       sheet.place(56, 152, 532, 136, suppliers.part);
       sheet.place(594, 72, 214, 216, remarks.part);
       sheet.place(56, 280, ...ASSETS_SIZE, assets.part);
-      sheet.place(56, 466, 369, 68, LENDERS);
+      sheet.place(56, 466, 369, 92, lenders.part);
       sheet.place(439, 466, 369, 92, rent.part);
       drawPageNumber(sheet, 2);
     },

@@ -11,7 +11,7 @@ import type {BooksSource} from '../../source';
 import {drawPageNumber, filerBox, filerElements, periodCaption} from '../heading';
 import {layoutOf} from '../layouts';
 import {leavesOf, nextLeaf} from '../leaves';
-import {ADVISERS} from '../payees';
+import {advisersBlock} from '../payees';
 import {
   amountColumn,
   costOfSalesLines,
@@ -85,6 +85,7 @@ export function whiteProfitPages(source: BooksSource, incomes: Incomes): Page[] 
   const lines = profitLines(closed.white, clamp(closed.white.profitYen, 0, homeWorker.amountYen));
   const [firstLeaf, ...laterLeaves] = leavesOf(closed.familyWorkers, layout.family);
   const staff = staffBlock(closed.staff, layout.staff, taxYear);
+  const advisers = advisersBlock('AII00000', closed.feePayees);
   const family = familyBlock(firstLeaf, taxYear);
   const page: Page = {
     side: 1,
@@ -96,6 +97,7 @@ export function whiteProfitPages(source: BooksSource, incomes: Incomes): Page[] 
       AIF00000: {AIF00010: monthDay(closed.period.from), AIF00020: monthDay(closed.period.to)},
       AIG00000: lineElements(lines),
       ...staff.content,
+      ...advisers.content,
       ...family.content,
     },
     sums: [...lineSums(lines, FORMULAS), ...WORKER_SUMS],
@@ -111,7 +113,7 @@ export function whiteProfitPages(source: BooksSource, incomes: Incomes): Page[] 
       sheet.place(44, 188, 217, 360, amountColumn(sliceLines(lines, 0, 19), 112));
       sheet.place(261, 188, 217, 360, amountColumn(sliceLines(lines, 19), 112));
       sheet.place(488, 174, 310, 202, staff.part);
-      sheet.place(488, 378, 310, 66, ADVISERS);
+      sheet.place(488, 378, 310, 66, advisers.part);
       sheet.place(488, 446, ...FAMILY_SIZE, family.part);
       drawPageNumber(sheet, 1);
     },

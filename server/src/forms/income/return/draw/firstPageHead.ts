@@ -170,7 +170,12 @@ export function refundAccountPart(account: RefundAccount | null): Part {
     row(
       '金融機関名',
       'Z01',
-      withKind(bank?.bank, '金融機関\n区分', 'Z02', bank?.bankKind && BANK_KINDS[bank.bankKind]),
+      withKind(
+        bank?.bank,
+        '金融機関\n区分',
+        'Z02',
+        bank?.bankKind && `${bank.bankKind}\n${BANK_KINDS[bank.bankKind]}`,
+      ),
     ),
     row(
       '支店名',
@@ -179,7 +184,7 @@ export function refundAccountPart(account: RefundAccount | null): Part {
         bank?.branch,
         '本支店\n区分',
         'Z04',
-        bank?.branchKind && BRANCH_KINDS[bank.branchKind],
+        bank?.branchKind && `${bank.branchKind}\n${BRANCH_KINDS[bank.branchKind]}`,
       ),
     ),
     row(

@@ -2,7 +2,7 @@ import {daysBetween} from '../dates';
 import {longDate} from '../dateWords';
 import type {Figure} from '../figure';
 import type {Finding} from '../finding';
-import type {NextStep} from '../return/nextStep';
+import {nextOfBothTaxes, type NextStep} from '../return/nextStep';
 import {balanceOf} from '../return/outline';
 import type {PreparedReturn} from '../return/prepare';
 import {awaitsFiler} from '../tax/consumption/findings/blockers';
@@ -40,11 +40,6 @@ const WITHOUT_RARE_CASE = text(
   '帳場が対応していないケースがあるため、実際の税額と違うことがあります',
   'The real figure may differ, since you have a case that Choba does not file',
 );
-
-const FINISH_CONSUMPTION_TAX: NextStep = {
-  label: text('消費税の申告を仕上げる', 'Finish your consumption tax'),
-  place: {at: 'consumptionTax'},
-};
 
 function incomeTaxOf({computed, hasIncome, ready, findings}: PreparedReturn): Outlook['incomeTax'] {
   const payMissing = findings.some(({id}) => id === 'missing:employed');
@@ -119,10 +114,7 @@ function isOfferedAbove({place}: NextStep, prepared: PreparedReturn): boolean {
 }
 
 function nextOf(prepared: PreparedReturn, consumptionTax: ConsumptionTax): NextStep | null {
-  const {ready, profile, next} = prepared;
-  if (ready && !profile.locked && isUnfinished(consumptionTax)) {
-    return FINISH_CONSUMPTION_TAX;
-  }
+  const next = nextOfBothTaxes(prepared, consumptionTax);
   return next && isOfferedAbove(next, prepared) ? null : next;
 }
 

@@ -16,7 +16,7 @@ export function productionServices(settings: Settings): Services {
     now: () => new Date(),
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     files: directoryFileStore(settings.FILES_DIR),
-    secrets: createSecrets(settings.TOKEN_SECRET, settings.DATA_SECRET),
+    secrets: createSecrets(settings.TOKEN_SECRET, settings.DATA_SECRET, settings.SPARE_DATA_SECRET),
     reader: createOcrReader(),
     aggregator: settings.aggregator && outsideService(settings.aggregator),
     portal: settings.portal && outsideService(settings.portal),

@@ -20,6 +20,7 @@ const settingsSchema = z.object({
   MAIL_FROM: required,
   TOKEN_SECRET: secret,
   DATA_SECRET: secret,
+  SPARE_DATA_SECRET: secret.optional(),
   HOST: required.default('127.0.0.1'),
   PORT: count.max(65535).default(8080),
   TRUSTED_PROXIES: count.default(0),

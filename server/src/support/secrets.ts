@@ -25,10 +25,23 @@ function deriveKey(secret: string, use: string): Uint8Array {
   return new Uint8Array(hkdfSync('sha256', secret, 'choba', use, 32));
 }
 
-/** Changing `tokenSecret` signs everyone out. Changing `dataSecret` makes sealed data unreadable. */
-export function createSecrets(tokenSecret: string, dataSecret: string): Secrets {
+function openWith(key: Uint8Array, userId: string, sealed: Buffer): Buffer {
+  const decipher = createDecipheriv(CIPHER, key, sealed.subarray(0, NONCE_BYTES))
+    .setAAD(Buffer.from(userId))
+    .setAuthTag(sealed.subarray(-TAG_BYTES));
+  const body = sealed.subarray(NONCE_BYTES, -TAG_BYTES);
+  return Buffer.concat([decipher.update(body), decipher.final()]);
+}
+
+/** Changing `tokenSecret` signs everyone out. `spareDataSecret` opens data, and never seals it. */
+export function createSecrets(
+  tokenSecret: string,
+  dataSecret: string,
+  spareDataSecret = dataSecret,
+): Secrets {
   const digestKey = deriveKey(tokenSecret, 'digest');
   const sealKey = deriveKey(dataSecret, 'seal');
+  const spareKey = deriveKey(spareDataSecret, 'seal');
   return {
     tokenKey: webcrypto.subtle.importKey(
       'raw',
@@ -45,11 +58,11 @@ export function createSecrets(tokenSecret: string, dataSecret: string): Secrets 
       return Buffer.concat([nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag()]);
     },
     open(userId, sealed) {
-      const decipher = createDecipheriv(CIPHER, sealKey, sealed.subarray(0, NONCE_BYTES))
-        .setAAD(Buffer.from(userId))
-        .setAuthTag(sealed.subarray(-TAG_BYTES));
-      const body = sealed.subarray(NONCE_BYTES, -TAG_BYTES);
-      return Buffer.concat([decipher.update(body), decipher.final()]);
+      try {
+        return openWith(sealKey, userId, sealed);
+      } catch {
+        return openWith(spareKey, userId, sealed);
+      }
     },
   };
 }

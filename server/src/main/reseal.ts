@@ -1,0 +1,6 @@
+import {reseal} from '../db/reseal';
+import {runProcess} from './runProcess';
+
+await runProcess(async services => {
+  console.log(`Values now sealed under DATA_SECRET: ${await reseal(services)}.`);
+});

@@ -1,0 +1,33 @@
+import {reseal} from '@choba/server/db/reseal';
+import {createSecrets} from '@choba/server/support/secrets';
+import {expect, test} from 'vitest';
+import {serverForFile} from '../support/serverForFile';
+import {MY_NUMBER, userOfEverything} from './support/everyFeature';
+
+const server = await serverForFile({secrets: createSecrets('token', 'old')});
+const {services} = server;
+
+test('the data secret can be changed, with everything readable throughout', async () => {
+  const {http, list} = await userOfEverything(server);
+  const [[filed], [linked]] = [await list('submissions'), await list('connections')];
+  async function opensWith(...dataSecrets) {
+    services.secrets = createSecrets('token', ...dataSecrets);
+    return [
+      (await http.get('/my-numbers')).status === 200,
+      String((await http.get(`/submissions/${filed.id}/files/xtx`)).data).includes(MY_NUMBER),
+      (await http.post(`/connections/${linked.id}/sync`)).status === 200,
+    ];
+  }
+  expect(await opensWith('new', 'old')).toEqual([true, true, true]);
+  await reseal(services);
+  expect(await opensWith('new')).toEqual([true, true, true]);
+  expect(await opensWith('old')).toEqual([false, false, false]);
+});
+
+test('every binary column that holds a user’s data is named as resealing expects', async () => {
+  const others = await services.db.rows(
+    `SELECT column_name FROM information_schema.columns
+     WHERE table_schema = 'public' AND data_type = 'bytea' AND column_name NOT LIKE 'sealed%'`,
+  );
+  expect(others).toEqual([{column_name: 'id_hash'}]);
+});

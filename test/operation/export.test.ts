@@ -32,7 +32,7 @@ const openSnapshots = async () =>
     )
   ).length;
 
-test('every record, document and filed return is there, with no token or My Number', async () => {
+test('every record, document and filed return is there, with no token, and My Numbers only as filed', async () => {
   const user = await userOfEverything(server);
   const files = await exportOf(user);
   const listIn = name => JSON.parse(String(files[`records/${name}.json`]));
@@ -58,9 +58,21 @@ test('every record, document and filed return is there, with no token or My Numb
   });
   expect(files['filed/2026-income-tax-1-received/2026-income-tax.pdf'].equals(pdf.data)).toBe(true);
 
-  const everything = Object.values(files).join();
-  expect(everything).not.toContain(MY_NUMBER);
-  expect(everything).not.toMatch(/accessToken|refreshToken|sealed/);
+  expect(Object.keys(files).filter(path => files[path].includes(MY_NUMBER))).toEqual([
+    'filed/2026-income-tax-1-received/2026-income-tax.xtx',
+  ]);
+  expect(Object.values(files).join()).not.toMatch(/accessToken|refreshToken|sealed/);
+});
+
+test('a version whose row has been removed by hand hides no other record', async () => {
+  const user = await aFiler();
+  for (const id of ['a', 'b', 'c']) {
+    await user.save('entries', anEntry({id}));
+  }
+  await services.db.rows("DELETE FROM journal_entries WHERE id IN ('a', 'c')");
+  const exported = JSON.parse(String((await exportOf(user))['records/entries.json']));
+  const {data: page} = await user.http.get('/entries?limit=1');
+  expect([exported.records, page.records]).toMatchObject([[{id: 'b'}], [{id: 'b'}]]);
 });
 
 test('the tables open in Japanese Excel, and no cell is a formula', async () => {

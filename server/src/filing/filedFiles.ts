@@ -43,8 +43,8 @@ export async function readFiledFile(
 }
 
 /**
- * The PDFs and notices of every return that was sent or marked as filed, for the data export, named
- * as `2026-income-tax-1-accepted/2026-income-tax.pdf`. The .xtx stays out: it holds My Numbers.
+ * The files of every return that was sent or marked as filed, for the data export, named as
+ * `2026-income-tax-1-accepted/2026-income-tax.pdf`.
  */
 export async function listFiledFiles(
   {db, secrets}: Services,
@@ -54,11 +54,9 @@ export async function listFiledFiles(
   return sent.flatMap(submission => {
     const {id, taxYear, tax, attempt, state, parts} = submission;
     const folder = `${taxYear}-${PRINTOUT_SLUGS[tax]}-${attempt}-${state}`;
-    return parts
-      .filter(part => part !== 'xtx')
-      .map(part => ({
-        name: `${folder}/${filedPartFile(submission, part).name}`,
-        read: () => readFiledFile({sql: db, userId: scope.userId}, secrets, id, part),
-      }));
+    return parts.map(part => ({
+      name: `${folder}/${filedPartFile(submission, part).name}`,
+      read: () => readFiledFile({sql: db, userId: scope.userId}, secrets, id, part),
+    }));
   });
 }

@@ -1,5 +1,11 @@
 import type {Collection} from '@choba/core/api/collections';
-import {type Change, type ChangePage, NEW_RECORD, type Stamp} from '@choba/core/api/sync';
+import {
+  type Change,
+  type ChangePage,
+  NEW_RECORD,
+  type Stamp,
+  type Stored,
+} from '@choba/core/api/sync';
 import {groupBy} from '@choba/core/lists';
 import {STORES} from './stores';
 import type {Scope} from './write';
@@ -60,16 +66,18 @@ export async function currentState(
   return change ?? {collection, id, version: NEW_RECORD, record: null};
 }
 
-/** A page of one collection in id order. */
+/** A page of one collection in id order. Only the end is an empty one. */
 export async function recordsAfter(
   scope: Scope,
   collection: Collection,
   afterId: string,
   limit: number,
-): Promise<Change['record'][]> {
+): Promise<Stored<Collection>[]> {
   const rows = await scope.sql.rows<VersionRow>(
     `${VERSIONS} AND collection = $2 AND id > $3 AND NOT deleted ORDER BY id LIMIT $4`,
     [scope.userId, collection, afterId, limit],
   );
-  return (await withContent(scope, rows)).map(change => change.record);
+  const records = (await withContent(scope, rows)).flatMap(change => change.record ?? []);
+  const last = rows.at(-1);
+  return last && records.length === 0 ? recordsAfter(scope, collection, last.id, limit) : records;
 }

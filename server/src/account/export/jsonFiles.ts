@@ -31,7 +31,7 @@ export async function addJsonFiles(add: AddFile, scope: Scope): Promise<void> {
     add(`records/${name}.json`, listJson(pageAfter));
 
   for (const collection of COLLECTION_NAMES) {
-    await addList<{id: string} | null>(collection, last =>
+    await addList<{id: string}>(collection, last =>
       recordsAfter(scope, collection, last?.id ?? '', PAGE_SIZE),
     );
   }

@@ -42,3 +42,7 @@ CREATE TABLE consents (
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON consents (user_id);
+
+-- These two tell an account that a restore from backup lost from one that its owner deleted.
+CREATE TABLE restores (resumed_at timestamptz NOT NULL);
+CREATE TABLE deleted_accounts (id_hash bytea PRIMARY KEY);

@@ -32,8 +32,20 @@ const FILE_GONE = text(
   'The file is no longer on this device. Discard this and add it again',
 );
 
+const shelfIn = (folder: string) => `${folder}documents/`;
+
+/** Copies one account's files to another's folder, and gives their ids. */
+export async function copyDocumentFiles(files: Files, from: string, to: string): Promise<string[]> {
+  const ids = await files.list(shelfIn(from));
+  for (const id of ids) {
+    const uri = await files.uriOf(shelfIn(from) + id);
+    await files.keep({uri: uri!, name: id, mime: ''}, shelfIn(to) + id);
+  }
+  return ids;
+}
+
 export function documentFiles(files: Files, api: Api, folder: string): DocumentFiles {
-  const shelf = `${folder}documents/`;
+  const shelf = shelfIn(folder);
   const pathOf = (id: string) => shelf + id;
   const held = () => files.list(shelf);
   const fetching = new Map<string, Promise<string>>();

@@ -12,7 +12,7 @@ import {
 } from '../services/credentials';
 import type {Platform} from '../services/device';
 import {preferred} from './preferences';
-import {eraseFolder, eraseOtherFolders, ownerFolder} from './replica/ownerFolder';
+import {clearOtherFolders, eraseFolder, ownerFolder} from './replica/ownerFolder';
 import {NOT_STORED} from './replica/replica';
 import {
   createStore,
@@ -128,7 +128,7 @@ export function createRuntime(platform: Platform): Runtime {
       const credentials = await redeemCode(serverUrl, email, code);
       await keep(credentials);
       // Housekeeping: if it fails, the next sign-in does it.
-      await eraseOtherFolders(platform, ownerFolder(credentials)).catch(() => {});
+      await clearOtherFolders(platform, credentials).catch(() => {});
       await start();
     },
     async signOut(where) {

@@ -14,10 +14,12 @@ import {rowsMentioning} from './support/tables';
 const server = await serverForFile();
 const {db, files} = server.services;
 
-/** The first two hold keyed hashes, which expire within a day. */
+/** The first two hold keyed hashes, which expire within a day, and the third hashes of random ids. */
 const IMPERSONAL_TABLES = [
   'public.mailed_codes',
   'public.rate_limits',
+  'public.deleted_accounts',
+  'public.restores',
   'public.migrations',
   'graphile_worker.migrations',
   'graphile_worker._private_job_queues',

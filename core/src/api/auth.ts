@@ -38,3 +38,6 @@ export const sessionSchema = z.object({
   refreshToken: z.string(),
 });
 export type Session = z.infer<typeof sessionSchema>;
+
+/** An account that the same address once had: `lost` to a restore from backup, or else deleted. */
+export type EarlierAccount = {lost: boolean};

@@ -1,5 +1,4 @@
 import {yearOf} from '../dates';
-import {longDate} from '../dateWords';
 import {isEtaxOnly} from '../filing/etaxFindings';
 import type {TaxKind} from '../filing/printouts';
 import {taxFindings} from '../filing/taxFindings';
@@ -46,19 +45,6 @@ const MAY_HAVE_ARRIVED = text(
 /** The other ways stay open, so that a silent gateway cannot cost anyone the deadline. */
 const mayHaveArrived: Check = ({unconfirmed, way}) =>
   way === 'gateway' && unconfirmed && blocking('unconfirmed', MAY_HAVE_ARRIVED);
-
-/** After a restore from backup, a device brings back the day of filing but not the submission. */
-const receiptLost: Check = ({prepared: {record}, filed, tax, way}) => {
-  if (!record.filedOn || filed || tax !== 'incomeTax' || way !== 'gateway') {
-    return null;
-  }
-  const {ja, en} = longDate(record.filedOn);
-  const message = text(
-    `この申告は${ja}に提出済みですが、帳場に控えが残っていません。e-Taxのメッセージボックスを確認して、「ほかの方法で提出する」から提出済みにしてください`,
-    `This return was filed on ${en}, but Choba no longer has its copy. Look in your e-Tax message box, then mark it as filed under “File another way”`,
-  );
-  return blocking('receiptLost', message);
-};
 
 const yearNotOver: Check = ({prepared: {taxYear, today, computed}}) => {
   const message = text(
@@ -145,7 +131,6 @@ const overlookedLiability: Check = ({prepared, consumption, tax}) => {
 const CHECKS = [
   alreadySent,
   mayHaveArrived,
-  receiptLost,
   yearNotOver,
   unsyncedChanges,
   scanDrafts,

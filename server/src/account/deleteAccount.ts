@@ -3,6 +3,7 @@ import {revokeCardTokens} from '../filing/revokeCardTokens';
 import type {Services} from '../services';
 import {cancelJobsOf, enqueue} from '../support/jobs';
 import {withWrite} from '../sync/write';
+import {noteDeleted} from './lostAccounts';
 
 const FILE_SWEEP_DELAY_MS = 60_000;
 
@@ -13,6 +14,7 @@ export async function deleteAccount(services: Services, userId: string): Promise
     // In case this process dies between the rows and the files.
     await enqueue(sql, 'removeUserFiles', {userId}, {delayMs: FILE_SWEEP_DELAY_MS});
     await sql.rows('DELETE FROM users WHERE id = $1', [userId]);
+    await noteDeleted(sql, userId);
   });
   // The id now leads to no one. It lets `after-restore` erase what an older backup brings back.
   services.log.warn({userId}, 'account deleted');

@@ -1,6 +1,7 @@
-import {deletionCodeSchema, deletionSchema} from '@choba/core/api/auth';
+import {deletionCodeSchema, deletionSchema, type EarlierAccount} from '@choba/core/api/auth';
 import {japanDate} from '@choba/core/dates';
 import {parse} from '@choba/core/validation';
+import {z} from 'zod';
 import {callerOf} from '../auth/caller';
 import {redeemCode, sendCode} from '../auth/codes';
 import type {Feature} from '../feature';
@@ -8,6 +9,7 @@ import {forgetSpentJobs} from '../support/jobs';
 import {deleteAccount} from './deleteAccount';
 import {emailOf} from './emailOf';
 import {exportAccount} from './export/exportAccount';
+import {wasLost} from './lostAccounts';
 
 const STALLED_DOWNLOAD_MS = 60_000;
 
@@ -16,6 +18,11 @@ export const account: Feature = {
     router.get('/account/export', async (_req, res) => {
       res.attachment(`choba-${japanDate(services.now())}.zip`).setTimeout(STALLED_DOWNLOAD_MS);
       await exportAccount(services, callerOf(res).userId, res);
+    });
+
+    router.get('/account/earlier/:id', async (req, res) => {
+      const lost = await wasLost(services.db, parse(z.uuid(), req.params.id));
+      res.json({lost} satisfies EarlierAccount);
     });
 
     router.post('/account/deletion-code', async (req, res) => {

@@ -27,6 +27,7 @@ import {followUpSubmission, resumeSubmissions} from './followUp';
 import {loadFiling} from './loadFiling';
 import {markFiled} from './markFiled';
 import {previewOf, previewPdfOf} from './preview';
+import {recallSubmission} from './recallSubmission';
 import {reportOn} from './returnReport';
 import {findSubmission} from './submissionStore';
 import {beginSubmission, finishSubmission} from './submit';
@@ -82,6 +83,10 @@ function addReturnRoutes(router: Router, services: Services): void {
 
 function addSubmissionRoutes(router: Router, services: Services): void {
   const scopeOf = (userId: string) => ({sql: services.db, userId});
+
+  router.post('/submissions', async (req, res) => {
+    res.json(await recallSubmission(services, callerOf(res).userId, req.body));
+  });
 
   router.post('/submissions/:id/send', async (req, res) => {
     const ref = refIn(req, res);

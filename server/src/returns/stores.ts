@@ -8,21 +8,10 @@ export const slipStore = yearStore('slips', 'withholding_slips');
 /** The rows as they are given. Only filing writes through this. */
 export const returnTable = yearStore('returns', 'tax_returns');
 
-async function wasRestored({sql, userId}: Scope): Promise<boolean> {
-  const found = await sql.rows(`SELECT FROM users WHERE id = $1 AND version_gaps <> '[]'`, [
-    userId,
-  ]);
-  return found.length > 0;
-}
-
-/**
- * The day of filing decides the blue deduction, so a device's stale copy must not move it. The
- * exception is a day that a restore from backup lost, which only a device still knows.
- */
+/** The day of filing decides the blue deduction, so a device's stale copy must not move it. */
 async function withDayOfFiling(scope: Scope, record: TaxReturn): Promise<TaxReturn> {
   const [held] = await returnTable.read(scope, [record.id]);
-  const recalled = !held?.filedOn && record.filedOn && (await wasRestored(scope));
-  return recalled ? record : {...record, filedOn: held?.filedOn ?? null};
+  return {...record, filedOn: held?.filedOn ?? null};
 }
 
 export const returnStore: RecordStore<'returns'> = {

@@ -1,4 +1,5 @@
 import {deleteAccount} from '../account/deleteAccount';
+import {noteDeleted} from '../account/lostAccounts';
 import type {Services} from '../services';
 
 /** No counter has ever gained a thousand in a millisecond, so the clock is ahead of them all. */
@@ -12,7 +13,7 @@ export async function resumeAfterRestore(
   services: Services,
   deletedIds: readonly string[],
 ): Promise<{resumed: number; erased: number}> {
-  const {db, now} = services;
+  const {db, files, now} = services;
   await db.rows(
     `SELECT graphile_worker.force_unlock_workers(
        array(SELECT DISTINCT locked_by FROM graphile_worker.jobs))`,
@@ -23,7 +24,13 @@ export async function resumeAfterRestore(
   for (const {id} of revived) {
     await deleteAccount(services, id);
   }
+  // One that was both made and deleted since the backup has no row, but a device may still hold it.
+  for (const id of deletedIds) {
+    await noteDeleted(db, id);
+    await files.remove(id);
+  }
   return db.transaction(async sql => {
+    await sql.rows('INSERT INTO restores VALUES ($1)', [now()]);
     // The backup would honour sessions that have been ended since, and codes that have been used.
     await sql.rows('TRUNCATE sessions, mailed_codes, consents');
     const resumed = await sql.rows(

@@ -1,6 +1,10 @@
+import type {EarlierAccount} from '@choba/core/api/auth';
 import {v5 as uuidOf} from 'uuid';
 import type {Credentials} from '../../services/credentials';
 import type {Platform} from '../../services/device';
+import {send} from '../../services/http';
+import {copyDocumentFiles} from '../documentFiles';
+import {planAdoption} from '../sync/recovery';
 import {removeStored} from './pagedStorage';
 import {openReplica} from './replica';
 
@@ -20,15 +24,40 @@ export async function eraseFolder({storage, files}: Platform, folder: string): P
   await removeStored(storage, folder);
 }
 
+/** Only this device may have what a restore lost. What its owner deleted must not come back. */
+async function adoptIfLost(
+  {storage, files}: Platform,
+  credentials: Credentials,
+  folder: string,
+): Promise<void> {
+  const {lost} = await send<EarlierAccount>(credentials.serverUrl, {
+    url: `/account/earlier/${folder.split('/')[2]}`,
+    headers: {Authorization: `Bearer ${credentials.accessToken}`},
+  });
+  if (lost) {
+    const own = ownerFolder(credentials);
+    const earlier = (await openReplica(storage, folder)).data();
+    const filesHeld = new Set(await copyDocumentFiles(files, folder, own));
+    await (await openReplica(storage, own)).commit(data => planAdoption(data, earlier, filesHeld));
+  }
+}
+
 /** Clears what ended sign-ins left behind, apart from unsent work that its owner can still send. */
-export async function eraseOtherFolders(platform: Platform, own: string): Promise<void> {
+export async function clearOtherFolders(
+  platform: Platform,
+  credentials: Credentials,
+): Promise<void> {
+  const own = ownerFolder(credentials);
   const upTo = (depth: number, path: string) => `${path.split('/', depth).join('/')}/`;
   const keys = await platform.storage.getAllKeys();
   const folders = new Set(keys.filter(key => key.startsWith(ROOT)).map(key => upTo(3, key)));
   folders.delete(own);
   for (const folder of folders) {
-    const wasDeleted = folder.startsWith(upTo(2, own));
-    if (wasDeleted || (await openReplica(platform.storage, folder)).data().outbox.length === 0) {
+    const samePerson = folder.startsWith(upTo(2, own));
+    if (samePerson) {
+      await adoptIfLost(platform, credentials, folder);
+    }
+    if (samePerson || (await openReplica(platform.storage, folder)).data().outbox.length === 0) {
       await eraseFolder(platform, folder);
     }
   }

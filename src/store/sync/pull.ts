@@ -6,7 +6,7 @@ import type {DocumentFiles} from '../documentFiles';
 import type {Data} from '../replica/data';
 import type {Replica} from '../replica/replica';
 import {planPulled} from './outcomes';
-import {planRecovery} from './recovery';
+import {recover} from './recovery';
 
 export type Progress = {received: number; remaining: number};
 
@@ -34,10 +34,8 @@ export async function pull(
   let changes: Change[] = [];
   for (let remaining = Infinity; remaining > 0;) {
     const page = await api.get<ChangePage>('/sync', {after: cursor});
-    const gaps = page.gaps.filter(gap => gap.resumedAt > marks.recoveredThrough);
-    if (gaps.length > 0) {
-      const filesHeld = new Set(await files.held());
-      await replica.commit(data => planRecovery(data, gaps, filesHeld));
+    if (page.gaps.some(gap => gap.resumedAt > marks.recoveredThrough)) {
+      await recover(replica, api, files, page.gaps);
       return pull(replica, api, files, onProgress);
     }
     ({cursor, remaining} = page);

@@ -98,11 +98,12 @@ test('after a restore, a photo that the device still has goes up again ahead of 
     changeOf('entries', anEntry({id: 'lost', documentId: 'here'}), 4),
     changeOf('profiles', aProfile({locked: true}), 5),
   );
-  const {queued} = planRecovery(data, [{keptThrough: 1, resumedAt: 100}], new Set(['here']));
+  const {queued} = planRecovery(data, [{keptThrough: 1, resumedAt: 100}], new Set(['here']), []);
   expect(queued.map(({record}) => record)).toMatchObject([
     {id: '2026', locked: false},
     {id: 'here'},
     {id: 'lost', documentId: 'here'},
+    {id: '2026', locked: true},
   ]);
 });
 

@@ -1,5 +1,6 @@
 import type {Mail} from '@choba/server/support/mailer';
 import {onTestFinished} from 'vitest';
+import type {Data} from '../../../src/store/replica/data';
 import {createRuntime} from '../../../src/store/runtime';
 import {selectAll} from '../../../src/store/selectors';
 import type {Workspace} from '../../../src/store/workspace';
@@ -13,6 +14,7 @@ type Device = {
   sync(): Promise<void>;
   /** While offline it saves as ever, and sends nothing until `sync`. */
   goOffline(): void;
+  data(): Data;
   entries(): ReturnType<typeof selectAll.entries>;
 };
 
@@ -33,6 +35,7 @@ export async function aDevice({url, mailbox}: {url: string; mailbox: Mail[]}): P
     sync,
     workspace: runtime.workspace,
     goOffline: () => tellConnected(false),
+    data: () => runtime.store.getState().data,
     entries: () => selectAll.entries(runtime.store.getState()),
     async signIn(email) {
       await accepted(httpClient(url).post('/auth/code', {email}));

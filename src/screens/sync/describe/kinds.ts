@@ -2,6 +2,7 @@ import type {Collection, RecordOf} from '@choba/core/api/collections';
 import {assets, yearEnds} from './books';
 import {consumptionReturns} from './consumptionTax';
 import {deductionItems, slips} from './deductions';
+import {submissions} from './filing';
 import {accounts, dismissals, documents, entries} from './journal';
 import type {Kind} from './kind';
 import {profiles} from './profile';
@@ -20,10 +21,10 @@ const KINDS: {[C in Collection]: Kind<RecordOf<C>> | null} = {
   consumptionReturns,
   documents,
   dismissals,
+  submissions,
   connections: null,
   imports: null,
   numberHolders: null,
-  submissions: null,
 };
 
 export function kindOf(collection: Collection): Kind<RecordOf<Collection>> {

@@ -4,7 +4,7 @@ import {oldLongTermShare} from '@choba/core/deductions/slipOverlap';
 import type {PremiumKind} from '@choba/core/records/deductionItem';
 import {text} from '@choba/core/text';
 import {proposeItem} from '../proposals';
-import {numberAt, requiredYearAt, rowsAt, textAt, yearAt, yenAt} from './fields';
+import {codeAt, numberAt, requiredYearAt, rowsAt, textAt, yearAt, yenAt} from './fields';
 import type {XmlElement} from './parseXml';
 
 /** The numbers of each class's two groups: paid so far, and expected by December. */
@@ -60,8 +60,8 @@ export function readLifeInsurance(root: XmlElement): Partial<Proposals> {
 }
 
 const EARTHQUAKE_CLASSES = [
-  {kind: 'earthquake', premium: 'WDE00170', deductible: 'WDE00180'},
-  {kind: 'oldLongTerm', premium: 'WDE00200', deductible: 'WDE00210'},
+  {kind: 'earthquake', code: 1, premium: 'WDE00170', deductible: 'WDE00180'},
+  {kind: 'oldLongTerm', code: 2, premium: 'WDE00200', deductible: 'WDE00210'},
 ] as const;
 
 const AS_EARTHQUAKE = text(
@@ -86,6 +86,10 @@ export function readEarthquakeInsurance(root: XmlElement): Partial<Proposals> {
     const [earthquake, old] = items;
     if (!earthquake || !old) {
       return {items};
+    }
+    const certified = EARTHQUAKE_CLASSES.find(({code}) => code === codeAt(policy, 'WDE00020'));
+    if (certified) {
+      return {items: items.filter(({kind}) => kind === certified.kind)};
     }
     const [best, other, label] =
       earthquake.amountYen >= oldLongTermShare(old.amountYen)

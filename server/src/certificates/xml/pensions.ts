@@ -1,5 +1,5 @@
 import type {Proposals} from '@choba/core/api/certificates';
-import {formatYen} from '@choba/core/money';
+import {formatYen, sumBy} from '@choba/core/money';
 import {type Text, text} from '@choba/core/text';
 import {proposeItem} from '../proposals';
 import {unreadable} from '../refusals';
@@ -62,6 +62,9 @@ const PLANS = [
   {code: 2, scheme: 'ideco', payee: '個人型確定拠出年金（iDeCo）'},
 ] as const;
 
+/** iDeCo's table of months, WPL00020 to WPL00350. The totals above it are optional. */
+const MONTHS = Array.from({length: 12}, (_, n) => `WPL${String(20 + 30 * n).padStart(5, '0')}`);
+
 function rebateNote(rebateYen: number): Text {
   const rebate = formatYen(rebateYen);
   return text(
@@ -85,7 +88,8 @@ export function readMutualAid(root: XmlElement): Partial<Proposals> {
   if (!plan) {
     throw unreadable('WPB00000', code ? String(code) : '');
   }
-  const grossYen = yenAt(root, 'WPG00020') + yenAt(root, 'WPH00030');
+  const grossYen =
+    yenAt(root, 'WPG00020') + yenAt(root, 'WPH00030') || sumBy(MONTHS, tag => yenAt(root, tag));
   const rebateYen = yenAt(root, 'WPJ00000');
   const netYen = Math.max(0, grossYen - rebateYen);
   const amountYen = yenAt(root, 'WPI00000') || netYen;

@@ -197,6 +197,17 @@ describe('premiums', () => {
     expect(amounts(found.alternatives[0])).toEqual([['oldLongTerm', 2025, 40_000]]);
   });
 
+  test('a policy that shows both premiums counts as the kind that is certified', () => {
+    const both = earthquakeInsuranceXml(2025, [{earthquakeYen: 9_000, oldLongTermYen: 12_000}]);
+    const found = read(both.replace('<kubun_CD>3<', '<kubun_CD>1<'));
+    expect(amounts(found)).toEqual([['earthquake', 2025, 9_000]]);
+  });
+
+  test('iDeCo with only its table of months is their sum', () => {
+    const WPL00000 = {WPL00010: {WPL00020: 12_000}, WPL00340: {WPL00350: 23_000}};
+    expect(amounts(read(mutualAidXml(2026, 2, {WPL00000})))).toEqual([['mutualAid', 2026, 35_000]]);
+  });
+
   test('a pension prepayment counts at once or by year, never both', () => {
     const next = {WON00070: {WON00080: 120_000, WON00100: 0, WON00110: eraYear(2026)}};
     const shares = {WON00010: {WON00020: 90_000, WON00050: eraYear(2025)}, ...next};

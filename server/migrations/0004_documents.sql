@@ -9,6 +9,7 @@ CREATE TABLE documents (
   mime text NOT NULL,
   added_at timestamptz,
   content_hash text,
+  size_bytes bigint NOT NULL DEFAULT 0,
   extract_status text NOT NULL CHECK (extract_status IN ('pending', 'done', 'failed')),
   extracted jsonb,
   failure jsonb,

@@ -8,6 +8,7 @@ import {storageKey} from '../support/fileStore';
 import {currentState} from '../sync/changes';
 import {putRecords, withWrite, type Write} from '../sync/write';
 import {checkUpload} from './checkUpload';
+import {claimRoom} from './claimRoom';
 import {documentTable} from './documentTable';
 import {queueReading} from './readingQueue';
 import {removeFilesUnlessStored} from './removeFiles';
@@ -25,6 +26,7 @@ export async function storeDocument(
   );
   const document = {...added, addedAt, contentHash};
   const version = await putRecords(write, documentTable, [document]);
+  await claimRoom(write, document.id, bytes.length);
   // Under the user's lock, so that a file cannot land after the account has been deleted.
   await files.put(storageKey(write.userId, document.id), bytes);
   return {...document, version, updatedAt: addedAt};

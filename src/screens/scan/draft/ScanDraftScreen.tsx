@@ -1,28 +1,26 @@
-import {type ReactElement, useEffect, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {Screen} from '../../../components/Screen';
+import {useJustShown} from '../../../hooks/useJustShown';
 import {type ScreenProps, useAppNavigation} from '../../../navigation/routes';
 import {selectScanDrafts} from '../../../store/documents';
 import {useAppSelector} from '../../../store/hooks';
 import {DraftEditor} from './DraftEditor';
 import {UnreadDraft} from './UnreadDraft';
 
-/** The second half of a double tap must not confirm the next draft unseen. */
-const DOUBLE_TAP_MS = 400;
-
 export function ScanDraftScreen({route}: ScreenProps<'ScanDraft'>): ReactElement {
-  const {documentId} = route.params;
-  const [touchableId, setTouchableId] = useState(documentId);
-  useEffect(() => {
-    const timer = setTimeout(() => setTouchableId(documentId), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [documentId]);
+  return <GuardedDraft key={route.params.documentId} id={route.params.documentId} />;
+}
+
+/** The second half of a double tap must not confirm the next draft unseen. */
+function GuardedDraft({id}: {id: string}) {
+  const justShown = useJustShown();
   return (
-    <View style={[styles.page, touchableId !== documentId && styles.untouchable]}>
-      <OneDraft key={documentId} id={documentId} />
+    <View style={[styles.page, justShown && styles.untouchable]}>
+      <OneDraft id={id} />
     </View>
   );
 }

@@ -1,27 +1,44 @@
-import wasmUrl from '@hyzyla/pdfium/pdfium.wasm?url';
+import type {WrappedPdfiumModule} from '@embedpdf/pdfium';
+import wasmUrl from '@embedpdf/pdfium/pdfium.wasm?url';
 import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
 import type {PdfViewProps} from '../../../src/services/device';
 
 const SCALE = 2;
+/** FPDF_ANNOT and FPDF_REVERSE_BYTE_ORDER, which gives a canvas's order of colours. */
+const RENDER_FLAGS = 0x11;
 const SCROLLER = {flex: '1 1 0', overflow: 'auto'};
 const FITTED = {display: 'block', width: '100%', marginBottom: 8, cursor: 'zoom-in'};
 const ZOOMED = {...FITTED, width: '250%', cursor: 'zoom-out'};
 
+function pictureOf(pdfium: WrappedPdfiumModule, page: number): Promise<Blob> {
+  const width = Math.ceil(SCALE * pdfium.FPDF_GetPageWidthF(page));
+  const height = Math.ceil(SCALE * pdfium.FPDF_GetPageHeightF(page));
+  const bitmap = pdfium.FPDFBitmap_Create(width, height, 1);
+  pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, 0xffffffff);
+  pdfium.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, RENDER_FLAGS);
+  const image = new ImageData(width, height);
+  const pixels = pdfium.FPDFBitmap_GetBuffer(bitmap);
+  image.data.set(pdfium.pdfium.HEAPU8.subarray(pixels, pixels + image.data.length));
+  pdfium.FPDFBitmap_Destroy(bitmap);
+  pdfium.FPDF_ClosePage(page);
+  const canvas = new OffscreenCanvas(width, height);
+  canvas.getContext('2d')!.putImageData(image, 0, 0);
+  return canvas.convertToBlob();
+}
+
 async function* pagePictures(uri: string): AsyncGenerator<string> {
-  const {PDFiumLibrary} = await import('@hyzyla/pdfium');
-  const library = await PDFiumLibrary.init({wasmUrl});
-  try {
-    const pdf = await library.loadDocument(await (await fetch(uri)).bytes());
-    for (const page of pdf.pages()) {
-      const {data, width, height} = await page.render({scale: SCALE, render: 'bitmap'});
-      const canvas = new OffscreenCanvas(width, height);
-      canvas
-        .getContext('2d')!
-        .putImageData(new ImageData(new Uint8ClampedArray(data), width), 0, 0);
-      yield URL.createObjectURL(await canvas.convertToBlob());
-    }
-  } finally {
-    library.destroy();
+  const {init} = await import('@embedpdf/pdfium');
+  const pdfium = await init({wasmBinary: await (await fetch(wasmUrl)).arrayBuffer()});
+  pdfium.PDFiumExt_Init();
+  const bytes = await (await fetch(uri)).bytes();
+  const address = pdfium.pdfium.wasmExports.malloc(bytes.length);
+  pdfium.pdfium.HEAPU8.set(bytes, address);
+  const pdf = pdfium.FPDF_LoadMemDocument(address, bytes.length, '');
+  if (!pdf) {
+    throw new Error(`PDFium error ${pdfium.FPDF_GetLastError()}`);
+  }
+  for (let n = 0; n < pdfium.FPDF_GetPageCount(pdf); n++) {
+    yield URL.createObjectURL(await pictureOf(pdfium, pdfium.FPDF_LoadPage(pdf, n)));
   }
 }
 

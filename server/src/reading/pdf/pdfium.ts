@@ -12,39 +12,34 @@ export type Pdf = {
   withPage<T>(index: number, work: (pdfium: Pdfium, page: number) => T): T;
 };
 
-// Node has this global, but TypeScript declares it only with the DOM.
-declare const WebAssembly: {
-  compile(bytes: Uint8Array): Promise<object>;
-  instantiate(compiled: object, imports: object): Promise<never>;
-};
-type Imports = {env: {emscripten_resize_heap(bytes: number): boolean}};
-
 const OPEN_MS = 2000;
 const PAGE_MS = 10_000;
+const ADDRESS_SPACE_BYTES = 2048 * 1024 * 1024;
 const MAX_HEAP_BYTES = 256 * 1024 * 1024;
 /** FPDF_ERR_PASSWORD and FPDF_ERR_SECURITY. */
 const LOCKED = [4, 5];
 
-let compiled: Promise<object> | undefined;
+let binary: Promise<Buffer> | undefined;
 
 /**
- * Each document gets an instance of its own, which takes a few milliseconds. So no handle needs
- * closing, and nothing that one file leaves in memory can reach the next.
+ * PDFium has no setting for its memory, so the excess is claimed and left unused, which takes up no
+ * RAM. It is claimed in parts, since Linux refuses one claim for more than the machine has.
+ */
+function limitMemory({pdfium}: Pdfium): void {
+  for (let part = 0; part < 3; part++) {
+    pdfium.wasmExports.malloc(Math.floor((ADDRESS_SPACE_BYTES - MAX_HEAP_BYTES) / 3));
+  }
+}
+
+/**
+ * Each document gets an instance of its own. So no handle needs closing, and nothing that one file
+ * leaves in memory can reach the next.
  */
 async function newPdfium(): Promise<Pdfium> {
-  const binary = createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm');
-  const code = await (compiled ??= readFile(binary).then(WebAssembly.compile));
-  const pdfium = await new Promise<Pdfium>((resolve, reject) => {
-    function instantiateWasm(imports: object, done: (instance: never) => void) {
-      const {env} = imports as Imports;
-      const grow = env.emscripten_resize_heap;
-      env.emscripten_resize_heap = bytes => bytes > 0 && bytes <= MAX_HEAP_BYTES && grow(bytes);
-      WebAssembly.instantiate(code, imports).then(done).catch(reject);
-      return {};
-    }
-    init({instantiateWasm, printErr: () => {}}).then(resolve, reject);
-  });
+  binary ??= readFile(createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm'));
+  const pdfium = await init({wasmBinary: new Uint8Array(await binary).buffer, printErr: () => {}});
   pdfium.PDFiumExt_Init();
+  limitMemory(pdfium);
   return pdfium;
 }
 

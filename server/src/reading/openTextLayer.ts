@@ -2,7 +2,7 @@ import {acceptedMime} from './acceptedMime';
 import {checkImageSize, isHeic, PDF} from './checkFile';
 import type {Bitmap} from './ocr/bitmap';
 import {decodeImage} from './ocr/decodeImage';
-import {inTurn, twoAtATime} from './ocr/inTurn';
+import {inTurn, together} from './ocr/inTurn';
 import {layOutPage} from './ocr/layOutPage';
 import type {Paddle} from './ocr/paddle';
 import {readKana} from './ocr/readKana';
@@ -33,12 +33,12 @@ export async function openTextLayer(bytes: Buffer, engines: Engines): Promise<Te
     const paddle = await engines.paddle();
     const layout = await layOutPage(paddle, picture);
     pictures.set(page, layout.page);
-    const rows = await twoAtATime(layout.rows, frames => readRow(paddle, layout.page, frames));
+    const rows = await together(layout.rows, frames => readRow(paddle, layout.page, frames));
     return rows.map(lines => rowOf(lines.map(line => ({...line, page}))));
   }
 
   function reread(lines: readonly Line[], read: (picture: Bitmap, line: Line) => Promise<Words>) {
-    return inTurn(lines, async line => {
+    return together(lines, async line => {
       const picture = pictures.get(line.page);
       return picture ? {...line, ...(await read(picture, line))} : line;
     });
@@ -54,6 +54,6 @@ export async function openTextLayer(bytes: Buffer, engines: Engines): Promise<Te
   return {
     rows: pages.flat(),
     readKana: lines => reread(lines, withKana),
-    lookAgain: rows => twoAtATime(rows, async row => rowOf(await reread(row.lines, again))),
+    lookAgain: rows => together(rows, async row => rowOf(await reread(row.lines, again))),
   };
 }

@@ -4,22 +4,25 @@ import type {Frame} from '../text/frames';
 /** One byte a pixel, from 0 (ink) to 255 (paper). */
 export type Bitmap = {data: Uint8Array; width: number; height: number};
 
-export function wholeFrame({width, height}: Bitmap): Frame {
-  return {x: width / 2, y: height / 2, width, height, angle: 0};
-}
+type Point = {x: number; y: number};
 
-function shadeAt({data, width, height}: Bitmap, x: number, y: number): number {
-  const across = clamp(x - 0.5, 0, width - 1);
-  const down = clamp(y - 0.5, 0, height - 1);
-  const left = Math.floor(across);
-  const top = Math.floor(down);
-  const right = Math.min(left + 1, width - 1);
-  const upper = top * width;
-  const lower = Math.min(top + 1, height - 1) * width;
-  const share = across - left;
-  const above = data[upper + left]! * (1 - share) + data[upper + right]! * share;
-  const below = data[lower + left]! * (1 - share) + data[lower + right]! * share;
-  return above + (below - above) * (down - top);
+/** Adds to `sums` the shades at even steps along a straight line across the picture. */
+function addShades(sums: Float32Array, {data, width, height}: Bitmap, from: Point, step: Point) {
+  for (let n = 0; n < sums.length; n++) {
+    const x = from.x + n * step.x - 0.5;
+    const y = from.y + n * step.y - 0.5;
+    const across = x < 0 ? 0 : x > width - 1 ? width - 1 : x;
+    const down = y < 0 ? 0 : y > height - 1 ? height - 1 : y;
+    const left = Math.floor(across);
+    const top = Math.floor(down);
+    const share = across - left;
+    const upper = top * width + left;
+    const lower = down > top ? upper + width : upper;
+    const next = share > 0 ? 1 : 0;
+    const above = data[upper]! * (1 - share) + data[upper + next]! * share;
+    const below = data[lower]! * (1 - share) + data[lower + next]! * share;
+    sums[n]! += above + (below - above) * (down - top);
+  }
 }
 
 /** What lies under a frame, set level and scaled to the given size. */
@@ -28,22 +31,24 @@ export function cut(source: Bitmap, frame: Frame, width: number, height: number)
   const sin = Math.sin(frame.angle);
   const stepX = frame.width / width;
   const stepY = frame.height / height;
+  const step = {x: stepX * cos, y: stepX * sin};
   // Shrinking averages several samples, or the thin strokes of thermal print would drop out.
   const samplesX = Math.max(1, Math.round(stepX));
   const samplesY = Math.max(1, Math.round(stepY));
   const data = new Uint8Array(width * height);
+  const sums = new Float32Array(width);
   for (let row = 0; row < height; row++) {
-    for (let column = 0; column < width; column++) {
-      let sum = 0;
-      for (let j = 0.5; j < samplesY; j++) {
-        const down = (row + j / samplesY) * stepY - frame.height / 2;
-        for (let i = 0.5; i < samplesX; i++) {
-          const along = (column + i / samplesX) * stepX - frame.width / 2;
-          const x = frame.x + along * cos - down * sin;
-          sum += shadeAt(source, x, frame.y + along * sin + down * cos);
-        }
+    sums.fill(0);
+    for (let j = 0.5; j < samplesY; j++) {
+      const down = (row + j / samplesY) * stepY - frame.height / 2;
+      for (let i = 0.5; i < samplesX; i++) {
+        const along = (i / samplesX) * stepX - frame.width / 2;
+        const from = {x: frame.x + along * cos - down * sin, y: frame.y + along * sin + down * cos};
+        addShades(sums, source, from, step);
       }
-      data[row * width + column] = Math.round(sum / (samplesX * samplesY));
+    }
+    for (let column = 0; column < width; column++) {
+      data[row * width + column] = sums[column]! / (samplesX * samplesY) + 0.5;
     }
   }
   return {data, width, height};
@@ -69,7 +74,12 @@ export function withFullContrast(bitmap: Bitmap): Bitmap {
     return bitmap;
   }
   const gain = 255 / (paper - ink);
-  return {...bitmap, data: bitmap.data.map(shade => clamp((shade - ink) * gain, 0, 255))};
+  const shades = new Uint8Array(256).map((_, shade) => clamp((shade - ink) * gain, 0, 255));
+  const data = new Uint8Array(bitmap.data.length);
+  for (let at = 0; at < data.length; at++) {
+    data[at] = shades[bitmap.data[at]!]!;
+  }
+  return {...bitmap, data};
 }
 
 /** Spreads the ink by a pixel, which closes the gaps that a worn print head leaves. */

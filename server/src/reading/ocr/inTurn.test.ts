@@ -1,29 +1,26 @@
-import {setTimeout as sleep} from 'node:timers/promises';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {expect, test} from 'vitest';
-import {twoAtATime} from './inTurn';
+import {sharing, together} from './inTurn';
 
-function watchedWork() {
-  const seen = {running: 0, most: 0};
-  async function work(ms: number) {
-    seen.most = Math.max(seen.most, ++seen.running);
-    await sleep(Math.abs(ms));
-    seen.running--;
-    if (ms < 0) {
-      throw new Error('crashed');
-    }
-    return `${ms} ms`;
-  }
-  return {seen, work};
-}
-
-test('two items are under way, and results keep their order whichever ends first', async () => {
-  const {seen, work} = watchedWork();
-  expect(await twoAtATime([20, 1, 2, 3], work)).toEqual(['20 ms', '1 ms', '2 ms', '3 ms']);
-  expect(seen.most).toBe(2);
+test('each job has an engine to itself, also after a failure', async () => {
+  const withEngine = sharing([{jobs: 0}, {jobs: 0}]);
+  await expect(withEngine(() => Promise.reject(new Error('crashed')))).rejects.toThrow('crashed');
+  const jobsOnItsEngine = await together([1, 2, 3, 4, 5], () =>
+    withEngine(async engine => {
+      engine.jobs++;
+      await nextTurn();
+      return engine.jobs--;
+    }),
+  );
+  expect(jobsOnItsEngine).toEqual([1, 1, 1, 1, 1]);
 });
 
 test('a failure is reported only when nothing is running', async () => {
-  const {seen, work} = watchedWork();
-  await expect(twoAtATime([-1, 20, 1], work)).rejects.toThrow('crashed');
-  expect(seen.running).toBe(0);
+  let finished = false;
+  const jobs = [
+    () => Promise.reject(new Error('crashed')),
+    () => nextTurn().then(() => (finished = true)),
+  ];
+  await expect(together(jobs, job => job())).rejects.toThrow('crashed');
+  expect(finished).toBe(true);
 });

@@ -1,3 +1,7 @@
+import pLimit from 'p-limit';
+
+export const THREADS = 2;
+
 /** An asynchronous `map` that finishes each item before it starts the next. */
 export async function inTurn<T, R>(
   items: Iterable<T>,
@@ -10,15 +14,25 @@ export async function inTurn<T, R>(
   return results;
 }
 
-/** The same with two items under way, one for each thread. A failure leaves nothing running. */
-export async function twoAtATime<T, R>(
+/** The same with every item under way. A failure leaves nothing running. */
+export async function together<T, R>(
   items: readonly T[],
   work: (item: T) => Promise<R>,
 ): Promise<R[]> {
-  const results: R[] = [];
-  const waiting = items.entries();
-  const lane = () => inTurn(waiting, async ([n, item]) => (results[n] = await work(item)));
-  const lanes = [lane(), lane()];
-  await Promise.all(lanes).finally(() => Promise.allSettled(lanes));
-  return results;
+  const results = items.map(item => work(item));
+  await Promise.allSettled(results);
+  return Promise.all(results);
+}
+
+/** Gives each job an engine to itself. The other jobs wait, so no engine is idle between two. */
+export function sharing<Engine>(
+  engines: readonly Engine[],
+): <R>(job: (engine: Engine) => Promise<R>) => Promise<R> {
+  const idle = [...engines];
+  const whenOneIsIdle = pLimit(engines.length);
+  return job =>
+    whenOneIsIdle(() => {
+      const engine = idle.pop()!;
+      return job(engine).finally(() => idle.push(engine));
+    });
 }

@@ -4,7 +4,7 @@ import {around, type Frame, intoRows, leftOf, rightOf, typical} from '../text/fr
 import type {Words} from '../text/textLayer';
 import {type Bitmap, cut} from './bitmap';
 import {WORKING_PIXELS} from './decodeImage';
-import {twoAtATime} from './inTurn';
+import {together} from './inTurn';
 import type {Paddle} from './paddle';
 import {lineImage} from './readLine';
 
@@ -43,7 +43,7 @@ async function legibility(paddle: Paddle, page: Bitmap, frames: Frame[]): Promis
   const samples = sortBy(frames, ({width, height}) => Math.abs(width / height - 6)).slice(0, 10);
   let sum = 0;
   for (const pair of chunk(samples, 2)) {
-    const read = await twoAtATime(pair, frame => paddle.recognise(lineImage(page, frame)));
+    const read = await together(pair, frame => paddle.recognise(lineImage(page, frame)));
     if (read.some(isSurelyUpright)) {
       return 1;
     }

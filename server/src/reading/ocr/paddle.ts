@@ -1,5 +1,4 @@
 import {sumBy} from '@choba/core/money';
-import pLimit from 'p-limit';
 import {
   type Box,
   DetectionService,
@@ -7,10 +6,12 @@ import {
   type OrtInferenceSession,
   type OrtModule,
 } from 'paddleocr';
+import sharp from 'sharp';
 import {threadRunning} from '../../support/thread';
 import type {Frame} from '../text/frames';
 import type {Words} from '../text/textLayer';
-import {type Bitmap, cut, wholeFrame} from './bitmap';
+import type {Bitmap} from './bitmap';
+import {sharing, THREADS} from './inTurn';
 import {MODEL_FILES, openModel} from './openModel';
 
 /** PP-OCRv4. It is exact on digits and most kanji, but it knows almost no kana. */
@@ -23,7 +24,6 @@ export type Paddle = {
 };
 
 export const LINE_HEIGHT = 48;
-const THREADS = 2;
 /** The detector's sides must be multiples of this. */
 const GRID = 32;
 const MAX_DETECTED_SIDE = 4000;
@@ -49,14 +49,9 @@ function frameOf({points}: Box): Frame[] {
 function lineReaders(): Pick<Paddle, 'recognise' | 'release'> {
   const entry = new URL('./recognitionThread.ts', import.meta.url);
   const threads = Array.from({length: THREADS}, () => threadRunning<Bitmap, Words>(entry));
-  const idle = [...threads];
-  const whenOneIsIdle = pLimit(THREADS);
+  const withThread = sharing(threads);
   return {
-    recognise: line =>
-      whenOneIsIdle(() => {
-        const thread = idle.pop()!;
-        return thread.ask(line).finally(() => idle.push(thread));
-      }),
+    recognise: line => withThread(thread => thread.ask(line)),
     async release() {
       await Promise.all(threads.map(thread => thread.stop()));
     },
@@ -76,13 +71,13 @@ export async function loadPaddle(): Promise<Paddle> {
     async detect(page, scale) {
       const side = (length: number) =>
         Math.min(MAX_DETECTED_SIDE, GRID * Math.max(1, Math.round((length * scale) / GRID)));
-      const {data, width, height} = cut(
-        page,
-        wholeFrame(page),
-        side(page.width),
-        side(page.height),
-      );
-      const rgb = new Uint8Array(data.length * 3).map((_, at) => data[Math.floor(at / 3)]!);
+      const [width, height] = [side(page.width), side(page.height)];
+      const rgb = await sharp(page.data, {
+        raw: {width: page.width, height: page.height, channels: 1},
+      })
+        .resize(width, height, {fit: 'fill', kernel: 'linear'})
+        .raw()
+        .toBuffer();
       const boxes = await detector.run(new Image(width, height, 3, rgb));
       for (const point of boxes.flatMap(box => box.points ?? [])) {
         point.x *= page.width / width;

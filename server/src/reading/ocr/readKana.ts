@@ -1,6 +1,7 @@
 import {pitchOf, WIDE_PITCH} from '../text/rows';
 import type {Line, Words} from '../text/textLayer';
 import {type Bitmap, withThickerInk} from './bitmap';
+import {together} from './inTurn';
 import {lineImage} from './readLine';
 import type {Tesseract} from './tesseract';
 import {vote} from './vote';
@@ -38,7 +39,7 @@ export async function readKana(tesseract: Tesseract, page: Bitmap, line: Line): 
     const second = await tesseract.recognise(heavy, 'refitted');
     tries.push(second);
     if (second.text !== best.text && tries.some(({confidence}) => confidence > HOPELESS)) {
-      tries.push(await asCut(0.85 * stretch), await asCut(1.18 * stretch));
+      tries.push(...(await together([0.85 * stretch, 1.18 * stretch], asCut)));
     }
   }
   return vote(tries, line);

@@ -3,7 +3,7 @@ import type {Frame} from '../text/frames';
 import {pitchOf, WIDE_PITCH} from '../text/rows';
 import type {Words} from '../text/textLayer';
 import {type Bitmap, cut, withFullContrast, withThickerInk} from './bitmap';
-import {inTurn} from './inTurn';
+import {together} from './inTurn';
 import {japaneseSpelling} from './japaneseSpelling';
 import {LINE_HEIGHT, type Paddle} from './paddle';
 
@@ -37,11 +37,13 @@ async function squeezedIfWide(paddle: Paddle, page: Bitmap, plain: Framed): Prom
 }
 
 export async function readRow(paddle: Paddle, page: Bitmap, frames: Frame[]): Promise<Framed[]> {
-  const lines = await inTurn(frames, async frame => ({
+  const lines = await together(frames, async frame => ({
     frame,
     ...(await recognise(paddle, lineImage(page, frame))),
   }));
-  return lines.some(digitCount) ? inTurn(lines, line => squeezedIfWide(paddle, page, line)) : lines;
+  return lines.some(digitCount)
+    ? together(lines, line => squeezedIfWide(paddle, page, line))
+    : lines;
 }
 
 /** With more room at the ends, at the pitch that reads best, and in heavier ink. */

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import {createWorker, OEM, PSM} from 'tesseract.js';
 import type {Words} from '../text/textLayer';
 import type {Bitmap} from './bitmap';
+import {sharing, THREADS} from './inTurn';
 
 /** Tesseract's Japanese model. It reads kana, but it is slow and it spoils digits. */
 export type Tesseract = {
@@ -18,7 +19,7 @@ const FRAMINGS = {
   refitted: {mode: PSM.SINGLE_LINE, margin: 12},
 };
 
-export async function loadTesseract(): Promise<Tesseract> {
+async function loadOne(): Promise<Tesseract> {
   const languagePackage = createRequire(import.meta.url).resolve('@tesseract.js-data/jpn');
   // Without these two options it downloads the model and keeps a copy in the working directory.
   const worker = await createWorker('jpn', OEM.LSTM_ONLY, {
@@ -52,6 +53,18 @@ export async function loadTesseract(): Promise<Tesseract> {
 
     async release() {
       await worker.terminate();
+    },
+  };
+}
+
+/** It has no threads of its own, so there is one for each of ours. */
+export async function loadTesseract(): Promise<Tesseract> {
+  const all = await Promise.all(Array.from({length: THREADS}, loadOne));
+  const withOne = sharing(all);
+  return {
+    recognise: (line, framing) => withOne(one => one.recognise(line, framing)),
+    async release() {
+      await Promise.all(all.map(one => one.release()));
     },
   };
 }

@@ -58,6 +58,7 @@ CREATE TABLE imported_lines (
   external_id text COLLATE "C",
   reference text,
   funded_by text,
+  pending boolean NOT NULL,
   draft jsonb,
   was jsonb,
   -- The line of an imported journal that records the same payment.

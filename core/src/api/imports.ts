@@ -5,6 +5,7 @@ import type {Coverage, Period} from '../imports/coverage';
 import {
   type JournalReading,
   type LeftOutLine,
+  type Proof,
   STATEMENT_TYPES,
   statementChoicesSchema,
   type StatementQuestion,
@@ -71,6 +72,7 @@ export type FileSummary = {
   /** Those that need attention come first. */
   leftOut: LeftOutLine[];
   leftOutCount: number;
+  proof: Proof | null;
   /** Whether remembered answers were used. */
   remembered: boolean;
   /** The account that already holds these lines. If no account was given, `tally` is for this one. */

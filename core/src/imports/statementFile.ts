@@ -64,6 +64,8 @@ export type StatementRow = {
   sourceId: string | null;
   /** Paid in instalments, by リボ or from a bonus, so later statements may list it again. */
   instalment: boolean;
+  /** Marked 未確定, so it may be listed again with another wording, date or amount. */
+  pending: boolean;
   /** What an e-money payment or refund went through, where that was not the e-money's own balance. */
   fundedBy: 'card' | 'bank' | 'points' | null;
   /** The part of an e-money payment that points covered, where they covered only a part. */
@@ -82,6 +84,7 @@ export const LEFT_OUT_REASONS = {
   taxTransfer: text('消費税を分けるだけの仕訳です。帳場は税込で記帳するので要りません', 'It only separates consumption tax, which Choba keeps in each amount'),
   interest: text('分割・リボなどの手数料です。買い物の代金だけを取り込むので、仕事の買い物なら手数料は手で登録してください', 'Interest or a fee. Only the price is imported, so add this by hand if the purchase was for work'),
   otherTable: text('明細とは別の表にある行です。取引であれば手で登録してください', 'It is in a table apart from the statement. If it is a transaction, add it by hand'),
+  otherColumn: text('入金か出金か分からない列に金額があります。取引であれば手で登録してください', 'Its amount is in a column that does not say in or out. If it is a transaction, add it by hand'),
   badDate: text('日付を読み取れません', 'Its date cannot be read'),
   badAmount: text('金額を円で読み取れません', 'Its amount cannot be read as yen'),
   badShape: text('列の数が見出しと合いません', 'Its cells do not line up with the headings'),
@@ -109,6 +112,9 @@ export function needsAttention({reason}: LeftOutLine): boolean {
   return !HARMLESS.includes(reason);
 }
 
+/** How far the rows are from the balance or the total that the file itself states on `line`. */
+export type Proof = {by: 'balances' | 'total'; line: number; gapYen: number};
+
 /** `layout` is the same for all files with the same columns: the key for `LayoutChoices`. */
 export type StatementReading =
   | {kind: 'question'; layout: string; question: StatementQuestion}
@@ -118,6 +124,8 @@ export type StatementReading =
       /** Oldest first, and within a day in the order in which they happened. */
       rows: StatementRow[];
       leftOut: LeftOutLine[];
+      /** Null where the file states nothing to check the rows against. */
+      proof: Proof | null;
     };
 
 export type JournalFileLine = Omit<JournalLine, 'accountId' | 'taxRate'> & {

@@ -31,6 +31,7 @@ function statement(bytes: Buffer, type: StatementType, choices: StatementChoices
       outYen,
     })),
     unread: reading.leftOut.filter(needsAttention),
+    proof: reading.proof,
   };
 }
 

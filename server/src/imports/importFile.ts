@@ -48,7 +48,7 @@ export async function previewFile(
   if (file.kind === 'question') {
     return file;
   }
-  const {batch, alsoHeld, leftOut, remembered, likelyAccountId, journal} = file;
+  const {batch, alsoHeld, leftOut, proof, remembered, likelyAccountId, journal} = file;
   const {rows} = batch;
   const inYen = sumBy(rows, row => Math.max(0, row.amountYen));
   return {
@@ -67,6 +67,7 @@ export async function previewFile(
       PREVIEW_LIMITS.leftOut,
     ),
     leftOutCount: leftOut.length,
+    proof,
     remembered,
     likelyAccountId,
     journal,

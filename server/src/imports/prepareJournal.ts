@@ -112,6 +112,7 @@ export async function prepareJournal(
     batch: {...JOURNAL, rows: entries.map(asSourceRow)},
     alsoHeld: await entriesAsLines(scope, file),
     leftOut,
+    proof: null,
     newAccounts: accounts.added,
     answers,
     undecided: stillUnknown[0] === undefined ? null : unmapped(stillUnknown[0]),

@@ -27,7 +27,7 @@ const CHOOSE_ACCOUNT = text(
 
 /** The part of a payment that points covered is a row of its own, since it moves no balance. */
 function asSourceRows(row: StatementRow): SourceRow[] {
-  const {date, description, balanceYen, sourceId: reference, instalment, fundedBy} = row;
+  const {date, description, balanceYen, sourceId: reference, instalment, pending, fundedBy} = row;
   const totalYen = row.inYen - row.outYen;
   const pointsYen = Math.sign(totalYen) * Math.min(row.pointsYen ?? 0, Math.abs(totalYen));
   const amountYen = totalYen - pointsYen;
@@ -38,6 +38,7 @@ function asSourceRows(row: StatementRow): SourceRow[] {
     balanceYen,
     reference,
     instalment,
+    pending,
     fundedBy,
   });
   return pointsYen ? [paid, {...paid, amountYen: pointsYen, fundedBy: 'points'}] : [paid];
@@ -93,6 +94,7 @@ export async function prepareStatement(
     },
     alsoHeld: [],
     leftOut: reading.leftOut,
+    proof: reading.proof,
     newAccounts: account?.added ?? [],
     answers: layoutChoicesSchema.parse(choices),
     undecided: account ? null : refuseField('accountId', CHOOSE_ACCOUNT),

@@ -5,7 +5,10 @@ import type {Refusal} from '@choba/core/refusal';
 import type {Batch, HeldLine} from './lines/sourceRow';
 
 /** A statement or a journal, read and set against the user's chart. Its `origin` is its layout. */
-export type PreparedFile = Pick<FileSummary, 'remembered' | 'likelyAccountId' | 'journal'> & {
+export type PreparedFile = Pick<
+  FileSummary,
+  'proof' | 'remembered' | 'likelyAccountId' | 'journal'
+> & {
   kind: 'prepared';
   batch: Batch;
   alsoHeld: HeldLine[];

@@ -17,7 +17,7 @@ const INSTANT = /^\d{4}-\d\d-\d\d[T ][\d:.]+ ?(Z|[+-]\d\d:?\d\d)$/;
 const TIME_OF_DAY = /(?:[\sT]+|(?<=日))(?:午[前後])?\d\d? ?[:時].*$/;
 const WEEKDAY = /\([^)\d]*\)|[月火水木金土日]曜日?|^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,?/i;
 const THREE_PARTS = /^(\d\d?)[-/.年](\d\d?)[-/.月](\d\d?|\d{4})日?$|^(\d\d)(\d\d)(\d\d)$/;
-const MONTH_AND_DAY = /^(\d\d?)[-/.月](\d\d?)日?$/;
+const MONTH_AND_DAY = /^(\d\d?(?=\D)|\d\d(?=\d\d$))[-/.月]?(\d\d?)日?$/;
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
 
 /** The date of a cell without its time, weekday and spaces, and with a month's name as a number. */

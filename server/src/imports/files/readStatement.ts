@@ -1,17 +1,20 @@
 import type {IsoDate} from '@choba/core/dates';
 import type {
   LeftOutLine,
+  Proof,
   StatementChoices,
   StatementReading,
   StatementRow,
   StatementType,
 } from '@choba/core/imports/statementFile';
 import {sortBy} from '@choba/core/lists';
+import {sumBy} from '@choba/core/money';
 import {refuseFirstFault} from './leftOut';
 import {inDateOrder} from './statement/chronology';
 import {withDirections} from './statement/directions';
 import {type DatedDraft, draftsOf, type Situation} from './statement/drafts';
 import {type Layout, layoutOf} from './statement/layout';
+import {proofByBalances, proofByTotals} from './statement/proof';
 import {Ambiguity} from './statement/questions';
 import {withSideAmountsApart} from './statement/sideAmounts';
 import {fundingOf} from './statement/vocabulary';
@@ -38,7 +41,7 @@ export function readStatement(
 function readRows(
   layout: Layout,
   situation: Situation,
-): {rows: StatementRow[]; leftOut: LeftOutLine[]} {
+): {rows: StatementRow[]; leftOut: LeftOutLine[]; proof: Proof | null} {
   const parts = layout.sections(situation.choices).map(section => draftsOf(section, situation));
   const {dated, undated} = inDateOrder(
     parts.flatMap(part => part.drafts),
@@ -52,7 +55,16 @@ function readRows(
   if (rows.length === 0) {
     refuseFirstFault(leftOut);
   }
-  return {rows, leftOut};
+  const byTotals = proofByTotals(
+    rows,
+    sumBy(dated, draft => draft.billedYen ?? draft.amountYen) +
+      sumBy(parts, part => part.repaidYen),
+    [...layout.bills, ...parts.flatMap(part => part.totals)],
+  );
+  // A bill can't be worked out where the file does not say how much of a purchase it holds.
+  const isOpenEnded = dated.some(draft => draft.instalment && !draft.billedYen);
+  const proof = proofByBalances(rows) ?? (isOpenEnded && byTotals?.gapYen ? null : byTotals);
+  return {rows, leftOut, proof};
 }
 
 /** A line with money both in and out, such as a fare with an automatic top-up, is two rows. */
@@ -66,6 +78,7 @@ function rowsOf(draft: DatedDraft): StatementRow[] {
     balanceYen: index === moves.length - 1 ? draft.balanceYen : null,
     sourceId: /^[\w-]{10,100}$/.test(draft.id) ? draft.id : null,
     instalment: draft.instalment,
+    pending: draft.pending,
     ...fundingOf(draft.funding, draft.description, yen),
   }));
 }

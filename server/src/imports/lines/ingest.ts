@@ -5,9 +5,10 @@ import {entryStore} from '../../journal/entryStore';
 import {removeRecords, type Scope, type Write} from '../../sync/write';
 import {bookHeldLines, bookNewLines} from './bookLines';
 import {journalTwins, statementTwins} from './journalTwins';
-import {linesNear, replaceLines} from './lineTable';
+import {filesNear, linesNear, replaceLines} from './lineTable';
 import {matchRows} from './matchRows';
 import {loadObstacles, type ObstacleOn} from './openYears';
+import {type Restated, restatedLines} from './restatedLines';
 import {type Batch, type HeldLine, isBookedElsewhere, type SourceRow} from './sourceRow';
 
 type Step = {
@@ -27,8 +28,8 @@ function idSequence(): (place: number) => string {
   return place => prefix + place.toString(16).padStart(6, '0');
 }
 
-function factsOf({date, description, amountYen}: SourceFacts): SourceFacts {
-  return {date, description, amountYen};
+function factsOf({date, description, amountYen, pending}: SourceRow): HeldLine['was'] {
+  return {date, description, amountYen, pending};
 }
 
 function differs(a: SourceFacts, b: SourceFacts): boolean {
@@ -37,22 +38,27 @@ function differs(a: SourceFacts, b: SourceFacts): boolean {
 
 function stepForKnown(
   row: SourceRow,
-  held: HeldLine,
+  {line: held, isNewer}: Restated,
   origin: string,
   obstacleOn: ObstacleOn,
 ): Step {
   // A feed takes a line over from a file or an earlier consent, to know it by its id from now on.
   const fed = row.externalId !== null;
-  const line = fed ? {...held, ...row, fundedBy: row.fundedBy ?? held.fundedBy, origin} : held;
+  const supersedes = held.externalId === null ? isNewer : row.externalId === held.externalId;
+  const takesOver = fed || supersedes || (held.pending && !row.pending);
+  const line = takesOver
+    ? {...held, ...row, fundedBy: row.fundedBy ?? held.fundedBy, origin}
+    : held;
+  const action = takesOver ? 'note' : 'none';
   if (held.state === 'setAside') {
     return isBookedElsewhere(line) || obstacleOn(line.date)
-      ? {line, action: fed ? 'note' : 'none', counts: 'setAside'}
+      ? {line, action, counts: 'setAside'}
       : {line, action: 'book', counts: 'added'};
   }
-  if (fed && row.externalId === held.externalId && differs(row, held)) {
+  if (supersedes && differs(row, held)) {
     return {line: {...line, was: factsOf(held)}, action: 'revise', counts: 'changed'};
   }
-  return {line, action: fed ? 'note' : 'none', counts: 'known'};
+  return {line, action, counts: 'known'};
 }
 
 /** Of a journal's new row and a statement's line for one payment, the books keep the user's latest work. */
@@ -88,14 +94,17 @@ export async function planIngest(
   const obstacleOn = await loadObstacles(scope);
   const near = await linesNear(scope, batch);
   const matches = matchRows(batch, near.concat(alsoHeld));
+  const restated =
+    source === 'card' ? restatedLines(rows, near, matches, await filesNear(scope, batch)) : null;
   const takeTwin = await journalTwins(scope, batch, near);
   const idAt = idSequence();
   const own = rows
     .filter(row => row.amountYen !== 0 || matches.has(row))
     .map((row, place): Step => {
       const held = matches.get(row);
-      if (held) {
-        return stepForKnown(row, held, origin, obstacleOn);
+      const known = held ? {line: held, isNewer: false} : restated?.get(row);
+      if (known) {
+        return stepForKnown(row, known, origin, obstacleOn);
       }
       const twinId = takeTwin(row);
       const waits =

@@ -1,11 +1,12 @@
 import {periodOf} from '@choba/core/imports/coverage';
 import type {Scope, Write} from '../../sync/write';
+import {type EarlierFile, SETTLING_DAYS} from './restatedLines';
 import type {Batch, HeldLine} from './sourceRow';
 
 /** A query's start, to which a caller adds its conditions. */
 export const USERS_LINES = `SELECT id, source, account_id AS "accountId", origin, state, date,
     description, amount_yen AS "amountYen", balance_yen AS "balanceYen",
-    external_id AS "externalId", reference, funded_by AS "fundedBy", draft, was,
+    external_id AS "externalId", reference, funded_by AS "fundedBy", pending, draft, was,
     twin_id AS "twinId"
   FROM imported_lines AS line WHERE user_id = $1`;
 
@@ -18,25 +19,36 @@ export function linesNear({sql, userId}: Scope, {accountId, rows}: Batch): Promi
   const period = periodOf(rows);
   return sql.rows(
     `${USERS_LINES} AND account_id IS NOT DISTINCT FROM $2
-       AND (date BETWEEN $3 AND $4 OR external_id = ANY($5)) ORDER BY id`,
+       AND (date BETWEEN $3::date - $6::int AND $4::date + $6::int OR external_id = ANY($5))
+     ORDER BY id`,
     [
       userId,
       accountId,
       period?.firstDate,
       period?.lastDate,
       rows.flatMap(row => row.externalId ?? []),
+      SETTLING_DAYS,
     ],
+  );
+}
+
+export function filesNear({sql, userId}: Scope, {accountId, rows}: Batch): Promise<EarlierFile[]> {
+  const period = periodOf(rows);
+  return sql.rows(
+    `SELECT last_date AS "lastDate", to_json(line_ids) AS "lineIds" FROM statement_imports
+     WHERE user_id = $1 AND account_id = $2 AND last_date >= $3 AND first_date <= $4`,
+    [userId, accountId, period?.firstDate, period?.lastDate],
   );
 }
 
 export async function insertLines({sql, userId}: Write, lines: readonly HeldLine[]): Promise<void> {
   await sql.rows(
     `INSERT INTO imported_lines (user_id, id, source, account_id, origin, state, date, description,
-       amount_yen, balance_yen, external_id, reference, funded_by, draft, was, twin_id)
+       amount_yen, balance_yen, external_id, reference, funded_by, pending, draft, was, twin_id)
      SELECT $1, * FROM json_to_recordset($2) AS given (id text, source text, "accountId" text,
        origin text, state text, date date, description text, "amountYen" bigint,
-       "balanceYen" bigint, "externalId" text, reference text, "fundedBy" text, draft jsonb, was jsonb,
-       "twinId" text)`,
+       "balanceYen" bigint, "externalId" text, reference text, "fundedBy" text, pending boolean,
+       draft jsonb, was jsonb, "twinId" text)`,
     [userId, JSON.stringify(lines)],
   );
 }

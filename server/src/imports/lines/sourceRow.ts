@@ -13,6 +13,7 @@ export type SourceRow = SourceFacts & {
   /** The id that a file prints. */
   reference: string | null;
   fundedBy: StatementRow['fundedBy'];
+  pending: StatementRow['pending'];
   draft: EntryDraft | null;
   /** An older purchase that a card statement lists again. */
   instalment?: boolean;
@@ -24,6 +25,7 @@ export function sourceRow(known: SourceFacts & Partial<SourceRow>): SourceRow {
     externalId: null,
     reference: null,
     fundedBy: null,
+    pending: false,
     draft: null,
     ...known,
   };
@@ -44,7 +46,7 @@ export type HeldLine = SourceRow &
   RowSource & {
     id: string;
     state: 'booked' | 'setAside';
-    was: SourceFacts | null;
+    was: (SourceFacts & Pick<SourceRow, 'pending'>) | null;
     /** The entry that records the same payment: a journal's for a statement's line, and the reverse. */
     twinId: string | null;
   };

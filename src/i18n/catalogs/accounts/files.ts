@@ -39,6 +39,11 @@ export const fileWords = {
   askAgain: text('答え直す', 'Ask again'),
 
   added: text('新規', 'New'),
+  changed: text('変更', 'Changed'),
+  whyChanged: text(
+    '確定して内容が変わった明細は、二重に登録せず、新しい内容に直して「確認待ち」に戻します。',
+    'A purchase that changed when it was settled is updated and returns to To review. It is not booked again.',
+  ),
   known: text('取り込み済み', 'Already imported'),
   setAside: text('保留', 'Set aside'),
   whySetAside: text(
@@ -49,10 +54,7 @@ export const fileWords = {
     'ファイル間で重なる明細は、1件にまとめます。',
     'Lines that these files share will be booked once.',
   ),
-  filesWithFaults: text(
-    '取り込めない金額のあるファイル：{{list}}',
-    'Some amounts will not be imported from {{list}}',
-  ),
+  filesWithFaults: text('注意の必要なファイル：{{list}}', 'These files need a look: {{list}}'),
   allKnown: text('すべて取り込み済みです', 'All of this has been imported already'),
   filesRefused: text(
     '読めないファイルが{{n, digits}}個あります。ほかのファイルだけを取り込みます。',
@@ -73,6 +75,16 @@ export const fileWords = {
   faults: text(
     '取り込めない金額のある行が{{n, digits}}行あります',
     '{{n, counted(one: line has an amount; other: lines have amounts)}} that will not be imported',
+  ),
+  balancesProved: text('ファイルの残高と計算が合っています', "Adds up to the file's own balances"),
+  totalProved: text('ファイルの合計と一致しています', "Adds up to the file's own total"),
+  balancesOff: text(
+    '{{line}}行目から、ファイルの残高と計算が{{yen}}合いません。抜けている取引がないか、元の明細と見比べてください。',
+    "From line {{line}}, the transactions are {{yen}} off the file's own balances. Compare them with the statement: one may be missing.",
+  ),
+  totalOff: text(
+    '{{line}}行目の合計と、読み取った取引の合計が{{yen}}違います。年会費や手数料などが抜けていないか、元の明細と見比べてください。',
+    'The transactions are {{yen}} off the total on line {{line}}. Compare them with the statement: a fee may be missing.',
   ),
   leftOut: text('取り込まない行', 'Left out'),
   leftOutCount: text(

@@ -47,7 +47,7 @@ function Summary({summary, open}: {summary: FileSummary; open: boolean}) {
   const {t} = useTranslation('accounts');
   const words = useSourceWords();
   const [listing, setListing] = useState(false);
-  const {count, inYen, outYen, firstRows, leftOut, leftOutCount, journal} = summary;
+  const {count, inYen, outYen, firstRows, leftOut, leftOutCount, proof, journal} = summary;
   const faults = leftOut.filter(needsAttention).length;
   const headings = leftOut.filter(({reason}) => reason === 'heading').length;
   const totals: Stat[] = journal
@@ -68,6 +68,17 @@ function Summary({summary, open}: {summary: FileSummary; open: boolean}) {
           message={t('faults', {n: faults})}
           action={{label: t('look'), onPress: () => setListing(true)}}
         />
+      )}
+      {proof && proof.gapYen > 0 && (
+        <Notice
+          tone="caution"
+          message={t(`${proof.by}Off`, {line: proof.line, yen: formatYen(proof.gapYen)})}
+        />
+      )}
+      {proof?.gapYen === 0 && (
+        <Txt kind="caption" tone="good" centred>
+          {t(`${proof.by}Proved`)}
+        </Txt>
       )}
       {journal && <JournalNotes journal={journal} />}
       {open && (

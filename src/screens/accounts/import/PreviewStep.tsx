@@ -29,7 +29,7 @@ export function PreviewStep({flow, batch}: {flow: FileImport; batch: Batch}): Re
   const {accountName} = useSourceWords();
   const {options, files} = batch;
   const summaries = summariesOf(batch);
-  const hasNews = summaries.some(({tally}) => tally.added + tally.setAside > 0);
+  const hasNews = summaries.some(({tally}) => tally.added + tally.changed + tally.setAside > 0);
   const holder = otherHolderOf(batch);
   const heldElsewhere = holder && t('heldElsewhere', {name: accountName(holder)});
 
@@ -84,7 +84,9 @@ function Overview({batch, hasNews}: {batch: Batch; hasNews: boolean}) {
   }
   const refused = files.length - summaries.length;
   const faulty = files.flatMap(({file, preview}) =>
-    preview?.kind === 'summary' && preview.leftOut.some(needsAttention) ? file.name : [],
+    preview?.kind === 'summary' && (preview.leftOut.some(needsAttention) || preview.proof?.gapYen)
+      ? file.name
+      : [],
   );
   const title =
     options.type === 'journal'

@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {Stats} from '../../../components/Stats';
 import {Txt} from '../../../components/Txt';
 
-const TONES = {added: 'good', known: 'body', setAside: 'caution'} as const;
+const TONES = {added: 'good', changed: 'caution', known: 'body', setAside: 'caution'} as const;
 
 export function TallyStats({tally}: {tally: Tally}): ReactElement {
   const {t} = useTranslation('accounts');
-  const stats = (['added', 'known', 'setAside'] as const)
+  const stats = (['added', 'changed', 'known', 'setAside'] as const)
     .filter(heading => heading === 'added' || tally[heading] > 0)
     .map(heading => ({
       label: t(heading),
@@ -18,6 +18,11 @@ export function TallyStats({tally}: {tally: Tally}): ReactElement {
   return (
     <>
       <Stats kind="counter" stats={stats} />
+      {tally.changed > 0 && (
+        <Txt kind="caption" tone="muted">
+          {t('whyChanged')}
+        </Txt>
+      )}
       {tally.setAside > 0 && (
         <Txt kind="caption" tone="muted">
           {t('whySetAside')}

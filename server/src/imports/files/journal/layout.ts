@@ -8,8 +8,8 @@ import {ADJUSTMENT_HEADING} from './ownFormat';
 /** The headings that each fact goes by, best first. */
 const ENTRY_HEADINGS = {
   flag: ['識別フラグ'],
-  number: ['仕訳id', '取引no', '伝票no', '伝票番号', '伝番', '仕訳番号', '取引番号'],
-  date: ['取引日', '日付', '取引日付', '発生日', '伝票日付', '年月日'],
+  number: ['仕訳id', '取引no', '伝票no', '伝票番号', '伝番', '仕訳番号', '仕訳no', '取引番号'],
+  date: ['取引日', '日付', '取引日付', '発生日', '伝票日付', '仕訳日', '計上日', '年月日'],
   description: ['摘要', '取引内容', '備考'],
   counterparty: ['取引先'],
   origin: ['mf仕訳タイプ'],
@@ -80,7 +80,8 @@ export function keyOf(heading: string): string {
   return heading
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/\(円\)|[\s._]/g, '');
+    .replace(/\(円\)|[\s._]/g, '')
+    .replace(/^(.{1,10})\(([借貸]方)\)$/, '$2$1');
 }
 
 /** Null where the table is no journal. */

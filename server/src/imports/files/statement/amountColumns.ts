@@ -5,9 +5,10 @@ import {dateColumns} from './columns';
 import {hasMoney, type Meanings} from './headings';
 import {whichColumn} from './questions';
 import {allAs, holdsFigures, type Sample, samplesOf, type Verdicts, withVerdicts} from './samples';
+import {directionOf} from './vocabulary';
 
 const MOST_INSTALMENTS = 60;
-const MONEY_WORD = /[額金料円]|amount/i;
+export const MONEY_WORD = /[額金料円]|amount/i;
 
 /** Where no heading names the amounts, finds them among the columns that the headings leave open. */
 export function withAmountsFound(
@@ -19,16 +20,18 @@ export function withAmountsFound(
     return block.meanings;
   }
   const [date = 0] = dateColumns(block.meanings);
-  const figures = samplesOf(block, 'unknown').filter(
+  const columns = samplesOf(block, 'unknown').filter(
     sample => holdsFigures(sample) && !isNumbering(sample, date),
   );
+  // A column of zeros can only be the side on which nothing moved.
+  const figures = columns.filter(({yen}) => yen.some(value => value !== 0));
   const named = figures.filter(({heading}) => MONEY_WORD.test(heading));
   const [balance] = samplesOf(block, 'balance');
   return withVerdicts(
     block.meanings,
     type === 'card'
       ? cardColumns(named.length > 0 ? named : figures, choices)
-      : (inAndOutColumns(figures, balance ?? figures.at(-1), choices) ??
+      : (inAndOutColumns(columns, balance ?? figures.at(-1), type, choices) ??
           loneColumn(named.length > 0 ? named : figures, balance ?? figures.at(-1), choices)),
   );
 }
@@ -37,16 +40,16 @@ export function withAmountsFound(
 function isNumbering({index, filled, yen}: Sample, dateColumn: number): boolean {
   const stepsBy = (step: number) => yen.every((value, row) => value === (yen[0] ?? 0) + row * step);
   return (
-    filled.every(cell => cell.startsWith('0')) ||
+    filled.every(cell => /^0\d/.test(cell)) ||
     (index < dateColumn && (stepsBy(0) || stepsBy(1))) ||
     (yen.length > 2 && stepsBy(1))
   );
 }
 
 function chosenAmount(figures: Sample[], {amountColumn}: StatementChoices): Sample | undefined {
-  const chosen =
-    figures.length > 1 ? figures.find(({index}) => index === amountColumn) : figures[0];
-  if (!chosen && figures.length > 1) {
+  const differ = new Set(figures.map(({yen}) => yen.join())).size > 1;
+  const chosen = differ ? figures.find(({index}) => index === amountColumn) : figures[0];
+  if (!chosen && differ) {
     throw whichColumn('amountColumn', figures);
   }
   return chosen;
@@ -84,13 +87,20 @@ function stepsOf(yen: (number | null)[], balance: Sample | undefined): Step[] {
 function inAndOutColumns(
   figures: Sample[],
   last: Sample | undefined,
+  type: StatementType,
   {outColumn}: StatementChoices,
 ): Verdicts | null {
-  const position = figures.findIndex(({yen}, each) => {
-    const next = figures[each + 1];
-    return next && yen.every((value, row) => !value || !next.yen[row]);
-  });
-  const [left, right] = [figures[position], figures[position + 1]];
+  const isUsed = ({yen}: Sample) => yen.some(Boolean);
+  const pairs = figures
+    .slice(1)
+    .map((next, place) => [figures[place]!, next] as const)
+    .filter(([one, other]) => one.yen.every((value, row) => !value || !other.yen[row]));
+  const [left, right] =
+    pairs.find(pair => pair.every(isUsed)) ??
+    pairs.find(pair =>
+      pair.some(each => each !== last && each.yen.every(yen => Number(yen) > 0)),
+    ) ??
+    [];
   if (!left || !right) {
     return null;
   }
@@ -101,6 +111,7 @@ function inAndOutColumns(
   };
   const lead =
     fit(left, right) - fit(right, left) ||
+    directionOf(right.heading, type) - directionOf(left.heading, type) ||
     Number(outColumn === left.index) - Number(outColumn === right.index);
   if (!lead) {
     throw whichColumn('outColumn', [left, right]);

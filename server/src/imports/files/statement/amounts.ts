@@ -1,5 +1,5 @@
 import {sumBy} from '@choba/core/money';
-import {cellAt, yenIn} from '../cells';
+import {cellAt, hasWords, yenIn} from '../cells';
 import {accountsOn} from './accounts';
 import type {Columns} from './columns';
 
@@ -12,8 +12,9 @@ export function amountsOn(
   columns: Columns,
   account: string | undefined,
 ): Amounts | null {
-  const inYen = firstAmount(cells, columns.moneyIn);
-  const outYen = firstAmount(cells, columns.moneyOut);
+  const spare = spareSide(cells, columns);
+  const inYen = spare === columns.moneyIn ? 0 : firstAmount(cells, columns.moneyIn);
+  const outYen = spare === columns.moneyOut ? 0 : firstAmount(cells, columns.moneyOut);
   const amountYen = inYen || outYen ? 0 : firstAmount(cells, columns.amount);
   const transferYen = yenIn(cellAt(cells, columns.transfer));
   if (inYen === null || outYen === null || amountYen === null || transferYen === null) {
@@ -22,6 +23,14 @@ export function amountsOn(
   return transferYen && accountsOn(cells, columns)[0] === account
     ? {inYen, outYen: outYen || transferYen, amountYen}
     : {inYen: inYen || transferYen, outYen, amountYen};
+}
+
+/** A passbook prints the payee's name on the side that the amount leaves free. */
+export function spareSide(cells: string[], {moneyIn, moneyOut}: Columns): number[] | null {
+  const isName = (cell: string) => yenIn(cell) === null && hasWords(cell);
+  const isSpare = (side: number[], other: number[]) =>
+    isName(cellAt(cells, side[0])) && firstAmount(cells, other);
+  return isSpare(moneyIn, moneyOut) ? moneyIn : isSpare(moneyOut, moneyIn) ? moneyOut : null;
 }
 
 /** Stars fill a cell that does not apply to its line, so the next column counts. */

@@ -58,10 +58,14 @@ function byHeadings(table: TableLine[], type: StatementType): Found {
   const all: Block[] = [];
   const titles: LeftOutLine[] = [];
   for (const line of table) {
-    const meanings = asHeadings(line.cells, meaningOfCell);
     const open = all.at(-1);
+    const headings =
+      open?.lines.length === 0 && !asHeadings(line.cells, meaningOfCell)
+        ? withUpperTier(line.cells, open.headings, meaningOfCell)
+        : line.cells;
+    const meanings = asHeadings(headings, meaningOfCell);
     if (meanings) {
-      all.push({headings: line.cells, meanings, lines: []});
+      all.push({headings, meanings, lines: []});
     }
     if (open && !meanings) {
       open.lines.push(line);
@@ -77,6 +81,17 @@ function byHeadings(table: TableLine[], type: StatementType): Found {
       unread.flatMap(block => block.lines.map(line => leaveOut(line, whyUnread(block, line)))),
     ),
   };
+}
+
+/** A second line of headings splits some of the first: 金額 into 支払 and 預り. */
+function withUpperTier(
+  cells: string[],
+  upper: string[],
+  meaningOfCell: (cell: string) => Meaning,
+): string[] {
+  return !cells.some(hasDigits) && hasMoney(cells.map(meaningOfCell))
+    ? upper.map((heading, column) => cells[column] || heading)
+    : cells;
 }
 
 function asHeadings(cells: string[], meaningOfCell: (cell: string) => Meaning): Meanings | null {
@@ -133,7 +148,7 @@ function isTrailer([recordType]: string[]): boolean {
 /** Higher for a surer date: a billing month such as 18/8, or an amount, can look like a short one. */
 export function dateLikeness(cell: string): number {
   const bare = bareDate(cell);
-  if (/^\d{6}$/.test(bare)) {
+  if (/^\d{4,6}$/.test(bare)) {
     return parseDate(`20${bare}`) ? 1 : 0;
   }
   if (parseDate(bare) || needsOrder(bare)) {

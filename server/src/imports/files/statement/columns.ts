@@ -16,6 +16,8 @@ export type Columns = {
   /** Amounts whose column does not give their direction. The first that is filled counts. */
   amount: number[];
   amountStyle: AmountStyle;
+  price: number[];
+  unplaced: number[];
   description: number[];
   /** Stands in where the description is empty. */
   remarks: number[];
@@ -68,6 +70,8 @@ export function columnsOf(meanings: Meanings, type: StatementType): Columns {
     moneyOut: all(priceIsOut ? 'price' : 'moneyOut'),
     amount,
     amountStyle: has('signedAmount') || has('householdAccount') ? 'inIsPositive' : unsignedStyle,
+    price: all('price'),
+    unplaced: all('unplaced'),
     ...wordColumns(meanings, type),
     remarks: all('detail', 'words', 'kind', 'memo'),
     plan: type === 'card' ? all('plan', 'method') : [],
@@ -75,7 +79,8 @@ export function columnsOf(meanings: Meanings, type: StatementType): Columns {
     fee: all('fee')[0],
     gross,
     discount: all('discount')[0],
-    billed: all('billed')[0],
+    // The whole plan's sum comes before this month's part.
+    billed: all('billed').at(-1),
     accounts,
     direction: all('direction')[0],
     transfer: accounts.length > 1 ? all('transfer')[0] : undefined,

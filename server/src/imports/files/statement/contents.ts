@@ -1,7 +1,7 @@
 import type {StatementChoices, StatementType} from '@choba/core/imports/statementFile';
 import {sortBy} from '@choba/core/lists';
-import {cellAt, countOf, hasWords, yenIn} from '../cells';
-import {withAmountsFound} from './amountColumns';
+import {cellAt, countOf, hasDigits, hasWords, yenIn} from '../cells';
+import {MONEY_WORD, withAmountsFound} from './amountColumns';
 import {type Block, dateLikeness} from './blocks';
 import {dateColumns} from './columns';
 import {hasAny, hasMoney, type Meaning, type Meanings} from './headings';
@@ -23,7 +23,7 @@ const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 const STEPS: Step[] = [
   withForeignAmounts,
   withDirectionWords,
-  withOtherDirection,
+  withOtherAmounts,
   withTwoWayAmount,
   withCurrencyFound,
   withAmountsFound,
@@ -68,19 +68,29 @@ function withDirectionWords(block: Block): Meanings {
   );
 }
 
-/** Where only one direction has a heading that we know, the other is the neighbour that takes turns with it. */
-function withOtherDirection({meanings, lines}: Block): Meanings {
-  const hasIn = meanings.includes('moneyIn');
-  if (hasIn === meanings.includes('moneyOut') || hasAny(meanings, 'price', 'amount')) {
-    return meanings;
-  }
-  const known = meanings.indexOf(hasIn ? 'moneyIn' : 'moneyOut');
-  const partner = [known + 1, known - 1].find(column => {
+/** A column that takes turns with the known amounts holds amounts too, whatever its heading. */
+function withOtherAmounts({headings, meanings, lines}: Block, type: StatementType): Meanings {
+  const [date] = dateColumns(meanings);
+  const known = [...meanings.keys()].filter(column => hasMoney(meanings.slice(column, column + 1)));
+  const lacking = (['moneyIn', 'moneyOut'] as const).filter(way => !meanings.includes(way));
+  return meanings.map((meaning, column) => {
     const filled =
-      meanings[column] === 'unknown' ? lines.filter(({cells}) => yenIn(cellAt(cells, column))) : [];
-    return filled.length > 2 * countOf(filled, ({cells}) => yenIn(cellAt(cells, known)));
+      meaning === 'unknown' && known.length > 0
+        ? lines.filter(({cells}) => yenIn(cellAt(cells, column)) && hasDigits(cellAt(cells, date)))
+        : [];
+    const shared = countOf(filled, ({cells}) => known.some(at => yenIn(cellAt(cells, at)) !== 0));
+    if (filled.length <= 2 * shared) {
+      return meaning;
+    }
+    const heading = headings[column] ?? '';
+    if (known.length === 1 && lacking.length === 1 && Math.abs(known[0]! - column) === 1) {
+      return lacking[0]!;
+    }
+    const direction =
+      MONEY_WORD.test(heading) && directionOf(heading, type === 'card' ? 'emoney' : type);
+    const out = type === 'card' ? 'price' : 'moneyOut';
+    return direction ? (direction > 0 ? 'moneyIn' : out) : 'unplaced';
   });
-  return partner === undefined ? meanings : meanings.with(partner, hasIn ? 'moneyOut' : 'moneyIn');
 }
 
 /** A lone 支払額 or 受取額 is only the amount, where the lines plainly name both directions. */
@@ -97,14 +107,25 @@ function withTwoWayAmount(block: Block, type: StatementType): Meanings {
   return withVerdicts(meanings, allAs(lone, 'amount'));
 }
 
-/** Codes such as USD after an account's amount are its currency, whatever their heading. */
+/**
+ * Codes such as USD after an account's amount are its currency, whatever their heading. Unnamed
+ * decimals around them are a foreign amount and its rate.
+ */
 function withCurrencyFound(block: Block, type: StatementType): Meanings {
-  const codes = (type === 'card' ? [] : samplesOf(block, 'unknown')).filter(
-    ({index, filled}) =>
-      hasMoney(block.meanings.slice(index - 1, index)) &&
-      filled.every(cell => CURRENCIES.has(cell)),
+  const open = samplesOf(block, 'unknown');
+  const codes = open.filter(({filled}) => filled.every(cell => CURRENCIES.has(cell)));
+  const ofAmount = codes.filter(
+    ({index}) => type !== 'card' && hasMoney(block.meanings.slice(index - 1, index)),
   );
-  return withVerdicts(block.meanings, allAs(codes, 'currency'));
+  const foreign = open.filter(
+    ({index, filled}) =>
+      filled.some(cell => /^-?[\d,]+\.\d+$/.test(cell)) &&
+      codes.some(code => Math.abs(code.index - index) === 1 && !code.filled.every(isYen)),
+  );
+  return withVerdicts(block.meanings, [
+    ...allAs(ofAmount, 'currency'),
+    ...allAs(foreign, 'ignored'),
+  ]);
 }
 
 /** Text under no known heading describes the rows where nothing else does. */
@@ -128,7 +149,7 @@ function cardWords(block: Block, worded: Sample[]): Verdicts {
   const says = (pattern: RegExp) => (sample: Sample) =>
     mostly(sample, cell => pattern.test(readable(cell)));
   const isPlan = says(/^(\d+回|一括|分割|リボ?$|リボ払|ボーナス)/);
-  const isLabel = says(/^(ご?(本人|家族)(会員)?|ショッピング)$|様$/);
+  const isLabel = says(/^(ご?(本人|家族)(会員)?|ショッピング)$|様$|^[\w :]*\d{9}$/);
   const [date = 0] = dateColumns(block.meanings);
   // What repeats before the date is more often the card's name or its holder's.
   const names = sortBy(

@@ -59,9 +59,9 @@ function withCancellationsTurned(drafts: DatedDraft[], {type}: Situation): Dated
     if (type !== 'bank' || !draft.kinds.includes(CANCELLED)) {
       return draft;
     }
-    const undone = draft.kinds
-      .map(kind => (kind === CANCELLED ? 0 : directionOf(kind, type)))
-      .find(Boolean);
+    const undone =
+      draft.code ||
+      draft.kinds.map(kind => (kind === CANCELLED ? 0 : directionOf(kind, type))).find(Boolean);
     const yen = Math.abs(draft.amountYen || draft.inYen - draft.outYen);
     const change = changes[index] ?? 0;
     const movedYen = Math.abs(change) === yen ? change : -(undone ?? 0) * yen;
@@ -72,16 +72,23 @@ function withCancellationsTurned(drafts: DatedDraft[], {type}: Situation): Dated
 function openRows(drafts: DatedDraft[], {type}: Situation): Open[] {
   const changes = balanceChanges(drafts);
   const directionIn = oncePerCell(words => directionOf(words, type));
+  const byBalance = drafts.map(({amountYen}, index) => {
+    const change = changes[index] ?? 0;
+    return Math.abs(change) === Math.abs(amountYen) ? Math.sign(change) : 0;
+  });
+  // The balances may show that a bank numbers the two directions the other way round.
+  const codeSign = Math.sign(sumBy(drafts.entries(), ([at, {code}]) => code * byBalance[at]!)) || 1;
   return drafts.flatMap((draft, index) => {
     if (!draft.amountYen) {
       return [];
     }
-    const change = changes[index] ?? 0;
-    const byBalance = Math.abs(change) === Math.abs(draft.amountYen) ? Math.sign(change) : 0;
     const kind = draft.kinds.find(directionIn) ?? '';
     return {
       draft,
-      shown: (PLAIN_DIRECTION.test(kind) ? 0 : byBalance) || directionIn(kind),
+      shown:
+        draft.code * codeSign ||
+        (PLAIN_DIRECTION.test(kind) ? 0 : byBalance[index]) ||
+        directionIn(kind),
       hinted: directionIn(draft.description),
     };
   });
@@ -127,8 +134,12 @@ function customaryPositive(open: Open[], {amountStyle}: DatedDraft, {type}: Situ
       return IN;
     case 'emoney':
       return negatives > positives ? IN : 0;
-    case 'card':
-      return positives > negatives ? OUT : Number(negatives > Math.max(positives, FEW_REFUNDS));
+    case 'card': {
+      const plusRefunds = countOf(open, ({draft, shown}) => draft.amountYen > 0 && shown === IN);
+      const fewest =
+        plusRefunds > 0 && plusRefunds === positives ? 0 : Math.max(positives, FEW_REFUNDS);
+      return negatives > fewest ? IN : positives > negatives ? OUT : 0;
+    }
   }
 }
 

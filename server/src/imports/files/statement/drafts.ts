@@ -5,18 +5,29 @@ import type {
   StatementChoices,
   StatementType,
 } from '@choba/core/imports/statementFile';
-import {formatYen} from '@choba/core/money';
+import {groupBy} from '@choba/core/lists';
+import {formatYen, sumBy} from '@choba/core/money';
 import {fitWords} from '@choba/core/validation';
 import {cellAt, oncePerCell, yenIn} from '../cells';
 import {leaveOut} from '../leftOut';
 import type {TableLine} from '../table';
 import {accountToRead} from './accounts';
 import {alignerFor} from './alignment';
-import {type Amounts, amountsOn, discountOn, looseFeesOn, sideYen} from './amounts';
+import {type Amounts, amountsOn, discountOn, looseFeesOn, sideYen, spareSide} from './amounts';
 import type {AmountStyle, Columns} from './columns';
 import type {Section} from './layout';
 import {closesList, type Position, type Reader, takesDateAbove, whyNoRow} from './otherLines';
-import {isInstalment, PLAIN_PAYMENT, readable, SUBTITLE} from './vocabulary';
+import type {StatedTotal} from './proof';
+import {
+  type Direction,
+  isInstalment,
+  NO_SUM,
+  NOT_COMPLETED,
+  PENDING,
+  PLAIN_PAYMENT,
+  readable,
+  SUBTITLE,
+} from './vocabulary';
 
 export type Situation = {type: StatementType; choices: StatementChoices; today: IsoDate};
 
@@ -31,24 +42,30 @@ export type Draft = Amounts & {
   grossYen: number;
   /** What the issuer takes off the price when it bills it. */
   discountYen: number;
+  /** This month's part, where a column gives it. */
+  billedYen: number | null;
   kinds: string[];
+  /** What a code for the direction means in the 全銀協 format. */
+  code: Direction;
   balanceYen: number | null;
   id: string;
   instalment: boolean;
+  pending: boolean;
+  /** Its status says that it failed or was cancelled. */
+  voided: boolean;
   funding: string;
 };
 export type DatedDraft = Draft & {date: IsoDate};
 
-/** 入払区分 in the 全銀協 format. */
 const DIRECTION_CODES = new Map([
-  ['1', '入金'],
-  ['2', '出金'],
+  ['1', 1],
+  ['2', -1],
 ]);
 
 export function draftsOf(
   section: Section,
   {type, choices}: Situation,
-): {drafts: Draft[]; leftOut: LeftOutLine[]} {
+): {drafts: Draft[]; leftOut: LeftOutLine[]; totals: StatedTotal[]; repaidYen: number} {
   const reader = {
     columns: section.columns,
     type,
@@ -77,7 +94,47 @@ export function draftsOf(
       }
     }
   }
-  return {drafts, leftOut};
+  const amountsWhere = (wanted: (line: LeftOutLine) => boolean) => {
+    const numbers = new Set(leftOut.filter(wanted).map(({line}) => line));
+    return section.lines.flatMap(({line, cells}) => {
+      const amounts = numbers.has(line) && amountsOn(cells, section.columns, reader.account);
+      return amounts ? {line, ...amounts} : [];
+    });
+  };
+  const totals = amountsWhere(({reason, content}) => reason === 'total' && !NO_SUM.test(content));
+  const bills = amountsWhere(({reason}) => reason === 'cardBill').map(bill => bill.amountYen);
+  // Where the payment of a bill has a minus, purchases have none.
+  const isPriced = bills.some(yen => yen < 0);
+  const failed = failedAmong(drafts);
+  return {
+    drafts: drafts
+      .filter(draft => !failed.has(draft))
+      .map(draft =>
+        isPriced && draft.amountStyle === 'unstated' ? {...draft, amountStyle: 'price'} : draft,
+      ),
+    leftOut: [...leftOut, ...Array.from(failed, ({source}) => leaveOut(source, 'notCompleted'))],
+    repaidYen: sumBy(bills, yen => Math.max(yen, 0)),
+    totals: totals.map(({line, inYen, outYen, amountYen}) => ({
+      line,
+      yen: amountYen || inYen + Math.abs(outYen),
+    })),
+  };
+}
+
+/** A cancelled line moved no money, unless it gives back what a line that counts has taken. */
+function failedAmong(drafts: readonly Draft[]): Set<Draft> {
+  const keyOf = ({description, amountYen, inYen, outYen}: Draft, sign: number) =>
+    `${description} ${sign * (amountYen || inYen - outYen)}`;
+  const voided = drafts.filter(draft => draft.voided);
+  const counted = groupBy(voided.length > 0 ? drafts.filter(draft => !draft.voided) : [], draft =>
+    keyOf(draft, 1),
+  );
+  const alsoVoided = new Set(voided.map(draft => keyOf(draft, 1)));
+  return new Set(
+    voided.filter(
+      draft => alsoVoided.has(keyOf(draft, -1)) || !counted.get(keyOf(draft, -1))?.pop(),
+    ),
+  );
 }
 
 /**
@@ -105,10 +162,11 @@ function draftOf(source: TableLine, position: Position, reader: Reader): Draft |
   const {columns, words} = reader;
   const dateCell = dateOn(cells, columns);
   const description =
-    describe(wordsOn(cells, columns.description, reader)) ||
+    describe(wordsOn(cells, columns.description.concat(spareSide(cells, columns) ?? []), reader)) ||
     describe(wordsOn(cells, columns.remarks, reader));
   const amounts = amountsOn(cells, columns, reader.account);
-  const printed = {cells, dateCell, description, amounts};
+  const instalment = wordsOn(cells, columns.plan, reader).some(isInstalment);
+  const printed = {cells, dateCell, description, amounts, instalment};
   const reason = whyNoRow(printed, position, reader);
   if (reason || !amounts) {
     return reason ?? 'badAmount';
@@ -127,10 +185,14 @@ function draftOf(source: TableLine, position: Position, reader: Reader): Draft |
     feeYen: Math.abs(sideYen(cells, columns.fee)),
     grossYen: sideYen(cells, columns.gross),
     discountYen: discountOn(cells, columns, amounts),
-    kinds: direction ? [DIRECTION_CODES.get(direction) ?? direction, ...kinds] : kinds,
+    billedYen: columns.billed === undefined ? null : sideYen(cells, columns.billed),
+    kinds: direction ? [direction, ...kinds] : kinds,
+    code: DIRECTION_CODES.get(direction) ?? 0,
     balanceYen: balance ? yenIn(balance) : null,
     id: cellAt(cells, columns.id),
-    instalment: wordsOn(cells, columns.plan, reader).some(isInstalment),
+    instalment,
+    pending: reader.type === 'card' && cells.some(cell => PENDING.test(cell)),
+    voided: wordsOn(cells, columns.status, reader).some(status => NOT_COMPLETED.test(status)),
     funding: words(cellAt(cells, columns.funding)),
   };
 }

@@ -13,19 +13,19 @@ const MEANINGS = [
   ['useDate', /^(カード)?(利用|取引)(年月日|日)|^trans(action)?date/],
   ['date', /^(取扱|操作|勘定|入出金|入払|購入|決済|注文|発生|売上|異動)?(年?月日|日付|日時|日)(時刻)?$|^date(time)?$/],
   ['otherDate', /(日|日付|日時)$|date|^(created|completed)(on|at)?$/],
-  ['balance', /(残高|残額|現在高|残金)(金?額)?$|balance(?!impact)/],
-  ['id', /^(取引|決済|.*明細|transaction)?id$|^(取引|決済)番号$/],
-  ['ignored', /^.{0,5}番号$|^no$/],
-  ['direction', /^(入払|入出金?|受払|出入金?|収支)(区分|種別)$/],
-  ['signedAmount', /^(入出金|入払|受払|収支|増減|入金(利用|出金)|正味)(金?額)?$|^net$/],
+  ['balance', /(残高|残額|現在高|残金)(金?額)?$|balance(?!impact|trans)/],
+  ['id', /^(取引|決済|.*明細|.*transaction)?id$|^(取引|決済)番号$/],
+  ['ignored', /^.{0,5}番号$|^no$|[^a-z]id$/],
+  ['direction', /^(入払|入出金?|受払|出入金?|収支)(区分|種別)$|^direction$/],
+  ['signedAmount', /^(入出金|入払|受払|収支|増減|入金(利用|出金)|正味)(金?額)?$|^純額$|^net$/],
   ['difference', /^差額$/],
-  ['price', /^(カード|新規)?(利用|購入|売上|買上|使用)(金?額|代金|料金)|^運賃$/],
+  ['price', /^(カード|新規|今回|ショッピング|キャッシング)?(利用|購入|注文|売上|買上|使用)(金?額|代金|料金)|^運賃$/],
   ['moneyIn', /^(金額)?(入金|預入?|受入|受取|収入|チャージ|返金)(金?額|高)?$|^(amount)?(deposits?|credits?|moneyin|paidin|income|incoming|inflow|cr)(amount)?$/],
   ['moneyOut', /^(金額)?(出金|引出|払出|支出)(金?額|高)?$|^(amount)?(withdrawals?|debits?|moneyout|paidout|expense|outgoing|outflow|dr)(amount)?$/],
   ['paid', /^(支払|引落)(金?額|高)?$/],
   ['paidBack', /^払戻(金?額|高)?$/],
   ['billed', /(請求|支払)(予定)?(金|総)?額/],
-  ['amount', /^(取引(通貨)?|異動|決済|振替|合計|税込|円換算|円貨|確定)?金?額$|^合計$|^(transaction|billing)?amount(jpy)?$/],
+  ['amount', /^(取引(通貨)?|異動|決済|振替|合計|税込|円換算|円貨|確定)?金?額$|^(合計|総額|gross)$|^(transaction|billing)?amount(jpy)?$/],
   ['transfer', /^振替$/],
   ['currency', /^(口座)?通貨$|^currency$/],
   ['currencyOfNext', /^(取引|利用)通貨$/],
@@ -41,12 +41,13 @@ const MEANINGS = [
   ['name', /^名前$|^name$/],
   ['detail', /摘要|適用|内容|詳細|明細$|商品|品目|品名|件名|説明|description|details|particulars/],
   ['memo', /メモ|備考|コメント|参考情報|memo|notes?$|remarks/],
-  ['fee', /(手数料|利息|諸費用)(金?額|等)?$|interest|fees?$/],
+  ['fee', /(手数料|利息|諸費用)(金?額|等)?$|interest|fees?(amount)?$/],
   ['discount', /(割引|値引)(金?額)?$/],
 ] as const;
 
-/** `words` is a column of text whose heading says nothing that we know. */
-export type Meaning = (typeof MEANINGS)[number][0] | 'datePart' | 'utcDate' | 'words' | 'unknown';
+/** `words` is a column of text, and `unplaced` one of amounts, whose heading says nothing that we know. */
+export type Meaning =
+  (typeof MEANINGS)[number][0] | 'datePart' | 'utcDate' | 'words' | 'unplaced' | 'unknown';
 
 /** At a bank 支払 and 払戻 are both withdrawals. On a card they are this month's bill and a refund. */
 const BY_TYPE: Partial<Record<Meaning, Record<StatementType, Meaning>>> = {

@@ -1,16 +1,16 @@
 import type {LeftOutReason, StatementType} from '@choba/core/imports/statementFile';
 import {cellAt, countOf, hasDigits, hasWords, yenIn} from '../cells';
 import {accountsOn} from './accounts';
-import type {Amounts} from './amounts';
+import {type Amounts, sideYen} from './amounts';
 import type {Columns} from './columns';
 import {
   AUTHORISATION,
+  BALANCE_LABEL,
   CARD_BILL,
   CARD_BREAKDOWN,
   ISSUER_ITEM,
   isYen,
   movesOnlyPoints,
-  NOT_COMPLETED,
   readable,
   TOTAL_LABEL,
   TOTAL_WORD,
@@ -29,6 +29,7 @@ type Printed = {
   dateCell: string;
   description: string;
   amounts: Amounts | null;
+  instalment: boolean;
 };
 
 /** Where a line stands. A total, or the headings of some summary, closes the list until its next row. */
@@ -44,9 +45,10 @@ export function whyNoRow(line: Printed, position: Position, reader: Reader): Lef
     ? !amounts.inYen && !amounts.outYen && !amounts.amountYen
     : !hasDigits(dateCell) && !cells.some(yenIn);
   if (isEmpty) {
-    return 'note';
+    const isUnplaced = hasDigits(dateCell) && columns.unplaced.some(at => sideYen(cells, at));
+    return isUnplaced ? 'otherColumn' : 'note';
   }
-  if (type === 'card' && CARD_BILL.test(description) && !ISSUER_ITEM.test(description)) {
+  if (type === 'card' && repaysCard(line, columns)) {
     return 'cardBill';
   }
   if (type === 'emoney' && movesOnlyPoints(description, words(cellAt(cells, columns.funding)))) {
@@ -59,13 +61,20 @@ export function whyNoRow(line: Printed, position: Position, reader: Reader): Lef
   if (accounts.length > 0 && accounts.every(each => each !== account)) {
     return 'otherAccount';
   }
-  if (
-    columns.status.some(column => NOT_COMPLETED.test(words(cellAt(cells, column)))) ||
-    columns.kind.some(column => AUTHORISATION.test(words(cellAt(cells, column))))
-  ) {
+  if (columns.kind.some(column => AUTHORISATION.test(words(cellAt(cells, column))))) {
     return 'notCompleted';
   }
   return amounts && isYen(cellAt(cells, columns.currency)) ? null : 'badAmount';
+}
+
+/** The payment of a bill, or a later instalment, which has no price of its own. */
+function repaysCard({cells, description, amounts, instalment}: Printed, {price}: Columns): boolean {
+  const isLaterInstalment =
+    instalment &&
+    Number(amounts?.amountYen) > 0 &&
+    price.length > 0 &&
+    !price.some(column => sideYen(cells, column));
+  return (isLaterInstalment || CARD_BILL.test(description)) && !ISSUER_ITEM.test(description);
 }
 
 function isTotal(
@@ -77,10 +86,12 @@ function isTotal(
   if (hasDigits(dateCell)) {
     const isSummary =
       isClosed && AMOUNT_OR_RATE.test(dateCell) && !AMOUNT_OR_RATE.test(lastDateCell || dateCell);
-    return isSummary || TOTAL_LABEL.test(description) || TOTAL_LABEL.test(cells[0] ?? '');
+    const isLabel = (words = '') => TOTAL_LABEL.test(words) || BALANCE_LABEL.test(words);
+    return isSummary || isLabel(description) || isLabel(cells[0]);
   }
   const words = readable(cells.filter(cell => yenIn(cell) === null).join(' '));
-  if (words === '' || TOTAL_WORD.test(words)) {
+  const isGiven = Number(amounts?.amountYen) < 0 && ISSUER_ITEM.test(words) && !/計/.test(words);
+  if (words === '' || (TOTAL_WORD.test(words) && !isGiven)) {
     return true;
   }
   const isUnnamed = !namesPayee(cells, columns) && !ISSUER_ITEM.test(description);

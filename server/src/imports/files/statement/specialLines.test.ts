@@ -113,3 +113,39 @@ test('a train ride is a payment without asking', () => {
   const content = '利用日,種別,利用額\n2026/3/2,鉄道,330\n2026/3/3,オートチャージ,2000';
   expect(yenOf('emoney', content)).toEqual([-330, 2000]);
 });
+
+test.each([
+  ['gives back a purchase that counts', ['1200,確定', '-1200,取消'], [-1200, 1200]],
+  ['gives back one that is cancelled too', ['1200,確定', '1200,取消', '-1200,取消'], [-1200]],
+])('a cancelled line that %s', (_, lines, expected) => {
+  const content = ['利用日,利用先,利用金額,状態', ...lines.map(line => `2026/3/2,A,${line}`)];
+  expect(yenOf('card', content.join('\n'))).toEqual(expected);
+});
+
+test('the payment of a bill shows the sign of purchases', () => {
+  const content =
+    '利用日,内容,金額\n2026/3/2,A,900\n2026/3/3,B,-300\n2026/3/9,前回分口座振替金額,-40';
+  expect(yenOf('card', content)).toEqual([-900, 300]);
+});
+
+test('a shop’s name is no top-up', () => {
+  const content = `日付,内容,金額
+    2026/3/2,山田さんから,500
+    2026/3/3,チャージスタンド,330
+    2026/3/4,青葉自動車販売,100`;
+  expect(yenOf('emoney', content)).toEqual([500, -330, -100]);
+});
+
+test('with no headings, a column of zeros is the side on which nothing moved', () => {
+  expect(yenOf('bank', '2026/3/2,A,300,0,9700\n2026/3/3,B,500,0,9200')).toEqual([-300, -500]);
+});
+
+test('with no headings, a foreign amount and its rate are not the price', () => {
+  expect(yenOf('card', '2026/3/2,A,16500,,100.00,USD,165.000')).toEqual([-16_500]);
+});
+
+test('a month and a day may have no mark between them', () => {
+  expect(summaryOf('bank', '月日,摘要,出金\n0302,A,100', {year: 2026})).toEqual([
+    '2026-03-02 A -100',
+  ]);
+});

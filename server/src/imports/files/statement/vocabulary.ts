@@ -9,16 +9,16 @@ export type Direction = number;
 /** ﾗｸﾃﾝｶ-ﾄﾞ and ラクテンカ－ト゛ become ラクテンカード. The patterns below expect this form. */
 export function readable(cell: string): string {
   const words = inUsualWidth(cell)
-    .replace(/(?<=[ァ-ヴ])[-−‐―]/g, 'ー')
+    .replace(/(?<=[ァ-ヲヴ])[-−‐―]/g, 'ー')
     .replace(/\s+/g, ' ');
   return fitWords(words, 200);
 }
 
 const REVERSAL = /取り?消|キャンセル|返品|返金|払い?戻|refund|reversal/i;
 const MONEY_IN =
-  /入金|預け?入|預か?り|受け?入|受け?取|チャージ|^オート$|収入|給与|給料|利息|販売|還元|獲得|付与|キャッシュバック|ダウンロード|income|deposit|top.?up|received|^(credit|cr|in)$/i;
+  /(?<![借購])入金|預け?入|預か?り|受け?入|受け?取|チャージ(?![ァ-ヶ])|^(オート|販売)$|売上金|(さん|様)から|収入|給与|給料|利息|還元|獲得|付与|キャッシュバック|ダウンロード|income|deposit|top.?up|received|^(credit|cr|in)$/i;
 const MONEY_OUT =
-  /出金|支払|払い?出|引き?出|引き?落|支出|利用|購入|買い?物|決済|物販|運賃|乗車|バス|改札|精算|送金|送った|手数料|請求書払|アップロード|^(鉄道|電車|交通|ショッピング|自販機)$|payment|withdraw|purchase|expense|sent|^(debit|dr|out)$/i;
+  /出金|支払|払い?出|引き?出|引き?落|口座振替|デビット|支出|利用|購入|買い?物|決済|物販|運賃|乗車|バス|改札|精算|送金(?!.?受)|送った|手数料|請求書払|アップロード|^(鉄道|電車|交通|ショッピング|自販機)$|payment|withdraw|purchase|expense|sent|^(debit|dr|out)$/i;
 const BANK_SHORTHAND = new Map([
   ['入', 1],
   ['出', -1],
@@ -52,24 +52,35 @@ export const PLAIN_PAYMENT = /^(お?支払い?|ご?利用|決済|購入|payment)
 
 /** Marks a total on a line that has no date. */
 export const TOTAL_WORD =
-  /合 ?計|小 ?計|総 ?計|総額|(^| )計( |$)|繰越|残高|請求金?額|支払い?金?額|件数|total|balance|^sum\b/i;
+  /合 ?計|小 ?計|総 ?計|総額|(?<![時会設])計(\P{L}|$)|繰越|残高|請求金?額|支払い?金?額|件数|total|balance|^sum\b/iu;
 
 /** Marks a total even beside a date, being the whole of its cell. */
 export const TOTAL_LABEL =
-  /^[【<(]?(総?合 ?計|小 ?計|(前[月日頁回]?(より)?)?繰越(残高)?|(今回|当月)?ご?(請求|利用)(金?額)?合計(金?額)?|(sub)?total)[】>)]?$/i;
+  /^[【<(]?([\d年月日分 ]*(総?合|[小累月日]) ?計|(今回|当月)?ご?(請求|利用)(金?額)?合計(金?額)?|(sub)?total)[】>)]?$/i;
+
+/** A balance that is printed like a transaction. */
+export const BALANCE_LABEL =
+  /^[【<(]?(([前次翌].{0,3})?繰り?越し?(残高|金)?|([前期月].{1,2}|開始|最終|現在)?残高|((opening|closing|beginning|ending|previous) )?balance( \w+ forward)?)[】>)]?$/i;
+
+/** Among totals: a balance, or the tax within a bill. */
+export const NO_SUM = /繰|残高|balance|税|うち|内/i;
+
+export const BILL_TOTAL = /^(今[回月]|当月)?の?[おご]?(請求|支払い?)(合計|総)?金?額/;
 
 /** On a card's undated line: tax or a fee within another amount, or one holder's subtotal. */
 export const CARD_BREAKDOWN =
   /^\P{L}*(うち|内(訳|消費税|税|.{0,6}手数料))|%.*消費税|消費税.*対象|様(\P{L}|$)|(本人|家族).*分\P{L}*$/u;
 
 /** What an issuer itself charges or gives, and so may list with no day of use. */
-export const ISSUER_ITEM = /手数料|会費|利息|損害金|割引|値引|還元|キャッシュバック/;
+export const ISSUER_ITEM = /手数料|会費|利息|損害金|割引|値引|還元|充当|キャッシュバック/;
 
 export const CARD_BILL =
   /^\P{L}*前[回月]分?.{0,4}(振替|支払|引き?落|入金|請求)|^お?(口座振替|(自動)?引き?落と?し?|振込み?)(による|での?| )?[おご]?(支払い?|入金|返済)$|^ご?(口座振替|自動引き?落と?し?|返済|入金)(金?額)?$|(支払い?|入金)ありがとう|弁済金|リボ.{0,6}(支払い?金?額|元金)|payment.{0,12}thank|payment received/iu;
 
 export const NOT_COMPLETED =
   /失敗|拒否|否[認決]|不[可能成承]|未成立|無効|中止|期限切れ|エラー|取り?消|キャンセル|差し?戻|reverted|failed|declined|denied|rejected|expired|cancel|^(備考|メモ|memo)$/i;
+
+export const PENDING = /^[(（【]?(未確定|速報|仮売上|確定前|処理中|保留中?|pending)(?![ぁ-ヶa-z])/i;
 
 /** Only holds an amount. The payment follows on a line of its own. */
 export const AUTHORISATION = /^((general|void of) authori[sz]ation|一般の?(承認|オーソリ.*))$/i;

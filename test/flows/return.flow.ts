@@ -86,7 +86,7 @@ test('the side job begins offline, and ends on a second device owing ¥108,200',
   await startWizard(first);
   await first.setOffline(true);
   await noToTheRestOf(first, 'Income');
-  await first.sees(/^Still to answer: Will you pay the resident tax/);
+  await first.sees('1 still to answer');
   await expect(first.text(/^Will you pay the resident tax/)).toBeInViewport();
   await first.choose(/^Will you pay the resident tax/, 'Yes');
   await first.tap('Next');
@@ -252,7 +252,7 @@ test('in Japanese, the designer goes back over her answers and each form moves t
 
   await phone.tap(/^特別なケース/);
   await phone.choose('退職金を受け取りましたか？', 'はい');
-  await phone.sees(/^帳場は退職所得の申告に対応していません/);
+  await phone.sees(/^帳場は退職所得の申告に対応していません/, '確定申告書等作成コーナーを開く');
   await phone.audit('unsupported');
   await phone.tap('完了');
   await phone.sees('提出できない理由を見る');
@@ -354,14 +354,16 @@ test('premiums and prepaid tax in the journal are offered, and a certificate the
     await offer.tap('Put this on my return');
     await expect(offer.root).toHaveCount(0);
   };
-  await phone.tab('Return');
+  await startWizard(phone);
+  await phone.choose('Were you told to prepay income tax?', 'No');
+  await phone.tap('Back');
   await phone.tap(/^Prepaid tax in your journal comes to ¥100,000/);
   await accept('Prepaid tax');
   await phone.tap('Back');
 
   await phone.tap(/^Premiums and other deductions/);
   await noToTheRestOf(phone, 'Premiums and other deductions');
-  await phone.sees(/^Still to answer: Did you pay any national pension/);
+  await phone.sees('2 still to answer');
   await phone.audit('offers');
   for (const name of ['National pension', 'National health insurance', 'iDeCo']) {
     await accept(name);

@@ -23,10 +23,7 @@ const FILER_OVER_LIMIT = text(
 const NOT_EARNED: Partial<Record<FamilyLine['status'], Text>> = {
   spouse: FILER_OVER_LIMIT,
   elderlySpouse: FILER_OVER_LIMIT,
-  under16: text(
-    '16歳未満のため扶養控除なし（申告書には載ります）',
-    'Under 16: on the return, with no dependant’s deduction',
-  ),
+  under16: text('16歳未満のため扶養控除なし', 'No dependant’s deduction under 16'),
   abroadUnqualified: text(
     '国外に住む親族の条件を満たさないため控除なし',
     'No deduction: the conditions for a relative abroad are not met',

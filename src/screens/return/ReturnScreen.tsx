@@ -30,7 +30,9 @@ export function ReturnScreen(): ReactElement {
   const prepared = useReturn();
   const answering = useAnswering();
   const next = useNextStep(nextOfBothTaxes(prepared, useAppSelector(selectConsumptionTax)));
-  const reminders = useAppSelector(selectOffers).map(reminderOf);
+  const reminders = useAppSelector(selectOffers)
+    .filter(({question}) => question in prepared.answers)
+    .map(reminderOf);
   const {choices, computed, hasIncome, hasEntries, profile} = prepared;
   const isFinal = profile.locked || (prepared.record.filedOn && prepared.today > prepared.deadline);
   const findings = isFinal

@@ -41,7 +41,7 @@ const unanswered: Check = ({steps}) => {
 const byAnswer: Check = ({steps}) =>
   steps.flatMap(({key, gap, blocked}) => {
     if (blocked) {
-      return blocking(`unsupported:${key}`, blocked, atQuestion(key));
+      return blocking(`unsupported:${key}`, blocked.reason, atQuestion(key));
     }
     return gap ? blocking(`missing:${key}`, gap, atQuestion(key)) : [];
   });

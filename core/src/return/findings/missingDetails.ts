@@ -40,22 +40,17 @@ export function missingDetails({particulars, computed, filingWay}: WorkedReturn)
 /** On paper they can be written in by hand. A relative's is asked for, but is not a reason to refuse. */
 export function missingNumbers({numberHolders, computed, filingWay}: WorkedReturn): Finding[] {
   const wanted = computed.forecast || filingWay === 'paper' ? [] : numberHolders;
-  return wanted
-    .filter(({held}) => !held)
-    .map(({id, name}) =>
-      id === FILER_ID
-        ? blocking(
-            'missing:myNumber',
-            text('あなたのマイナンバーを入力してください', 'Enter your My Number'),
-            {at: 'myNumbers'},
-          )
-        : warning(
-            `myNumber:${id}`,
-            text(
-              `${name.ja}さんのマイナンバーが未入力です`,
-              `The My Number of ${name.en} is missing`,
-            ),
-            {at: 'myNumbers'},
-          ),
-    );
+  const missing = wanted.filter(({held}) => !held);
+  const fix: Place = {at: 'myNumbers'};
+  if (missing.some(({id}) => id === FILER_ID)) {
+    const message = text('あなたのマイナンバーを入力してください', 'Enter your My Number');
+    return [blocking('missing:myNumber', message, fix)];
+  }
+  return missing.map(({id, name: {ja, en}}) =>
+    warning(
+      `myNumber:${id}`,
+      text(`${ja}さんのマイナンバーが未入力です`, `The My Number of ${en} is missing`),
+      fix,
+    ),
+  );
 }

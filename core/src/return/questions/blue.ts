@@ -37,7 +37,7 @@ export function blueQuestions(year: Circumstances): Question[] {
       ),
       known: knownFrom(FROM_FINDER, profile.finderAnswers.blueApprovalFiled),
       deliberate: true,
-      blocks: {on: false, reason: NOT_APPROVED},
+      blocks: {on: false, reason: NOT_APPROVED, fix: {at: 'profile'}},
     },
     {
       key: 'doubleEntry',

@@ -22,7 +22,7 @@ export type Step = Pick<Question, 'key' | 'ask' | 'help' | 'settledAs' | 'delibe
   /** What a yes still lacks. */
   gap?: Text;
   /** Why this answer stops Choba from filing. */
-  blocked?: Text;
+  blocked?: Question['blocks'];
 };
 
 export type Interview = {
@@ -61,7 +61,7 @@ function stepOf(question: Question, section: QuestionSection, own: boolean | und
     ...{key, ask, help, settledAs, deliberate, section, answer, detail},
     source: settledAs || own !== undefined ? undefined : known?.source,
     gap: detail && gapIn(detail),
-    blocked: blocks && blocks.on === answer ? blocks.reason : undefined,
+    blocked: blocks && blocks.on === answer ? blocks : undefined,
   };
 }
 

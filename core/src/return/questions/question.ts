@@ -1,4 +1,5 @@
 import type {ItemTopic} from '../../deductions/topics';
+import type {Place} from '../../place';
 import type {ItemKind} from '../../records/deductionItem';
 import {type Text, text} from '../../text';
 import type {TypedIncomeKind} from '../inputs/amounts';
@@ -44,8 +45,8 @@ export type Question = {
   detail?: Detail;
   /** A no is not the usual answer, so "no to all the rest" leaves this one open. */
   deliberate?: boolean;
-  /** The answer with which Choba cannot file, and where to go instead. */
-  blocks?: {on: boolean; reason: Text};
+  /** The answer with which Choba cannot file. With no `fix` in the app, the filer goes elsewhere. */
+  blocks?: {on: boolean; reason: Text; fix?: Place};
 };
 
 export const FROM_FINDER = text('モード診断の回答から', 'From your Mode Finder answers');

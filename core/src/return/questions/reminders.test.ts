@@ -138,6 +138,6 @@ test('each relative’s row says what they earn, or why nothing', () => {
   expect(rows.map(({note, amountYen}) => [note.ja, amountYen])).toEqual([
     ['配偶者特別控除', 380_000],
     ['特定親族特別控除', 410_000],
-    ['16歳未満のため扶養控除なし（申告書には載ります）', undefined],
+    ['16歳未満のため扶養控除なし', undefined],
   ]);
 });

@@ -53,7 +53,7 @@ function equation(added: readonly Figure[], taken: Figures = []): Text {
   };
   return added.length + subtracted.length > 1
     ? text(`${write('ja')}\n= ${result}`, `${write('en')}\n= ${result}`)
-    : text(`${write('ja')}がそのまま入ります。`, `${write('en')}, unchanged.`);
+    : text(write('ja'), write('en'));
 }
 
 /** A figure of ¥0 that has parts is kept: it says why what the user entered came to nothing. */

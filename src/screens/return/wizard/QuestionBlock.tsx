@@ -4,6 +4,7 @@ import type {Detail} from '@choba/core/return/questions/question';
 import {CHOOSE} from '@choba/core/validation';
 import isEqual from 'fast-deep-equal';
 import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Amount} from '../../../components/Amount';
 import {Button} from '../../../components/Button';
@@ -12,8 +13,10 @@ import {Notice} from '../../../components/Notice';
 import {useRevealed} from '../../../components/reveal';
 import {Row} from '../../../components/Row';
 import {Rows} from '../../../components/Rows';
+import {SiteLink} from '../../../components/SiteLink';
 import {Txt} from '../../../components/Txt';
 import {useText} from '../../../i18n/useText';
+import {useGoTo} from '../../../navigation/useGoTo';
 import type {Answering} from '../useAnswering';
 import {OfferBox} from './OfferBox';
 import {useOpenForm} from './useOpenForm';
@@ -46,7 +49,7 @@ function Question({step, offers, urged, onAnswer}: Props): ReactElement {
           onChange={given => onAnswer({[key]: given})}
         />
       )}
-      {blocked && <Notice tone="bad" message={say(blocked)} />}
+      {blocked && <Blocked {...blocked} />}
       {detail && <Backing {...detail} />}
     </View>
   );
@@ -62,6 +65,22 @@ function Wording({title, help, wanted}: {title: string; help: string; wanted: bo
       <Txt kind="caption" tone="muted">
         {help}
       </Txt>
+    </View>
+  );
+}
+
+function Blocked({reason, fix}: NonNullable<Step['blocked']>) {
+  const {t} = useTranslation('return');
+  const say = useText();
+  const goTo = useGoTo();
+  return (
+    <View>
+      <Notice tone="bad" message={say(reason)} />
+      {fix ? (
+        <Button look="clear" title={t('changeSetting')} onPress={() => goTo(fix)} />
+      ) : (
+        <SiteLink to="returnSite" />
+      )}
     </View>
   );
 }

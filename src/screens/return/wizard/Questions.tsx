@@ -97,7 +97,7 @@ export function Questions({
           message={
             outstanding.gap
               ? say(outstanding.gap)
-              : t('stillOpen', {question: say(outstanding.ask)})
+              : t('stillOpen', {n: steps.filter(step => step.answer === undefined).length})
           }
         />
       )}

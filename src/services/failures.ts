@@ -5,7 +5,7 @@ import {type Text, text} from '@choba/core/text';
 import {AxiosError, isAxiosError} from 'axios';
 
 export const OFFLINE = text(
-  '続けるにはインターネットに接続してください',
+  '続けるにはインターネット接続が必要です',
   'Connect to the internet to continue',
 );
 const TIMED_OUT = text(

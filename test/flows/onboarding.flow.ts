@@ -13,6 +13,7 @@ test('a new user signs up in Japanese, overrides the recommendation and starts a
   await phone.type('メールアドレス', 'Hanako@example.com');
   await phone.tap('コードを送る');
   await phone.sees('メールを確認してください');
+  await phone.audit('code');
   await phone.type('確認コード', codeMailedTo(app.mailbox, 'hanako@example.com'));
   await phone.tap('サインイン');
 
@@ -32,8 +33,9 @@ test('a new user signs up in Japanese, overrides the recommendation and starts a
   await phone.audit('years');
   await phone.role('radio', /^2027年分/).click();
   await expect(phone.role('textbox', '氏名')).toHaveValue('山田 花子');
+  await phone.audit('mode-finder');
   await phone.tap('保存');
-  await expect(phone.role('button', '2027年分（令和9年分） 控除のみ')).toBeVisible();
+  await expect(phone.role('button', '2027年分（令和9年分） かんたん副業')).toBeVisible();
 });
 
 test('the server address is saved only once a server has answered there', async ({

@@ -46,7 +46,7 @@ export const commonWords = {
   needsAttention: text('要確認', 'needs attention'),
   offlineTitle: text('オフラインです', "You're offline"),
   offlineBanner: text(
-    'オフラインです。変更はこの端末に保存され、あとで同期されます',
+    'オフラインです。保存した変更はあとで同期されます',
     'Offline. Changes are kept on this device and sync later',
   ),
   attentionBanner: text(

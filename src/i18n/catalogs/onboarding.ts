@@ -12,7 +12,7 @@ export const onboardingWords = {
     'For income from January to December {{year}}.',
   ),
   fullName: text('氏名', 'Full name'),
-  nameExample: text('例: 山田 花子', 'As on your My Number card'),
+  nameHelp: text('マイナンバーカードと同じ表記で入力します。', 'As on your My Number card.'),
   yourIncome: text('{{year}}年の収入について', 'Your income in {{year}}'),
   recommendation: text('おすすめは「{{mode}}」モードです', 'We recommend {{mode}}'),
   recommended: text('おすすめ', 'Recommended'),

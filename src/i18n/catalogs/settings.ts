@@ -3,6 +3,7 @@ import {text} from '@choba/core/text';
 export const settingsWords = {
   tax: text('申告', 'Tax'),
   profile: text('モードとプロフィール', 'Mode and profile'),
+  details: text('住所・税務署・還付口座', 'Address, tax office and refund account'),
   data: text('データ', 'Data'),
   accounts: text('口座・カード', 'Accounts'),
   storedDocuments: text('保存した書類', 'Stored documents'),

@@ -37,14 +37,20 @@ export function FinderCards({draft, asksYear}: Props): ReactElement {
         <TextField
           {...draft.field('fullName')}
           label={t('fullName')}
-          placeholder={t('nameExample')}
+          help={t('nameHelp')}
           icon="account-outline"
           autoComplete="name"
         />
       </Card>
       <Card title={t('yourIncome', {year})}>
         {followFinder(draft.values.answers).asked.map(({id, ask, help}) => (
-          <YesNo key={id} {...draft.field(`answers.${id}`)} label={say(ask)} help={say(help)} />
+          <YesNo key={id} {...draft.field(`answers.${id}`)} label={say(ask)} help={say(help)}
+            onChange={answer => {
+              draft.set(`answers.${id}`, answer);
+              draft.set('mode', null);
+              draft.set('returnType', null);
+            }}
+          />
         ))}
       </Card>
       <Recommendation draft={draft} />

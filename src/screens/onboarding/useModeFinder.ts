@@ -11,7 +11,7 @@ export type FinderValues = {
   taxYear: number;
   fullName: string;
   answers: FinderAnswers;
-  /** Null follows the recommendation. */
+  /** Null follows the recommendation. A new year keeps the last one's choice until an answer changes. */
   mode: Mode | null;
   returnType: TaxProfile['returnType'] | null;
 };
@@ -27,13 +27,15 @@ export function useModeFinder(year: number, onSaved?: () => void): Draft<FinderV
   const workspace = useWorkspace();
   const [, prefer] = usePreferences();
   const open = useAppSelector(selectProfile);
-  const from = useRecord('profiles', yearId(year)) ?? open;
+  const own = useRecord('profiles', yearId(year));
+  const from = own ?? open;
+  const carried = own ? undefined : open;
   const initial: FinderValues = {
     taxYear: year,
     fullName: from?.fullName ?? '',
     answers: from?.finderAnswers ?? NO_FINDER_ANSWERS,
-    mode: null,
-    returnType: null,
+    mode: carried?.mode ?? null,
+    returnType: carried?.returnType ?? null,
   };
   return useDraft(initial, async values => {
     const {taxYear, fullName} = values;

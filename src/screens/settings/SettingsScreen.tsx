@@ -1,5 +1,6 @@
 import {taxYearName} from '@choba/core/dateWords';
 import {MODE_NAMES} from '@choba/core/modes';
+import {taxOfficeOf} from '@choba/core/return/taxOffices';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,7 +9,6 @@ import {Card} from '../../components/Card';
 import {useConfirm} from '../../components/Confirm';
 import {Failure} from '../../components/Failure';
 import {Segmented} from '../../components/form/Segmented';
-import {OfflineNotice} from '../../components/Offline';
 import {Row} from '../../components/Row';
 import {Rows} from '../../components/Rows';
 import {Screen} from '../../components/Screen';
@@ -19,6 +19,7 @@ import {useSignOut} from '../../hooks/useSignOut';
 import {useText} from '../../i18n/useText';
 import {useAppNavigation} from '../../navigation/routes';
 import {YearSheet} from '../../navigation/YearStrip';
+import {OFFLINE} from '../../services/failures';
 import {useAppSelector, useEmail, useOnline, usePreferences, useProfile} from '../../store/hooks';
 import {selectUnsent} from '../../store/selectors';
 import {themedStyles} from '../../theme/theme';
@@ -61,7 +62,8 @@ function TaxCard() {
   const {t} = useTranslation('settings');
   const say = useText();
   const navigation = useAppNavigation();
-  const {mode, taxYear} = useProfile();
+  const {mode, taxYear, taxOffice} = useProfile();
+  const office = taxOfficeOf(taxOffice);
   const [choosing, setChoosing] = useState(false);
   return (
     <Card title={t('tax')}>
@@ -71,6 +73,12 @@ function TaxCard() {
           title={t('profile')}
           subtitle={say(MODE_NAMES[mode])}
           onPress={() => navigation.navigate('Profile')}
+        />
+        <Row
+          icon="card-account-details-outline"
+          title={t('details')}
+          subtitle={office ? `${office.name}税務署` : undefined}
+          onPress={() => navigation.navigate('Wizard', {step: 'details'})}
         />
         <Row
           icon="calendar-range"
@@ -90,6 +98,7 @@ function DataCard() {
   const online = useOnline();
   const n = useAppSelector(state => selectUnsent(state).size);
   const exporting = useExport();
+  const say = useText();
   return (
     <Card title={t('data')}>
       <Rows>
@@ -112,7 +121,7 @@ function DataCard() {
         <Row
           icon="export-variant"
           title={t('export')}
-          subtitle={t(exporting.busy ? 'exporting' : 'exportHint')}
+          subtitle={online ? t(exporting.busy ? 'exporting' : 'exportHint') : say(OFFLINE)}
           disabled={!online || exporting.busy}
           onPress={exporting.run}
         />
@@ -177,6 +186,7 @@ function AccountCard() {
   const {t} = useTranslation(['settings', 'auth']);
   const navigation = useAppNavigation();
   const confirm = useConfirm();
+  const say = useText();
   const online = useOnline();
   const signOut = useAction(useSignOut());
   const askEverywhere = async () =>
@@ -199,6 +209,7 @@ function AccountCard() {
           icon="cellphone-remove"
           tone="bad"
           title={t('signOutEverywhere')}
+          subtitle={online ? undefined : say(OFFLINE)}
           disabled={!online}
           onPress={askEverywhere}
         />
@@ -209,7 +220,6 @@ function AccountCard() {
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </Rows>
-      <OfflineNotice />
       <Failure of={signOut} />
     </Card>
   );

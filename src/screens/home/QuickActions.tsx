@@ -7,6 +7,10 @@ import {Touchable} from '../../components/Touchable';
 import {Txt} from '../../components/Txt';
 import {useAppNavigation} from '../../navigation/routes';
 import {themedStyles} from '../../theme/theme';
+import {useTextSpace} from '../../theme/useTextSpace';
+
+/** Four Japanese characters, or the longest English word. */
+const NARROWEST_TILE = 68;
 
 const ACTIONS = [
   {screen: 'Entry', label: 'addEntry', icon: 'plus-circle-outline', tone: 'onFill'},
@@ -19,13 +23,14 @@ export const QuickActions = memo(function Tiles() {
   const {t} = useTranslation('journal');
   const navigation = useAppNavigation();
   const styles = useStyles();
+  const flexBasis = useTextSpace(NARROWEST_TILE);
   return (
     <View style={styles.row}>
       {ACTIONS.map(({screen, label, icon, tone}) => (
         <Touchable
           key={screen}
           onPress={() => navigation.navigate(screen)}
-          style={[styles.tile, tone === 'onFill' && styles.filled]}>
+          style={[styles.tile, {flexBasis}, tone === 'onFill' && styles.filled]}>
           <Icon name={icon} tone={tone} />
           <Txt kind="strong" tone={tone} centred>
             {t(label)}
@@ -46,9 +51,9 @@ export function NoRecords(): ReactElement {
 }
 
 const useStyles = themedStyles(colors => ({
-  row: {flexDirection: 'row', gap: 8},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: 2,
     paddingVertical: 10,

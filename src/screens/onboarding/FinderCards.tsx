@@ -44,7 +44,11 @@ export function FinderCards({draft, asksYear}: Props): ReactElement {
       </Card>
       <Card title={t('yourIncome', {year})}>
         {followFinder(draft.values.answers).asked.map(({id, ask, help}) => (
-          <YesNo key={id} {...draft.field(`answers.${id}`)} label={say(ask)} help={say(help)}
+          <YesNo
+            key={id}
+            {...draft.field(`answers.${id}`)}
+            label={say(ask)}
+            help={say(help)}
             onChange={answer => {
               draft.set(`answers.${id}`, answer);
               draft.set('mode', null);

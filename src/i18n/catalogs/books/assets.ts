@@ -45,7 +45,7 @@ export const assetWords = {
   ),
   acquiredOn: text('購入日', 'Bought on'),
   inServiceOn: text('仕事で使い始めた日', 'First used for work on'),
-  sameDay: text('購入日と同じ', 'The day it was bought'),
+  sameDay: text('購入日と同じ', 'The same day'),
   businessPercent: text('仕事に使う割合（%）', 'Business use (%)'),
   shareFromNow: text(
     '変更は{{year}}年分から反映され、前の年は変わりません。',

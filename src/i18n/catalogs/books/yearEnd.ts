@@ -171,7 +171,7 @@ const workers = {
   workerName: text('氏名', 'Name'),
   isSpouse: text('配偶者ですか？', 'Is this your spouse?'),
   relation: text('続柄', 'Relation'),
-  relationExample: text('例: 妻、長男', 'In Japanese, e.g. 妻, 夫, 長男'),
+  relationExample: text('例: 妻、長男', 'e.g. 妻, 夫, 長男'),
   duties: text('仕事の内容と時間', 'Their work and hours'),
   dutiesExample: text('例: 販売 毎日6時間ほど', 'In Japanese, e.g. 販売 毎日6時間'),
   birthDate: text('生年月日', 'Date of birth'),

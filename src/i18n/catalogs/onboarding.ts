@@ -15,7 +15,7 @@ export const onboardingWords = {
   nameHelp: text('マイナンバーカードと同じ表記で入力します。', 'As on your My Number card.'),
   yourIncome: text('{{year}}年の収入について', 'Your income in {{year}}'),
   recommendation: text('おすすめは「{{mode}}」モードです', 'We recommend {{mode}}'),
-  recommended: text('おすすめ', 'Recommended'),
+  recommended: text('おすすめ', 'Best fit'),
   mode: text('モード', 'Mode'),
   modeHelp: text(
     'モードはいつでも変更できます。記録は失われません。',

@@ -12,8 +12,8 @@ export const settingsWords = {
   unsent: text('未送信 {{n, digits}}件', '{{n, digits}} not sent yet'),
   export: text('データを書き出す', 'Export data'),
   exportHint: text(
-    '帳簿・控除・書類・申告書をZIPにまとめます',
-    'Books, deductions, documents and filed returns in one ZIP',
+    '帳簿・控除・書類・申告書をZIPにまとめます。提出したe-Taxデータにはマイナンバーが含まれます',
+    'Books, deductions, documents and filed returns in one ZIP. Filed e-Tax data holds My Numbers',
   ),
   exporting: text('書き出しています…', 'Exporting…'),
   exported: text('書き出しました', 'Exported'),

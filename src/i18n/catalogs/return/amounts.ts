@@ -5,7 +5,7 @@ export const amountsWords = {
   payer: text('支払者', 'Payer'),
   payer_sideWork: text('例: 株式会社○○', 'e.g. 株式会社○○'),
   payer_pension: text('例: 厚生労働省年金局', 'e.g. 厚生労働省年金局'),
-  payer_dividends: text('例: ○○株式会社、○○証券', 'The company or broker'),
+  payer_dividends: text('会社や証券会社の名前', 'The company or broker'),
   payer_occasional: text('例: ○○生命保険', 'The insurer or organiser'),
   payer_otherMisc: text('保険会社や取引所の名前', 'The insurer or exchange'),
   payer_rental: text('物件や借主の名前', 'The property or tenant'),

@@ -12,6 +12,7 @@ import {Card} from '../../../components/Card';
 import {Txt} from '../../../components/Txt';
 import {useText} from '../../../i18n/useText';
 import {useChart} from '../../../store/hooks';
+import {useTextSpace} from '../../../theme/useTextSpace';
 
 const FACTS = ['date', 'description', 'counterparty', 'amount', 'status', 'attachment'] as const;
 type Facts = Record<(typeof FACTS)[number], string>;
@@ -78,10 +79,10 @@ function Said({label, words}: {label: string; words: string}) {
   const {t} = useTranslation('journal');
   return (
     <View style={styles.said}>
-      <Txt kind="caption" tone="muted" style={styles.label}>
+      <Txt kind="caption" tone="muted" style={{width: useTextSpace(72)}}>
         {label}
       </Txt>
-      <Txt style={styles.words}>{words || t('none')}</Txt>
+      <Txt style={[styles.words, {flexBasis: useTextSpace(150)}]}>{words || t('none')}</Txt>
     </View>
   );
 }
@@ -89,7 +90,6 @@ function Said({label, words}: {label: string; words: string}) {
 const styles = StyleSheet.create({
   when: {marginTop: -8},
   fact: {gap: 8},
-  said: {flexDirection: 'row', alignItems: 'baseline', gap: 8},
-  label: {width: '25%'},
-  words: {flex: 1},
+  said: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8},
+  words: {flexGrow: 1, flexShrink: 1},
 });

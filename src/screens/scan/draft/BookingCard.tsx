@@ -41,7 +41,7 @@ export function BookingCard({draft}: {draft: ScanDraftForm}): ReactElement {
             {...draft.field('registrationNo')}
             label={t('registrationNo')}
             icon="identifier"
-            placeholder={t('registrationExample')}
+            help={t('registrationExample')}
             autoCapitalize="characters"
             autoCorrect={false}
           />

@@ -44,7 +44,7 @@ export function RateFields({draft}: {draft: ScanDraftForm}): ReactElement | null
           <AmountField
             {...draft.field('untaxedYen')}
             label={t('untaxedPart')}
-            placeholder={t('untaxedExample')}
+            help={t('untaxedExample')}
           />
           <Row strong title={t('standardPart')} end={<Amount yen={standardPart(draft.values)} />} />
         </>

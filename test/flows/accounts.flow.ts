@@ -151,7 +151,7 @@ test("a year of a card's monthly files goes in at once over a line that drops, i
   await phone.tap('CSVを取り込む');
   await phone.choose('口座の種類', 'カード');
   await phone.type('名前', '仕事用カード');
-  await phone.audit('import-start');
+  await phone.audit('statement-import');
   await phone.pick('ファイルを選ぶ', ...files);
   await phone.group('202607.csv').sees(/^CSVファイルではありません/);
   await phone.audit('import-preview');
@@ -208,7 +208,7 @@ test('a journal kept without tax and with an unknown account is brought over', a
   await phone.audit('journal-accounts');
   await phone.tap('Next');
   await phone.sees('¥51,100', /^The file has its own opening balances/, /so Choba adds it in/);
-  await phone.audit('journal-preview');
+  await phone.audit('journal-import');
   await phone.tap('Back');
   await phone.dialog('Leave without importing?').tap('Stay');
   await phone.tap('Import');

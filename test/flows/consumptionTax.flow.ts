@@ -35,7 +35,7 @@ test('the designer answers in Japanese, and pays ¥120,000 against ¥300,000', a
   await expect(phone.role('radio', '2割特例 ¥120,000 おすすめ')).toBeChecked();
   await expect(phone.role('radio', /^一般課税/)).toBeDisabled();
   await phone.sees('簡易課税より¥180,000少なく済みます');
-  await phone.audit('consumption-result');
+  await phone.audit('consumption-tax');
   await phone.tap('申告書を見る');
   await phone.sees('消費税申告書');
   await phone.tap('戻る');

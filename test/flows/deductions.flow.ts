@@ -268,7 +268,7 @@ test('in Japanese, a receipt for 妻 that the notice lists counts once, unless m
   await phone.consent('同意する');
   await phone.group('荻窪中央病院').tap('保険金など');
   await phone.type('保険金などで戻った金額', '２００，０００円');
-  await phone.audit('confirm');
+  await phone.audit('confirm-import');
   await phone.tap('9件を保存');
   const deduction = phone.group('医療費').group('控除額');
   await deduction.sees('¥80,000');
@@ -282,13 +282,13 @@ test('in Japanese, a receipt for 妻 that the notice lists counts once, unless m
   await phone.type('支払った金額', 54_300);
   await phone.choose('家族から選ぶ', '佐藤 美咲');
   await expect(phone.role('textbox', '医療を受けた人の氏名')).toHaveValue('佐藤 美咲');
-  await phone.audit('item');
+  await phone.audit('deduction-item');
   await phone.type('医療を受けた人の氏名', '妻');
   await phone.type('支払った日', 'R8.9.14');
   await phone.tap('保存');
   const receipt = phone.role('button', /¥54,300は医療費通知に含まれているため/);
   await expect(receipt).toBeVisible();
-  await phone.audit('list');
+  await phone.audit('deduction-list');
   await receipt.click();
   await phone.role('checkbox', /^別の支払いとして数える/).click();
   await phone.tap('保存');

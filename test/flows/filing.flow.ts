@@ -58,7 +58,7 @@ test('Acceptance check 11: Document choice', async ({newFiler, openPhone}) => {
   expect(await handOver(phone, 'Share: Journal')).toBe('2026-journal.pdf');
   await phone.tap(/^Income and expense statement/);
   await seesPdf(phone, 'Income and expense statement');
-  await phone.audit('preview');
+  await phone.audit('file');
   expect(await handOver(phone, 'Save')).toBe('2026-white-statement.pdf');
   await phone.tap('Back');
   await holdsNoTemporaryFile(phone);
@@ -139,7 +139,7 @@ test('the designer files both taxes in Japanese, with next year already open', a
   await phone.tab('申告');
   await phone.tap('提出へ進む');
   await phone.sees('提出前のチェックは済んでいます');
-  await phone.audit('ready');
+  await phone.audit('filing');
   await phone.tap('提出する');
   await phone.choose('表示する書類', '青色申告決算書');
   await seesPdf(phone, '青色申告決算書');
@@ -179,7 +179,7 @@ test('the shop is rejected in the final notice, sends again, and files consumpti
   await phone.group('Paying').sees('¥100,100', '15 Mar 2027');
   await phone.tap(/^It was not accepted/);
   await phone.sees(REJECTIONS.rejectLater, 'Final notice');
-  await phone.audit('earlier');
+  await phone.audit('submission');
   await phone.tap('Back');
   await phone.tap('Go on to consumption tax');
   await sendReturn(phone, {title: 'Consumption tax return'});
@@ -293,7 +293,7 @@ test('with no gateway the file can be saved, and a paper return is marked as fil
   expect(await handOver(phone, 'Share: e-Tax file (.xtx)')).toBe('2026-income-tax.xtx');
 
   await phone.choose('Way of filing', 'Paper');
-  await phone.audit('paper');
+  await phone.audit('own-way');
   await phone.tap('Switch to paper');
   await phone.sees('Blue return financial statement');
   await phone.type('Filed on', '2027/3/1');

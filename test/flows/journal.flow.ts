@@ -63,7 +63,7 @@ test('an expense is saved once, offline with its receipt, then corrected, copied
   await phone.choose('Category', 'Travel');
   await phone.choose('Paid with', 'Private money');
   await phone.seesNo('Consumption tax');
-  await phone.audit('expense');
+  await phone.audit('entry');
   await phone.tap('Attach a document');
   await phone.pick('Gallery', await aPhoto());
   await phone.role('button', 'Save as 31 Dec').evaluate((button: HTMLElement) => {
@@ -256,7 +256,7 @@ test('an own account is added, used, renamed and archived', async ({newFiler, op
   await phone.type('Name', 'Hosting');
   await phone.select('Part of', 'Communication', {search: true});
   await phone.sees('Blue statement: Communication');
-  await phone.audit('account');
+  await phone.audit('ledger-account');
   await phone.tap('Save');
   await phone.sees('Your own');
   await phone.tap('Back');

@@ -50,7 +50,7 @@ test('Acceptance check 9: Offline entry', async ({app, newFiler, openPhone}) => 
   await second.sees('Taxi', '−¥1,200');
 
   await changeAmount(second, entryRow(second, 'Taxi'), 1500);
-  await second.seesNo('not synced');
+  await expect.poll(async () => (await user.list('entries'))[0]?.lines[0]?.amountYen).toBe(1500);
   await phone.page.evaluate("document.dispatchEvent(new Event('visibilitychange'))");
   await phone.sees('−¥1,500');
 });
@@ -211,7 +211,7 @@ test('changes to a year that was filed elsewhere wait with the reason, and hold 
   const [taxi, bus] = [phone.group('Taxi'), phone.group('Bus')];
   await taxi.sees('This year is filed and locked. Unlock it to make changes');
   await phone.group('Needs attention').sees('2');
-  expect(await arrived()).toEqual(['Train']);
+  await expect.poll(arrived).toEqual(['Train']);
   await phone.audit('sync-refused');
   await bus.tap('Discard');
   await phone.dialog('Discard this change?').tap('Discard');
@@ -266,7 +266,7 @@ test('a 401 refreshes once, and an ended sign-in keeps unsent work for its owner
   await user.http.post('/auth/signout', {everywhere: true});
   await phone.setOffline(false);
   await phone.sees(/^Your sign-in ran out or was ended from another device/);
-  expect(posts.slice(3)).toEqual(['/entries 401', '/auth/refresh 401']);
+  await expect.poll(() => posts.slice(3)).toEqual(['/entries 401', '/auth/refresh 401']);
 
   await phone.signIn(email);
   await phone.tab('Journal');
@@ -289,6 +289,7 @@ test('signing out asks about unsent work only if it cannot be sent', async ({
   await phone.tap(/^Sign out Clears/);
   const question = phone.dialog('You have unsent changes');
   await question.sees(/^1 change has not reached the server/);
+  await phone.audit('sign-out-question');
   await question.tap('Cancel');
 
   await phone.page.unroute('**/api/entries');

@@ -51,6 +51,7 @@ test('Acceptance check 8: Blue tier without e-filing', async ({newFiler, openPho
   await phone.tab('Return');
   await card.tap('Blue return deduction ¥400,000');
   await phone.sees('Up to ¥550,000, but no more than the profit before it (¥400,000).');
+  await phone.audit('figure');
 });
 
 test('the employee answers it all in at most 15 taps, and no My Number stays on the phone', async ({
@@ -194,6 +195,7 @@ test('in Japanese, the designer goes back over her answers and each form moves t
   await phone.type(/^予定納税額/, '１００，０５０');
   await phone.tap('保存');
   await phone.sees(/^予定納税額は100円単位です/);
+  await phone.audit('prepaid-tax');
   await phone.type(/^予定納税額/, '１００，０００');
   await phone.tap('保存');
   await refund('¥541,175');
@@ -202,10 +204,10 @@ test('in Japanese, the designer goes back over her answers and each form moves t
   await phone.type('支払者', 'あさがお生命保険');
   await phone.type('1年間の収入', 3_000_000);
   await phone.type('必要経費', 2_300_000);
-  await phone.audit('income-form');
+  await phone.audit('other-income');
   await phone.tap('保存');
   await refund('¥530,965');
-  await phone.audit('income');
+  await phone.audit('wizard');
   await phone.tap('完了');
 
   await phone.tap(/^あなたと家族/);
@@ -216,7 +218,7 @@ test('in Japanese, the designer goes back over her answers and each form moves t
   await phone.type('生年月日', '昭和28年4月2日');
   await phone.choose(/収入はありましたか/, 'はい');
   await phone.type('公的年金の年額', 1_500_000);
-  await phone.audit('member');
+  await phone.audit('family-member');
   await phone.tap('保存');
   await refund('¥590,183');
   await phone.tap('完了');
@@ -229,7 +231,7 @@ test('in Japanese, the designer goes back over her answers and each form moves t
   await phone.type('家屋と土地の取得対価の合計', 30_000_000);
   await phone.choose('新築・中古', '中古');
   await phone.choose('住宅の区分', /^記載なし/);
-  await phone.audit('housing');
+  await phone.audit('housing-loan');
   await phone.tap('保存');
   await refund('¥661,653');
   await phone.tap('完了');

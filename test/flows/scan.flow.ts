@@ -41,7 +41,7 @@ test('Acceptance check 3: Receipt scan', async ({app, newFiler, openPhone}) => {
   await entriesOf(user).toMatchObject([
     {status: 'confirmed', source: 'scan', lines: [debit('supplies', 1100), credit('cash', 1100)]},
   ]);
-  expect(await user.list('documents')).toMatchObject([{awaitingReview: false}]);
+  await expect.poll(() => user.list('documents')).toMatchObject([{awaitingReview: false}]);
 });
 
 test('the real reader splits a mixed receipt, in Japanese', async ({app, newFiler, openPhone}) => {
@@ -145,7 +145,7 @@ test('a batch: a correction carries on, a copy is noticed, bad files lose nothin
     {...books, taxYear: 2027},
     {lines: [debit('travel', 480), credit('cash', 480)]},
   ]);
-  expect(await user.list('documents')).toHaveLength(3);
+  await expect.poll(() => user.list('documents')).toHaveLength(3);
 });
 
 test('with no camera and no signal, a side-job invoice waits and is then booked as income', async ({
@@ -218,12 +218,12 @@ test('a stored receipt joins its card payment, is found, and is deleted without 
   await phone.tap(/^Stored documents/);
   await phone.tap('Date and amount ranges');
   await phone.sees('2 documents');
-  await phone.audit('scan-stored');
+  await phone.audit('stored-documents');
   await phone.type('At most', 2000);
   await phone.sees('1 document');
   await phone.tap(/アオゾラブング/);
   await phone.sees('Open its entry');
-  await phone.audit('scan-document');
+  await phone.audit('stored-document');
   await phone.tap(/^Open its entry/);
   await expect(phone.role('textbox', 'Description')).toHaveValue('アオゾラブング');
   await phone.tap('Cancel');

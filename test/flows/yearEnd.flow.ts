@@ -60,7 +60,7 @@ test('a new blue filer takes the equipment offer and closes the year', async ({
 
   await openBooks(phone, 'Year end');
   await seesProfit('¥3,740,000');
-  await phone.audit('checklist');
+  await phone.audit('year-end');
   await phone.group('Opening balances').tap('Fill in');
   await phone.type('Bank account', '８００，０００');
   await phone.audit('opening');
@@ -72,6 +72,7 @@ test('a new blue filer takes the equipment offer and closes the year', async ({
   await phone.tap('Add an unpaid sale');
   await phone.type('Amount', 330_000);
   await phone.type('Client', 'Aoba Design');
+  await phone.audit('preset-entry');
   await saveEntry(phone);
   await phone.group('Unpaid sales').sees('¥330,000');
   await phone.audit('unpaid');
@@ -108,7 +109,7 @@ test('a new blue filer takes the equipment offer and closes the year', async ({
   await phone.root.getByRole('checkbox', {name: /^Sato Office/}).click();
   await phone.root.getByRole('button', {name: /^Sato Office/}).click();
   await phone.type('Tax that you withheld', 5105);
-  await phone.audit('details');
+  await phone.audit('year-end-details');
   await phone.tap('I opened or closed the business this year');
   await phone.type('Opening date', '2026/2/1');
   await finish('Save', 7, '¥4,860,000');

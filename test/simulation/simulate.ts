@@ -11,6 +11,9 @@ import {Promises} from './promises';
 
 const TURNS = 120;
 
+// As in a release. Otherwise redux-persist logs each of the writes that are made to fail.
+process.env.NODE_ENV = 'production';
+
 type Tally = {entries: number; conflicts: number; refusals: number};
 
 /** The app may say no. It may not fail in any other way. */

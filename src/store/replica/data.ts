@@ -69,6 +69,10 @@ export function documentIdsIn({records, outbox}: Data): Set<string> {
   return new Set([...records.documents.keys(), ...unsent]);
 }
 
+export function isEmpty({changes = [], queued = [], dropped = [], marks}: Patch): boolean {
+  return changes.length + queued.length + dropped.length === 0 && !marks;
+}
+
 export function applyPatch(
   data: Data,
   {changes = [], queued = [], dropped = [], marks}: Patch,

@@ -95,6 +95,9 @@ export async function openPagedStorage(storage: Storage, prefix: string): Promis
         draft[name] = value;
       }
     }
+    if (drafts.size === 0) {
+      return;
+    }
     const values: Record<string, string> = {};
     for (const [key, draft] of [...drafts]) {
       values[key] = JSON.stringify(draft);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {emptyDisk, memoryPlatform} from '../../../test/support/memoryPlatform';
 import {anEntry, aProfile} from '../../../test/support/records';
 import {planEdits} from '../sync/edits';
@@ -42,6 +42,35 @@ test('10,000 entries fit in small values, and a change rewrites one of them', as
   expect(await rewrittenBy(() => ({changes: [changeOf('entries', record)]}))).toHaveLength(1);
   expect((await openReplica(storage, 'a/')).data().records.entries.size).toBe(10_000);
 });
+
+test.each(['fail', 'failLate'])(
+  'a change whose write ends in %s is neither shown nor kept',
+  async fault => {
+    const logged = vi.spyOn(console, 'error').mockReturnValue();
+    onTestFinished(() => logged.mockRestore());
+    const faults = [];
+    const {storage} = memoryPlatform(emptyDisk(), () => faults.pop() ?? null);
+    const shown = [];
+    const queuedIn = data => data.outbox.map(({record}) => record.description);
+    const replica = await openReplica(storage, 'a/', data => shown.push(queuedIn(data)));
+    const save = description =>
+      replica.commit(data =>
+        planEdits(
+          data,
+          [{save: 'entries', record: {...anEntry({description}), version: 0}}],
+          () => 0,
+        ),
+      );
+
+    await replica.commit(() => ({changes: [changeOf('profiles', aProfile())]}));
+    await save('first');
+    faults.push(fault);
+    await expect(save('second')).rejects.toThrow('could not be saved on the device');
+    expect(queuedIn((await openReplica(storage, 'a/')).data())).toEqual(['first']);
+    await save('third');
+    expect(shown).toEqual([[], ['first'], ['first', 'third']]);
+  },
+);
 
 test('pages hold just what was written with success, whichever writes fail and however', async () => {
   const change = fc.tuple(

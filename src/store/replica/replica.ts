@@ -1,19 +1,10 @@
-import type {Collection} from '@choba/core/api/collections';
-import type {Stored} from '@choba/core/api/sync';
 import {Refusal} from '@choba/core/refusal';
 import {text} from '@choba/core/text';
+import {configureStore, createAction, Tuple, type UnknownAction} from '@reduxjs/toolkit';
+import {type Persistor, persistReducer, persistStore} from 'redux-persist';
 import type {Storage} from '../../services/device';
-import {
-  applyPatch,
-  type Data,
-  EMPTY_DATA,
-  type Marks,
-  type Patch,
-  type Pending,
-  refKey,
-} from './data';
-import {migrate} from './migrations';
-import {type Items, openPagedStorage} from './pagedStorage';
+import {applyPatch, type Data, EMPTY_DATA, isEmpty, type Patch} from './data';
+import {openStorageEngine} from './storageEngine';
 
 export type Replica = {
   data(): Data;
@@ -28,51 +19,62 @@ export const NOT_STORED = text(
   'This could not be saved on the device. Check its free space and try again',
 );
 
-const MARKS = 'meta/marks';
+const patched = createAction<Patch>('replica/patched');
+const undone = createAction<Data>('replica/undone');
 
-function dataFrom(items: Items): Data {
-  const records: Record<string, Map<string, unknown>> = {};
-  const queued: Pending[] = [];
-  items.forEach((value, name) => {
-    const group = name.slice(0, name.indexOf('/'));
-    if (group === 'outbox') {
-      queued.push(value as Pending);
-    } else if (group !== 'meta') {
-      (records[group] ??= new Map()).set((value as Stored<Collection>).id, value);
-    }
-  });
-  return applyPatch(
-    {...EMPTY_DATA, records: {...EMPTY_DATA.records, ...records}},
-    {queued, marks: items.get(MARKS) as Marks | undefined},
-  );
+function reduce(data = EMPTY_DATA, action: UnknownAction): Data {
+  if (patched.match(action)) {
+    return applyPatch(data, action.payload);
+  }
+  return undone.match(action) ? action.payload : data;
 }
 
-function itemsFrom({changes, queued, dropped, marks}: Patch): Items {
-  const items = new Map<string, unknown>(marks && [[MARKS, marks]]);
-  changes?.forEach(change => items.set(refKey(change), change.record));
-  dropped?.forEach(pending => items.set(`outbox/${pending.key}`, null));
-  queued?.forEach(pending => items.set(`outbox/${pending.key}`, pending));
-  return items;
-}
-
+/**
+ * One account's records and outbox, in a persisted store of their own. redux-persist writes after
+ * the state has changed, so screens do not watch this store: `onChange` tells of what was written.
+ */
 export async function openReplica(
   storage: Storage,
   prefix: string,
   onChange: (data: Data) => void = () => {},
 ): Promise<Replica> {
-  const stored = await openPagedStorage(storage, prefix);
-  let data = dataFrom(await migrate(stored));
+  let failed = false;
+  const config = {
+    key: prefix,
+    storage: await openStorageEngine(storage, prefix),
+    serialize: false,
+    deserialize: false,
+    timeout: 0,
+    writeFailHandler: () => (failed = true),
+  };
+  const store = configureStore({
+    reducer: persistReducer(config, reduce),
+    middleware: () => new Tuple(),
+    devTools: false,
+  });
+  const persistor = await new Promise<Persistor>(resolve => {
+    const rehydrating: Persistor = persistStore(store, null, () => resolve(rehydrating));
+  });
+  await persistor.flush();
+
+  let data: Data = store.getState();
   let idle = Promise.resolve();
   let closed = false;
 
-  async function step(plan: (data: Data) => Patch): Promise<void> {
-    const patch = plan(data);
-    const items = itemsFrom(patch);
-    if (items.size > 0) {
-      await stored.write(items).catch(() => Promise.reject(new Refusal('unavailable', NOT_STORED)));
-      data = applyPatch(data, patch);
-      onChange(data);
+  async function step(patch: Patch): Promise<void> {
+    if (isEmpty(patch)) {
+      return;
     }
+    failed = false;
+    store.dispatch(patched(patch));
+    await persistor.flush();
+    if (failed) {
+      store.dispatch(undone(data));
+      await persistor.flush();
+      throw new Refusal('unavailable', NOT_STORED);
+    }
+    data = store.getState();
+    onChange(data);
   }
 
   return {
@@ -80,7 +82,7 @@ export async function openReplica(
     commit(plan) {
       const done = closed
         ? Promise.reject(new Refusal('unavailable', NOT_STORED))
-        : idle.then(() => step(plan));
+        : idle.then(() => step(plan(data)));
       idle = done.catch(() => {});
       return done;
     },

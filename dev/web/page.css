@@ -32,9 +32,10 @@ body,
 }
 /*
  * A phone keeps a covered screen or a hidden tab laid out, and does not draw it. With no layout,
- * a list would measure its rows as 0 high and render them all.
+ * a list would measure its rows as 0 high and render them all. The selector looks at no parent's
+ * style, since the browser would then restyle everything inside any view that moves.
  */
-[aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1'] > *) {
+[aria-hidden='true'][style^='background-color'] {
   display: flex !important;
   content-visibility: hidden;
 }

@@ -1,15 +1,14 @@
 import type {Refusal} from '@choba/core/refusal';
 import type {Text} from '@choba/core/text';
 import isEqual from 'fast-deep-equal';
-import {useState} from 'react';
+import {useLayoutEffect, useState} from 'react';
 import {
+  createFormControl,
   type DefaultValues,
   type FieldPath,
   type FieldPathValue,
   type FieldValues,
   get,
-  useForm,
-  useWatch,
 } from 'react-hook-form';
 import {type Action, useAction} from '../../hooks/useAction';
 
@@ -40,10 +39,15 @@ export function useDraft<Values extends FieldValues>(
   submit: (values: Values) => Promise<unknown>,
 ): Draft<Values> {
   const [first] = useState(initial);
-  const {control, getValues, setValue} = useForm<Values>({
-    defaultValues: first as DefaultValues<Values>,
-  });
-  const values = useWatch({control}) as Values;
+  // Not `useForm`, which draws each form a second time as it opens.
+  const [{subscribe, getValues, setValue}] = useState(() =>
+    createFormControl<Values>({defaultValues: first as DefaultValues<Values>}),
+  );
+  const [values, setValues] = useState(first);
+  useLayoutEffect(
+    () => subscribe({formState: {values: true}, callback: state => setValues(state.values)}),
+    [subscribe],
+  );
   const action = useAction(() => submit(getValues()), UNNOTICED_MS);
   /** The fields edited since `failure`, whose errors are out of date. */
   const [edited, setEdited] = useState<{failure: Refusal | null; names: string[]}>({

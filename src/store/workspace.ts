@@ -8,7 +8,7 @@ import {
 } from '@choba/core/records/document';
 import {Refusal} from '@choba/core/refusal';
 import {fitWords} from '@choba/core/validation';
-import {v4 as uuid} from 'uuid';
+import {v7 as uuid} from 'uuid';
 import type {Api} from '../services/api';
 import type {Credentials} from '../services/credentials';
 import type {PickedFile, Platform} from '../services/device';
@@ -59,6 +59,7 @@ type WorkspaceEvents = {
   onStatus(status: Partial<SyncStatus>): void;
 };
 
+/** Ids rise with time, so that a day's entries are listed in the order that they were typed. */
 export function newRecord(): {id: string; version: number} {
   return {id: uuid(), version: NEW_RECORD};
 }

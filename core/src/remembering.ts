@@ -17,3 +17,11 @@ export function remembering<Input, Result>(
     return result;
   };
 }
+
+/** Works out each object once, and forgets the result with the object. */
+export function rememberingEach<Input extends object, Result>(
+  work: (input: Input) => Result,
+): (input: Input) => Result {
+  const known = new WeakMap<Input, Result>();
+  return input => known.get(input) ?? known.set(input, work(input)).get(input)!;
+}

@@ -1,4 +1,4 @@
-import {useLayoutEffect, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import type {ViewStyle} from 'react-native';
 import {Gesture, type PanGesture} from 'react-native-gesture-handler';
 import {
@@ -10,12 +10,14 @@ import {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
-type Swipe = {
+export type Swipe = {
   gesture: PanGesture;
   shifted: AnimatedStyle<ViewStyle>;
   /** From the start of a swipe until the row is back in its place. */
   uncovered: boolean;
   close(): void;
+  /** Closes it at once. */
+  reset(): void;
   /** Whether the last touch was a drag. It says so once. */
   takeDrag(): boolean;
 };
@@ -27,23 +29,14 @@ const GLIDE_SECONDS = 0.05;
 const MOTION = {duration: 150};
 
 /**
- * Slides a row up to `width` to the left, and puts it back when `id` changes. Gesture Handler's own
- * swipeable makes two gestures and five animated views for each row, which slows a whole list.
+ * Slides a row up to `width` to the left. Gesture Handler's own swipeable makes two gestures and
+ * five animated views for each row, which slows a whole list.
  */
-export function useSwipe(width: number, id?: string): Swipe {
+export function useSwipe(width: number): Swipe {
   const offset = useSharedValue(0);
   /** Where the row was when this touch began to drag it. */
   const dragFrom = useSharedValue<number | null>(null);
   const [uncovered, setUncovered] = useState(false);
-
-  useLayoutEffect(() => {
-    if (uncovered) {
-      return () => {
-        offset.set(0);
-        setUncovered(false);
-      };
-    }
-  }, [id, uncovered, offset]);
 
   const controls = useMemo(() => {
     function slideTo(place: number) {
@@ -74,7 +67,11 @@ export function useSwipe(width: number, id?: string): Swipe {
       dragFrom.set(null);
       return dragged;
     }
-    return {gesture, close: () => slideTo(0), takeDrag};
+    function reset() {
+      offset.set(0);
+      setUncovered(false);
+    }
+    return {gesture, close: () => slideTo(0), reset, takeDrag};
   }, [width, offset, dragFrom]);
 
   const shifted = useAnimatedStyle(() => ({transform: [{translateX: offset.get()}]}));

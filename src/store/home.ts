@@ -4,8 +4,8 @@ import isEqual from 'fast-deep-equal';
 import {selectClosedYear} from './books';
 import {selectConsumptionTax} from './consumptionTax';
 import {selectSentFilings} from './filing';
-import {selectToReviewCount} from './journal';
-import {derive, selectChart, selectInYear} from './selectors';
+import {selectHasEntries, selectToReviewCount} from './journal';
+import {derive, selectChart} from './selectors';
 import type {RootState} from './store';
 import {selectReturn} from './taxReturn';
 
@@ -13,7 +13,6 @@ const selectSent = (state: RootState) => selectSentFilings(state) !== null;
 // Both stay the same object while their figures do, so that a sync redraws no card.
 const selectEarnings = derive([selectClosedYear, selectChart], earningsOf, isEqual);
 const selectOutlook = derive([selectReturn, selectConsumptionTax, selectSent], outlookOf, isEqual);
-const selectHasEntries = (state: RootState) => selectInYear.entries(state).length > 0;
 
 /** All that Home shows of the open year. */
 export const selectHome = derive(

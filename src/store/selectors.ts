@@ -32,7 +32,7 @@ function each<Name extends string>(names: readonly Name[], make: (name: Name) =>
   return Object.fromEntries(names.map(name => [name, make(name)])) as never;
 }
 
-const selectPending: Record<Collection, Selector<readonly Pending[]>> = each(
+export const selectPending: Record<Collection, Selector<readonly Pending[]>> = each(
   COLLECTION_NAMES,
   collection =>
     derive(
@@ -59,23 +59,29 @@ export const selectById: {[C in Collection]: Selector<ReadonlyMap<string, Local<
 );
 
 /**
- * What figures are worked out from. A change that the server refused is listed but does not count,
+ * The pending changes that count in figures. One that the server refused is listed but does not,
  * so that a filed year keeps the figures that were filed.
  */
+export const selectStanding: typeof selectPending = each(COLLECTION_NAMES, collection =>
+  derive([selectPending[collection]], pending => {
+    const refused = new Set(pending.filter(isRefused).map(refKey));
+    return pending.filter(
+      change => !isRefused(change) && !change.replacedBy?.some(key => refused.has(key)),
+    );
+  }),
+);
+
+/** What figures are worked out from. */
 export const selectCounted: typeof selectAll = each(COLLECTION_NAMES, collection =>
   derive(
     [
       selectAll[collection],
       (state: RootState) => state.data.records[collection],
       selectPending[collection],
+      selectStanding[collection],
     ],
-    (all, records, pending) => {
-      const refused = new Set(pending.filter(isRefused).map(refKey));
-      const standing = pending.filter(
-        change => !isRefused(change) && !change.replacedBy?.some(key => refused.has(key)),
-      );
-      return standing.length < pending.length ? overlay<Collection>(records, standing) : all;
-    },
+    (all, records, pending, standing) =>
+      standing.length < pending.length ? overlay<Collection>(records, standing) : all,
   ),
 );
 

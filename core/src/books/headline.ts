@@ -1,5 +1,3 @@
-import type {IsoDate} from '../dates';
-import {groupBy} from '../lists';
 import {type JournalEntry, type JournalLine, netDebit} from '../records/entry';
 import type {Account, Chart} from './chart';
 import {holdsMoney} from './shortcuts';
@@ -79,13 +77,4 @@ export function entryTotals(entries: readonly JournalEntry[], chart: Chart): Ent
     }
   }
   return totals;
-}
-
-/** For the calendar: each day that has an entry. */
-export function dayTotals(
-  entries: Iterable<JournalEntry>,
-  chart: Chart,
-): Map<IsoDate, EntryTotals> {
-  const days = groupBy(entries, entry => entry.date);
-  return new Map(Array.from(days, ([date, own]) => [date, entryTotals(own, chart)]));
 }

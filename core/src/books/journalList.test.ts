@@ -1,7 +1,8 @@
 import {expect, test} from 'vitest';
 import {anEntry, credit, debit} from '../../../test/support/records';
 import {chartOf} from './chart';
-import {briefYen, byDay, firstMonthShown, listerFor, nearestDayIn, partOfSum} from './journalList';
+import {byDay} from './journalDays';
+import {briefYen, firstMonthShown, listerFor, nearestDayIn, partOfSum} from './journalList';
 
 const march = anEntry({id: 'a', date: '2026-03-05'});
 const alsoMarch = anEntry({id: 'b', date: '2026-03-05'});
@@ -31,8 +32,8 @@ test('listing again follows an edit, a move and a deletion', () => {
 });
 
 test('the calendar opens on this month, or where last year leaves off', () => {
-  expect(firstMonthShown([march, june], 2026, '2026-09-10')).toBe(9);
-  expect(firstMonthShown([june, march], 2026, '2027-01-08')).toBe(6);
+  expect(firstMonthShown(byDay([march, june]), 2026, '2026-09-10')).toBe(9);
+  expect(firstMonthShown(byDay([june, march]), 2026, '2027-01-08')).toBe(6);
   expect(firstMonthShown([], 2026, '2027-01-08')).toBe(12);
   expect(nearestDayIn(2027, '2026-12-20')).toBe('2027-01-01');
 });

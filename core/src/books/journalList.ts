@@ -1,64 +1,42 @@
 import {type IsoDate, isoDate, monthOf, yearOf} from '../dates';
-import {groupBy, sameItems, sortBy} from '../lists';
-import {groupDigits, sumBy} from '../money';
-import {byDateAndId, type JournalEntry} from '../records/entry';
+import {groupDigits} from '../money';
+import type {JournalEntry} from '../records/entry';
+import {rememberingEach} from '../remembering';
 import {asWritten, type Text, text} from '../text';
 import type {Chart} from './chart';
+import type {Day, Days} from './journalDays';
 import type {JournalFilter} from './journalFilter';
 import {type JournalMatches, searchFor, searchJournal} from './searchJournal';
 
 export type Listing<Entry> = Omit<JournalMatches<Entry>, 'entries'> & {
-  /** Each date, newest first, followed by its matches in an order that every device agrees on. */
+  /** Each date, newest first, followed by its matches. */
   items: (IsoDate | Entry)[];
 };
 
-type Day<Entry> = {date: IsoDate; all: Entry[]; matches: JournalMatches<Entry>};
+const NOTHING = {count: 0, toReview: 0, sumYen: 0, incomeYen: 0, expenseYen: 0};
 
-type Days<Entry> = readonly [IsoDate, Entry[]][];
-
-/** Newest first. It is apart from listing, so that each key of a search need not do it again. */
-export function byDay<Entry extends JournalEntry>(entries: readonly Entry[]): Days<Entry> {
-  return sortBy(
-    groupBy(entries, entry => entry.date),
-    ([date]) => date,
-  ).reverse();
-}
-
-/** Lists what matches the filter. Listing again searches only the days whose entries changed. */
+/** Lists what matches the filter. Listing again searches only the days that changed. */
 export function listerFor<Entry extends JournalEntry>(
   filter: JournalFilter,
   chart: Chart,
-): (journal: Days<Entry>) => Listing<Entry> {
+): (days: Days<Entry>) => Listing<Entry> {
   const search = searchFor(filter, chart);
-  const known = new Map<IsoDate, Day<Entry>>();
-
-  function dayOf(date: IsoDate, all: Entry[]): Day<Entry> {
-    let day = known.get(date);
-    if (!day || !sameItems(day.all, all)) {
-      day = {date, all, matches: search(all)};
-      day.matches.entries.sort(byDateAndId).reverse();
-      known.set(date, day);
+  const matchesOn = rememberingEach((day: Day<Entry>) => search(day.entries));
+  return days => {
+    const listing: Listing<Entry> = {...NOTHING, items: []};
+    for (const day of days) {
+      const {entries, count, toReview, sumYen, incomeYen, expenseYen} = matchesOn(day);
+      if (count > 0) {
+        listing.items.push(day.date);
+        entries.forEach(entry => listing.items.push(entry));
+        listing.count += count;
+        listing.toReview += toReview;
+        listing.sumYen += sumYen;
+        listing.incomeYen += incomeYen;
+        listing.expenseYen += expenseYen;
+      }
     }
-    return day;
-  }
-
-  return journal => {
-    const days = journal
-      .map(([date, all]) => dayOf(date, all))
-      .filter(day => day.matches.count > 0);
-    const items: Listing<Entry>['items'] = [];
-    for (const {date, matches} of days) {
-      items.push(date);
-      matches.entries.forEach(entry => items.push(entry));
-    }
-    return {
-      items,
-      count: sumBy(days, day => day.matches.count),
-      toReview: sumBy(days, day => day.matches.toReview),
-      sumYen: sumBy(days, day => day.matches.sumYen),
-      incomeYen: sumBy(days, day => day.matches.incomeYen),
-      expenseYen: sumBy(days, day => day.matches.expenseYen),
-    };
+    return listing;
   };
 }
 
@@ -76,12 +54,8 @@ export function nearestDayIn(taxYear: number, today: IsoDate): IsoDate {
 }
 
 /** This month or, in a year that is over, the month where its books leave off. */
-export function firstMonthShown(
-  entries: readonly JournalEntry[],
-  taxYear: number,
-  today: IsoDate,
-): number {
-  const last = entries.reduce((latest, {date}) => (date > latest ? date : latest), '');
+export function firstMonthShown(days: Days, taxYear: number, today: IsoDate): number {
+  const last = days[0]?.date;
   return monthOf(last && yearOf(today) !== taxYear ? last : nearestDayIn(taxYear, today));
 }
 

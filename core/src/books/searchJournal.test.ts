@@ -1,7 +1,8 @@
 import {expect, test} from 'vitest';
 import {anEntry, credit, debit} from '../../../test/support/records';
 import {chartOf} from './chart';
-import {dayTotals} from './headline';
+import {entryTotals} from './headline';
+import {byDay} from './journalDays';
 import {journalBook, ledgerOf} from './ledger';
 import {searchJournal} from './searchJournal';
 
@@ -37,7 +38,8 @@ test.each([
 });
 
 test("a day's amounts leave out what is still to review", () => {
-  expect(Object.fromEntries(dayTotals(entries, chart))).toEqual({
+  const totals = byDay(entries).map(day => [day.date, entryTotals(day.entries, chart)]);
+  expect(Object.fromEntries(totals)).toEqual({
     '2026-03-05': {count: 2, toReview: 0, incomeYen: 50_000, expenseYen: 3100},
     '2026-04-01': {count: 2, toReview: 1, incomeYen: 0, expenseYen: -400},
   });

@@ -1,7 +1,7 @@
 import {monthOf} from '../dates';
 import {parseYen, sumBy} from '../money';
 import {type JournalEntry, type JournalLine, sideTotal} from '../records/entry';
-import {remembering} from '../remembering';
+import {remembering, rememberingEach} from '../remembering';
 import {searchKey} from '../text';
 import {type Chart, growthOf} from './chart';
 import {type EntryTotals, entryTotals} from './headline';
@@ -25,17 +25,11 @@ type LineTest = (line: JournalLine, entry: JournalEntry) => boolean;
 // Folding text is most of a search's cost, and a journal repeats the same few names.
 const foldedWords = remembering(searchKey);
 const foldedParty = remembering(partyKey);
-const entryWords = new WeakMap<JournalEntry, string>();
 
 /** No search key holds a space, so none can match across the two parts. */
-function wordsOf(entry: JournalEntry): string {
-  let words = entryWords.get(entry);
-  if (words === undefined) {
-    words = [foldedWords(entry.description), foldedWords(entry.counterparty)].join(' ');
-    entryWords.set(entry, words);
-  }
-  return words;
-}
+const wordsOf = rememberingEach(({description, counterparty}: JournalEntry) =>
+  [foldedWords(description), foldedWords(counterparty)].join(' '),
+);
 
 /** Does ahead of time what would otherwise slow the first search. */
 export function prepareSearch(entries: readonly JournalEntry[]): void {
@@ -50,9 +44,10 @@ function wordTest(word: string, chart: Chart): Test {
     ({name}) => foldedWords(name.ja).includes(key) || foldedWords(name.en).includes(key),
   );
   const accountIds = new Set(named.map(account => account.id));
-  return entry =>
-    wordsOf(entry).includes(key) ||
-    entry.lines.some(line => line.amountYen === yen || accountIds.has(line.accountId));
+  const inText: Test = entry => wordsOf(entry).includes(key);
+  const inLines: Test = ({lines}) =>
+    lines.some(line => line.amountYen === yen || accountIds.has(line.accountId));
+  return yen === null && named.length === 0 ? inText : entry => inText(entry) || inLines(entry);
 }
 
 function entryTests(filter: JournalFilter, chart: Chart): Test[] {

@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type ViewStyle} from 'react-native';
 import {useText} from '../../i18n/useText';
 import {useChart, useProfile} from '../../store/hooks';
+import type {Tone} from '../../theme/palette';
 import {Amount} from '../Amount';
 import {Badge} from '../Badge';
 import {Icon} from '../Icon';
@@ -26,7 +27,6 @@ type Props = {
 
 /** An entry in a list. Put it inside a `SwipeRow` or a `Touchable` to make it open. */
 export function EntryRow({entry, dated, partYen, style, children}: Props): ReactElement {
-  const {t} = useTranslation('journal');
   const say = useText();
   const chart = useChart();
   const {mode} = useProfile();
@@ -58,18 +58,29 @@ export function EntryRow({entry, dated, partYen, style, children}: Props): React
         <Txt kind="caption" tone="muted" style={styles.words}>
           {facts.join(' · ')}
         </Txt>
-        {entry.documentId !== null && (
-          <View role="img" aria-label={t('hasDocument')}>
-            <Icon name="image-outline" size={16} />
-          </View>
-        )}
-        {entry.status === 'toReview' && <Badge label={t('toReview')} tone="caution" />}
-        {isDerived(entry) && <Badge label={t('automatic')} />}
+        {entry.documentId !== null && <Attached />}
+        {entry.status === 'toReview' && <Mark name="toReview" tone="caution" />}
+        {isDerived(entry) && <Mark name="automatic" />}
         <SyncBadge collection="entries" id={entry.id} />
       </View>
       {children}
     </View>
   );
+}
+
+// Most rows have neither of these, and so are spared the translation hook.
+function Attached() {
+  const {t} = useTranslation('journal');
+  return (
+    <View role="img" aria-label={t('hasDocument')}>
+      <Icon name="image-outline" size={16} />
+    </View>
+  );
+}
+
+function Mark({name, tone}: {name: 'toReview' | 'automatic'; tone?: Tone}) {
+  const {t} = useTranslation('journal');
+  return <Badge label={t(name)} tone={tone} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import {likelyAssetLine} from '@choba/core/books/treatments';
 import type {JournalEntry} from '@choba/core/records/entry';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../navigation/routes';
-import {useChart, useRecords} from '../../store/hooks';
+import {useChart, useDevice, useRecords} from '../../store/hooks';
 import {useConfirm} from '../Confirm';
 import {toast} from '../Toasts';
 
@@ -11,6 +11,7 @@ export function useAfterSave(before?: JournalEntry): (saved: JournalEntry) => Pr
   const {t} = useTranslation('journal');
   const navigation = useAppNavigation();
   const confirm = useConfirm();
+  const {afterDrawing} = useDevice();
   const chart = useChart();
   const assets = useRecords('assets');
   return async ({id, date, lines}) => {
@@ -28,8 +29,8 @@ export function useAfterSave(before?: JournalEntry): (saved: JournalEntry) => Pr
     if (line && !offeredBefore && !registered && (await confirm(question))) {
       navigation.replace('Asset', {fromEntry: id});
     } else {
-      toast(t(before?.status === 'toReview' ? 'confirmedToast' : 'saved'));
       navigation.goBack();
+      afterDrawing(() => toast(t(before?.status === 'toReview' ? 'confirmedToast' : 'saved')));
     }
   };
 }

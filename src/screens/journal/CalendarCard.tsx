@@ -1,12 +1,12 @@
-import {dayTotals, type EntryTotals, entryTotals} from '@choba/core/books/headline';
 import {briefYen} from '@choba/core/books/journalList';
 import {MONTHS} from '@choba/core/books/statements/months';
-import {endOfMonth, type IsoDate, isoDate, monthOf} from '@choba/core/dates';
+import {dayOf, endOfMonth, type IsoDate, isoDate, monthOf} from '@choba/core/dates';
 import {shortMonthName} from '@choba/core/dateWords';
-import {formatYen} from '@choba/core/money';
-import {memo, useCallback, useMemo, useState} from 'react';
+import {formatYen, sumBy} from '@choba/core/money';
+import {memo, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import {Card} from '../../components/Card';
 import {CalendarDay} from '../../components/CalendarDay';
 import {Chips} from '../../components/form/Chips';
@@ -15,8 +15,8 @@ import {Sheet} from '../../components/Sheet';
 import {Stats} from '../../components/Stats';
 import {Txt} from '../../components/Txt';
 import {useText} from '../../i18n/useText';
-import {useAppSelector, useChart, useProfile} from '../../store/hooks';
-import {selectCounted} from '../../store/selectors';
+import {useAppSelector, useProfile} from '../../store/hooks';
+import {selectTotalsOn} from '../../store/journal';
 import type {Period} from './useJournalView';
 
 type Props = Period & {onChange(period: Period): void};
@@ -25,15 +25,8 @@ type Props = Period & {onChange(period: Period): void};
 export const CalendarCard = memo(function MonthWithTotals({month, day, onChange}: Props) {
   const {t} = useTranslation('journal');
   const say = useText();
-  const chart = useChart();
   const {taxYear} = useProfile();
-  const all = useAppSelector(selectCounted.entries);
   const [picking, setPicking] = useState(false);
-  const {days, incomeYen, expenseYen} = useMemo(() => {
-    const [first, last] = [isoDate(taxYear, month, 1), endOfMonth(taxYear, month)];
-    const entries = all.filter(({date}) => date >= first && date <= last);
-    return {days: dayTotals(entries, chart), ...entryTotals(entries, chart)};
-  }, [all, taxYear, month, chart]);
   const choose = useCallback((date: IsoDate) => onChange({month, day: date}), [month, onChange]);
   const turnTo = (next: number) => {
     setPicking(false);
@@ -53,19 +46,11 @@ export const CalendarCard = memo(function MonthWithTotals({month, day, onChange}
               date={date}
               chosen={date === day}
               onPress={date === day ? () => turnTo(month) : choose}
-              {...days.get(date)}
             />
           )}
         />
       </View>
-      <Stats
-        kind="strong"
-        stats={[
-          {label: t('kind_revenue'), value: formatYen(incomeYen), tone: 'good'},
-          {label: t('kind_expense'), value: formatYen(expenseYen), tone: 'bad'},
-          {label: t('profit'), value: formatYen(incomeYen - expenseYen), tone: 'link'},
-        ]}
-      />
+      <MonthTotals taxYear={taxYear} month={month} />
       <Sheet open={picking} title={t('month')} onClose={() => setPicking(false)}>
         <Chips
           label={t('month')}
@@ -79,22 +64,33 @@ export const CalendarCard = memo(function MonthWithTotals({month, day, onChange}
   );
 });
 
-type DayProps = Partial<EntryTotals> & {
-  date: IsoDate;
-  chosen: boolean;
-  onPress(date: IsoDate): void;
-};
+function MonthTotals({taxYear, month}: {taxYear: number; month: number}) {
+  const {t} = useTranslation('journal');
+  const totalsOn = useAppSelector(selectTotalsOn);
+  const days = Array.from({length: dayOf(endOfMonth(taxYear, month))}, (_, n) =>
+    totalsOn(isoDate(taxYear, month, n + 1)),
+  );
+  const incomeYen = sumBy(days, totals => totals?.incomeYen ?? 0);
+  const expenseYen = sumBy(days, totals => totals?.expenseYen ?? 0);
+  return (
+    <Stats
+      kind="strong"
+      stats={[
+        {label: t('kind_revenue'), value: formatYen(incomeYen), tone: 'good'},
+        {label: t('kind_expense'), value: formatYen(expenseYen), tone: 'bad'},
+        {label: t('profit'), value: formatYen(incomeYen - expenseYen), tone: 'link'},
+      ]}
+    />
+  );
+}
 
-const Day = memo(function DayWithTotals({
-  count = 0,
-  incomeYen = 0,
-  expenseYen = 0,
-  date,
-  chosen,
-  onPress,
-}: DayProps) {
+type DayProps = {date: IsoDate; chosen: boolean; onPress(date: IsoDate): void};
+
+const Day = memo(function DayWithTotals({date, chosen, onPress}: DayProps) {
   const {t} = useTranslation('journal');
   const say = useText();
+  const totals = useAppSelector(state => selectTotalsOn(state)(date), shallowEqual);
+  const {count = 0, incomeYen = 0, expenseYen = 0} = totals ?? {};
   const spoken = [
     count && t('entryCount', {n: count}),
     incomeYen && t('incomeSum', {yen: incomeYen}),

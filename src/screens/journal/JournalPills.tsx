@@ -25,7 +25,7 @@ export const JournalPills = memo(function Pills({empty}: {empty?: boolean}) {
   const waiting = useAppSelector(selectToReviewCount);
   const [open, setOpen] = useState(false);
   return (
-    <PillRow oneLine>
+    <PillRow>
       {(!empty || waiting > 0) && (
         <Pill
           icon="inbox-arrow-down-outline"

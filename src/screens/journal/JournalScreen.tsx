@@ -1,4 +1,3 @@
-import {isNarrowed} from '@choba/core/books/journalFilter';
 import {monthName, shortDate} from '@choba/core/dateWords';
 import {type RouteProp, useRoute} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
@@ -10,7 +9,7 @@ import {Screen} from '../../components/Screen';
 import {useText} from '../../i18n/useText';
 import {type TabParams, useAppNavigation} from '../../navigation/routes';
 import {useAppSelector, useProfile} from '../../store/hooks';
-import {selectInYear} from '../../store/selectors';
+import {selectHasEntries} from '../../store/journal';
 import {AddButtons} from './AddButtons';
 import {CalendarCard} from './CalendarCard';
 import {EmptyJournal} from './EmptyJournal';
@@ -29,15 +28,16 @@ export function JournalScreen(): ReactElement {
   const say = useText();
   const navigation = useAppNavigation();
   const {taxYear, mode} = useProfile();
-  const {filter, setFilter, period, setPeriod, month, shown} = useJournalView(route.params?.filter);
+  const {filter, setFilter, narrowed, period, setPeriod, month, shown} = useJournalView(
+    route.params?.filter,
+  );
   const [calendarOpen, setCalendarOpen] = useState(
     useWindowDimensions().height >= ROOM_FOR_CALENDAR,
   );
-  if (useAppSelector(state => selectInYear.entries(state).length === 0)) {
+  if (!useAppSelector(selectHasEntries)) {
     return <EmptyJournal />;
   }
 
-  const narrowed = isNarrowed(filter);
   const periodName = period
     ? say(period.day ? shortDate(period.day) : monthName(period.month))
     : t('wholeYear', {year: taxYear});

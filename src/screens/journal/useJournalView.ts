@@ -11,6 +11,8 @@ export type Period = {month: number; day?: IsoDate};
 type JournalView = {
   filter: JournalFilter;
   setFilter(filter: JournalFilter): void;
+  /** Whether a filter is set or a search has begun, which puts the calendar away. */
+  narrowed: boolean;
   /** Null is the whole year. */
   period: Period | null;
   setPeriod(period: Period | null): void;
@@ -67,10 +69,10 @@ export function useJournalView(given = NO_FILTER): JournalView {
     }
   });
 
+  const narrowed = isNarrowed(filter) || filter.text !== undefined;
   const shown = useMemo(
-    () =>
-      isNarrowed(filter) ? filter : {month: period?.month, from: period?.day, to: period?.day},
-    [filter, period],
+    () => (narrowed ? filter : {month: period?.month, from: period?.day, to: period?.day}),
+    [narrowed, filter, period],
   );
-  return {filter, setFilter, period, setPeriod, month, shown};
+  return {filter, setFilter, narrowed, period, setPeriod, month, shown};
 }

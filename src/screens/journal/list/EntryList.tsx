@@ -1,6 +1,7 @@
 import type {DerivedEntry} from '@choba/core/books/closing/derivedEntry';
 import {type JournalFilter, sumsLines, takesAdjustments} from '@choba/core/books/journalFilter';
-import {byDay, listerFor, partOfSum} from '@choba/core/books/journalList';
+import {amendDays} from '@choba/core/books/journalDays';
+import {listerFor, partOfSum} from '@choba/core/books/journalList';
 import type {IsoDate} from '@choba/core/dates';
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
@@ -9,11 +10,12 @@ import {View} from 'react-native';
 import {Txt} from '../../../components/Txt';
 import {usePullToSync} from '../../../hooks/usePullToSync';
 import {selectClosedYear} from '../../../store/books';
-import {useAppSelector, useChart, useYearRecords} from '../../../store/hooks';
+import {useAppSelector, useChart} from '../../../store/hooks';
+import {selectDays} from '../../../store/journal';
 import {themedStyles} from '../../../theme/theme';
-import {DateHeading, type Listed, ListedEntry} from './ListedEntry';
+import {DateHeading, ListedEntry} from './ListedEntry';
 import {ListHeading, type ListHeadingProps} from './ListHeading';
-import {useRowActions} from './useRowActions';
+import {type Listed, useRowActions} from './useRowActions';
 
 type Props = Pick<ListHeadingProps, 'title' | 'actions' | 'onShowAll'> & {
   filter: JournalFilter;
@@ -44,16 +46,16 @@ export function EntryList({
 }: Props): ReactElement {
   const styles = useStyles();
   const chart = useChart();
-  const stored = useYearRecords('entries');
+  const stored = useAppSelector(selectDays);
   const derived = useAppSelector(state =>
     takesAdjustments(filter) ? selectClosedYear(state).derivedEntries : NONE,
   );
   const lister = useMemo(() => listerFor<Listed>(filter, chart), [filter, chart]);
-  const days = useMemo(() => byDay<Listed>([...stored, ...derived]), [stored, derived]);
+  const days = useMemo(() => amendDays<Listed>(stored, derived), [stored, derived]);
   const matches = useMemo(() => lister(days), [lister, days]);
   const {items} = matches;
   const summed = sumsLines(filter) ? filter : undefined;
-  const {act, element} = useRowActions();
+  const {actions, element} = useRowActions();
 
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
@@ -69,11 +71,11 @@ export function EntryList({
         <ListedEntry
           entry={item}
           partYen={summed && partOfSum(item, summed, chart)}
-          act={act}
+          actions={actions}
           style={styles.strip}
         />
       ),
-    [styles, summed, chart, act],
+    [styles, summed, chart, actions],
   );
 
   return (

@@ -1,28 +1,48 @@
 import {isNarrowed} from '@choba/core/books/journalFilter';
 import {prepareSearch} from '@choba/core/books/searchJournal';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {TextField} from '../../../components/form/TextField';
 import {IconButton} from '../../../components/IconButton';
 import {Pill} from '../../../components/Pill';
 import {Sheet} from '../../../components/Sheet';
 import {useRuntime} from '../../../store/hooks';
-import {selectInYear} from '../../../store/selectors';
+import {selectDays} from '../../../store/journal';
 import {FilterForm, type FilterProps} from './FilterForm';
 
+/** A search begins, with no text, when the field is touched, and lasts until it is cleared. */
 export function SearchBar({filter, onChange}: FilterProps): ReactElement {
   const {t} = useTranslation('journal');
   const {store} = useRuntime();
   const [open, setOpen] = useState(false);
-  const {text = '', ...others} = filter;
-  const clear = (
-    <IconButton
-      icon="close"
-      tone="muted"
-      label={t('clearSearch')}
-      onPress={() => onChange(others)}
-    />
+  const {text, ...others} = filter;
+  const filtered = isNarrowed(others);
+
+  function begin() {
+    // The work is done while the keyboard slides up.
+    selectDays(store.getState()).forEach(day => prepareSearch(day.entries));
+    if (text === undefined) {
+      onChange({...others, text: ''});
+    }
+  }
+
+  function end() {
+    Keyboard.dismiss();
+    onChange(others);
+  }
+
+  const clear = <IconButton icon="close" tone="muted" label={t('clearSearch')} onPress={end} />;
+  const pill = useMemo(
+    () => (
+      <Pill
+        icon="filter-variant"
+        label={t('filter')}
+        active={filtered}
+        onPress={() => setOpen(true)}
+      />
+    ),
+    [t, filtered],
   );
   return (
     <View style={styles.bar}>
@@ -34,19 +54,13 @@ export function SearchBar({filter, onChange}: FilterProps): ReactElement {
           icon="magnify"
           enterKeyHint="search"
           autoCapitalize="none"
-          value={text}
-          // The work is done while the keyboard slides up.
-          onFocus={() => prepareSearch(selectInYear.entries(store.getState()))}
+          value={text ?? ''}
+          onFocus={begin}
           onChange={typed => onChange({...others, text: typed})}
-          end={text ? clear : undefined}
+          end={text === undefined ? undefined : clear}
         />
       </View>
-      <Pill
-        icon="filter-variant"
-        label={t('filter')}
-        active={isNarrowed(others)}
-        onPress={() => setOpen(true)}
-      />
+      {pill}
       <Sheet open={open} title={t('filter')} onClose={() => setOpen(false)}>
         <FilterForm
           filter={others}

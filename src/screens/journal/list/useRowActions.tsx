@@ -1,7 +1,10 @@
-import {type ReactElement, useCallback, useLayoutEffect, useRef, useState} from 'react';
+import {type DerivedEntry, isDerived} from '@choba/core/books/closing/derivedEntry';
+import {remembering} from '@choba/core/remembering';
+import {type ReactElement, useLayoutEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Failure} from '../../../components/Failure';
 import {SourceSheet} from '../../../components/files/SourceSheet';
+import type {SwipeAction} from '../../../components/SwipeRow';
 import {toast} from '../../../components/Toasts';
 import {useAction} from '../../../hooks/useAction';
 import {useAppNavigation} from '../../../navigation/routes';
@@ -10,11 +13,32 @@ import type {Local} from '../../../store/replica/view';
 import {useDeleteEntry} from '../useDeleteEntry';
 import {useSaveEntry} from '../useSaveEntry';
 
-type RowAction = 'confirm' | 'attach' | 'copy' | 'edit' | 'delete';
-export type Act = (action: RowAction, entry: Local<'entries'>) => void;
+const LOOKS = {
+  confirm: {icon: 'check', fill: 'greenFill'},
+  attach: {icon: 'camera-plus', fill: 'greenFill'},
+  copy: {icon: 'content-copy', fill: 'greyFill'},
+  edit: {icon: 'pencil', fill: 'blue'},
+  delete: {icon: 'delete', fill: 'redFill'},
+} as const;
 
-/** What a list's rows can do. `act` never changes, so rows need not redraw. Put `element` above them. */
-export function useRowActions(): {act: Act; element: ReactElement} {
+type RowAction = keyof typeof LOOKS;
+export type Listed = Local<'entries'> | DerivedEntry;
+
+export type RowActions = {
+  /** A derived entry cannot be edited, so it leads to the year-end answers that it comes from. */
+  open(entry: Listed): void;
+  swipesFor(entry: Local<'entries'>): SwipeAction[];
+};
+
+function offeredFor({status, documentId}: Local<'entries'>): RowAction[] {
+  if (status === 'toReview') {
+    return ['confirm', 'edit', 'delete'];
+  }
+  return documentId ? ['copy', 'edit', 'delete'] : ['attach', 'copy', 'edit', 'delete'];
+}
+
+/** What a list's rows can do. `actions` stays the same, so rows need not redraw. Put `element` above them. */
+export function useRowActions(): {actions: RowActions; element: ReactElement} {
   const {t} = useTranslation('journal');
   const navigation = useAppNavigation();
   const workspace = useWorkspace();
@@ -42,8 +66,24 @@ export function useRowActions(): {act: Act; element: ReactElement} {
     latest.current = action.run;
   });
 
+  const actions = useMemo((): RowActions => {
+    const labelOf = remembering((name: RowAction) => t(name));
+    return {
+      open: entry =>
+        isDerived(entry)
+          ? navigation.navigate('YearEnd', {step: entry.step})
+          : latest.current('edit', entry),
+      swipesFor: entry =>
+        offeredFor(entry).map(name => ({
+          ...LOOKS[name],
+          label: labelOf(name),
+          onPress: () => latest.current(name, entry),
+        })),
+    };
+  }, [navigation, t]);
+
   return {
-    act: useCallback<Act>((name, entry) => latest.current(name, entry), []),
+    actions,
     element: (
       <>
         <Failure of={action} />

@@ -59,7 +59,8 @@ CREATE TABLE imported_lines (
   reference text,
   funded_by text,
   pending boolean NOT NULL,
-  draft jsonb,
+  -- Only ever read whole, so it is kept as it came.
+  draft json,
   was jsonb,
   -- The line of an imported journal that records the same payment.
   twin_id text COLLATE "C",

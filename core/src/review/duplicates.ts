@@ -155,7 +155,9 @@ export function findReceiptLines(
 /** Any other two entries of one day and amount. People do buy a thing twice, so none is sure. */
 export function findSameDay(legs: readonly Leg[], search: Search): Duplicate[] {
   const byDay = groupBy(legs, leg => `${leg.date} ${signedYen(leg)}`).values();
-  const repeated = [...byDay].filter(equal => equal.length > 1).flat();
+  const repeated = [...byDay]
+    .filter(equal => equal.length > 1 && new Set(equal.map(originOf)).size > 1)
+    .flat();
   const where = (alike: (a: Leg, b: Leg) => boolean) =>
     pairUp(
       repeated,

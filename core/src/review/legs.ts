@@ -55,6 +55,7 @@ export function farLines({entry, own}: Leg): JournalLine[] {
 
 export function legOf(entry: HeldEntry, own: JournalLine, chart: Chart, reader: Reader): Leg {
   const {date, description, counterparty, lines} = entry;
+  const [described, named] = [reader.payeeKey(description), reader.payeeKey(counterparty)];
   return {
     entry,
     own,
@@ -63,7 +64,7 @@ export function legOf(entry: HeldEntry, own: JournalLine, chart: Chart, reader: 
     accountId: own.accountId,
     direction: own.side === 'debit' ? 'in' : 'out',
     amountYen: own.amountYen,
-    payees: [...new Set([description, counterparty].map(reader.payeeKey))].filter(Boolean),
+    payees: (described === named ? [named] : [described, named]).filter(Boolean),
     isMove: lines.some(line => line.side !== own.side && holdsMoney(chart.get(line.accountId))),
   };
 }

@@ -79,8 +79,8 @@ const lineAsBooked = oncePerEntry((entry, chart, reader): Line | null => {
     return null;
   }
   const leg = legOf(entry, payingLineOf(entry, chart)!, chart, reader);
-  return {
-    ...leg,
+  // A spread that adds fields takes several times as long.
+  return Object.assign(leg, {
     name: entry.description || entry.counterparty,
     via: transaction.via,
     likeKey: reader.recognise(transaction).likeKey,
@@ -90,7 +90,7 @@ const lineAsBooked = oncePerEntry((entry, chart, reader): Line | null => {
     isRefund: false,
     sure: !isWaiting(leg),
     reason: AS_BOOKED,
-  };
+  });
 });
 
 /** Null for an entry that came from no statement. */
@@ -102,8 +102,8 @@ export function readLine(entry: HeldEntry, reading: Reading): Line | null {
 /** The entry's lines with all of the money under one posting. */
 export function linesWith({own, amountYen}: Leg, posting: Posting): JournalLine[] {
   return own.side === 'credit'
-    ? [{...posting, side: 'debit', amountYen}, own]
-    : [own, {...posting, side: 'credit', amountYen}];
+    ? [{side: 'debit', amountYen, ...postingOf(posting)}, own]
+    : [own, {side: 'credit', amountYen, ...postingOf(posting)}];
 }
 
 function feeLines({own}: Leg, posting: Posting, fee: Fee): JournalLine[] {

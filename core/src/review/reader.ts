@@ -6,8 +6,12 @@ import type {HeldEntry} from './decision';
 
 export type Reader = {recognise: typeof recognise; payeeKey: typeof payeeKey};
 
+/** An approval or order number makes every line differ, and says nothing of its payee. */
+const SERIAL = /(?<=\D[\s:：])[\d０-９]{4,}(?=\s|$)/g;
+
 /** Reading wording is the costly part of a review, which runs again after each decision. */
 export function newReader(): Reader {
+  const unnumbered = remembering((description: string) => description.replace(SERIAL, '0'));
   const read = remembering(readDescription);
   const recogniser = remembering((via: Transaction['via']) =>
     remembering((direction: Direction) =>
@@ -15,8 +19,9 @@ export function newReader(): Reader {
     ),
   );
   return {
-    payeeKey: description => read(description).key,
-    recognise: ({via, direction, description}) => recogniser(via)(direction)(description),
+    payeeKey: description => read(unnumbered(description)).key,
+    recognise: ({via, direction, description}) =>
+      recogniser(via)(direction)(unnumbered(description)),
   };
 }
 

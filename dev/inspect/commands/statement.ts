@@ -36,7 +36,7 @@ function statement(bytes: Buffer, type: StatementType, choices: StatementChoices
 }
 
 function journal(bytes: Buffer): object {
-  const {entries, leftOut, ...findings} = readJournal(bytes);
+  const {entries, leftOut, ...findings} = readJournal(bytes, japanDate(new Date()));
   return {
     rows: entries.map(({date, description, lines}) => ({
       date,

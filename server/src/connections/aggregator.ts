@@ -35,8 +35,16 @@ export function noAnswer(): Refusal {
   );
 }
 
-/** One consent's access. After `deadline`, in epoch milliseconds, nothing new is tried. */
-export type Session = {get(path: string): Promise<Response>; deadline: number};
+/** Gives the milliseconds that are left. Once they run out, nothing new is tried. */
+export type Deadline = () => number;
+
+export function deadlineIn({now}: Pick<Services, 'now'>, ms: number): Deadline {
+  const end = now().getTime() + ms;
+  return () => end - now().getTime();
+}
+
+/** One consent's access. */
+export type Session = {get(path: string): Promise<Response>; deadline: Deadline};
 
 const MAX_TRIES = 4;
 const FIRST_PAUSE_MS = 200;
@@ -110,7 +118,7 @@ async function getJson<T>(session: Session, path: string, schema: z.ZodType<T>):
     const mayPass = !reply || reply.status === 429 || reply.status >= 500;
     const askedMs = Number(reply?.headers.get('Retry-After')) * 1000 || 0;
     const pauseMs = askedMs + FIRST_PAUSE_MS * 2 ** (tries - 1) * (0.5 + Math.random() / 2);
-    if (!mayPass || tries === MAX_TRIES || Date.now() + pauseMs > session.deadline) {
+    if (!mayPass || tries === MAX_TRIES || pauseMs > session.deadline()) {
       throw Object.assign(new Error('The aggregator gave no answer'), {code: reply?.status});
     }
     await sleep(pauseMs);
@@ -139,7 +147,7 @@ export async function fetchTransactions(
   const path = `/accounts/${encodeURIComponent(accountId)}/transactions`;
   const byId = new Map<SourceRow['externalId'], SourceRow>();
   let asOf: string | undefined;
-  for (let page = 1; page <= MAX_PAGES && Date.now() < session.deadline; page++) {
+  for (let page = 1; page <= MAX_PAGES && session.deadline() > 0; page++) {
     const query = new URLSearchParams({
       page: `${page}`,
       per_page: `${PAGE_SIZE}`,

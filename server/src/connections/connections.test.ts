@@ -201,9 +201,12 @@ describe('trouble at the aggregator', () => {
     const {user, feed, bank, connection} = await linkedBank([]);
     bank.add(TAXI);
     feed.upsets.push(429, 'silence');
-    const aggregator = outsideService({...standIn.settings.aggregator, timeoutMs: 1000});
+    const hasty = outsideService({...standIn.settings.aggregator, timeoutMs: 1000});
+    const request = (...given) =>
+      (feed.upsets[0] === 'silence' ? hasty : services.aggregator).request(...given);
+    const aggregator = {...services.aggregator, request};
     const target = {userId: user.id, connectionId: connection.id};
-    const {tally} = await syncConnection({...services, aggregator}, target, Infinity);
+    const {tally} = await syncConnection({...services, aggregator}, target, () => Infinity);
     expect(tally.added).toBe(1);
   });
 
@@ -246,7 +249,7 @@ describe('trouble at the aggregator', () => {
       syncConnection(
         {...services, aggregator},
         {userId: user.id, connectionId: connection.id},
-        Infinity,
+        () => Infinity,
       );
     const results = await Promise.all([sync(), sync()]);
     expect(results.map(result => result.connection.status)).toEqual(['active', 'active']);

@@ -5,7 +5,7 @@ import {callerOf} from '../auth/caller';
 import type {Feature} from '../feature';
 import {type Limit, spend} from '../http/rateLimit';
 import {withWrite} from '../sync/write';
-import {noAnswer, requireAggregator} from './aggregator';
+import {deadlineIn, noAnswer, requireAggregator} from './aggregator';
 import {revokeSpareGrants} from './grants';
 import {beginLink, finishLink, unlink} from './linking';
 import {queueDailySyncs, REQUEST_PATIENCE_MS, syncInBackground, syncNow} from './syncJobs';
@@ -30,7 +30,7 @@ export const connections: Feature = {
       const target = {userId: callerOf(res).userId, connectionId: parse(recordId, req.params.id)};
       requireAggregator(services);
       await spend(services, AGGREGATOR_USE, target.userId);
-      const result = await syncNow(services, target, Date.now() + REQUEST_PATIENCE_MS);
+      const result = await syncNow(services, target, deadlineIn(services, REQUEST_PATIENCE_MS));
       if (result.connection.status === 'error') {
         throw noAnswer();
       }

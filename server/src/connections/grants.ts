@@ -5,7 +5,7 @@ import {revokeGrant} from '../consent/revocation';
 import type {Services} from '../services';
 import {enqueue} from '../support/jobs';
 import type {Write} from '../sync/write';
-import {requireAggregator, type Session} from './aggregator';
+import {type Deadline, requireAggregator, type Session} from './aggregator';
 
 type GrantKey = [userId: string, grantId: string];
 
@@ -84,7 +84,7 @@ function renewedGrant(services: Services, key: GrantKey, refused: Grant): Promis
 }
 
 /** Calls under a stored grant. They reject with `ConsentEnded` once a fresh token is refused too. */
-export function sessionOf(services: Services, key: GrantKey, deadline: number): Session {
+export function sessionOf(services: Services, key: GrantKey, deadline: Deadline): Session {
   async function attempt({accessToken}: Grant, path: string): Promise<Response | null> {
     const reply = await requireAggregator(services).request(accessToken, path);
     if (reply.status !== 401) {

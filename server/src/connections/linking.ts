@@ -13,7 +13,14 @@ import {newAccount} from '../imports/newAccount';
 import {accountStore} from '../journal/accountStore';
 import type {Services} from '../services';
 import {putRecords, type Scope, withWrite, type Write} from '../sync/write';
-import {fetchAccounts, noAnswer, type RemoteAccount, requireAggregator} from './aggregator';
+import {
+  type Deadline,
+  deadlineIn,
+  fetchAccounts,
+  noAnswer,
+  type RemoteAccount,
+  requireAggregator,
+} from './aggregator';
 import {connectionStore} from './connectionStore';
 import {earlierConnections} from './earlierConnections';
 import {queueRevocation, saveGrant} from './grants';
@@ -85,7 +92,7 @@ async function connectGrant(
   services: Services,
   userId: string,
   grant: Grant,
-  deadline: number,
+  deadline: Deadline,
 ): Promise<Connection[]> {
   const get = (path: string) => requireAggregator(services).request(grant.accessToken, path);
   const accounts = await fetchAccounts({get, deadline}).catch((err: unknown) => {
@@ -105,7 +112,7 @@ export async function finishLink(
   userId: string,
   result: ConsentResult,
 ): Promise<LinkResult> {
-  const deadline = Date.now() + REQUEST_PATIENCE_MS;
+  const deadline = deadlineIn(services, REQUEST_PATIENCE_MS);
   const grant = await finishConsent(services, flowOf(services, userId), result);
   if (!grant) {
     return {linked: []};

@@ -10,7 +10,7 @@ import {bookReadyLines} from '../imports/lines/unbookedLines';
 import {accountStore} from '../journal/accountStore';
 import type {Services} from '../services';
 import {putRecords, type Scope, withSnapshot, withWrite, type Write} from '../sync/write';
-import {fetchAccounts, type Fetched, fetchTransactions} from './aggregator';
+import {type Deadline, fetchAccounts, type Fetched, fetchTransactions} from './aggregator';
 import {connectionStore} from './connectionStore';
 import {sessionOf} from './grants';
 
@@ -36,7 +36,7 @@ async function fetchFeed(
   services: Services,
   userId: string,
   {connection, grantId, syncedThrough}: Feed,
-  deadline: number,
+  deadline: Deadline,
 ): Promise<Fetched | Failure> {
   if (!grantId) {
     return 'needsReauth';
@@ -113,7 +113,7 @@ async function bookFeed(
 export async function syncConnection(
   services: Services,
   {userId, connectionId}: SyncTarget,
-  deadline: number,
+  deadline: Deadline,
 ): Promise<SyncResult> {
   const before = await withSnapshot(services, userId, scope => readFeed(scope, connectionId));
   const fetched = await fetchFeed(services, userId, before, deadline);

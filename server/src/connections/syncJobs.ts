@@ -2,7 +2,7 @@ import type {SyncResult} from '@choba/core/api/connections';
 import {Refusal} from '@choba/core/refusal';
 import type {Services} from '../services';
 import {enqueue} from '../support/jobs';
-import {noAnswer} from './aggregator';
+import {type Deadline, deadlineIn, noAnswer} from './aggregator';
 import {syncConnection, type SyncTarget} from './syncConnection';
 
 /** A call begun at the last moment may take 12 seconds, and the app gives up at 20. */
@@ -22,7 +22,7 @@ function queueSync({db}: Services, target: SyncTarget, delayMs: number): Promise
 export async function syncNow(
   services: Services,
   target: SyncTarget,
-  deadline: number,
+  deadline: Deadline,
 ): Promise<SyncResult> {
   const result = await syncConnection(services, target, deadline);
   if (result.connection.status === 'error') {
@@ -35,19 +35,21 @@ export async function syncNow(
 export async function firstSync(
   services: Services,
   target: SyncTarget,
-  deadline: number,
+  deadline: Deadline,
 ): Promise<SyncResult> {
   await queueSync(services, target, FOLLOW_UP_MS);
   return syncNow(services, target, deadline);
 }
 
 export async function syncInBackground(services: Services, target: SyncTarget): Promise<void> {
-  const result = await syncConnection(services, target, Date.now() + JOB_PATIENCE_MS).catch(
-    (error: unknown) => {
-      const userIsGone = error instanceof Refusal && error.code === 'notFound';
-      return userIsGone ? null : Promise.reject(error);
-    },
-  );
+  const result = await syncConnection(
+    services,
+    target,
+    deadlineIn(services, JOB_PATIENCE_MS),
+  ).catch((error: unknown) => {
+    const userIsGone = error instanceof Refusal && error.code === 'notFound';
+    return userIsGone ? null : Promise.reject(error);
+  });
   if (result?.connection.status === 'error') {
     throw noAnswer();
   }

@@ -31,7 +31,7 @@ async function prepare(
   today: IsoDate,
 ): Promise<PreparedFile | FileQuestion> {
   const file = await (details.type === 'journal'
-    ? prepareJournal(scope, bytes, details)
+    ? prepareJournal(scope, bytes, details, today)
     : prepareStatement(scope, bytes, details, today));
   if (file.kind === 'prepared' && file.batch.rows.length === 0) {
     throw refuseField('file', NO_ROWS);

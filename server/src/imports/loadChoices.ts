@@ -1,5 +1,8 @@
 import {chartOf} from '@choba/core/books/chart';
 import {learnChoices, type PastChoices} from '@choba/core/imports/pastChoices';
+import {suggest} from '@choba/core/imports/suggest';
+import type {Suggestion, Transaction} from '@choba/core/imports/transaction';
+import {newReader} from '@choba/core/review/reader';
 import {accountStore} from '../journal/accountStore';
 import {entryStore} from '../journal/entryStore';
 import type {Scope} from '../sync/write';
@@ -18,4 +21,13 @@ export async function loadChoices(scope: Scope): Promise<PastChoices> {
     latest.map(({id}) => id),
   );
   return learnChoices(entries, chartOf(await accountStore.list(scope)));
+}
+
+export type Suggest = (transaction: Transaction) => Suggestion;
+
+/** For many lines: each wording is read once. */
+export async function loadSuggester(scope: Scope): Promise<Suggest> {
+  const choices = await loadChoices(scope);
+  const {recognise} = newReader();
+  return transaction => suggest(transaction, choices, recognise);
 }

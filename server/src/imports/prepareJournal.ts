@@ -1,6 +1,6 @@
 import type {JournalOptions} from '@choba/core/api/imports';
 import {type Chart, chartOf} from '@choba/core/books/chart';
-import {yearOf} from '@choba/core/dates';
+import {type IsoDate, yearOf} from '@choba/core/dates';
 import type {JournalFileEntry, JournalFileLine} from '@choba/core/imports/statementFile';
 import {type JournalEntry, type JournalLine, sideTotal} from '@choba/core/records/entry';
 import {type Refusal, refuseField} from '@choba/core/refusal';
@@ -94,8 +94,9 @@ export async function prepareJournal(
   scope: Scope,
   bytes: Uint8Array,
   options: JournalOptions,
+  today: IsoDate,
 ): Promise<PreparedFile> {
-  const {format, entries: file, unknownAccounts, leftOut, ...findings} = readJournal(bytes);
+  const {format, entries: file, unknownAccounts, leftOut, ...findings} = readJournal(bytes, today);
   const recalled = await recallAnswers<JournalOptions['accounts']>(scope, JOURNAL);
   const answers = {...recalled, ...options.accounts};
   const own = await accountStore.list(scope);

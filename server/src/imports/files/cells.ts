@@ -1,19 +1,6 @@
 import {groupBy, sortBy} from '@choba/core/lists';
 import {MAX_YEN, parseYen, sumBy} from '@choba/core/money';
 
-/** A file repeats its dates, payees and headings, so each is worked out once. */
-export function oncePerCell<T>(read: (cell: string) => T): (cell: string) => T {
-  const known = new Map<string, T>();
-  return cell => {
-    let result = known.get(cell);
-    if (result === undefined) {
-      result = read(cell);
-      known.set(cell, result);
-    }
-    return result;
-  };
-}
-
 export function countOf<T>(items: Iterable<T>, holds: (item: T) => unknown): number {
   return sumBy(items, item => (holds(item) ? 1 : 0));
 }

@@ -1,8 +1,9 @@
-import {type IsoDate, japanDate} from '@choba/core/dates';
+import type {IsoDate} from '@choba/core/dates';
 import type {JournalFileEntry, JournalReading} from '@choba/core/imports/statementFile';
 import {refuseField} from '@choba/core/refusal';
+import {remembering} from '@choba/core/remembering';
 import {text} from '@choba/core/text';
-import {cellAt, oncePerCell} from './cells';
+import {cellAt} from './cells';
 import {bareDate, certainDate, dateInOrder, needsOrder, possibleOrders} from './dateCells';
 import {splitByAdjustment} from './journal/adjustments';
 import {withDealsAsEntries} from './journal/deals';
@@ -18,10 +19,7 @@ const NOT_A_JOURNAL = text(
 );
 
 /** Reads a journal CSV. An entry with a fault is left out whole, with each of its lines reported. */
-export function readJournal(
-  bytes: Uint8Array,
-  today: IsoDate = japanDate(new Date()),
-): JournalReading {
+export function readJournal(bytes: Uint8Array, today: IsoDate): JournalReading {
   const table = readTable(bytes);
   const journal = withDealsAsEntries(table);
   const layout = journalLayoutOf(journal);
@@ -91,7 +89,7 @@ function dateReader(
       ),
     );
   }
-  return oncePerCell(
-    cell => certainDate(bareDate(cell)) ?? dateInOrder(bareDate(cell), order, today),
+  return remembering(
+    (cell: string) => certainDate(bareDate(cell)) ?? dateInOrder(bareDate(cell), order, today),
   );
 }

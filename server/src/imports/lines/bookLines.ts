@@ -2,30 +2,33 @@ import {chunk} from '@choba/core/lists';
 import type {JournalEntry} from '@choba/core/records/entry';
 import {entryStore} from '../../journal/entryStore';
 import {putRecords, removeRecords, type Write} from '../../sync/write';
-import {loadChoices} from '../loadChoices';
+import {loadSuggester} from '../loadChoices';
 import {newEntry, revisedEntry} from './lineEntries';
 import {insertLines, replaceLines} from './lineTable';
 import type {ObstacleOn} from './openYears';
 import type {HeldLine} from './sourceRow';
 
-/** Few enough to fit a socket's buffer, so that sending them does not wait for the event loop. */
-const LINES_AT_A_TIME = 300;
+/** Few enough for PostgreSQL to hold in memory, and for other requests to be served in between. */
+const LINES_AT_A_TIME = 1_000;
 
 /** Keeps lines that have not been seen before, and gives each booked one its entry. */
 export async function bookNewLines(write: Write, lines: readonly HeldLine[]): Promise<void> {
   if (lines.length === 0) {
     return;
   }
-  const choices = await loadChoices(write);
-  const entriesFor = async (batch: readonly HeldLine[]) =>
-    batch.filter(line => line.state === 'booked').map(line => newEntry(line, choices));
-  const entries: JournalEntry[] = [];
+  const suggest = await loadSuggester(write);
+  const book = async (batch: readonly HeldLine[]) => {
+    const booked = batch.filter(line => line.state === 'booked');
+    await putRecords(
+      write,
+      entryStore,
+      booked.map(line => newEntry(line, suggest)),
+    );
+  };
   for (const batch of chunk(lines, LINES_AT_A_TIME)) {
     // PostgreSQL stores the lines while their suggestions are worked out here.
-    const [, suggested] = await Promise.all([insertLines(write, batch), entriesFor(batch)]);
-    entries.push(...suggested);
+    await Promise.all([insertLines(write, batch), book(batch)]);
   }
-  await putRecords(write, entryStore, entries);
 }
 
 /**
@@ -40,7 +43,7 @@ export async function bookHeldLines(
   if (lines.length === 0) {
     return;
   }
-  const choices = await loadChoices(write);
+  const suggest = await loadSuggester(write);
   const existing = await entryStore.read(
     write,
     lines.map(line => line.id),
@@ -55,8 +58,8 @@ export async function bookHeldLines(
       return {...line, state: 'setAside'};
     }
     const next = entry
-      ? revisedEntry(entry, line, line.was ?? line, choices)
-      : newEntry(line, choices);
+      ? revisedEntry(entry, line, line.was ?? line, suggest)
+      : newEntry(line, suggest);
     const cancelled = line.amountYen === 0;
     const waits = !cancelled && obstacleOn(next.date) !== null;
     if (!cancelled && !waits) {

@@ -1,11 +1,10 @@
 import type {SourceFacts} from '@choba/core/api/imports';
 import {yearOf} from '@choba/core/dates';
-import type {PastChoices} from '@choba/core/imports/pastChoices';
 import {payeeName} from '@choba/core/imports/payeeKey';
-import {suggest} from '@choba/core/imports/suggest';
 import {sortBy} from '@choba/core/lists';
 import type {JournalEntry, JournalLine} from '@choba/core/records/entry';
 import {fitWords} from '@choba/core/validation';
+import type {Suggest} from '../loadChoices';
 import type {EntryDraft, HeldLine} from './sourceRow';
 
 /** Points, or a card that is not in the books, leave the account alone: the owner paid. */
@@ -13,11 +12,11 @@ function payingAccount({fundedBy, accountId}: HeldLine): string {
   return fundedBy || !accountId ? 'ownerFunds' : accountId;
 }
 
-function suggestedDraft(line: HeldLine, choices: PastChoices): EntryDraft {
+function suggestedDraft(line: HeldLine, suggest: Suggest): EntryDraft {
   const {description, source} = line;
   const direction = line.amountYen < 0 ? 'out' : 'in';
   const via = source === 'journalFile' ? null : source;
-  const {posting, movement, counterparty} = suggest({description, direction, via}, choices);
+  const {posting, movement, counterparty} = suggest({description, direction, via});
   const own = {accountId: payingAccount(line), taxRate: 'outOfScope'} as const;
   const [debit, credit] = direction === 'out' ? [posting, own] : [own, posting];
   const amountYen = Math.abs(line.amountYen);
@@ -35,9 +34,9 @@ function suggestedDraft(line: HeldLine, choices: PastChoices): EntryDraft {
   };
 }
 
-export function newEntry(line: HeldLine, choices: PastChoices): JournalEntry {
+export function newEntry(line: HeldLine, suggest: Suggest): JournalEntry {
   const {id, date, description, source, externalId: externalTxnId} = line;
-  const draft = line.draft ?? suggestedDraft(line, choices);
+  const draft = line.draft ?? suggestedDraft(line, suggest);
   return {
     id,
     taxYear: yearOf(date),
@@ -73,10 +72,10 @@ export function revisedEntry(
   entry: JournalEntry,
   line: HeldLine,
   was: SourceFacts,
-  choices: PastChoices,
+  suggest: Suggest,
 ): JournalEntry {
-  const before = newEntry({...line, ...was}, choices);
-  const after = newEntry(line, choices);
+  const before = newEntry({...line, ...was}, suggest);
+  const after = newEntry(line, suggest);
   const accountsOf = ({lines}: JournalEntry) => lines.map(each => each.accountId).join();
   const asSuggested = entry.status === 'toReview' && accountsOf(entry) === accountsOf(before);
   const suggestAgain = asSuggested && line.description !== was.description;

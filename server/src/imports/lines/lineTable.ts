@@ -48,7 +48,7 @@ export async function insertLines({sql, userId}: Write, lines: readonly HeldLine
      SELECT $1, * FROM json_to_recordset($2) AS given (id text, source text, "accountId" text,
        origin text, state text, date date, description text, "amountYen" bigint,
        "balanceYen" bigint, "externalId" text, reference text, "fundedBy" text, pending boolean,
-       draft jsonb, was jsonb, "twinId" text)`,
+       draft json, was jsonb, "twinId" text)`,
     [userId, JSON.stringify(lines)],
   );
 }
@@ -75,7 +75,7 @@ export async function accountHolding(
     `SELECT account_id AS "accountId",
        array_agg(to_char(date, 'YYYY-MM-DD') || ' ' || amount_yen) AS lines
      FROM imported_lines WHERE user_id = $1 AND source = $2 AND date BETWEEN $3 AND $4
-     GROUP BY account_id ORDER BY count(*) DESC`,
+     GROUP BY account_id ORDER BY count(*) DESC, account_id`,
     [userId, source, period?.firstDate, period?.lastDate],
   );
   const offered = new Set(rows.map(row => `${row.date} ${row.amountYen}`));

@@ -2,7 +2,7 @@ import {addDays, type IsoDate} from '@choba/core/dates';
 import {isWithin, periodOf} from '@choba/core/imports/coverage';
 import {payeeKey} from '@choba/core/imports/payeeKey';
 import {groupBy, sortBy} from '@choba/core/lists';
-import {oncePerCell} from '../files/cells';
+import {remembering} from '@choba/core/remembering';
 import type {HeldLine, SourceRow} from './sourceRow';
 
 /** A card purchase is settled within this many days of being listed as 未確定. */
@@ -98,7 +98,7 @@ export function restatedLines(
   const anyPending = fresh.some(row => row.pending);
   const open = new Set(free.filter(line => anyPending || line.pending || vanished.has(line)));
   const period = periodOf(rows.filter(row => !row.instalment));
-  const payeeOf = oncePerCell(description => payeeKey(description).slice(0, NAME_LENGTH));
+  const payeeOf = remembering((description: string) => payeeKey(description).slice(0, NAME_LENGTH));
   restated.forEach(({line}) => open.delete(line));
 
   for (const {same, days, drift = Infinity} of open.size > 0 ? LIKENESSES : []) {
@@ -122,7 +122,7 @@ export function restatedLines(
     );
     const shifts = Array.from({length: 2 * days + 1}, (_, n) => days - n);
     for (const shift of sortBy(shifts, Math.abs)) {
-      const shifted = oncePerCell(date => addDays(date, shift));
+      const shifted = remembering((date: string) => addDays(date, shift));
       for (const line of open) {
         const rivals = byKey.get(keyOf(line, shifted(line.date)))?.slice(0, MOST_RIVALS) ?? [];
         const [row] = sortBy(

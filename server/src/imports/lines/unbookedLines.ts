@@ -89,13 +89,13 @@ export async function listLines(scope: Scope, {list, offset}: LinesQuery): Promi
 
 async function linesAskedFor({sql, userId}: Scope, request: BookLinesRequest): Promise<HeldLine[]> {
   if ('ids' in request) {
-    return sql.rows(`${USERS_LINES} AND id = ANY($2) AND (${IS_IN.setAside} OR ${IS_IN.removed})`, [
-      userId,
-      request.ids,
-    ]);
+    return sql.rows(
+      `${USERS_LINES} AND id = ANY($2) AND (${IS_IN.setAside} OR ${IS_IN.removed}) ORDER BY date, id`,
+      [userId, request.ids],
+    );
   }
   const lines = await sql.rows<HeldLine>(
-    `${USERS_LINES} AND ${IS_IN.setAside} AND extract(year FROM date) = $2`,
+    `${USERS_LINES} AND ${IS_IN.setAside} AND extract(year FROM date) = $2 ORDER BY date, id`,
     [userId, request.taxYear],
   );
   return lines.filter(line => !isBookedElsewhere(line));
@@ -119,7 +119,7 @@ export async function bookOnRequest(
 /** Books an account's lines whose year has been opened since. A feed would never send them again. */
 export async function bookReadyLines(write: Write, accountId: string): Promise<number> {
   const waiting = await write.sql.rows<HeldLine>(
-    `${USERS_LINES} AND ${IS_IN.setAside} AND account_id = $2`,
+    `${USERS_LINES} AND ${IS_IN.setAside} AND account_id = $2 ORDER BY date, id`,
     [write.userId, accountId],
   );
   const obstacleOn = await loadObstacles(write);

@@ -2,8 +2,9 @@ import type {IsoDate} from '@choba/core/dates';
 import type {JournalFileEntry, LeftOutReason} from '@choba/core/imports/statementFile';
 import {MAX_YEN} from '@choba/core/money';
 import {ADJUSTMENT_KINDS, MAX_LINES, type Side} from '@choba/core/records/entry';
+import {remembering} from '@choba/core/remembering';
 import {fitWords} from '@choba/core/validation';
-import {cellAt, oncePerCell, yenIn} from '../cells';
+import {cellAt, yenIn} from '../cells';
 import type {TableLine} from '../table';
 import {builtInNamed, refinedBy} from './accountNames';
 import {adjustmentOf} from './adjustments';
@@ -35,8 +36,8 @@ export function entryReader(
     columns,
     own: format === 'choba',
     dateOf,
-    builtIn: oncePerCell(builtInNamed),
-    treatment: oncePerCell(taxTreatmentOf),
+    builtIn: remembering(builtInNamed),
+    treatment: remembering(taxTreatmentOf),
   };
   return lines => entryOf(lines, reader);
 }

@@ -27,10 +27,14 @@ export function amountsOn(
 
 /** A passbook prints the payee's name on the side that the amount leaves free. */
 export function spareSide(cells: string[], {moneyIn, moneyOut}: Columns): number[] | null {
-  const isName = (cell: string) => yenIn(cell) === null && hasWords(cell);
-  const isSpare = (side: number[], other: number[]) =>
-    isName(cellAt(cells, side[0])) && firstAmount(cells, other);
-  return isSpare(moneyIn, moneyOut) ? moneyIn : isSpare(moneyOut, moneyIn) ? moneyOut : null;
+  if (isName(cellAt(cells, moneyIn[0]))) {
+    return firstAmount(cells, moneyOut) ? moneyIn : null;
+  }
+  return isName(cellAt(cells, moneyOut[0])) && firstAmount(cells, moneyIn) ? moneyOut : null;
+}
+
+function isName(cell: string): boolean {
+  return yenIn(cell) === null && hasWords(cell);
 }
 
 /** Stars fill a cell that does not apply to its line, so the next column counts. */

@@ -2,7 +2,8 @@ import {parseDate} from '@choba/core/dates';
 import type {LeftOutLine, LeftOutReason, StatementType} from '@choba/core/imports/statementFile';
 import {sortBy} from '@choba/core/lists';
 import {sumBy} from '@choba/core/money';
-import {cellAt, commonest, countOf, hasDigits, oncePerCell, yenIn} from '../cells';
+import {remembering} from '@choba/core/remembering';
+import {cellAt, commonest, countOf, hasDigits, yenIn} from '../cells';
 import {bareDate, monthAndDayOf, needsOrder} from '../dateCells';
 import {leaveOut} from '../leftOut';
 import type {TableLine} from '../table';
@@ -54,7 +55,7 @@ const WORTH_READING = [
 
 /** Card statements often hold several tables: single payments, instalments, cash advances. */
 function byHeadings(table: TableLine[], type: StatementType): Found {
-  const meaningOfCell = oncePerCell(cell => meaningOf(cell, type));
+  const meaningOfCell = remembering((cell: string) => meaningOf(cell, type));
   const all: Block[] = [];
   const titles: LeftOutLine[] = [];
   for (const line of table) {
@@ -159,7 +160,7 @@ export function dateLikeness(cell: string): number {
 
 /** With no heading for the date, the table is the lines from the first that has one. */
 function byDates(table: TableLine[], type: StatementType): Found {
-  const likeness = oncePerCell(dateLikeness);
+  const likeness = remembering(dateLikeness);
   const top = table.slice(0, SAMPLE_LINES).map(({cells}) => cells);
   const indexes = [...Array(Math.max(0, ...top.map(cells => cells.length))).keys()];
   // Of two date columns the day of use varies more than the day of payment.

@@ -2,7 +2,7 @@ import {type IsoDate, isoDate, isRealDate} from '@choba/core/dates';
 import type {LeftOutLine} from '@choba/core/imports/statementFile';
 import {sortBy} from '@choba/core/lists';
 import {sumBy} from '@choba/core/money';
-import {oncePerCell} from '../cells';
+import {remembering} from '@choba/core/remembering';
 import {
   bareDate,
   certainDate,
@@ -32,7 +32,7 @@ export function inDateOrder(
 ): {dated: DatedDraft[]; undated: LeftOutLine[]} {
   const flow = flowOfBalances(drafts);
   const dates = datesOf(
-    drafts.map(draft => draft.dateCell).map(oncePerCell(bareDate)),
+    drafts.map(draft => draft.dateCell).map(remembering(bareDate)),
     flow,
     situation,
   );
@@ -77,8 +77,8 @@ function flowOfTimes(dated: DatedDraft[]): Flow {
 
 function datesOf(bares: string[], flow: Flow, situation: Situation): (IsoDate | null)[] {
   const order = orderOf([...new Set(bares)].filter(needsOrder), situation);
-  const fullDate = oncePerCell(
-    bare => certainDate(bare) ?? dateInOrder(bare, order, situation.today),
+  const fullDate = remembering(
+    (bare: string) => certainDate(bare) ?? dateInOrder(bare, order, situation.today),
   );
   const completed = withYears(bares, flow, situation);
   return bares.map((bare, index) => completed.get(index) ?? fullDate(bare));
@@ -99,7 +99,7 @@ function orderOf(bares: string[], {choices, today}: Situation): DateOrder {
 /** Dates for the rows that print no year, by index, counting back from the newest over each New Year. */
 function withYears(bares: string[], flow: Flow, {choices, today}: Situation): Map<number, IsoDate> {
   const days = bares
-    .map(oncePerCell(monthAndDayOf))
+    .map(remembering(monthAndDayOf))
     .flatMap((found, index) =>
       found ? {index, place: found.month * 31 + found.day, ...found} : [],
     );
@@ -126,6 +126,6 @@ function withYears(bares: string[], flow: Flow, {choices, today}: Situation): Ma
     ({index, month, day}, position) =>
       [index, isoDate(firstYear + (years[position] ?? 0), month, day)] as const,
   );
-  const isReal = oncePerCell(isRealDate);
+  const isReal = remembering(isRealDate);
   return new Map(dates.filter(([, date]) => isReal(date)));
 }

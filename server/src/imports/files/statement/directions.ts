@@ -1,6 +1,7 @@
 import {sumBy} from '@choba/core/money';
+import {remembering} from '@choba/core/remembering';
 import {fitWords} from '@choba/core/validation';
-import {countOf, oncePerCell} from '../cells';
+import {countOf} from '../cells';
 import {balanceChanges, signsExplained} from './balances';
 import type {DatedDraft, Situation} from './drafts';
 import {whichDirection, whichSign} from './questions';
@@ -71,7 +72,7 @@ function withCancellationsTurned(drafts: DatedDraft[], {type}: Situation): Dated
 
 function openRows(drafts: DatedDraft[], {type}: Situation): Open[] {
   const changes = balanceChanges(drafts);
-  const directionIn = oncePerCell(words => directionOf(words, type));
+  const directionIn = remembering((words: string) => directionOf(words, type));
   const byBalance = drafts.map(({amountYen}, index) => {
     const change = changes[index] ?? 0;
     return Math.abs(change) === Math.abs(amountYen) ? Math.sign(change) : 0;

@@ -7,8 +7,9 @@ import type {
 } from '@choba/core/imports/statementFile';
 import {groupBy} from '@choba/core/lists';
 import {formatYen, sumBy} from '@choba/core/money';
+import {remembering} from '@choba/core/remembering';
 import {fitWords} from '@choba/core/validation';
-import {cellAt, oncePerCell, yenIn} from '../cells';
+import {cellAt, yenIn} from '../cells';
 import {leaveOut} from '../leftOut';
 import type {TableLine} from '../table';
 import {accountToRead} from './accounts';
@@ -70,7 +71,7 @@ export function draftsOf(
     columns: section.columns,
     type,
     account: accountToRead(section, choices),
-    words: oncePerCell(readable),
+    words: remembering(readable),
   };
   const align = alignerFor(section);
   const drafts: Draft[] = [];

@@ -1,4 +1,5 @@
-import {cellAt, commonest, countOf, hasDigits, oncePerCell, yenIn} from '../cells';
+import {remembering} from '@choba/core/remembering';
+import {cellAt, commonest, countOf, hasDigits, yenIn} from '../cells';
 import {type Block, SAMPLE_LINES} from './blocks';
 import {dateColumns} from './columns';
 import type {Meaning, Meanings} from './headings';
@@ -22,7 +23,7 @@ export function samplesOf({headings, meanings, lines}: Block, ...wanted: Meaning
   // A longer line has a stray comma, which has moved its cells.
   const width = commonest(dated.map(({cells}) => cells.length).sort((a, b) => a - b)) ?? 0;
   const aligned = dated.filter(({cells}) => cells.length <= Math.max(width, meanings.length));
-  const yenOf = oncePerCell(yenIn);
+  const yenOf = remembering(yenIn);
   return meanings.flatMap((meaning, index) => {
     const column = wanted.includes(meaning) ? aligned.map(({cells}) => cellAt(cells, index)) : [];
     const filled = column.filter(Boolean);
@@ -33,7 +34,7 @@ export function samplesOf({headings, meanings, lines}: Block, ...wanted: Meaning
 }
 
 export function mostly({filled}: Sample, holds: (cell: string) => unknown): boolean {
-  return countOf(filled, oncePerCell(holds)) * 2 >= filled.length;
+  return countOf(filled, remembering(holds)) * 2 >= filled.length;
 }
 
 /** 1.234 is no yen amount, yet its column is still the amount's, and its line has to be reported. */

@@ -6,6 +6,9 @@ const SHRINK_LIMIT = 0.75;
 const SHRINK_STEP = 0.92;
 
 export function wrap(line: string, ems: number): string[] {
+  if (widthOf(line) <= ems) {
+    return [line];
+  }
   const lines = [''];
   let used = 0;
   for (const character of line) {
@@ -27,7 +30,10 @@ export function fitText(
   height: number,
   size: number,
 ): {lines: string[]; size: number} {
-  const given = words.split(/\r?\n/);
+  if (!words.includes('\n') && widthOf(words) * size <= width && size * LINE_HEIGHT <= height) {
+    return {lines: [words], size};
+  }
+  const given = words.split('\n');
   const tallest = Math.min(size, height / (given.length * LINE_HEIGHT));
   const unwrapped = Math.min(tallest, width / Math.max(...given.map(widthOf)));
   if (unwrapped < tallest * SHRINK_LIMIT) {

@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import {join} from 'node:path';
 import {etaxSpelling, NO_SPELLING} from '@choba/core/filing/characters';
-import {create, type Font, type Glyph} from 'fontkit';
+import {create, type Font} from 'fontkit';
 
 // The package exports no path to its font files.
 const FILE = join(
@@ -11,38 +11,35 @@ const FILE = join(
 );
 
 let parsed: Font | undefined;
-const glyphs = new Map<number, {glyph: Glyph; ems: number}>();
+/** By code point. A line break takes no room. */
+const widths = new Map([[0x0a, 0]]);
 
 export function notoSans(): Font {
   parsed ??= create(readFileSync(FILE)) as Font;
   return parsed;
 }
 
-function measure(character: string): {glyph: Glyph; ems: number} {
-  const codePoint = character.codePointAt(0) ?? 0;
-  let known = glyphs.get(codePoint);
-  if (!known) {
-    const glyph = notoSans().glyphForCodePoint(codePoint);
-    known = {glyph, ems: glyph.advanceWidth / notoSans().unitsPerEm};
-    glyphs.set(codePoint, known);
-  }
-  return known;
-}
-
-/** In ems. */
+/** In ems. NaN if the font lacks one of the characters. */
 export function widthOf(words: string): number {
   let ems = 0;
-  for (const character of words) {
-    ems += measure(character).ems;
+  for (let at = 0; at < words.length; at++) {
+    const codePoint = words.codePointAt(at)!;
+    ems += widths.get(codePoint) ?? measure(codePoint);
+    at += codePoint > 0xffff ? 1 : 0;
   }
+  return ems;
+}
+
+function measure(codePoint: number): number {
+  const glyph = notoSans().glyphForCodePoint(codePoint);
+  const ems = glyph.id === 0 ? NaN : glyph.advanceWidth / notoSans().unitsPerEm;
+  widths.set(codePoint, ems);
   return ems;
 }
 
 const graphemes = new Intl.Segmenter('ja');
 
-function isInFont(words: string): boolean {
-  return [...words].every(character => character === '\n' || measure(character).glyph.id !== 0);
-}
+const isInFont = (words: string) => !Number.isNaN(widthOf(words));
 
 /** A variant kanji as its usual shape, a letter as its nearest, and an emoji as 〓. */
 function standInFor(grapheme: string): string {
@@ -52,7 +49,7 @@ function standInFor(grapheme: string): string {
 
 /** The words in characters that the font has. Any other would print as an empty box. */
 export function printable(words: string): string {
-  const plain = words.replace(/\r\n?/g, '\n').replace(/\t/g, ' ');
+  const plain = words.replace(/\r\n?|\t/g, blank => (blank === '\t' ? ' ' : '\n'));
   return isInFont(plain)
     ? plain
     : Array.from(graphemes.segment(plain), ({segment}) => standInFor(segment)).join('');

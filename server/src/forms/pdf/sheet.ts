@@ -27,6 +27,8 @@ export const RULES = {hair: 0.3, plain: 0.6, heavy: 1.6};
 const SLACK_BEFORE = {left: 0, top: 0, center: 0.5, spread: 0.5, middle: 0.5, right: 1, bottom: 1};
 /** From the middle of a kanji down to its baseline, in ems. */
 const BASELINE = 0.38;
+const ONE_LINE = {lineBreak: false, baseline: 'alphabetic'} as const;
+const CLOSING_NUMBER = /[\d,]{4,20}$/;
 
 export function inset({x, y, w, h}: Area, sides: number, ends: number = sides): Area {
   return {x: x + sides, y: y + ends, w: w - 2 * sides, h: h - 2 * ends};
@@ -62,17 +64,30 @@ export class Sheet {
     lines.forEach((line, n) => {
       const slack = w - widthOf(line) * size;
       const gaps = align === 'spread' && !line.startsWith('(') ? [...line].length - 1 : 0;
-      this.doc.text(
-        line,
-        gaps > 0 ? x : x + slack * SLACK_BEFORE[align],
-        top + (n + 0.5) * pitch + size * BASELINE,
-        {
-          lineBreak: false,
-          baseline: 'alphabetic',
-          characterSpacing: gaps > 0 ? slack / gaps : 0,
-        },
-      );
+      const baseline = top + (n + 0.5) * pitch + size * BASELINE;
+      if (gaps > 0) {
+        this.doc.text(line, x, baseline, {...ONE_LINE, characterSpacing: slack / gaps});
+      } else {
+        this.write(line, x + slack * SLACK_BEFORE[align], baseline, size);
+      }
     });
+  }
+
+  /**
+   * Shaping a word takes PDFKit ten times as long as drawing one that it has shaped before, and a
+   * ledger's numbers seldom repeat. So they go in as two-character words with no space between them.
+   */
+  private write(line: string, x: number, baseline: number, size: number): void {
+    const at = line.search(CLOSING_NUMBER);
+    const words = at < 0 ? line : line.slice(0, at);
+    if (words) {
+      this.doc.text(words, x, baseline, ONE_LINE);
+    }
+    if (at >= 0) {
+      const pairs = line.slice(at).replace(/..(?=.)/g, '$& ');
+      const unspaced = {wordSpacing: -widthOf(' ') * size, ...ONE_LINE};
+      this.doc.text(pairs, x + widthOf(words) * size, baseline, unspaced);
+    }
   }
 
   frame({x, y, w, h}: Area, weight: number = RULES.plain): void {

@@ -8,6 +8,7 @@ import {isScanKind} from '../records/document';
 import {YEAR_LOCKED} from '../records/profile';
 import type {SubmissionWay} from '../records/submission';
 import type {PreparedReturn} from '../return/prepare';
+import {awaitsFiler} from '../tax/consumption/findings/blockers';
 import {text} from '../text';
 import {type FilingFacts, type Standing, standingOf} from './standing';
 
@@ -123,8 +124,9 @@ const ofTheReturn: Check = filing => {
 
 /** The year would otherwise be locked with a return that is due and was never offered. */
 const overlookedLiability: Check = ({prepared, consumption, tax}) => {
-  const found = consumption.findings.find(({id}) => id === 'profileDisagrees');
-  const overlooked = tax === 'incomeTax' && !prepared.profile.consumptionTaxLiable;
+  const found = consumption.findings.find(awaitsFiler);
+  const {mode, consumptionTaxLiable} = prepared.profile;
+  const overlooked = tax === 'incomeTax' && mode !== 'deductionsOnly' && !consumptionTaxLiable;
   return overlooked && found && warning(found.id, found.message, found.fix);
 };
 

@@ -1,7 +1,9 @@
 import {describe, expect, test} from 'vitest';
+import {LARGE_ISSUER} from '../../../test/support/consumptionTax';
 import {filingYearOf} from '../../../test/support/filingYear';
 import {anEntry, credit, debit} from '../../../test/support/records';
 import {isBlocking} from '../finding';
+import {awaitsFiler} from '../tax/consumption/findings/blockers';
 import {accountName, paymentOf} from './payment';
 import {precheck} from './precheck';
 import {unsettledTaxes} from './standing';
@@ -47,6 +49,14 @@ describe('the pre-check', () => {
     expect(precheck(facts, 'incomeTax', 'gateway').map(({id}) => id)).toEqual(
       expect.arrayContaining(['negativeCash:cash', 'costlyItem']),
     );
+  });
+
+  test('warns before income tax alone locks a year whose answers show consumption tax is due', () => {
+    const year = {profile: {mode: 'business'}, consumption: {answers: LARGE_ISSUER}};
+    expect(precheck(factsOf({}, year), 'incomeTax', 'gateway')).toContainEqual(
+      expect.objectContaining({id: 'consumptionTax:profileDisagrees', severity: 'warning'}),
+    );
+    expect(precheck(factsOf(), 'incomeTax', 'gateway').filter(awaitsFiler)).toEqual([]);
   });
 
   test('lets figures go only the way that they were worked out for', () => {

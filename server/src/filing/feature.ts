@@ -24,7 +24,7 @@ import {withSnapshot} from '../sync/write';
 import {mailFilingFailure} from './failureMail';
 import {readFiledFile} from './filedFiles';
 import {followUpSubmission, resumeSubmissions} from './followUp';
-import {loadFiling} from './loadFiling';
+import {loadFiling, loadReviewedFiling} from './loadFiling';
 import {markFiled} from './markFiled';
 import {previewOf, previewPdfOf} from './preview';
 import {recallSubmission} from './recallSubmission';
@@ -43,10 +43,10 @@ const refIn = (req: Request, res: Response) => ({
 });
 
 function addReturnRoutes(router: Router, services: Services): void {
-  async function toPreview(req: Request, res: Response) {
+  async function toPreview(req: Request, res: Response, load: typeof loadFiling) {
     const {userId} = callerOf(res);
     await spend(services, PREVIEWS, userId);
-    return withSnapshot(services, userId, scope => loadFiling(services, scope, yearIn(req)));
+    return withSnapshot(services, userId, scope => load(services, scope, yearIn(req)));
   }
 
   router.get('/returns/:id', async (req, res) => {
@@ -56,13 +56,18 @@ function addReturnRoutes(router: Router, services: Services): void {
 
   router.get('/returns/:id/preview', async (req, res) => {
     const {tax} = parse(previewSchema, req.query);
-    res.json(previewOf(services, await toPreview(req, res), tax));
+    res.json(previewOf(services, await toPreview(req, res, loadReviewedFiling), tax));
   });
 
   router.get('/returns/:id/preview/:printout', async (req, res) => {
     const {digest} = parse(previewPdfSchema, req.query);
     const printout = parse(z.enum(PRINTOUTS), req.params.printout);
-    const pdf = await previewPdfOf(services, await toPreview(req, res), printout, digest);
+    const pdf = await previewPdfOf(
+      services,
+      await toPreview(req, res, loadFiling),
+      printout,
+      digest,
+    );
     res.attachment(formFileName(yearIn(req), printout, 'pdf')).send(pdf);
   });
 

@@ -1,30 +1,18 @@
 import {NEW_RECORD} from '@choba/core/api/sync';
 import {japanDate} from '@choba/core/dates';
-import type {TaxKind} from '@choba/core/filing/printouts';
 import type {PreparedTaxes} from '@choba/core/filing/taxFindings';
-import {type Finding, isBlocking} from '@choba/core/finding';
-import type {SubmissionWay} from '@choba/core/records/submission';
-import {Refusal} from '@choba/core/refusal';
 import {countedTwice} from '@choba/core/review/countedTwice';
 import {reviewOf} from '@choba/core/review/review';
-import {precheck, UNDER_WAY} from '@choba/core/submission/precheck';
-import {type FilingFacts, standingOf, type WaitingDraft} from '@choba/core/submission/standing';
-import {text} from '@choba/core/text';
-import {loadBooks} from '../books/loadBooks';
+import type {FilingFacts, WaitingDraft} from '@choba/core/submission/standing';
 import {type FilingYear, loadFilingYear} from '../forms/filingYear';
 import {dismissalStore} from '../journal/dismissalStore';
 import {entryStore} from '../journal/entryStore';
 import {loadTaxes} from '../returns/loadReturn';
 import type {Services} from '../services';
-import type {Scope} from '../sync/write';
+import {type Scope, withSnapshot, withWrite, type Write} from '../sync/write';
 import {submissionStore} from './submissionStore';
 
 export type LoadedFiling = FilingYear & FilingFacts;
-
-const FILED_MEANWHILE = text(
-  'この申告の提出状況が変わっています。前の画面に戻って確認してください',
-  'This return’s filing has changed meanwhile. Go back to see where it stands',
-);
 
 async function withProgress<Taxes extends PreparedTaxes>(
   scope: Scope,
@@ -51,42 +39,55 @@ export async function loadFilingFacts(
   return withProgress(scope, await loadTaxes(scope, taxYear, japanDate(now())));
 }
 
-async function findCountedTwice(scope: Scope, taxYear: number): Promise<Finding[]> {
-  const records = {
-    books: await loadBooks(scope),
-    // A version matters only for saving a decision, and none is made here.
-    entries: (await entryStore.list(scope)).map(entry => ({...entry, version: NEW_RECORD})),
-    dismissals: await dismissalStore.list(scope),
-  };
-  return countedTwice(reviewOf(records, taxYear), taxYear);
-}
-
-/** The same, with all that its forms are made from and a review of the whole journal. */
+/** The same, with all that its forms are made from. */
 export async function loadFiling(
   services: Services,
   scope: Scope,
   taxYear: number,
 ): Promise<LoadedFiling> {
-  const filing = await withProgress(scope, await loadFilingYear(services, scope, taxYear));
-  return {...filing, countedTwice: await findCountedTwice(scope, taxYear)};
+  return withProgress(scope, await loadFilingYear(services, scope, taxYear));
 }
 
-/** The pre-check again, on the server's own data. The refusal's fields hold every reason, by id. */
-export function requireUnblocked(filing: FilingFacts, tax: TaxKind, way: SubmissionWay): void {
-  const blockers = precheck(filing, tax, way).filter(isBlocking);
-  if (blockers[0]) {
-    const reasons = Object.fromEntries(blockers.map(({id, message}) => [id, message]));
-    throw new Refusal('invalid', blockers[0].message, reasons);
-  }
+/** The same again, with a review of the whole journal, which takes longer than all the rest. */
+export async function loadReviewedFiling(
+  services: Services,
+  scope: Scope,
+  taxYear: number,
+): Promise<LoadedFiling> {
+  const filing = await loadFiling(services, scope, taxYear);
+  const records = {
+    books: filing.books,
+    // A version matters only for saving a decision, and none is made here.
+    entries: (await entryStore.list(scope)).map(entry => ({version: NEW_RECORD, ...entry})),
+    dismissals: await dismissalStore.list(scope),
+  };
+  return {...filing, countedTwice: countedTwice(reviewOf(records, taxYear), taxYear)};
 }
 
-/** Refuses a second tap or a second device, which has not yet seen what the first one did. */
-export function requireUpToDate(filing: FilingFacts, tax: TaxKind, replaces: string | null): void {
-  const {underWay, filed} = standingOf(filing, tax);
-  if (underWay) {
-    throw new Refusal('conflict', UNDER_WAY);
-  }
-  if ((filed?.id ?? null) !== replaces) {
-    throw new Refusal('conflict', FILED_MEANWHILE);
-  }
+async function changeCount({sql, userId}: Scope): Promise<number | undefined> {
+  const [user] = await sql.rows<{count: number}>(
+    'SELECT change_counter AS count FROM users WHERE id = $1',
+    [userId],
+  );
+  return user?.count;
+}
+
+/** A write on the reviewed year. It is read before the lock, and under it only if it has changed since. */
+export async function withFiling<T>(
+  services: Services,
+  userId: string,
+  taxYear: number,
+  work: (write: Write, filing: LoadedFiling) => Promise<T>,
+): Promise<T> {
+  const seen = await withSnapshot(services, userId, async scope => ({
+    changes: await changeCount(scope),
+    filing: await loadReviewedFiling(services, scope, taxYear),
+  }));
+  return withWrite(services, userId, async write => {
+    const unchanged = (await changeCount(write)) === seen.changes;
+    return work(
+      write,
+      unchanged ? seen.filing : await loadReviewedFiling(services, write, taxYear),
+    );
+  });
 }

@@ -6,10 +6,10 @@ import {sendsEtaxData} from '@choba/core/submission/precheck';
 import {standingOf} from '@choba/core/submission/standing';
 import {text} from '@choba/core/text';
 import type {Services} from '../services';
-import {withWrite} from '../sync/write';
 import {freeze} from './freeze';
-import {loadFiling, requireUnblocked, requireUpToDate} from './loadFiling';
+import {withFiling} from './loadFiling';
 import {etaxDataOf} from './preview';
+import {requireUnblocked, requireUpToDate} from './requirements';
 import {settleYear} from './settleYear';
 
 const IMPOSSIBLE_DAY = text(
@@ -33,8 +33,7 @@ export async function markFiled(
   }
   // Worked out as on that day, so that a return posted in time is in time when it is marked later.
   const thatDay = {...services, now: () => new Date(`${filedOn}T12:00:00+09:00`)};
-  return withWrite(services, userId, async write => {
-    const filing = await loadFiling(thatDay, write, taxYear);
+  return withFiling(thatDay, userId, taxYear, async (write, filing) => {
     requireUpToDate(filing, tax, replaces);
     if (filedOn < (standingOf(filing, tax).filed?.filedOn ?? '')) {
       throw refuseField('filedOn', BEFORE_LAST);

@@ -9,7 +9,8 @@ import {taxOf} from '../forms/fillForms';
 import {renderForms} from '../forms/printout';
 import {notFound} from '../http/errors';
 import type {Services} from '../services';
-import {type LoadedFiling, requireUnblocked} from './loadFiling';
+import type {LoadedFiling} from './loadFiling';
+import {requireUnblocked} from './requirements';
 
 export type EtaxData = {digest: string; xtx: Buffer};
 

@@ -1,12 +1,13 @@
 import {createHash} from 'node:crypto';
 import type {ConsentResult} from '@choba/core/api/consent';
 import type {SubmissionStart, SubmitRequest} from '@choba/core/api/filing';
+import type {Submission} from '@choba/core/records/submission';
 import {Refusal} from '@choba/core/refusal';
 import {text} from '@choba/core/text';
 import {beginConsent, type ConsentFlow, finishConsent} from '../consent/consents';
 import {discardGrant} from '../consent/revocation';
 import type {Services} from '../services';
-import {putRecords, withWrite} from '../sync/write';
+import {putRecords} from '../sync/write';
 import {
   type Delivery,
   openDelivery,
@@ -17,8 +18,9 @@ import {
 import {FIRST_FOLLOW_UP_MS, sendFirst} from './followUp';
 import {freeze} from './freeze';
 import {gatewayOf} from './gateway';
-import {loadFiling, requireUpToDate} from './loadFiling';
+import {withFiling} from './loadFiling';
 import {requirePreviewed} from './preview';
+import {requireUpToDate} from './requirements';
 import {findSubmission, submissionStore} from './submissionStore';
 import {dropUnsigned} from './withdraw';
 
@@ -40,8 +42,7 @@ export async function beginSubmission(
 ): Promise<SubmissionStart> {
   // Refuses before anything is frozen.
   gatewayOf(services);
-  const {id, xtx} = await withWrite(services, userId, async write => {
-    const filing = await loadFiling(services, write, taxYear);
+  const {id, xtx} = await withFiling(services, userId, taxYear, async (write, filing) => {
     requireUpToDate(filing, tax, replaces);
     const data = requirePreviewed(services, filing, {tax, digest});
     const attempt = {tax, way: 'gateway', state: 'authenticating', filedOn: null, data} as const;
@@ -55,19 +56,23 @@ export async function beginSubmission(
   return {...start, submissionId: id};
 }
 
+function requireUnsigned(submission: Submission | undefined): Submission {
+  if (submission?.state !== 'authenticating') {
+    throw new Refusal('invalid', CANCELLED);
+  }
+  return submission;
+}
+
 /** The point of no return. The records or the deadline may have moved while the card was out. */
-function commitToSending(
+async function commitToSending(
   services: Services,
   ref: SubmissionRef,
   cardToken: string,
 ): Promise<Delivery> {
   const {userId, id} = ref;
-  return withWrite(services, userId, async write => {
-    const submission = await findSubmission(write, id);
-    if (submission?.state !== 'authenticating') {
-      throw new Refusal('invalid', CANCELLED);
-    }
-    const filing = await loadFiling(services, write, submission.taxYear);
+  const {taxYear} = requireUnsigned(await findSubmission({sql: services.db, userId}, id));
+  return withFiling(services, userId, taxYear, async (write, filing) => {
+    const submission = requireUnsigned(filing.submissions.find(each => each.id === id));
     const others = filing.submissions.filter(each => each.id !== id);
     requirePreviewed(services, {...filing, submissions: others}, submission);
 

@@ -17,16 +17,17 @@ import {Stack} from './Stack';
 import {Tabs} from './Tabs';
 
 const STAGES = {
-  Starting: {component: StartingScreen, screens: {}},
   SignIn: {component: SignInScreen, screens: authScreens},
   FirstSync: {component: FirstSyncScreen, screens: {}},
   Welcome: {component: WelcomeScreen, screens: {}},
   Tabs: {component: Tabs, screens: SIGNED_IN_SCREENS},
 };
 
-function selectStage(state: RootState): keyof typeof STAGES {
+type StageName = keyof typeof STAGES;
+
+function selectStage(state: RootState): StageName | null {
   if (state.session.phase !== 'signedIn') {
-    return state.session.phase === 'signedOut' ? 'SignIn' : 'Starting';
+    return state.session.phase === 'signedOut' ? 'SignIn' : null;
   }
   if (!state.data.marks.complete) {
     return 'FirstSync';
@@ -34,9 +35,13 @@ function selectStage(state: RootState): keyof typeof STAGES {
   return selectProfile(state) ? 'Tabs' : 'Welcome';
 }
 
-/** Each stage has a navigator of its own, so no screen, sheet or dialog outlives its user. */
 export function Root(): ReactElement {
   const name = useAppSelector(selectStage);
+  return name ? <Stage key={name} name={name} /> : <StartingScreen />;
+}
+
+/** Each stage has a navigator of its own, so no screen, sheet or dialog outlives its user. */
+function Stage({name}: {name: StageName}) {
   const {component, screens} = STAGES[name];
   const palette = usePalette();
   const theme = useMemo(() => {
@@ -52,7 +57,7 @@ export function Root(): ReactElement {
     return {...DefaultTheme, dark: palette === DARK, colors};
   }, [palette]);
   return (
-    <NavigationContainer key={name} theme={theme} documentTitle={{enabled: false}}>
+    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
       <ConfirmProvider>
         <BottomSheetModalProvider>
           <Stack first={{name, component}} screens={screens} />

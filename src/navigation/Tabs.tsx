@@ -12,6 +12,7 @@ import {TYPE, usePalette} from '../theme/theme';
 import type {TabParams} from './routes';
 import {framed} from './ScreenFrame';
 import {TabHeader} from './TabHeader';
+import {useFiguresAhead} from './useFiguresAhead';
 
 const {Navigator, Screen} = createBottomTabNavigator<TabParams>();
 
@@ -39,6 +40,7 @@ const TABS = [
 export function Tabs(): ReactElement {
   const {t} = useTranslation();
   const colors = usePalette();
+  useFiguresAhead();
   return (
     <Navigator
       layout={preloading}

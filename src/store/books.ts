@@ -4,6 +4,7 @@ import {totalEntries} from '@choba/core/books/totals';
 import {sameItems} from '@choba/core/lists';
 import {cutDateOf} from '@choba/core/records/consumptionReturn';
 import {requireTaxYear, TAX_YEARS} from '@choba/core/taxYears';
+import isEqual from 'fast-deep-equal';
 import {
   derive,
   selectAll,
@@ -23,7 +24,8 @@ function totalsSelector(year: number) {
   );
   const cutDate = (state: RootState) =>
     cutDateOf(selectCounted.consumptionReturns(state).find(record => record.taxYear === year));
-  return derive([entries, selectChart, cutDate], totalEntries);
+  // Syncing an entry gives it a new version but the same totals, and nothing need follow from that.
+  return derive([entries, selectChart, cutDate], totalEntries, isEqual);
 }
 
 const selectTotals = derive(TAX_YEARS.map(totalsSelector), (...totals) => totals);

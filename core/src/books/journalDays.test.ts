@@ -19,7 +19,7 @@ test('amended days are those of the amended journal, and the others are left alo
       );
       const before = byDay([...kept, ...removed]);
       const after = amendDays(before, added, removed);
-      expect(after).toEqual(byDay([...added, ...kept]));
+      expect(after).toEqual(byDay([...kept, ...added]));
       const touched = [...added, ...removed].map(({date}) => date);
       expect(after.filter(day => !before.includes(day) && !touched.includes(day.date))).toEqual([]);
     }),

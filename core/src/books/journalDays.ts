@@ -1,10 +1,10 @@
 import type {IsoDate} from '../dates';
 import {groupBy, sortBy} from '../lists';
-import {byDateAndId, type JournalEntry} from '../records/entry';
+import type {JournalEntry} from '../records/entry';
 
 export type Day<Entry = JournalEntry> = {
   date: IsoDate;
-  /** At least one, in an order that every device agrees on. */
+  /** At least one, in no set order. */
   entries: readonly Entry[];
   toReview: number;
 };
@@ -28,7 +28,7 @@ export function amendDays<Entry extends JournalEntry>(
   const touched = new Set([...arriving.keys(), ...removed.map(dateOf)]);
   const amended = Array.from(touched, date => {
     const staying = days.find(day => day.date === date)?.entries.filter(one => !leaving.has(one));
-    const entries = [...(staying ?? []), ...(arriving.get(date) ?? [])].sort(byDateAndId).reverse();
+    const entries = (staying ?? []).concat(arriving.get(date) ?? []);
     return {date, entries, toReview: entries.filter(({status}) => status === 'toReview').length};
   });
   const all = [...days.filter(({date}) => !touched.has(date)), ...amended];

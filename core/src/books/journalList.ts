@@ -1,6 +1,6 @@
 import {type IsoDate, isoDate, monthOf, yearOf} from '../dates';
 import {groupDigits} from '../money';
-import type {JournalEntry} from '../records/entry';
+import {byDateAndId, type JournalEntry} from '../records/entry';
 import {rememberingEach} from '../remembering';
 import {asWritten, type Text, text} from '../text';
 import type {Chart} from './chart';
@@ -9,11 +9,13 @@ import type {JournalFilter} from './journalFilter';
 import {type JournalMatches, searchFor, searchJournal} from './searchJournal';
 
 export type Listing<Entry> = Omit<JournalMatches<Entry>, 'entries'> & {
-  /** Each date, newest first, followed by its matches. */
+  /** Each date, newest first, followed by its matches in an order that every device agrees on. */
   items: (IsoDate | Entry)[];
 };
 
 const NOTHING = {count: 0, toReview: 0, sumYen: 0, incomeYen: 0, expenseYen: 0};
+
+const newestFirst = rememberingEach(({entries}: Day) => [...entries].sort(byDateAndId).reverse());
 
 /** Lists what matches the filter. Listing again searches only the days that changed. */
 export function listerFor<Entry extends JournalEntry>(
@@ -21,7 +23,7 @@ export function listerFor<Entry extends JournalEntry>(
   chart: Chart,
 ): (days: Days<Entry>) => Listing<Entry> {
   const search = searchFor(filter, chart);
-  const matchesOn = rememberingEach((day: Day<Entry>) => search(day.entries));
+  const matchesOn = rememberingEach((day: Day<Entry>) => search(newestFirst(day) as Entry[]));
   return days => {
     const listing: Listing<Entry> = {...NOTHING, items: []};
     for (const day of days) {

@@ -87,6 +87,14 @@ const styles = StyleSheet.create({
   row: {gap: 2, paddingVertical: 8},
   headline: {flexDirection: 'row', gap: 10},
   title: {flex: 1},
-  facts: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 2},
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 2,
+    // As high as a badge, so that the list does not move when one comes or goes.
+    minHeight: 20,
+  },
   words: {flexShrink: 1},
 });

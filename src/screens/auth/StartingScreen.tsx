@@ -4,6 +4,7 @@ import {BareScreen} from '../../components/BareScreen';
 import {Button} from '../../components/Button';
 import {Loading} from '../../components/Loading';
 import {Notice} from '../../components/Notice';
+import {Screen} from '../../components/Screen';
 import {useText} from '../../i18n/useText';
 import {useAppSelector, useRuntime} from '../../store/hooks';
 
@@ -14,7 +15,11 @@ export function StartingScreen(): ReactElement {
   const runtime = useRuntime();
   const session = useAppSelector(state => state.session);
   if (session.phase !== 'unreadable') {
-    return <Loading />;
+    return (
+      <Screen list>
+        <Loading />
+      </Screen>
+    );
   }
   return (
     <BareScreen title={t('appName')}>

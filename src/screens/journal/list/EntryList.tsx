@@ -3,9 +3,8 @@ import {type JournalFilter, sumsLines, takesAdjustments} from '@choba/core/books
 import {amendDays} from '@choba/core/books/journalDays';
 import {listerFor, partOfSum} from '@choba/core/books/journalList';
 import type {IsoDate} from '@choba/core/dates';
-import {useScrollToTop} from '@react-navigation/native';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef} from 'react';
+import {FlashList} from '@shopify/flash-list';
+import {type ReactElement, type ReactNode, useCallback, useMemo} from 'react';
 import {View} from 'react-native';
 import {Txt} from '../../../components/Txt';
 import {usePullToSync} from '../../../hooks/usePullToSync';
@@ -16,6 +15,7 @@ import {themedStyles} from '../../../theme/theme';
 import {DateHeading, ListedEntry} from './ListedEntry';
 import {ListHeading, type ListHeadingProps} from './ListHeading';
 import {type Listed, useRowActions} from './useRowActions';
+import {useScrolledList} from './useScrolledList';
 
 type Props = Pick<ListHeadingProps, 'title' | 'actions' | 'onShowAll'> & {
   filter: JournalFilter;
@@ -30,8 +30,6 @@ type Item = IsoDate | Listed;
 const NONE: readonly DerivedEntry[] = [];
 /** The library would otherwise hold the old first row in place, and hide a new one above it. */
 const UNANCHORED = {disabled: true};
-/** About two rows, since each key of a search draws them anew. */
-const DRAW_AHEAD = 120;
 
 const keyOf = (item: Item) => (typeof item === 'string' ? item : item.id);
 const typeOf = (item: Item) => typeof item;
@@ -57,12 +55,6 @@ export function EntryList({
   const summed = sumsLines(filter) ? filter : undefined;
   const {actions, element} = useRowActions();
 
-  const list = useRef<FlashListRef<Item>>(null);
-  useScrollToTop(list);
-  useEffect(() => {
-    list.current?.scrollToOffset({offset: 0, animated: false});
-  }, [rewindOn]);
-
   const renderItem = useCallback(
     ({item}: {item: Item}) =>
       typeof item === 'string' ? (
@@ -82,12 +74,10 @@ export function EntryList({
     <>
       {element}
       <FlashList
-        ref={list}
-        data={items}
+        {...useScrolledList(items, rewindOn)}
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        drawDistance={DRAW_AHEAD}
         maintainVisibleContentPosition={UNANCHORED}
         keyboardShouldPersistTaps="handled"
         {...usePullToSync()}

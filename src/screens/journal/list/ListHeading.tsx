@@ -29,7 +29,7 @@ export function ListHeading({
   const apart = !ofLines && (incomeYen !== 0 || expenseYen !== 0);
   return (
     <View role="group" aria-label={title} style={styles.top}>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.bar]}>
         <View style={[styles.row, styles.name]}>
           <Txt kind="title" role="heading" style={styles.title}>
             {title}
@@ -43,7 +43,7 @@ export function ListHeading({
             />
           )}
         </View>
-        {actions}
+        {actions && <View style={styles.row}>{actions}</View>}
       </View>
       <View style={[styles.row, styles.totals]}>
         <Txt kind="caption" tone="muted">
@@ -82,7 +82,8 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
   },
   row: {flexDirection: 'row', alignItems: 'center'},
-  name: {flex: 1, minHeight: TOUCH_TARGET},
+  bar: {flexWrap: 'wrap', justifyContent: 'flex-end'},
+  name: {flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET},
   title: {flexShrink: 1},
   totals: {flexWrap: 'wrap', columnGap: 10},
 }));

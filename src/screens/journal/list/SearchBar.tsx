@@ -9,7 +9,10 @@ import {Pill} from '../../../components/Pill';
 import {Sheet} from '../../../components/Sheet';
 import {useRuntime} from '../../../store/hooks';
 import {selectDays} from '../../../store/journal';
+import {useTextSpace} from '../../../theme/useTextSpace';
 import {FilterForm, type FilterProps} from './FilterForm';
+
+const NARROWEST_FIELD = 200;
 
 /** A search begins, with no text, when the field is touched, and lasts until it is cleared. */
 export function SearchBar({filter, onChange}: FilterProps): ReactElement {
@@ -46,7 +49,7 @@ export function SearchBar({filter, onChange}: FilterProps): ReactElement {
   );
   return (
     <View style={styles.bar}>
-      <View style={styles.field}>
+      <View style={[styles.field, {flexBasis: useTextSpace(NARROWEST_FIELD)}]}>
         <TextField
           label={t('search')}
           labelInside
@@ -75,6 +78,14 @@ export function SearchBar({filter, onChange}: FilterProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: {flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: 15, paddingRight: 10},
-  field: {flex: 1},
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 10,
+    paddingLeft: 15,
+    paddingRight: 10,
+  },
+  field: {flexGrow: 1, flexShrink: 1},
 });

@@ -56,7 +56,7 @@ export function pickRegistrationNumber(transcripts: readonly Transcript[]): Pick
     runs.flatMap(run => [run.digits, withoutT(run)].map(digits => digits.slice(0, 13))),
   );
   const [mended, another] = valid(runs.map(withoutT).flatMap(recounted));
-  const isAbsent = !runs.length && !transcripts.flat().some(row => /登録番号|^登\t/.test(row));
+  const isAbsent = !runs.length && !transcripts.flat().some(row => row.includes('登録番号'));
   return {value: cut ?? (another ? null : mended) ?? null, sure: isAbsent};
 }
 

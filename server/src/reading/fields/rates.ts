@@ -23,7 +23,7 @@ const PRINTED = {10: ratePattern('[1lI][0O]'), 8: ratePattern('0?8')};
 
 /** "※は軽減税率8%対象商品です" is printed whether or not anything was sold at that rate. */
 const FOOTNOTE = {
-  8: /[印は。「」]|マーク|です|ます|品目|[用象]商品|[飛で]寸|場合|減税.*8/,
+  8: /[印は。「」]|マーク|です|ます|品目|[用象]商品|寸$|場合|減税.*8/,
   // A plain sentence about 10%, as on a taxi's receipt, does give the rate charged.
   10: /場合|無印|以外|軽減.*8/,
 };
@@ -99,8 +99,18 @@ function evidenceFor(
   const printed = amountsAt(rate, rows, amounts);
   const parts = possibleParts(rate, printed ?? [], taxes);
   const holdsATax = (yen: number) => taxes.some(tax => isTaxWithin(tax, yen, rate));
-  const proven = parts.filter(yen => yen < total && holdsATax(yen));
+  const proven = parts.filter(yen => yen < total && !taxes.includes(yen) && holdsATax(yen));
   return {rate, isPrinted: printed !== null, parts, proven, taxesAll: holdsATax(total)};
+}
+
+/** A 10% part that fits one printed tax while the rest fits another. A tax fixes it to about ¥10. */
+function byBothTaxes(amounts: Amount[], total: number): number | undefined {
+  const taxes = valuesOf(amounts, 'tax');
+  const holdsATax = (yen: number, rate: ChargedRate) => taxes.some(tax => isTaxWithin(tax, yen, rate));
+  const workedBack = taxes.flatMap(tax => Array.from({length: 11}, (_, rest) => 11 * tax + rest));
+  return [...valuesOf(amounts, 'taxable', 'plain'), ...workedBack].find(
+    yen => holdsATax(yen, 10) && holdsATax(total - yen, 8),
+  );
 }
 
 function ratesIn(rows: Transcript, total: number): PickedRates {
@@ -140,11 +150,8 @@ function ratesIn(rows: Transcript, total: number): PickedRates {
   }
   const [only, other] = printed;
   if (other) {
-    return split(
-      standard.proven[0] ?? (reduced.proven[0] ? total - reduced.proven[0] : null),
-      total,
-      false,
-    );
+    const byOneTax = standard.proven[0] ?? (reduced.proven[0] ? total - reduced.proven[0] : null);
+    return split(byBothTaxes(amounts, total) ?? byOneTax, total, false);
   }
   if (only) {
     return result(

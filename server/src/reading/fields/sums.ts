@@ -42,13 +42,14 @@ export type Cash = {tenderedYen: number; paidYen: number};
 export function tenderedLessChange(amounts: readonly Amount[]): Cash[] {
   const taxes = valuesOf(amounts, 'tax');
   const lastSum = amounts.findLastIndex(({role}) => role === 'total' || role === 'subtotal');
+  const namesItsChange = amounts.some(({role}) => role === 'change');
   return amounts.flatMap((change, n) => {
     const before = amounts
       .slice(Math.max(0, n - 3), n)
       .filter(({role}) => ['tendered', 'payment', 'charge', 'total', 'plain'].includes(role));
     const tendered = before.findLast(({role}) => role === 'tendered') ?? before.at(-1);
     const couldBeChange =
-      change.role === 'plain' && n > lastSum && !change.isBracketed && !taxes.includes(change.yen);
+      !namesItsChange && change.role === 'plain' && n > lastSum && !change.isBracketed && ![...taxes, ...pairSums(taxes)].includes(change.yen);
     if (!tendered || tendered.yen <= change.yen || !(change.role === 'change' || couldBeChange)) {
       return [];
     }

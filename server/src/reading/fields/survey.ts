@@ -73,7 +73,8 @@ export function survey(rows: Transcript): Paper {
     taxed: netPlusTax(amounts),
     parts: perRateParts(amounts),
     added: [itemsSum(amounts), ...subtotalLessDiscounts(amounts)],
-    taxes: valuesOf(amounts, 'tax').filter(Boolean),
+    // 込み) can come out as a digit.
+    taxes: valuesOf(amounts.filter(({yen, isMarked}) => yen >= (isMarked ? 1 : 10)), 'tax'),
     isReduced: valuesOf(amounts, 'discount', 'withheld').some(Boolean),
   };
 }

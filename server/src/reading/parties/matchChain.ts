@@ -3,6 +3,7 @@ import {sumBy} from '@choba/core/money';
 import {searchKey} from '@choba/core/text';
 import search, {type Match} from 'approx-string-match';
 import {cellsOf} from '../text/rows';
+import type {Words} from '../text/textLayer';
 import {CHAINS, LANDLORDS} from './chains';
 
 type ChainMatch = {name: string; errors: number; isLandlord: boolean};
@@ -22,16 +23,19 @@ export function shapeOf(name: string): string {
   return Array.from(letters, letter => LOOK_ALIKES.get(letter) ?? letter).join('');
 }
 
-function allowedErrors(shape: string): number {
+/** Kana and kanji that were read this surely are seldom wrong. A logo's letters still may be. */
+const CLEAR = 0.9;
+
+function allowedErrors(shape: string, confidence: number): number {
+  if (shape.length < 5 || confidence === 1) {
+    return 0;
+  }
   const isKana = !/[a-z\p{sc=Han}]/u.test(shape);
-  return shape.length < 5 ? 0 : Math.floor((shape.length - (isKana ? 0 : 2)) / 4);
+  return Math.floor(isKana ? shape.length / (confidence < CLEAR ? 4 : 6) : (shape.length - 2) / 4);
 }
 
 const KNOWN = [...CHAINS, ...LANDLORDS].flatMap(names =>
-  names.map(name => {
-    const shape = shapeOf(name);
-    return {name, shape, maxErrors: allowedErrors(shape), isLandlord: LANDLORDS.includes(names)};
-  }),
+  names.map(name => ({name, shape: shapeOf(name), isLandlord: LANDLORDS.includes(names)})),
 );
 
 /** A logo's emblem is read as up to this many stray characters. */
@@ -40,22 +44,26 @@ const STRAY = 3;
 function standsAsAName(text: string, shape: string, {start, end, errors}: Match): boolean {
   const rest = text.slice(end);
   if (cellsOf(shape) - 2 * errors > (/[a-z]/.test(shape) ? 5 : 6)) {
-    return start <= STRAY && (!errors || rest.length <= STRAY || /[店社]$/.test(rest));
+    // With both strays and errors it is more likely another name: 日本パーキング, バーガーキング.
+    const isLoose = start + errors > STRAY || (start > 1 && errors > 0 && shape.length < 7);
+    return !isLoose && (!errors || rest.length <= STRAY || /[店社]$/.test(rest));
   }
   // A short name is also the start of other words: ライフ, ライフサポート.
   const isAlone = start + rest.length <= (shape.length > 4 ? 1 : 0);
   return isAlone || (shape.length > 2 && !start && !errors && rest.endsWith('店'));
 }
 
-/** The chain whose name a line begins with. `isExact` is for text that was not read off a picture. */
-export function matchChain(line: string, isExact: boolean): ChainMatch | null {
+/** The chain whose name a line begins with. */
+export function matchChain({text: line, confidence}: Words): ChainMatch | null {
   const text = shapeOf(line);
-  const matches = KNOWN.flatMap(({name, shape, maxErrors, isLandlord}) => {
+  const matches = KNOWN.flatMap(({name, shape, isLandlord}) => {
+    const maxErrors = allowedErrors(shape, confidence);
     const absent = sumBy(shape, letter => (text.includes(letter) ? 0 : 1));
-    const found = absent > maxErrors ? [] : search(text, shape, isExact ? 0 : maxErrors);
-    return found
+    return (absent > maxErrors ? [] : search(text, shape, maxErrors))
       .filter(match => standsAsAName(text, shape, match))
-      .map(({errors}) => ({name, errors, isLandlord, merit: cellsOf(shape) - 5 * errors}));
+      .map(({start, errors}) => {
+        return {name, errors, isLandlord, merit: cellsOf(shape) - 5 * errors - start};
+      });
   });
   return sortBy(matches, ({merit}) => -merit)[0] ?? null;
 }

@@ -15,7 +15,7 @@ const FOOT_ROWS = 4;
 const TICKET_ROWS = 24;
 const MAX_LINES = 10;
 const ISSUER_LABEL = /加盟店|事業者名|発行[者元]|merchant/i;
-const COMPANY_HINT = /[式限同]会|株|\(有|法人|交通局|鉄道|電鉄|^社/;
+const COMPANY_HINT = /[式限同]会|株|\(有|法人|交通局|鉄道|電鉄/;
 
 function isContact(text = ''): boolean {
   return PHONE.test(text) || ADDRESS.test(text) || /登録番号|T\d{13}/.test(text);

@@ -12,8 +12,8 @@ export const ADDRESS =
   /〒|^\P{L}*(東京都|北海道|(京都|大阪)府|\p{sc=Han}{2,3}[県鼎]).{1,8}[市区郡町村]|[市区郡町].*\d([-ー一丁条番]|$)(?!.*店$)|\d[F階]$|番地|丁目(?!.*店$)/u;
 
 const TITLE =
-  /([領鎮頭]\s?[収取]\s?[書証]|収[書証]|御?[請精]\s?求\s?書|納品書|(ご?利用|お買上)?(明細書?|証明書)|レシート|receipt|invoice)(\s?\(.{1,5}\))?/gi;
-const NAME_LABEL = /^.{0,6}(加盟店名?|店舗?名|事業者名|発行[者元]|会社名|merchant)\s?[:・]?/i;
+  /([領鎮頭]\s?[収取]\s?[書証]|収[書証]|受領[書証]|御?[請精]\s?求\s?書|納品書|(ご?利用|お買上)?(明細書?|証明書)|レシート|receipt|invoice)(\s?\(.{1,5}\))?/gi;
+const NAME_LABEL = /^.{0,6}(加盟店名?|店舗?名|事業者名|登録名称?|発行[者元]|会社名|merchant)\s?[:・]?/i;
 
 /** Greetings, slogans, notices and the labels of other fields. */
 export const NOT_A_NAME = new RegExp(
@@ -31,6 +31,7 @@ export const NOT_A_NAME = new RegExp(
 export function tidyName(line: string): string {
   return line
     .replace(/[株梯林抹]式[会全金]\p{sc=Han}|株.会社/u, '株式会社')
+    .replace(/^\D?\d{3,4}-\d{4} ?(?![\d-])/, '')
     .replace(TITLE, '')
     .replace(NAME_LABEL, '')
     .replace(

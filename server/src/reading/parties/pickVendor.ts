@@ -21,7 +21,7 @@ const LOGO_PLACE = 3.5;
 
 function asChain({line, placeScore}: NameLine): Candidate[] {
   const printed = tidyName(line.text);
-  const match = matchChain(printed.replace(COMPANY_FORM, ''), line.confidence === 1);
+  const match = matchChain({...line, text: printed.replace(COMPANY_FORM, '')});
   if (
     !match ||
     HONORIFIC.test(printed) ||

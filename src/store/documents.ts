@@ -67,8 +67,8 @@ export const selectBookedScans = derive(
         if (!reading || !entry) {
           return [];
         }
-        const {phone, registrationNo, printedVendor} = reading;
-        return {phone, registrationNo, printedVendor, entry};
+        const {phone, registrationNo, printedVendor, paidBy} = reading;
+        return {phone, registrationNo, printedVendor, paidBy, entry};
       })
       .reverse();
   },

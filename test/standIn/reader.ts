@@ -16,6 +16,7 @@ const FIXED_RECEIPT: ReceiptReading = {
   withheldTaxYen: null,
   taxRate: 10,
   rates: [{taxRate: 10, amountYen: 1100}],
+  paidBy: null,
   unsure: [],
 };
 

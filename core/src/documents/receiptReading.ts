@@ -39,6 +39,8 @@ export const receiptReadingSchema = z.object({
    * short of the total where some of it bears no consumption tax, such as stamps or bath tax.
    */
   rates: z.array(z.object({taxRate: chargedRate, amountYen: positiveYen.nullable()})).max(2),
+  /** How the paper says that it was paid. */
+  paidBy: z.enum(['cash', 'card', 'emoney']).nullable(),
   /** The fields that the draft asks the user to check. */
   unsure: z.array(z.enum(RECEIPT_FIELDS)),
 });

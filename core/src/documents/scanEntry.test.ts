@@ -25,6 +25,7 @@ function draftOf(changes: Partial<ScanReading>, context: Partial<ScanContext> = 
     withheldTaxYen: null,
     taxRate: 10,
     rates: [],
+    paidBy: null,
     account: 'supplies',
     accountReason: text('', ''),
     unsure: [],
@@ -50,6 +51,19 @@ function problemsOf(form: ScanForm) {
     );
   }
 }
+
+test('a receipt is paid as it says, from the account last used for that way', () => {
+  const earlier = (paidBy, from) => ({
+    paidBy,
+    entry: anEntry({lines: [debit('supplies', 500), credit(from, 500)]}),
+  });
+  const paidFrom = (paidBy, ...booked) => draftOf({paidBy}, {booked}).form.moneyAccountId;
+  expect(paidFrom('card', earlier('cash', 'cash'))).toBe('card');
+  expect(paidFrom('card', earlier('cash', 'cash'), earlier('card', 'ownerFunds'))).toBe(
+    'ownerFunds',
+  );
+  expect(paidFrom(null, earlier('card', 'card'))).toBe('card');
+});
 
 describe('a receipt', () => {
   const at = (taxRate: 10 | 8, amountYen: number | null) => ({taxRate, amountYen});

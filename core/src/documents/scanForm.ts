@@ -35,7 +35,7 @@ export type ScanForm = {
 };
 
 /** An earlier scan, with the entry that the user made of it. */
-export type BookedScan = Issuer & {entry: JournalEntry};
+export type BookedScan = Issuer & Pick<ScanReading, 'paidBy'> & {entry: JournalEntry};
 
 export type ScanContext = {
   chart: Chart;
@@ -112,9 +112,15 @@ export function openDraft(read: ScanReading | null, context: ScanContext): ScanD
   const precedent = read ? findPrecedent(read, booked)?.entry : undefined;
   const reading = read && precedent ? followPrecedent(read, precedent, chart) : read;
   const isInvoice = (reading?.looksLike ?? 'receipt') !== 'receipt';
-  const examples = [precedent, !isInvoice && booked[0]?.entry].flatMap(entry => entry || []);
+  // Where the paper says how it was paid, only papers that said the same show which account that is.
+  const paidBy = read?.paidBy;
+  const alike = paidBy ? booked.filter(scan => scan.paidBy === paidBy) : booked;
+  const examples = [read && findPrecedent(read, alike), isInvoice ? null : alike[0]];
   const usualWay =
-    wayOfPaying(examples, chart) ?? (isInvoice ? WAYS_TO_PAY.bank : WAYS_TO_PAY.cash);
+    wayOfPaying(
+      examples.flatMap(scan => scan?.entry ?? []),
+      chart,
+    ) ?? WAYS_TO_PAY[paidBy ?? (isInvoice ? 'bank' : 'cash')];
   const form: ScanForm = {
     isInvoice,
     issued: null,

@@ -6,6 +6,7 @@ import {pickPaperKind} from './fields/paperKind';
 import type {Transcript} from './fields/picked';
 import {pickRates} from './fields/rates';
 import {addBackWithholding, pickTotal} from './fields/total';
+import {readWayPaid} from './fields/wayPaid';
 import {readParties} from './parties/readParties';
 import type {Row, TextLayer} from './text/textLayer';
 import {withKanaLabels} from './text/withKanaLabels';
@@ -71,6 +72,7 @@ export async function readReceipt(layer: TextLayer, today: IsoDate): Promise<Rec
     withheldTaxYen: fields.total.withheldTaxYen,
     taxRate: fields.taxRate.taxRate,
     rates: fields.taxRate.rates,
+    paidBy: await readWayPaid(layer, fields.total.value),
     unsure: RECEIPT_FIELDS.filter(field => !fields[field].sure),
   };
 }

@@ -47,3 +47,10 @@ test.each([
 test('a rate that would apply in another case is not charged', () => {
   expect(pick('店内飲食の場合は消費税10%です', 540)).toMatchObject({taxRate: null, sure: false});
 });
+
+test.each([
+  ['茶|¥183 / 紙|¥1,530 / (内消費税 8%|¥13) / (内消費税 10%|¥139)', 1713, {10: 1530, 8: 183}],
+  ['消費税(10%)|40 / 消費税(8%)|12', 602, {10: 440, 8: 162}],
+])('parts are worked back from the two taxes in %s, and left in doubt', (text, total, parts) => {
+  expect(pick(text, total)).toMatchObject({parts, sure: false});
+});

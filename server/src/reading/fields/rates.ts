@@ -106,7 +106,8 @@ function evidenceFor(
 /** A 10% part that fits one printed tax while the rest fits another. A tax fixes it to about ¥10. */
 function byBothTaxes(amounts: Amount[], total: number): number | undefined {
   const taxes = valuesOf(amounts, 'tax');
-  const holdsATax = (yen: number, rate: ChargedRate) => taxes.some(tax => isTaxWithin(tax, yen, rate));
+  const holdsATax = (yen: number, rate: ChargedRate) =>
+    taxes.some(tax => isTaxWithin(tax, yen, rate));
   const workedBack = taxes.flatMap(tax => Array.from({length: 11}, (_, rest) => 11 * tax + rest));
   return [...valuesOf(amounts, 'taxable', 'plain'), ...workedBack].find(
     yen => holdsATax(yen, 10) && holdsATax(total - yen, 8),

@@ -49,7 +49,11 @@ export function tenderedLessChange(amounts: readonly Amount[]): Cash[] {
       .filter(({role}) => ['tendered', 'payment', 'charge', 'total', 'plain'].includes(role));
     const tendered = before.findLast(({role}) => role === 'tendered') ?? before.at(-1);
     const couldBeChange =
-      !namesItsChange && change.role === 'plain' && n > lastSum && !change.isBracketed && ![...taxes, ...pairSums(taxes)].includes(change.yen);
+      !namesItsChange &&
+      change.role === 'plain' &&
+      n > lastSum &&
+      !change.isBracketed &&
+      ![...taxes, ...pairSums(taxes)].includes(change.yen);
     if (!tendered || tendered.yen <= change.yen || !(change.role === 'change' || couldBeChange)) {
       return [];
     }

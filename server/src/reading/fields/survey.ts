@@ -74,7 +74,10 @@ export function survey(rows: Transcript): Paper {
     parts: perRateParts(amounts),
     added: [itemsSum(amounts), ...subtotalLessDiscounts(amounts)],
     // 込み) can come out as a digit.
-    taxes: valuesOf(amounts.filter(({yen, isMarked}) => yen >= (isMarked ? 1 : 10)), 'tax'),
+    taxes: valuesOf(
+      amounts.filter(({yen, isMarked}) => yen >= (isMarked ? 1 : 10)),
+      'tax',
+    ),
     isReduced: valuesOf(amounts, 'discount', 'withheld').some(Boolean),
   };
 }

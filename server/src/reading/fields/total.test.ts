@@ -54,6 +54,11 @@ describe('a total that the paper proves', () => {
       '合計|¥1,640 / 税率|税抜|消費税|税込 / 10%|¥1,000|¥100|¥1,100 / 8%|¥500|¥40|¥540',
       1640,
     ],
+    [
+      'points that look like change',
+      '小計|¥1,000 / 外10%|¥88 / 外8%|¥9 / 合計|¥1,097 / 利用|¥97 / 現金|¥1,000',
+      1097,
+    ],
     ['a larger balance', '合計|¥300 / 交通系支払|¥300 / 交通系残高|¥9,120', 300],
   ])('%s', (_, text, value) => expect(pick(text)).toEqual({value, sure: true}));
 });

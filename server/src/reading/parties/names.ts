@@ -13,7 +13,8 @@ export const ADDRESS =
 
 const TITLE =
   /([領鎮頭]\s?[収取]\s?[書証]|収[書証]|受領[書証]|御?[請精]\s?求\s?書|納品書|(ご?利用|お買上)?(明細書?|証明書)|レシート|receipt|invoice)(\s?\(.{1,5}\))?/gi;
-const NAME_LABEL = /^.{0,6}(加盟店名?|店舗?名|事業者名|登録名称?|発行[者元]|会社名|merchant)\s?[:・]?/i;
+const NAME_LABEL =
+  /^.{0,6}(加盟店名?|店舗?名|事業者名|登録名称?|発行[者元]|会社名|merchant)\s?[:・]?/i;
 
 /** Greetings, slogans, notices and the labels of other fields. */
 export const NOT_A_NAME = new RegExp(

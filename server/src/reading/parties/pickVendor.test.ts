@@ -18,3 +18,11 @@ test('a garbled line is still the guess where there is no better', () => {
     sure: false,
   });
 });
+
+test.each([
+  '〒100-0001 若葉運送株式会社',
+  '登録名称 若葉運送株式会社',
+  '若葉運送株式会社 〒100-0001',
+])('the name is taken out of %s', line =>
+  expect(pickVendor([printed(line, 0.95, 1)], []).candidates).toEqual(['若葉運送株式会社']),
+);

@@ -233,3 +233,11 @@ test('a stored receipt joins its card payment, is found, and is deleted without 
   await expect.poll(() => user.list('documents')).toMatchObject([{vendor: '日本交通'}]);
   await entriesOf(user).toMatchObject([{documentId: null, lines}]);
 });
+
+test('with little room, a draft’s total stays on one line', async ({app, newFiler, openPhone}) => {
+  const phone = await openPhone(await newFiler(), {viewport: {width: 240, height: 640}});
+  await openScan(phone);
+  await phone.pick('Camera', await picked(app.reader.photoOf({total: 149_529, paidBy: 'card'})));
+  await phone.sees('¥149,529', /\/ Credit card$/);
+  expect((await phone.text('¥149,529').boundingBox())?.height).toBeLessThan(36);
+});

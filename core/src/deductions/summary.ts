@@ -84,15 +84,23 @@ function giftRemarks({gifts}: IncomeTaxFacts, {tax, residentTax}: IncomeTax): Te
 }
 
 function premiumRemarks(slips: readonly WithholdingSlip[]): Text[] {
-  const onSlips = slips.flatMap(slip => Object.values(slipPremiums(slip)));
-  return remarkOn(
-    sumBy(onSlips, amountYen => amountYen),
-    amount =>
+  const premiumsOn = (slip: WithholdingSlip) =>
+    sumBy(Object.values(slipPremiums(slip)), yen => yen);
+  const adjusted = slips.filter(slip => slip.yearEndAdjusted);
+  return [
+    ...remarkOn(sumBy(slips, premiumsOn), amount =>
       text(
         `源泉徴収票に載っている${amount}を含みます。`,
         `This includes the ${amount} on your slips.`,
       ),
-  );
+    ),
+    ...remarkOn(sumBy(adjusted, premiumsOn), () =>
+      text(
+        '年末調整で済んだ分は、申告してもあらためて戻りません。',
+        'What the year-end adjustment already saved is not refunded again.',
+      ),
+    ),
+  ];
 }
 
 function medicineRemarks(items: readonly DeductionItem[]): Text[] {

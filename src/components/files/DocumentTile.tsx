@@ -52,6 +52,7 @@ export function DocumentTile({attachment, size = TILE_SIZE, onRemove}: Props): R
 
 const useStyles = themedStyles(colors => ({
   tile: {
+    maxWidth: '100%',
     alignItems: 'center',
     overflow: 'hidden',
     borderRadius: 8,

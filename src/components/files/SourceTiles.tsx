@@ -1,5 +1,6 @@
 import {FILE_TOO_LARGE, MAX_UPLOAD_BYTES} from '@choba/core/records/document';
 import {Refusal} from '@choba/core/refusal';
+import {asWritten, headed} from '@choba/core/text';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,6 +8,7 @@ import {useAction} from '../../hooks/useAction';
 import type {FileKind, PickedFile} from '../../services/device';
 import {useDevice} from '../../store/hooks';
 import {themedStyles} from '../../theme/theme';
+import {useTextSpace} from '../../theme/useTextSpace';
 import {Failure} from '../Failure';
 import {Icon} from '../Icon';
 import {Notice} from '../Notice';
@@ -34,6 +36,7 @@ export function SourceTiles({
 }: SourceTilesProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const flexBasis = useTextSpace(68);
   const {pickers} = useDevice();
   const [denied, setDenied] = useState(false);
   const sources = {
@@ -47,8 +50,9 @@ export function SourceTiles({
     if (files === 'denied' || files.length === 0) {
       return;
     }
-    if (files.some(file => file.size > MAX_UPLOAD_BYTES)) {
-      throw new Refusal('tooLarge', FILE_TOO_LARGE);
+    const tooLarge = files.find(file => file.size > MAX_UPLOAD_BYTES);
+    if (tooLarge) {
+      throw new Refusal('tooLarge', headed(asWritten(tooLarge.name), FILE_TOO_LARGE));
     }
     await onPicked(files);
   });
@@ -61,7 +65,7 @@ export function SourceTiles({
             key={source}
             disabled={pick.busy}
             onPress={() => pick.run(source)}
-            style={styles.tile}>
+            style={[styles.tile, {flexBasis}]}>
             <Icon name={icon} size={32} />
             <Txt centred>{t(source)}</Txt>
           </Touchable>
@@ -80,9 +84,9 @@ export function SourceTiles({
 }
 
 const useStyles = themedStyles(colors => ({
-  tiles: {flexDirection: 'row', gap: 10},
+  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
   tile: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: 80,
     alignItems: 'center',
     gap: 4,

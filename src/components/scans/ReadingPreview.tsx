@@ -12,7 +12,7 @@ import {ProgressBar} from '../ProgressBar';
 import {Txt} from '../Txt';
 import {Thumbnail} from './Thumbnail';
 
-const SIZE = 200;
+const SIZE = 184;
 const LINE = 3;
 const SWEEP_MS = 1200;
 const SHARES = {queued: 0.1, uploading: 0.3, reading: 0.7};

@@ -3,12 +3,11 @@ import type {PaperReading} from '@choba/core/documents/paperReading';
 import {paperReadingOf, type StoredDocument} from '@choba/core/records/document';
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {DocumentTile} from '../../../components/files/DocumentTile';
 import {FormScreen} from '../../../components/form/FormScreen';
 import {Notice} from '../../../components/Notice';
+import {BesidePaper} from '../../../components/scans/BesidePaper';
 import {Txt} from '../../../components/Txt';
 import type {Action} from '../../../hooks/useAction';
 import {useText} from '../../../i18n/useText';
@@ -67,10 +66,9 @@ function Frame({document, reading, discarding, draft, children}: FrameProps) {
   return (
     <FormScreen draft={draft} also={discarding}>
       <Card>
-        <View style={styles.paper}>
-          <DocumentTile attachment={document.id} />
-          <Txt style={styles.words}>{t(reading ? 'compareWithPaper' : 'typeFromPaper')}</Txt>
-        </View>
+        <BesidePaper documentId={document.id}>
+          <Txt>{t(reading ? 'compareWithPaper' : 'typeFromPaper')}</Txt>
+        </BesidePaper>
         {notes.map(note => (
           <Notice key={note.en} tone="caution" message={say(note)} />
         ))}
@@ -80,8 +78,3 @@ function Frame({document, reading, discarding, draft, children}: FrameProps) {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  paper: {flexDirection: 'row', alignItems: 'center', gap: 15},
-  words: {flex: 1},
-});

@@ -5,10 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Amount} from '../../../components/Amount';
 import {Card} from '../../../components/Card';
-import {DocumentTile} from '../../../components/files/DocumentTile';
 import {Segmented} from '../../../components/form/Segmented';
 import {IconButton} from '../../../components/IconButton';
 import {Notice} from '../../../components/Notice';
+import {BesidePaper} from '../../../components/scans/BesidePaper';
 import {Txt} from '../../../components/Txt';
 import {useText} from '../../../i18n/useText';
 import {useChart, useProfile} from '../../../store/hooks';
@@ -39,29 +39,30 @@ export function PaperCard({document, draft, queue}: Props): ReactElement {
   return (
     <Card>
       {document.failure && <Notice tone="caution" message={say(document.failure)} />}
-      <View style={styles.paper}>
-        <DocumentTile attachment={document.id} size={104} />
-        <View style={styles.words}>
-          {totalYen ? <Amount kind="headline" yen={totalYen} /> : null}
-          {accounts.length > 0 && (
-            <Txt>{accounts.map(id => say(nameFor(chart.get(id), 'paidFrom'))).join(' / ')}</Txt>
-          )}
-          <Txt kind="caption" tone={n > 0 ? 'caution' : 'muted'}>
-            {request}
-          </Txt>
-          {queue.othersWaiting > 0 && (
-            <Txt kind="caption" tone="muted">
-              {t('moreWaiting', {n: queue.othersWaiting})}
-            </Txt>
-          )}
+      <BesidePaper documentId={document.id}>
+        <View style={styles.headline}>
+          <View style={styles.total}>
+            {totalYen ? <Amount kind="headline" yen={totalYen} /> : null}
+          </View>
+          <IconButton
+            icon="delete-outline"
+            tone="bad"
+            label={t('discard')}
+            onPress={() => queue.discard.run()}
+          />
         </View>
-        <IconButton
-          icon="delete-outline"
-          tone="bad"
-          label={t('discard')}
-          onPress={() => queue.discard.run()}
-        />
-      </View>
+        {accounts.length > 0 && (
+          <Txt>{accounts.map(id => say(nameFor(chart.get(id), 'paidFrom'))).join(' / ')}</Txt>
+        )}
+        <Txt kind="caption" tone={n > 0 ? 'caution' : 'muted'}>
+          {request}
+        </Txt>
+        {queue.othersWaiting > 0 && (
+          <Txt kind="caption" tone="muted">
+            {t('moreWaiting', {n: queue.othersWaiting})}
+          </Txt>
+        )}
+      </BesidePaper>
       <Segmented
         label={t('paperKind')}
         labelInside
@@ -77,6 +78,6 @@ export function PaperCard({document, draft, queue}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  paper: {flexDirection: 'row', alignItems: 'center', gap: 10},
-  words: {flex: 1, alignItems: 'flex-start', gap: 2},
+  headline: {flexDirection: 'row', alignItems: 'center', marginVertical: -8},
+  total: {flex: 1, alignItems: 'flex-start'},
 });

@@ -62,7 +62,14 @@ export function sectionAfter(sections: readonly Section[], id: SectionId): Secti
   return later.find(section => section.left > 0);
 }
 
-/** Whether a section's count or choice, or the year-end checklist's count, already tells this. */
-export function isToldBySections({id}: Finding): boolean {
-  return /^(unanswered|missing|choice|yearEnd):/.test(id);
+/**
+ * The findings that no section's count or choice, nor the year-end checklist, already tells. That a
+ * year is a forecast is nothing to put right, so it comes last, as a notice.
+ */
+export function besideSections(findings: readonly Finding[]): Finding[] {
+  const untold = findings.filter(({id}) => !/^(unanswered|missing|choice|yearEnd):/.test(id));
+  const forecast = untold.find(({id}) => id === 'incomeTax:forecast');
+  return forecast
+    ? [...untold.filter(each => each !== forecast), {...forecast, severity: 'notice'}]
+    : untold;
 }

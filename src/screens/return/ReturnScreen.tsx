@@ -1,6 +1,6 @@
 import {nextOfBothTaxes} from '@choba/core/return/nextStep';
 import {reminderOf} from '@choba/core/return/offers/offers';
-import {isToldBySections} from '@choba/core/return/sections';
+import {besideSections} from '@choba/core/return/sections';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
@@ -35,9 +35,7 @@ export function ReturnScreen(): ReactElement {
     .map(reminderOf);
   const {choices, computed, hasIncome, hasEntries, profile} = prepared;
   const isFinal = profile.locked || (prepared.record.filedOn && prepared.today > prepared.deadline);
-  const findings = isFinal
-    ? []
-    : [...prepared.findings.filter(each => !isToldBySections(each)), ...reminders];
+  const findings = isFinal ? [] : [...besideSections(prepared.findings), ...reminders];
   const urgent = findings[0]?.severity === 'blocking';
   const toCheck = findings.length > 0 && (
     <Card title={t('toCheck')} icon="clipboard-alert-outline">

@@ -20,14 +20,20 @@ import {WorkingCard} from './WorkingCard';
 
 type Props = {tax: ConsumptionTax; pages: readonly Page[]};
 
-const leadsHere = ({fix}: Finding) => fix?.at === 'consumptionTax' && !fix.step;
+/** No row leads back to this screen, and a forecast is nothing to put right. */
+function asShownHere({id, severity, message, fix}: Finding): Finding {
+  return {
+    id,
+    message,
+    severity: id === 'consumptionTax:forecastOnly' ? 'notice' : severity,
+    fix: fix?.at === 'consumptionTax' && !fix.step ? undefined : fix,
+  };
+}
 
 export function Overview({tax, pages}: Props): ReactElement {
   const {t} = useTranslation('consumptionTax');
   // The footer asks for answers, and the verdict for the correction.
-  const findings = tax.findings
-    .filter(finding => !awaitsFiler(finding))
-    .map(finding => (leadsHere(finding) ? {...finding, fix: undefined} : finding));
+  const findings = tax.findings.filter(finding => !awaitsFiler(finding)).map(asShownHere);
   const problems = findings.filter(({severity}) => severity !== 'notice');
   const notices = findings.filter(({severity}) => severity === 'notice');
   return (

@@ -3,7 +3,7 @@ import type {QuestionKey} from '@choba/core/return/inputs/answers';
 import {isOpen, noToTheRest} from '@choba/core/return/questions/interview';
 import type {Section} from '@choba/core/return/sections';
 import type {IncomeTax} from '@choba/core/tax/income/compute';
-import {type ReactElement, useEffect, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, ButtonRow} from '../../../components/Button';
@@ -13,6 +13,7 @@ import {Notice} from '../../../components/Notice';
 import {OfflineBanner} from '../../../components/Offline';
 import {Rows} from '../../../components/Rows';
 import {Screen} from '../../../components/Screen';
+import {useJustShown} from '../../../hooks/useJustShown';
 import {useText} from '../../../i18n/useText';
 import {useAppSelector} from '../../../store/hooks';
 import {selectOffers} from '../../../store/offers';
@@ -30,18 +31,6 @@ type Props = {
   onDone(): void;
 };
 
-const DOUBLE_TAP_MS = 400;
-
-/** Keeps the second half of a double tap from saying no to a section that nobody has read. */
-function useJustShown(): boolean {
-  const [justShown, setJustShown] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setJustShown(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return justShown;
-}
-
 export function Questions({
   section,
   computed,
@@ -53,6 +42,7 @@ export function Questions({
   const {t} = useTranslation('return');
   const say = useText();
   const answering = useAnswering();
+  // The second half of a double tap must not say no to a section that nobody has read.
   const justShown = useJustShown();
   const [first, setFirst] = useState(from);
   const [reminded, setReminded] = useState(false);

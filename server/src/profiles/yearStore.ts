@@ -2,6 +2,7 @@ import type {RecordOf, YearCollection} from '@choba/core/api/collections';
 import {YEAR_LOCKED, YEAR_NOT_OPEN} from '@choba/core/records/profile';
 import {Refusal, refuseField} from '@choba/core/refusal';
 import {text} from '@choba/core/text';
+import {prepared} from '../db/database';
 import {settleDrafts} from '../documents/settleDrafts';
 import {tableStore} from '../sync/tableStore';
 import type {RecordStore, Write} from '../sync/write';
@@ -20,6 +21,17 @@ export function yearStore<C extends YearCollection>(
   tableName: string,
 ): RecordStore<C> {
   const table = tableStore(collection, tableName);
+  const obstacles = prepared(
+    `SELECT
+       (SELECT count(*) FROM tax_profiles WHERE user_id = $1 AND tax_year = ANY($3)) AS years,
+       (SELECT count(*) FROM documents WHERE user_id = $1 AND id = ANY($4)) AS documents,
+       EXISTS (
+         SELECT FROM tax_profiles WHERE user_id = $1 AND locked AND (
+           tax_year = ANY($3) OR
+           tax_year IN (SELECT tax_year FROM ${tableName} WHERE user_id = $1 AND id = ANY($2))
+         )
+       ) AS locked`,
+  );
 
   async function allow(
     {sql, userId}: Write,
@@ -30,18 +42,12 @@ export function yearStore<C extends YearCollection>(
     const documentIds = new Set(
       records.flatMap(record => ('documentId' in record && record.documentId) || []),
     );
-    const [found] = await sql.rows<{years: number; documents: number; locked: boolean}>(
-      `SELECT
-         (SELECT count(*) FROM tax_profiles WHERE user_id = $1 AND tax_year = ANY($3)) AS years,
-         (SELECT count(*) FROM documents WHERE user_id = $1 AND id = ANY($4)) AS documents,
-         EXISTS (
-           SELECT FROM tax_profiles WHERE user_id = $1 AND locked AND (
-             tax_year = ANY($3) OR
-             tax_year IN (SELECT tax_year FROM ${tableName} WHERE user_id = $1 AND id = ANY($2))
-           )
-         ) AS locked`,
-      [userId, ids, [...years], [...documentIds]],
-    );
+    const [found] = await sql.rows<{years: number; documents: number; locked: boolean}>(obstacles, [
+      userId,
+      ids,
+      [...years],
+      [...documentIds],
+    ]);
     if (found?.years !== years.size) {
       throw refuseField('taxYear', YEAR_NOT_OPEN);
     }

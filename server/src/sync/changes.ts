@@ -7,6 +7,7 @@ import {
   type Stored,
 } from '@choba/core/api/sync';
 import {groupBy} from '@choba/core/lists';
+import {prepared} from '../db/database';
 import {STORES} from './stores';
 import type {Scope} from './write';
 
@@ -14,6 +15,7 @@ type VersionRow = Stamp & {collection: Collection; id: string};
 
 const VERSIONS = `SELECT collection, id, version, updated_at AS "updatedAt"
   FROM record_versions WHERE user_id = $1`;
+const VERSIONS_AFTER = prepared(`${VERSIONS} AND version > $2 ORDER BY version LIMIT $3`);
 
 async function withContent(scope: Scope, rows: VersionRow[]): Promise<Change[]> {
   const contents = new Map<string, object>();
@@ -37,10 +39,7 @@ export async function changesAfter(
   limit: number,
 ): Promise<Omit<ChangePage, 'gaps'>> {
   const {sql, userId} = scope;
-  const rows = await sql.rows<VersionRow>(
-    `${VERSIONS} AND version > $2 ORDER BY version LIMIT $3`,
-    [userId, after, limit],
-  );
+  const rows = await sql.rows<VersionRow>(VERSIONS_AFTER, [userId, after, limit]);
   const cursor = rows.at(-1)?.version ?? after;
   const [rest] =
     rows.length < limit

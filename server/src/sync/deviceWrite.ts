@@ -23,6 +23,14 @@ const KEY_REUSED = text(
   'This Idempotency-Key was used for a different request',
 );
 
+/** What the key led to before, and the record's version, which has no hash. */
+const KEY_AND_VERSION = prepared(
+  `SELECT request_hash AS hash, version, updated_at AS "updatedAt"
+   FROM applied_writes WHERE user_id = $1 AND key = $2
+   UNION ALL
+   SELECT NULL, version, updated_at
+   FROM record_versions WHERE user_id = $1 AND collection = $3 AND id = $4`,
+);
 const KEEP_KEY = prepared('INSERT INTO applied_writes VALUES ($1, $2, $3, $4, $5)');
 
 /** Applies a save or delete once, however often it arrives, and only over the version it was based on. */
@@ -34,15 +42,12 @@ export async function applyDeviceWrite<C extends Collection>(
   const hash = createHash('sha256')
     .update(JSON.stringify([collection, id, record]))
     .digest('base64');
-  // One round trip for both: what the key led to before, and the record's version, which has no hash.
-  const found = await sql.rows<Stamp & {hash: string | null}>(
-    `SELECT request_hash AS hash, version, updated_at AS "updatedAt"
-     FROM applied_writes WHERE user_id = $1 AND key = $2
-     UNION ALL
-     SELECT NULL, version, updated_at
-     FROM record_versions WHERE user_id = $1 AND collection = $3 AND id = $4`,
-    [userId, key, collection, id],
-  );
+  const found = await sql.rows<Stamp & {hash: string | null}>(KEY_AND_VERSION, [
+    userId,
+    key,
+    collection,
+    id,
+  ]);
   const earlier = found.find(row => row.hash !== null);
   if (earlier) {
     if (earlier.hash !== hash) {

@@ -19,6 +19,7 @@ export function tableStore<C extends Collection>(collection: C, table: string): 
   // OFFSET 0 keeps this a look-up for each id. Otherwise a page of them reads all the user's rows.
   const lookUp = `SELECT found.* FROM unnest($2::text[]) WITH ORDINALITY AS asked (wanted, place),
     LATERAL (${select} AND id = wanted OFFSET 0) AS found ORDER BY place`;
+  const lookUpOne = prepared(`${select} AND id = $2`);
   const upsert = prepared(`INSERT INTO ${table} (user_id, ${columns})
     SELECT $1, ${columns} FROM jsonb_populate_recordset(NULL::${table}, $2)
     ON CONFLICT (user_id, id) DO UPDATE SET ${columns.map(column => `${column} = excluded.${column}`)}`);
@@ -27,7 +28,10 @@ export function tableStore<C extends Collection>(collection: C, table: string): 
 
   return {
     collection,
-    read: ({sql, userId}, ids) => sql.rows(lookUp, [userId, [...new Set(ids)]]),
+    read: ({sql, userId}, ids) =>
+      ids.length === 1
+        ? sql.rows(lookUpOne, [userId, ids[0]])
+        : sql.rows(lookUp, [userId, [...new Set(ids)]]),
     list: ({sql, userId}, taxYear) =>
       taxYear === undefined
         ? sql.rows(`${select} ORDER BY id`, [userId])

@@ -32,6 +32,10 @@ function showMail({to, subject, text}: Mail): void {
   console.log(code ? `Code for ${to}: ${code}` : `Mail for ${to}: ${subject}`);
 }
 
+await listen(port).then(
+  trial => trial.close(),
+  () => giveUp(`Port ${port} is busy: stop what is using it, or run PORT=${port + 1} npm run dev.`),
+);
 const databaseUrl = await devDatabase();
 const [standIn, mail, panel] = await Promise.all([
   startStandIn(),
@@ -67,11 +71,7 @@ const web = await createServer({
     proxy: {...apiProxy(apiUrl), '/panel': panel.url},
   },
 });
-await web
-  .listen()
-  .catch(() =>
-    giveUp(`Port ${port} is busy: stop what is using it, or run PORT=${port + 1} npm run dev.`),
-  );
+await web.listen();
 console.log(`Choba is running at ${pageUrl} (Ctrl-C stops it)`);
 
 // Leaving, for whatever reason, stops both processes.

@@ -4,9 +4,9 @@ import type {AddressInfo} from 'node:net';
 
 type Listening = {server: Server; url: string; close(): Promise<void>};
 
-/** An HTTP server on a free loopback port. Its handler is added after, since some need the URL. */
-export async function listen(): Promise<Listening> {
-  const server = createServer({keepAliveTimeout: 300_000}).listen(0, '127.0.0.1');
+/** An HTTP server on loopback. Its handler is added after, since some need the URL. */
+export async function listen(port = 0): Promise<Listening> {
+  const server = createServer({keepAliveTimeout: 300_000}).listen(port, '127.0.0.1');
   await once(server, 'listening');
   return {
     server,

@@ -22,6 +22,8 @@ export function ConsentWebView({url, label, mayOpen, onError}: WebViewProps): Re
       onShouldStartLoadWithRequest={request =>
         (!request.isTopFrame && EMPTY_FRAME.test(request.url)) || mayOpen(request.url)
       }
+      // Android loads a page unasked if the answer takes a quarter of a second. It may be the return.
+      onLoad={({nativeEvent}) => mayOpen(nativeEvent.url)}
       onOpenWindow={({nativeEvent: {targetUrl}}) =>
         mayOpen(targetUrl) && setNewWindowUrl(targetUrl)
       }

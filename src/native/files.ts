@@ -1,4 +1,5 @@
 import {
+  CachesDirectoryPath,
   copyFile,
   DocumentDirectoryPath,
   downloadFile,
@@ -12,6 +13,7 @@ import type {Files} from '../services/device';
 import {pathOfUri, uriOfPath} from './paths';
 
 export const UNKNOWN_MIME = 'application/octet-stream';
+export const SCRATCH = `${CachesDirectoryPath}/scratch`;
 
 const CONNECT_TIMEOUT_MS = 20_000;
 /** The server makes a PDF or an export before it sends the first byte. */
@@ -71,6 +73,7 @@ export const files: Files = {
   uriOf: async path => ((await exists(absolute(path))) ? uriOfPath(absolute(path)) : null),
   list: async folder => ((await exists(absolute(folder))) ? readdir(absolute(folder)) : []),
   remove: path => removeIfThere(absolute(path)),
+  removeCopies: () => removeIfThere(SCRATCH),
   async appendTo(form, {uri, name, mime}) {
     // Android fails the whole request if a file part has no type.
     form.append('file', {uri, name, type: mime || UNKNOWN_MIME});

@@ -26,6 +26,8 @@ export type Files = {
   list(folder: string): Promise<string[]>;
   /** Removes a file or a whole folder, if it is there. */
   remove(path: string): Promise<void>;
+  /** Removes the copies of picked and shared files, where the pickers and sharing make any. */
+  removeCopies?(): Promise<void>;
   /** Adds the file to a multipart body as its `file` part. */
   appendTo(form: FormData, file: LocalFile): Promise<void>;
 };

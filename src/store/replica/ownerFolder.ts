@@ -21,6 +21,7 @@ export function ownerFolder({serverUrl, user}: Credentials): string {
 export async function eraseFolder({storage, files}: Platform, folder: string): Promise<void> {
   // Files first: if this stops half way, the next sign-in finds the folder by its stored keys.
   await files.remove(folder);
+  await files.removeCopies?.();
   await removeStored(storage, folder);
 }
 

@@ -76,6 +76,18 @@ describe('what was deleted since the backup', () => {
     }
   });
 
+  test('stays deleted if it was also made since, and its deletion was never sent', async () => {
+    const user = await aFiler();
+    const restore = await backUp();
+    const mistake = await user.save('entries', anEntry());
+    const phone = await deviceOf(user);
+    await phone.workspace().remove('entries', mistake);
+
+    await restore();
+    const again = await comeBack(user, phone);
+    expect([await again.list('entries'), phone.entries()]).toEqual([[], []]);
+  });
+
   test('is not confused with what an older backup, restored first, lacked', async () => {
     const user = await aFiler();
     const phone = await deviceOf(user);

@@ -74,9 +74,11 @@ export function planOutcomes(data: Data, outcomes: readonly Outcome[]): Patch {
   const changes: Change[] = [];
   const queued: Pending[] = [];
   const dropped: Pending[] = [];
+  // A version at or below the cursor is an old answer repeated, unless a restore has set it back.
+  const isNews = ({version}: Change, {basedOn}: Pending) =>
+    version > data.marks.cursor || version < basedOn;
   for (const outcome of outcomes) {
-    // A version at or below the cursor is an old answer repeated; the feed has told us more since.
-    if ('taken' in outcome && outcome.taken.version > data.marks.cursor) {
+    if ('taken' in outcome && isNews(outcome.taken, outcome.sent)) {
       changes.push(outcome.taken);
     }
     const [first, ...later] = chains.get(refKey(outcome.sent)) ?? [];

@@ -1,10 +1,12 @@
-import {reseal} from '@choba/server/db/reseal';
+import {randomUUID} from 'node:crypto';
 import {createSecrets} from '@choba/server/support/secrets';
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test} from 'vitest';
 import {serverForFile} from '../support/serverForFile';
+import {newDeployment} from './support/deployment';
 import {MY_NUMBER, userOfEverything} from './support/everyFeature';
 
-const server = await serverForFile({secrets: createSecrets('token', 'old')});
+const [OLD, NEW] = [randomUUID(), randomUUID()];
+const server = await serverForFile({secrets: createSecrets('token', OLD)});
 const {services} = server;
 
 test('the data secret can be changed, with everything readable throughout', async () => {
@@ -18,10 +20,15 @@ test('the data secret can be changed, with everything readable throughout', asyn
       (await http.post(`/connections/${linked.id}/sync`)).status === 200,
     ];
   }
-  expect(await opensWith('new', 'old')).toEqual([true, true, true]);
-  await reseal(services);
-  expect(await opensWith('new')).toEqual([true, true, true]);
-  expect(await opensWith('old')).toEqual([false, false, false]);
+  expect(await opensWith(NEW, OLD)).toEqual([true, true, true]);
+
+  const operator = await newDeployment();
+  onTestFinished(operator.close);
+  const settings = {DATABASE_URL: server.databaseUrl, DATA_SECRET: NEW};
+  await expect(operator.npmRun(['reseal'], settings)).rejects.toThrow('DATA_SECRET is not the one');
+  await operator.npmRun(['reseal'], {...settings, SPARE_DATA_SECRET: OLD});
+  expect(await opensWith(NEW)).toEqual([true, true, true]);
+  expect(await opensWith(OLD)).toEqual([false, false, false]);
 });
 
 test('every binary column that holds a user’s data is named as resealing expects', async () => {

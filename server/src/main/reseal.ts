@@ -1,4 +1,4 @@
-import {reseal} from '../db/reseal';
+import {reseal} from '../db/sealedData';
 import {runProcess} from './runProcess';
 
 await runProcess(async services => {

@@ -1,6 +1,7 @@
 import {access, constants, mkdir} from 'node:fs/promises';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {migrate} from '../db/migrate';
+import {opensStoredData} from '../db/sealedData';
 import type {Services} from '../services';
 import {productionServices} from './productionServices';
 import {CannotStart, readSettings, type Settings} from './settings';
@@ -10,7 +11,8 @@ type Started = {port?: number; stop(): Promise<unknown>};
 /** Under the 30 seconds after which supervisors commonly kill. */
 const STOP_PATIENCE_MS = 25_000;
 
-async function prepare({db, log}: Services, {FILES_DIR}: Settings): Promise<void> {
+async function prepare(services: Services, {FILES_DIR}: Settings): Promise<void> {
+  const {db, log} = services;
   await db.rows('SELECT').catch(error => {
     throw new CannotStart(`DATABASE_URL cannot be reached (${error.code ?? error.message})`);
   });
@@ -20,6 +22,9 @@ async function prepare({db, log}: Services, {FILES_DIR}: Settings): Promise<void
       throw new CannotStart(`FILES_DIR cannot be written to (${error.code})`);
     });
   await migrate(db, log);
+  if (!(await opensStoredData(services))) {
+    throw new CannotStart('DATA_SECRET is not the one that this database was encrypted with');
+  }
 }
 
 /** The life of any production process: read settings, migrate, do the work, close and exit. */

@@ -36,3 +36,16 @@ export async function reseal(services: Services): Promise<number> {
   }
   return count;
 }
+
+/** A process with the wrong secret would seal new data that the right one could not open. */
+export async function opensStoredData({db, secrets}: Services): Promise<boolean> {
+  const sample = await db.rows<{userId: string; sealed: Buffer}>(
+    'SELECT user_id AS "userId", sealed FROM my_numbers ORDER BY user_id, id LIMIT 1',
+  );
+  try {
+    sample.forEach(({userId, sealed}) => secrets.open(userId, sealed));
+    return true;
+  } catch {
+    return false;
+  }
+}

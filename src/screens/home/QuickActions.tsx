@@ -55,6 +55,7 @@ const useStyles = themedStyles(colors => ({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
+    justifyContent: 'flex-start',
     gap: 2,
     paddingVertical: 10,
     paddingHorizontal: 4,

@@ -48,6 +48,17 @@ test.each([
   expect([year.costOfSales.costYen, !!found(year, 'yearEnd:stock')]).toEqual([costYen, blocked]);
 });
 
+test.each([
+  [500, undefined],
+  [501, 'warning'],
+])('stock of ¥%i left from ¥500 of purchases', (closingStockYen, severity) => {
+  const year = closed({
+    entries: [move(500, 'bank', 'purchases')],
+    yearEnds: [aYearEnd({closingStockYen})],
+  });
+  expect(found(year, 'stockOverBought')?.severity).toBe(severity);
+});
+
 describe('home-office shares', () => {
   const yearEnds = [
     aYearEnd({

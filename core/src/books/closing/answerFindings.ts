@@ -4,6 +4,7 @@ import type {Worker} from '../../records/yearEnd';
 import {text} from '../../text';
 import {BUILT_IN_ACCOUNTS} from '../builtInAccounts';
 import type {PayeeRow} from '../statements/payees';
+import {COST_OF_SALES_ROLES} from '../statements/profitAndLoss';
 import {closingIn} from '../statements/trialBalance';
 import type {AdjustedYear} from './adjustYear';
 import {type ChecklistStep, STEP_TEXTS} from './checklist';
@@ -82,6 +83,18 @@ function feesOverRent(landlords: readonly PayeeRow[]): Finding[] {
     }));
 }
 
+function stockOverBought({balances}: AdjustedYear): Finding[] {
+  const message = text(
+    '年末の在庫が、年初の在庫と今年の仕入の合計を超えています。金額の桁や、仕入の記録もれを確認してください',
+    "The closing stock is more than the opening stock and the year's purchases together. Check the amount, and look for missing purchases",
+  );
+  const isOver =
+    closingIn(balances, 'closingStock') < 0 && closingIn(balances, ...COST_OF_SALES_ROLES) < 0;
+  return isOver
+    ? [{id: 'stockOverBought', severity: 'warning', message, fix: {at: 'yearEnd', step: 'stock'}}]
+    : [];
+}
+
 /** What is missing from the year-end answers, or at odds with the books. */
 export function answerFindings(
   year: AdjustedYear,
@@ -92,6 +105,7 @@ export function answerFindings(
   const onWages = familyAccount(year.profile) === 'familyWages' ? familyWorkers : [];
   return [
     ...unanswered(checklist),
+    ...stockOverBought(year),
     ...unqualifiedFamily(year),
     ...payDiffers(year, 'familyWages', onWages),
     ...payDiffers(year, 'wages', staff),

@@ -1,3 +1,4 @@
+import {sortBy} from '@choba/core/lists';
 import {importCsv, link} from '../support/importing';
 import {accountCard, csvFile, linkAccount, openAccounts} from './support/accounts';
 import {expect, test} from './support/fixtures';
@@ -215,7 +216,7 @@ test('a journal kept without tax and with an unknown account is brought over', a
   await phone.sees('Imported');
   const [account] = await user.list('accounts');
   expect(account).toMatchObject({name: '撮影小道具費', parentId: 'supplies'});
-  expect(await user.list('entries')).toMatchObject([
+  expect(sortBy(await user.list('entries'), entry => entry.date)).toMatchObject([
     {adjustment: 'opening'},
     {
       status: 'confirmed',

@@ -74,9 +74,9 @@ test('a bar, a slice, a legend row and a total each open entries with the same s
     .sees('Estimate', /\(¥10,340,000\) have passed ¥10,000,000/);
 
   const bars = phone.role('img', /^Monthly chart. March: Sales ¥440,000.*August: Sales ¥0/);
-  await expect(phone.role('button', /^August: /)).toBeVisible();
+  await expect(phone.role('button', /^August /)).toBeVisible();
   await bars.click({position: {x: ((await bars.boundingBox())!.width * 2.5) / 12, y: 20}});
-  await phone.tap('March: Sales ¥440,000, Expenses ¥2,212,340, Profit −¥1,772,340');
+  await phone.tap('March Profit −¥1,772,340 Sales ¥440,000 Expenses ¥2,212,340');
   await phone.group('Matches').sees('3 entries', 'Income ¥440,000', 'Expenses ¥2,212,340');
   await phone.tap('Back');
 

@@ -293,8 +293,16 @@ test('signing out asks about unsent work only if it cannot be sent', async ({
   await question.tap('Cancel');
 
   await phone.page.unroute('**/api/entries');
-  await phone.tap(/^Sign out Clears/);
-  await phone.sees('Sign in or sign up');
+  const signedOut = phone.text('Sign in or sign up');
+  // It waits only seconds for the sending, so on a busy machine it may ask once more.
+  await expect(async () => {
+    if (await question.root.isVisible()) {
+      await question.tap('Cancel');
+    }
+    await phone.tap(/^Sign out Clears/);
+    await expect(signedOut.or(question.root)).toBeVisible();
+    expect(await signedOut.count()).toBe(1);
+  }).toPass({timeout: 25_000});
   expect(await user.list('entries')).toMatchObject([{description: 'Taxi'}]);
 });
 

@@ -247,7 +247,7 @@ test('in Japanese, the designer goes back over her answers and each form moves t
   await phone.type('青木 和子', '1234 5678 9012');
   await phone.tap('保存して完了');
   await phone.sees(/^この番号は正しくありません/);
-  await phone.audit('my-numbers');
+  await phone.audit('wizard-numbers');
   await phone.type('青木 和子', '1234 5678 9018');
   await phone.tap('保存して完了');
   await phone.sees('所得税・提出の準備ができました');

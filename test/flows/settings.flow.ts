@@ -59,3 +59,19 @@ test('mode and language are changed in Settings and outlast a restart', async ({
   await expect(phone.role('button', 'モードとプロフィール かんたん副業')).toBeVisible();
   await phone.audit('settings');
 });
+
+test('Settings leads to the address, and the pre-check to My Numbers', async ({
+  newFiler,
+  openPhone,
+}) => {
+  const phone = await openPhone(await newFiler({mode: 'deductionsOnly', taxOffice: '09101'}));
+  await phone.tab('Settings');
+  await phone.tap('Address, tax office and refund account 高松税務署');
+  await phone.group('About you').sees('Postcode');
+  await phone.tap('Back');
+  await phone.tab('Return');
+  await phone.tap('Filing');
+  await phone.tap('Enter your My Number');
+  await expect(phone.role('textbox')).toBeVisible();
+  await phone.audit('my-numbers');
+});

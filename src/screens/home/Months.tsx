@@ -75,12 +75,9 @@ function EarningsRow({title, earnings, place, tinted}: RowProps) {
   const goTo = useGoTo();
   const styles = useStyles();
   const {t} = useTranslation('home');
-  const words = inWords(useSeries(), earnings);
+  const inAndOut = useSeries().filter(({field}) => field !== 'profitYen');
   return (
-    <Touchable
-      aria-label={`${title}: ${words.join(', ')}`}
-      onPress={() => goTo(place)}
-      style={[styles.row, tinted && styles.tinted]}>
+    <Touchable onPress={() => goTo(place)} style={[styles.row, tinted && styles.tinted]}>
       <View style={styles.lines}>
         <View style={styles.line}>
           <Txt kind="strong" style={styles.title}>
@@ -91,7 +88,7 @@ function EarningsRow({title, earnings, place, tinted}: RowProps) {
           </Txt>
         </View>
         <View style={styles.line}>
-          {words.slice(0, 2).map(figure => (
+          {inWords(inAndOut, earnings).map(figure => (
             <Txt key={figure} kind="caption" tone="muted">
               {figure}
             </Txt>

@@ -26,7 +26,6 @@ export function SearchCard({value, onChange}: Props): ReactElement {
       <TextField
         {...field('text')}
         label={t('searchBy')}
-        labelInside
         icon="magnify"
         end={
           <IconButton

@@ -6,11 +6,14 @@ import {useText} from '../i18n/useText';
 import {Button} from './Button';
 import {toast} from './Toasts';
 
+const TAX_OFFICES = 'https://www.nta.go.jp/about/organization/access/map.htm';
+
 const SITES = {
   taxOffices: {
     label: text('国税庁のサイトで調べる', 'Look up your tax office'),
-    url: 'https://www.nta.go.jp/about/organization/access/map.htm',
+    url: TAX_OFFICES,
   },
+  postalAddress: {label: text('郵送先を調べる', 'Look up where to post it'), url: TAX_OFFICES},
   paying: {
     label: text('国税庁の納付の案内を開く', 'Open the agency’s page on paying'),
     url: 'https://www.nta.go.jp/taxes/nozei/nofu/01.htm',

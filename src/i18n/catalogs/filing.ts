@@ -28,9 +28,23 @@ export const filingWords = {
   card: text('マイナンバーカード', 'Your My Number card'),
   cardPassword: text('署名用パスワード', 'Its signing password'),
   cardPasswordHelp: text('英数字6〜16文字のものです', 'The one of 6 to 16 letters and digits'),
+  previewFirst: text(
+    '送信する内容は、次の画面で確認できます。',
+    'The next screen shows what will be sent.',
+  ),
   submit: text('提出する', 'Submit'),
+  submitAgain: text('もう一度提出する', 'Submit again'),
   submitCorrection: text('訂正した申告を提出する', 'Submit the corrected return'),
   blocked: text('まだ提出できません。{{reason}}', 'You cannot file yet. {{reason}}'),
+  checkDetails: text('住所や番号を確認する', 'Check your details'),
+  checkDetailsHelp: text(
+    '利用者識別番号、住所、提出先の税務署など',
+    'Your e-Tax user ID, address and tax office',
+  ),
+  correctFirst: text(
+    '税額は提出した申告と同じです。訂正したい取引や回答を直してから、提出してください。',
+    'The tax is the same as you filed. Put the entry or answer right first, and then submit.',
+  ),
   openReview: text('確認する', 'Review'),
   goOnTo_incomeTax: text('所得税の提出へ進む', 'Go on to income tax'),
   goOnTo_consumptionTax: text('消費税の提出へ進む', 'Go on to consumption tax'),
@@ -39,7 +53,7 @@ export const filingWords = {
   preparing: text('書類を作成しています', 'Preparing your documents'),
   sendsThis: text('この内容をそのまま税務署に送信します', 'This is what goes to the tax office'),
   replacesFiled: text(
-    '提出済みの申告は、この内容に置き換わります',
+    '前の申告をこの内容に置き換えます',
     'This replaces the return that you filed',
   ),
   send: text('マイナンバーカードで送信', 'Send with My Number card'),
@@ -97,6 +111,7 @@ export const filingWords = {
   ),
   receiptNo: text('受付番号', 'Receipt number'),
   receivedAt: text('受付日時', 'Received'),
+  sentAt: text('送信日時', 'Sent'),
   filedOn: text('提出した日', 'Filed on'),
   cancelCard: text('認証を取り消す', 'Cancel the authentication'),
   earlierStands: text(

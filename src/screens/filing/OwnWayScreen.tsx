@@ -1,4 +1,5 @@
 import {sentPrintouts} from '@choba/core/filing/attachments';
+import {TAX_NAMES, type TaxKind} from '@choba/core/filing/printouts';
 import {isBlocking} from '@choba/core/finding';
 import {OWN_WAYS, type OwnWay} from '@choba/core/records/submission';
 import type {FilingWay} from '@choba/core/records/taxReturn';
@@ -16,6 +17,7 @@ import {Rows} from '../../components/Rows';
 import {Screen} from '../../components/Screen';
 import {SiteLink} from '../../components/SiteLink';
 import {useAction} from '../../hooks/useAction';
+import {useText} from '../../i18n/useText';
 import type {ScreenProps} from '../../navigation/routes';
 import {selectFilingFacts} from '../../store/filing';
 import {useAppSelector} from '../../store/hooks';
@@ -25,11 +27,22 @@ import {Precheck} from './cards/Precheck';
 import {FilesCard} from './files/FilesCard';
 import {useServerFiles} from './files/useServerFiles';
 
-const STEPS = [1, 2, 3, 4] as const;
+const NUMBERS = ([1, 2, 3, 4] as const).map(n => `numeric-${n}-circle` as const);
+const SITES = {file: 'eTax', agencySite: 'returnSite', paper: 'postalAddress'} as const;
+
+function stepsOf(way: OwnWay, tax: TaxKind) {
+  return [
+    `${way}1`,
+    `${way}2`,
+    way === 'paper' ? (`paper3_${tax}` as const) : (`${way}3` as const),
+    `${way}4`,
+  ] as const;
+}
 
 /** Filing without the gateway: the steps, the files for them, and marking the return as filed. */
 export function OwnWayScreen({route}: ScreenProps<'OwnWay'>): ReactElement {
   const {t} = useTranslation('filing');
+  const say = useText();
   const {pdf, xtx} = useServerFiles();
   const facts = useAppSelector(selectFilingFacts);
   const {tax, replaces} = route.params;
@@ -47,13 +60,13 @@ export function OwnWayScreen({route}: ScreenProps<'OwnWay'>): ReactElement {
         value={way}
         onChange={setWay}
       />
-      <Card title={t(`title_${way}`)}>
+      <Card title={t(`title_${way}`, {tax: say(TAX_NAMES[tax])})} icon="format-list-numbered">
         <Rows>
-          {STEPS.map(step => (
-            <Row key={step} icon={`numeric-${step}-circle`} title={t(`${way}${step}`)} />
+          {stepsOf(way, tax).map((step, n) => (
+            <Row key={step} icon={NUMBERS[n]} title={t(step)} />
           ))}
         </Rows>
-        {way !== 'paper' && <SiteLink to={way === 'file' ? 'eTax' : 'returnSite'} />}
+        <SiteLink to={SITES[way]} />
       </Card>
       {suitsWay(facts.prepared, tax, way) ? (
         <>

@@ -18,6 +18,7 @@ import {useOnline, useProfile, useWorkspace} from '../../store/hooks';
 import {themedStyles} from '../../theme/theme';
 import {PdfPreview} from './files/PdfPreview';
 import {useServerFiles} from './files/useServerFiles';
+import {useTemporaryCopy} from './files/useTemporaryCopy';
 import {useBalanceStat} from './useBalanceStat';
 import {useSending} from './useSending';
 
@@ -49,6 +50,7 @@ function Previewed(props: PreviewedProps) {
   const [shown, setShown] = useState<Printout>(route.params.tax);
   const {label, value, tone} = useBalanceStat()(preview.balanceYen);
   const options = preview.printouts.map(each => ({value: each, label: pdf(each).title}));
+  const copy = useTemporaryCopy({...pdf(shown), url: previewPdfPath(taxYear, shown, preview)});
   const top = (
     <View style={styles.top}>
       <Row
@@ -77,7 +79,7 @@ function Previewed(props: PreviewedProps) {
       list
       top={top}
       footer={preview.canSend ? <SendBar {...props} /> : <NoGateway {...props} />}>
-      <PdfPreview file={{...pdf(shown), url: previewPdfPath(taxYear, shown, preview)}} />
+      <PdfPreview title={pdf(shown).title} copy={copy} />
     </Screen>
   );
 }
@@ -97,13 +99,7 @@ function SendBar({navigation, route, preview: {digest}, onReload}: PreviewedProp
       {sending.failure?.code === 'conflict' ? (
         <Button title={t('previewAgain')} onPress={onReload} />
       ) : (
-        <Button
-          icon="card-account-details-outline"
-          title={t('send')}
-          onPress={sending.run}
-          busy={sending.busy}
-          disabled={!online}
-        />
+        <Button title={t('send')} onPress={sending.run} busy={sending.busy} disabled={!online} />
       )}
       {sending.cardPage}
     </>

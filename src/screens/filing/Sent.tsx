@@ -6,11 +6,10 @@ import {OfflineNotice} from '../../components/Offline';
 import {useText} from '../../i18n/useText';
 import {AfterwardsCard} from './cards/AfterwardsCard';
 import {AttemptCard} from './cards/AttemptCard';
+import {CopiesCard} from './cards/CopiesCard';
 import {EarlierAttempts} from './cards/EarlierAttempts';
 import {LockCard} from './cards/LockCard';
 import {MoneyCard} from './cards/MoneyCard';
-import {FilesCard} from './files/FilesCard';
-import {useServerFiles} from './files/useServerFiles';
 import {useBalanceStat} from './useBalanceStat';
 
 type Props = {filing: TaxFiling; allFiled: boolean; onCorrect?(): void};
@@ -19,7 +18,6 @@ type Props = {filing: TaxFiling; allFiled: boolean; onCorrect?(): void};
 export function Sent({filing, allFiled, onCorrect}: Props): ReactElement {
   const {t} = useTranslation('filing');
   const say = useText();
-  const {keptOf} = useServerFiles();
   const {attempts, filed, underWay, outdated, deadline} = filing;
   const [latest, ...earlier] = attempts;
   const {label, value} = useBalanceStat()(filing.balanceYen);
@@ -39,7 +37,7 @@ export function Sent({filing, allFiled, onCorrect}: Props): ReactElement {
             isCorrection={attempts.some(each => each.filedOn && each !== filed)}
           />
           {filing.tax === 'incomeTax' && <AfterwardsCard />}
-          <FilesCard title={t('copies')} files={keptOf(filed)} />
+          <CopiesCard submission={filed} />
           <LockCard {...{filing, allFiled, onCorrect}} />
         </>
       )}

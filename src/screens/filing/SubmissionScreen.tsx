@@ -6,19 +6,17 @@ import {Screen} from '../../components/Screen';
 import type {ScreenProps} from '../../navigation/routes';
 import {useRecord} from '../../store/hooks';
 import {AttemptCard} from './cards/AttemptCard';
-import {FilesCard} from './files/FilesCard';
-import {useServerFiles} from './files/useServerFiles';
+import {CopiesCard} from './cards/CopiesCard';
 
 /** An earlier attempt, with what was sent and what came back. */
 export function SubmissionScreen({route}: ScreenProps<'Submission'>): ReactElement {
   const {t} = useTranslation('filing');
-  const {keptOf} = useServerFiles();
   const submission = useRecord('submissions', route.params.id);
   return submission ? (
     <Screen>
       <OfflineNotice />
       <AttemptCard submission={submission} />
-      <FilesCard title={t('copies')} files={keptOf(submission)} />
+      <CopiesCard submission={submission} />
     </Screen>
   ) : (
     <Screen>

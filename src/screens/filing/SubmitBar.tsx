@@ -16,7 +16,11 @@ import {useOnline, useWorkspace} from '../../store/hooks';
 import type {RootState} from '../../store/store';
 
 /** Submit syncs and checks again. It then opens the preview, or says what is in the way. */
-export function SubmitBar({filing: {tax, filed, findings}}: {filing: TaxFiling}): ReactElement {
+export function SubmitBar({
+  filing: {tax, filed, findings, attempts},
+}: {
+  filing: TaxFiling;
+}): ReactElement {
   const {t} = useTranslation('filing');
   const say = useText();
   const goTo = useGoTo();
@@ -52,7 +56,7 @@ export function SubmitBar({filing: {tax, filed, findings}}: {filing: TaxFiling})
         />
       )}
       <Button
-        title={t(filed ? 'submitCorrection' : 'submit')}
+        title={t(filed ? 'submitCorrection' : attempts.length > 0 ? 'submitAgain' : 'submit')}
         onPress={submit.run}
         busy={submit.busy}
         disabled={!online}

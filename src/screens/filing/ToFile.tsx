@@ -7,13 +7,16 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {Notice} from '../../components/Notice';
 import {Row} from '../../components/Row';
 import {Rows} from '../../components/Rows';
 import {Screen} from '../../components/Screen';
 import {Stats} from '../../components/Stats';
+import {Txt} from '../../components/Txt';
 import {usePullToSync} from '../../hooks/usePullToSync';
 import {useText} from '../../i18n/useText';
 import {useAppNavigation} from '../../navigation/routes';
+import {useGoTo} from '../../navigation/useGoTo';
 import {useProfile} from '../../store/hooks';
 import {AttemptCard} from './cards/AttemptCard';
 import {EarlierAttempts} from './cards/EarlierAttempts';
@@ -29,6 +32,7 @@ type Props = {filing: TaxFiling; top: ReactNode; onStopCorrecting(): void};
 export function ToFile({filing, top, onStopCorrecting}: Props): ReactElement {
   const {t} = useTranslation('filing');
   const navigation = useAppNavigation();
+  const goTo = useGoTo();
   const {locked} = useProfile();
   const {tax, way, attempts, filed, findings} = filing;
   const failed = attempts[0] === filed ? undefined : attempts[0];
@@ -43,7 +47,18 @@ export function ToFile({filing, top, onStopCorrecting}: Props): ReactElement {
   return (
     <Screen top={top} footer={footer} refresh={usePullToSync()}>
       {failed && <AttemptCard submission={failed} />}
+      {failed?.state === 'rejected' && (
+        <Card>
+          <Row
+            icon="account-edit-outline"
+            title={t('checkDetails')}
+            subtitle={t('checkDetailsHelp')}
+            onPress={() => goTo({at: 'wizard', step: 'details'})}
+          />
+        </Card>
+      )}
       <Summary filing={filing} />
+      {filed && !filing.outdated && <Notice message={t('correctFirst')} />}
       <Precheck findings={findings} />
       {locked && <LockCard filing={filing} />}
       {!onPaper && !findings.some(isBlocking) && (
@@ -56,6 +71,9 @@ export function ToFile({filing, top, onStopCorrecting}: Props): ReactElement {
               subtitle={t('cardPasswordHelp')}
             />
           </Rows>
+          <Txt kind="caption" tone="muted">
+            {t('previewFirst')}
+          </Txt>
         </Card>
       )}
       {!onPaper && (

@@ -3,8 +3,12 @@ import {text} from '@choba/core/text';
 export const afterwardsWords = {
   refundTitle: text('還付金の受け取り', 'Your refund'),
   refundWhen: text(
-    'この口座に振り込まれます。目安は3週間から1か月半です。',
-    'It is paid into this account, usually in three to six weeks.',
+    'この口座に振り込まれます。目安は3週間ほどです。',
+    'It is paid into this account, usually in about three weeks.',
+  ),
+  refundWhenOnPaper: text(
+    'この口座に振り込まれます。目安は1か月から1か月半です。',
+    'It is paid into this account, usually in a month to six weeks.',
   ),
   payTitle: text('税金の納付', 'Paying'),
   payBy: text('納付期限', 'Pay by'),
@@ -32,8 +36,8 @@ export const afterwardsWords = {
     'The first time, hand in the request form (振替依頼書) by the deadline, by e-Tax or on paper. It is debited around April.',
   ),
   pay_onlineBanking: text(
-    'e-Taxのメッセージボックスから手続きします。ダイレクト納付には事前の届出が必要です。',
-    'Start from your e-Tax message box. Direct payment must be registered beforehand.',
+    'e-Taxにログインして手続きします。ダイレクト納付には事前の届出が必要です。',
+    'Sign in to e-Tax to start. Direct payment must be registered beforehand.',
   ),
   pay_card: text(
     '「国税クレジットカードお支払サイト」で納めます。手数料がかかります。',

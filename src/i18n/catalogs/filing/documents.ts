@@ -18,8 +18,8 @@ export const documentWords = {
     'These are made from your records as they are now. What you filed is kept in Filing.',
   ),
   copiesOnly: text(
-    'PDFは確認用の控えです。印刷してそのまま提出することはできません。',
-    'The PDFs are copies for checking. A printout cannot be handed in.',
+    'PDFは確認用の控えです。紙で提出するときは、税務署の用紙の同じ欄に書き写します。',
+    'The PDFs are copies for checking. To file on paper, copy them onto the tax office’s own forms.',
   ),
   goToFiling: text('提出へ進む', 'Go on to filing'),
   seeFiling: text('提出した申告を見る', 'See your filing'),
@@ -28,6 +28,10 @@ export const documentWords = {
   shareFile: text('{{title}}を共有', 'Share: {{title}}'),
   saveFile: text('{{title}}を保存', 'Save: {{title}}'),
   copies: text('控えと通知', 'Copies and notices'),
+  copiesLost: text(
+    'サーバーの復旧で控えが失われました。提出した申告は有効です。e-Taxで送った内容は、e-Taxのメッセージボックスで確認できます。',
+    'The copies were lost when the server was restored. Your filing stands, and what went by e-Tax is in your e-Tax message box.',
+  ),
   part_xtx: text('e-Tax用のファイル（.xtx）', 'e-Tax file (.xtx)'),
   part_immediateNotice: text('即時通知', 'Immediate notice'),
   part_finalNotice: text('受信通知', 'Final notice'),

@@ -12,7 +12,7 @@ export const ownWayWords = {
   way_agencySite: text('国税庁サイト', 'Agency site'),
   way_paper: text('紙', 'Paper'),
 
-  title_file: text('e-Taxソフトから送信する', 'Send it with e-Tax’s software'),
+  title_file: text('{{tax}}をe-Taxソフトで申告する', '{{tax}} by e-Tax’s software'),
   file1: text(
     '下のe-Tax用のファイルを保存し、パソコンに移します。',
     'Save the e-Tax file below, and move it to a computer.',
@@ -30,10 +30,7 @@ export const ownWayWords = {
     'Check that the final notice (受信通知) shows no error, and save both notices.',
   ),
 
-  title_agencySite: text(
-    '確定申告書等作成コーナーで送信する',
-    'Send it on the agency’s return site',
-  ),
+  title_agencySite: text('{{tax}}を作成コーナーで申告する', '{{tax}} on the agency’s site'),
   agencySite1: text('下のPDFを開くか、印刷します。', 'Open or print the PDFs below.'),
   agencySite2: text(
     '国税庁の「確定申告書等作成コーナー」で、PDFの金額を入力します。帳場のファイルは読み込めません。',
@@ -48,7 +45,7 @@ export const ownWayWords = {
     'Check that the final notice (受信通知) shows no error, and save it.',
   ),
 
-  title_paper: text('紙で提出する', 'File on paper'),
+  title_paper: text('{{tax}}を紙で申告する', '{{tax}} on paper'),
   paper1: text(
     '税務署か国税庁のサイトで、この年分の用紙を入手します。',
     'Get this year’s blank forms from a tax office or the National Tax Agency’s site.',
@@ -57,13 +54,17 @@ export const ownWayWords = {
     '下のPDFの金額を、用紙の同じ番号の欄に書き写します。PDFは確認用の控えで、そのままでは提出できません。',
     'Copy each figure from the PDFs below into the box with the same number. The PDFs themselves cannot be handed in.',
   ),
-  paper3: text(
+  paper3_consumptionTax: text(
+    'マイナンバーを書き入れ、本人確認書類の写しを添えます。',
+    'Write in your My Number, and add a copy of your ID.',
+  ),
+  paper3_incomeTax: text(
     'マイナンバーを書き入れ、本人確認書類の写しと控除の証明書を添えます。',
     'Write in each My Number, and add a copy of your ID and the certificates for your deductions.',
   ),
   paper4: text(
-    '税務署に持参するか、郵送します。郵送では消印の日が提出日になります。',
-    'Take or post it to your tax office. By post, the postmark is the day of filing.',
+    '税務署に持参するか、郵便で送ります（宅配便やゆうパックは不可）。消印の日が提出日です。税務署によっては、郵送先が「業務センター」になります。',
+    'Take it to your tax office, or post it as a letter, not a parcel. The postmark is the day of filing. Some offices have their post sent to a processing centre (業務センター).',
   ),
 
   needs_paper: text(
@@ -84,7 +85,7 @@ export const ownWayWords = {
     'Choba keeps the return as it stands now as your filed copy. It sends nothing.',
   ),
   mark: text('提出済みにする', 'Mark as filed'),
-  unmark: text('提出済みの記録を取り消す', 'I have not filed this'),
+  unmark: text('この記録を取り消す', 'I have not filed this'),
   unmarkTitle: text('記録を取り消しますか？', 'Remove the mark?'),
   unmarkMessage: text(
     '帳場の記録と控えを削除します。税務署に提出済みの申告は取り消されません。',

@@ -36,7 +36,9 @@ export function AttemptCard({submission}: {submission: Submission}): ReactElemen
     <EmptyState {...STATE_LOOKS[state]} title={t(`state_${state}`)} message={t(`about_${state}`)}>
       {message ? <Notice tone="bad" message={message} /> : null}
       {receiptNo && <Fact label={t('receiptNo')} value={receiptNo} />}
-      {submittedAt && <Fact label={t('receivedAt')} value={say(dateAndTime(submittedAt))} />}
+      {submittedAt && (
+        <Fact label={t(filedOn ? 'receivedAt' : 'sentAt')} value={say(dateAndTime(submittedAt))} />
+      )}
       {!submittedAt && filedOn && <Fact label={t('filedOn')} value={say(longDate(filedOn))} />}
       {(state === 'authenticating' || state === 'marked') && <Withdraw submission={submission} />}
     </EmptyState>
@@ -49,7 +51,7 @@ function Fact({label, value}: {label: string; value: string}) {
       <Txt kind="caption" tone="muted" centred>
         {label}
       </Txt>
-      <Txt kind="title" centred selectable>
+      <Txt kind="strong" centred selectable>
         {value}
       </Txt>
     </View>

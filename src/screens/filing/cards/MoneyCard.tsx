@@ -34,7 +34,7 @@ export function MoneyCard({isCorrection, ...props}: Props & {isCorrection: boole
   );
 }
 
-function Refund({filed: {balanceYen, refundAccount}}: Props) {
+function Refund({filed: {balanceYen, refundAccount, way}}: Props) {
   const {t} = useTranslation('filing');
   const say = useText();
   return (
@@ -45,7 +45,7 @@ function Refund({filed: {balanceYen, refundAccount}}: Props) {
           strong
           icon="bank-outline"
           title={say(accountName(refundAccount))}
-          subtitle={t('refundWhen')}
+          subtitle={t(way === 'paper' ? 'refundWhenOnPaper' : 'refundWhen')}
         />
       )}
     </>

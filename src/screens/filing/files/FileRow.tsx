@@ -2,6 +2,7 @@ import {PDF_MIME} from '@choba/core/api/filing';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Beside} from '../../../components/Beside';
 import {Failure} from '../../../components/Failure';
 import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/Row';
@@ -20,32 +21,38 @@ export function FileRow({file}: {file: ServerFile}): ReactElement {
   const disabled = !online || handOver.busy;
   const {title, about, mime, noticeUrl} = file;
   const opens = mime === PDF_MIME || noticeUrl;
+  const buttons = (
+    <View style={styles.buttons}>
+      <IconButton
+        icon="share-variant-outline"
+        label={t('shareFile', {title})}
+        disabled={disabled}
+        onPress={() => handOver.run('share')}
+      />
+      <IconButton
+        icon="tray-arrow-down"
+        label={t('saveFile', {title})}
+        disabled={disabled}
+        onPress={() => handOver.run('save')}
+      />
+    </View>
+  );
   return (
     <View>
       <View style={styles.row}>
-        <Touchable
-          style={styles.name}
-          disabled={!online}
-          onPress={() => (opens ? navigation.navigate('File', {file}) : handOver.run('save'))}>
-          <Row
-            strong
-            icon={opens ? 'file-eye-outline' : 'file-code-outline'}
-            title={title}
-            subtitle={handOver.busy ? t('preparing') : about}
-          />
-        </Touchable>
-        <IconButton
-          icon="share-variant-outline"
-          label={t('shareFile', {title})}
-          disabled={disabled}
-          onPress={() => handOver.run('share')}
-        />
-        <IconButton
-          icon="tray-arrow-down"
-          label={t('saveFile', {title})}
-          disabled={disabled}
-          onPress={() => handOver.run('save')}
-        />
+        <Beside end={buttons} narrowest={170}>
+          <Touchable
+            style={styles.name}
+            disabled={!online}
+            onPress={() => (opens ? navigation.navigate('File', {file}) : handOver.run('save'))}>
+            <Row
+              strong
+              icon={opens ? 'file-eye-outline' : 'file-code-outline'}
+              title={title}
+              subtitle={handOver.busy ? t('preparing') : about}
+            />
+          </Touchable>
+        </Beside>
       </View>
       <Failure of={handOver} />
     </View>
@@ -53,6 +60,7 @@ export function FileRow({file}: {file: ServerFile}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', marginRight: -12},
-  name: {flex: 1},
+  row: {flexDirection: 'row'},
+  name: {alignSelf: 'stretch'},
+  buttons: {flexDirection: 'row', marginLeft: -10, marginRight: -12},
 });

@@ -1,5 +1,5 @@
 import type {NoticeText} from '@choba/core/api/filing';
-import {type ReactElement, useLayoutEffect} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -10,21 +10,49 @@ import {Screen} from '../../../components/Screen';
 import {Txt} from '../../../components/Txt';
 import {useServerData} from '../../../hooks/useLoad';
 import type {ScreenProps} from '../../../navigation/routes';
+import type {TemporaryFile} from '../../../store/documentFiles';
 import {useOnline} from '../../../store/hooks';
 import {PdfPreview} from './PdfPreview';
 import {useHandOver} from './useHandOver';
+import type {ServerFile} from './useServerFiles';
+import {useTemporaryCopy} from './useTemporaryCopy';
 
 /** A PDF or one of e-Tax's notices. */
-export function FileScreen({navigation, route}: ScreenProps<'File'>): ReactElement {
-  const {t} = useTranslation('filing');
+export function FileScreen({route}: ScreenProps<'File'>): ReactElement {
   const {file} = route.params;
-  const handOver = useHandOver(file);
-  const disabled = !useOnline() || handOver.busy;
-  useLayoutEffect(() => navigation.setOptions({title: file.title}), [navigation, file.title]);
+  return file.noticeUrl ? <NoticeFile file={file} url={file.noticeUrl} /> : <PdfFile file={file} />;
+}
 
-  const footer = (
-    <>
+function PdfFile({file}: {file: ServerFile}) {
+  const copy = useTemporaryCopy(file);
+  return (
+    <Screen list footer={copy.value && <HandOverBar file={file} shown={copy.value} />}>
+      <PdfPreview title={file.title} copy={copy} />
+    </Screen>
+  );
+}
+
+function NoticeFile({file, url}: {file: ServerFile; url: string}) {
+  const notice = useServerData<NoticeText>(url);
+  if (notice.value === undefined) {
+    return <Screen>{notice.failure ? <Failure of={notice} /> : <Loading />}</Screen>;
+  }
+  return (
+    <Screen footer={<HandOverBar file={file} />}>
       <OfflineNotice />
+      <Card title={file.title} icon="email-outline">
+        <Txt selectable>{notice.value.text}</Txt>
+      </Card>
+    </Screen>
+  );
+}
+
+function HandOverBar({file, shown}: {file: ServerFile; shown?: TemporaryFile}) {
+  const {t} = useTranslation('filing');
+  const handOver = useHandOver(file, shown);
+  const disabled = !(useOnline() || shown) || handOver.busy;
+  return (
+    <>
       <Failure of={handOver} />
       <ButtonRow>
         <Button
@@ -42,22 +70,5 @@ export function FileScreen({navigation, route}: ScreenProps<'File'>): ReactEleme
         />
       </ButtonRow>
     </>
-  );
-  return (
-    <Screen list={!file.noticeUrl} footer={footer}>
-      {file.noticeUrl ? <NoticeCard url={file.noticeUrl} /> : <PdfPreview file={file} />}
-    </Screen>
-  );
-}
-
-function NoticeCard({url}: {url: string}) {
-  const notice = useServerData<NoticeText>(url);
-  if (notice.value === undefined) {
-    return notice.failure ? <Failure of={notice} /> : <Loading />;
-  }
-  return (
-    <Card>
-      <Txt selectable>{notice.value.text}</Txt>
-    </Card>
   );
 }

@@ -2,23 +2,29 @@ import {useTranslation} from 'react-i18next';
 import {toast} from '../../../components/Toasts';
 import {type Action, useAction} from '../../../hooks/useAction';
 import type {Sharing} from '../../../services/device';
+import type {TemporaryFile} from '../../../store/documentFiles';
 import {useDevice, useWorkspace} from '../../../store/hooks';
 import type {ServerFile} from './useServerFiles';
 
-/** Fetches a file, shares or saves it, and removes the device's copy. */
-export function useHandOver({url, name, mime}: ServerFile): Action<[how: keyof Sharing]> {
+/** Shares or saves the copy on show, or else fetches one and removes it afterwards. */
+export function useHandOver(
+  {url, name, mime}: ServerFile,
+  shown?: TemporaryFile,
+): Action<[how: keyof Sharing]> {
   const {t} = useTranslation();
   const {files, sync} = useWorkspace();
   const {sharing} = useDevice();
+  const fetchCopy = () => sync().then(() => files.fetchTemporary(url, name, mime));
   return useAction(async (how: keyof Sharing) => {
-    await sync();
-    const file = await files.fetchTemporary(url, name, mime);
+    const file = shown ?? (await fetchCopy());
     try {
       if ((await sharing[how](file)) === true) {
         toast(t('saved'));
       }
     } finally {
-      await file.remove();
+      if (!shown) {
+        await file.remove();
+      }
     }
   });
 }

@@ -22,6 +22,13 @@ export const PRINTOUTS = [
 ] as const;
 export type Printout = (typeof PRINTOUTS)[number];
 
+/** The rest are official forms. */
+export type Ledger = 'journal' | 'generalLedger';
+
+export function isLedger(printout: Printout): printout is Ledger {
+  return printout === 'journal' || printout === 'generalLedger';
+}
+
 export const PRINTOUT_NAMES: Record<Printout, Text> = {
   incomeTax: FORM_NAMES.KOA020,
   blueStatement: FORM_NAMES.KOA210,

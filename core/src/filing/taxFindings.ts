@@ -3,7 +3,7 @@ import {sortBy} from '../lists';
 import type {PreparedReturn} from '../return/prepare';
 import type {ConsumptionTax} from '../tax/consumption/prepare';
 import {text} from '../text';
-import {etaxFindings} from './etaxFindings';
+import {etaxFindings, isEtaxOnly} from './etaxFindings';
 import {offeredTaxes, type TaxKind} from './printouts';
 import {partySpellings} from './spellingFindings';
 
@@ -76,6 +76,11 @@ export function taxFindings({prepared, consumption}: PreparedTaxes, tax: TaxKind
   return tax === 'incomeTax'
     ? incomeTaxFindings(prepared)
     : consumptionTaxFindings(prepared, consumption);
+}
+
+/** Whether its PDFs are marked 下書き. */
+export function isUnfinished(taxes: PreparedTaxes, tax: TaxKind): boolean {
+  return taxFindings(taxes, tax).some(finding => isBlocking(finding) && !isEtaxOnly(finding));
 }
 
 /** To pay, or refunded if negative. */

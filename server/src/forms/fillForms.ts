@@ -1,15 +1,15 @@
-import type {Printout, TaxKind} from '@choba/core/filing/printouts';
+import type {Ledger, Printout, TaxKind} from '@choba/core/filing/printouts';
 import {taxBalanceYen} from '@choba/core/filing/taxFindings';
 import {consumptionForms} from './consumption/consumptionForms';
 import type {FilingYear} from './filingYear';
-import type {FilledForm} from './form';
+import type {Form} from './form';
 import {incomeTaxForms} from './income/incomeTaxForms';
 import type {BooksSource} from './source';
 import {statementForms} from './statements/statementForms';
 import {taxpayerOf} from './taxpayer';
 
 /** The printouts that are official forms. */
-export type FormPrintout = Exclude<Printout, 'journal' | 'generalLedger'>;
+export type FormPrintout = Exclude<Printout, Ledger>;
 
 export function taxOf(printout: Printout): TaxKind {
   return printout === 'consumptionTax' ? printout : 'incomeTax';
@@ -27,7 +27,7 @@ export function sourceOf(year: FilingYear, tax: TaxKind): BooksSource {
   };
 }
 
-export function fillForms(year: FilingYear, printout: FormPrintout): FilledForm[] {
+export function fillForms(year: FilingYear, printout: FormPrintout): Form[] {
   const {prepared, myNumbers, certificates, consumption} = year;
   const source = sourceOf(year, taxOf(printout));
   switch (printout) {

@@ -1,34 +1,43 @@
 import type {FormCode} from '@choba/core/filing/formVersions';
 import type {Elements} from './etax/elements';
 import type {Sum} from './etax/sums';
+import {gathered} from './etax/tags';
 import type {Pdf} from './pdf/pdf';
+import type {Sheet} from './pdf/sheet';
 
 /** The 項目名 beside the sum of a list's rows on further sheets. */
 export const FURTHER_SHEETS = '次葉合計';
 
-/** An official form: how the data that fills it is written for e-Tax, and how it is drawn. */
-export type Form<Data> = {
+/** One copy of an official form, filled once, so that its e-Tax data and its PDF cannot differ. */
+export type Form = {
   code: FormCode;
-  /** The content of the form's own element, in the schema's order. */
-  elements(data: Data): Elements;
+  /** What its own element holds, in the schema's order. */
+  content: Elements;
   /** Totals that must add up in the e-Tax data, which no schema checks. */
   sums?: readonly Sum[];
-  draw(pdf: Pdf, data: Data): void;
-};
-
-/** One copy of a form with its data, so that the PDF and the .xtx cannot differ. */
-export type FilledForm = {
-  code: FormCode;
-  sums: readonly Sum[];
-  elements(): Elements;
   draw(pdf: Pdf): void;
 };
 
-export function filled<Data>(form: Form<Data>, data: Data): FilledForm {
+/** One page of a form. Its e-Tax data and its drawing are made together, from the same values. */
+export type Page = {
+  /** Which side (面) of the form it is; a 次葉 repeats one. Absent if the form has only one. */
+  side?: number;
+  content: Elements;
+  sums?: readonly Sum[];
+  draw(sheet: Sheet): void;
+};
+
+export function pagedForm(
+  code: FormCode,
+  layout: 'portrait' | 'landscape',
+  pages: readonly Page[],
+): Form {
+  const sides = () =>
+    gathered(pages.map(({side, content}, n) => [`${code}-${side}`, {'@page': n + 1, ...content}]));
   return {
-    code: form.code,
-    sums: form.sums ?? [],
-    elements: () => form.elements(data),
-    draw: pdf => form.draw(pdf, data),
+    code,
+    sums: pages.flatMap(page => page.sums ?? []),
+    content: pages.find(page => !page.side)?.content ?? sides(),
+    draw: pdf => pages.forEach(page => page.draw(pdf.page(layout))),
   };
 }

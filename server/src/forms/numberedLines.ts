@@ -1,7 +1,7 @@
 import {sumBy} from '@choba/core/money';
 import type {Content, Elements} from './etax/elements';
 import type {Sum} from './etax/sums';
-import {gathered} from './pagedForm';
+import {gathered} from './etax/tags';
 import {blank, boxNumber, label, upright} from './pdf/cells';
 import {boxName, flanked} from './pdf/headings';
 import {across, down, type Share} from './pdf/layout';

@@ -1,7 +1,11 @@
 import {journalBook} from '@choba/core/books/ledger';
-import {isEtaxOnly} from '@choba/core/filing/etaxFindings';
-import {offeredPrintouts, PRINTOUT_NAMES, type Printout} from '@choba/core/filing/printouts';
-import {taxFindings} from '@choba/core/filing/taxFindings';
+import {
+  isLedger,
+  offeredPrintouts,
+  PRINTOUT_NAMES,
+  type Printout,
+} from '@choba/core/filing/printouts';
+import {isUnfinished} from '@choba/core/filing/taxFindings';
 import {isBlocking} from '@choba/core/finding';
 import {Refusal} from '@choba/core/refusal';
 import {text} from '@choba/core/text';
@@ -14,21 +18,15 @@ import {drawGeneralLedger, drawJournal} from './ledgers/drawBooks';
 import {type Mark, renderPdf} from './pdf/pdf';
 import {eraYearWords} from './pdf/wording';
 
-const BOOKS = {journal: drawJournal, generalLedger: drawGeneralLedger};
+const LEDGERS = {journal: drawJournal, generalLedger: drawGeneralLedger};
 
 const NOT_OFFERED = text(
   'この年分の申告に、この書類はありません',
   'This document does not apply to this year',
 );
 
-const isBook = (printout: Printout): printout is keyof typeof BOOKS => printout in BOOKS;
-
 function titleOf(taxYear: number, printout: Printout): string {
   return `${eraYearWords(taxYear)}分 ${PRINTOUT_NAMES[printout].ja}`;
-}
-
-function isUnfinished(year: FilingYear, printout: FormPrintout): boolean {
-  return taxFindings(year, taxOf(printout)).some(each => isBlocking(each) && !isEtaxOnly(each));
 }
 
 export function renderForms(year: FilingYear, printout: FormPrintout, mark: Mark): Promise<Buffer> {
@@ -50,17 +48,17 @@ export async function renderPrintout(
 ): Promise<Buffer> {
   const {year, entries} = await withSnapshot(services, userId, async scope => ({
     year: await loadFilingYear(services, scope, taxYear),
-    entries: isBook(printout) ? await entryStore.list(scope, taxYear) : [],
+    entries: isLedger(printout) ? await entryStore.list(scope, taxYear) : [],
   }));
   if (!offeredPrintouts(year.prepared.profile).includes(printout)) {
     throw new Refusal('notFound', NOT_OFFERED);
   }
-  if (!isBook(printout)) {
-    return renderForms(year, printout, isUnfinished(year, printout) ? 'draft' : 'copy');
+  if (!isLedger(printout)) {
+    return renderForms(year, printout, isUnfinished(year, taxOf(printout)) ? 'draft' : 'copy');
   }
   const source = sourceOf(year, 'incomeTax');
   const journal = journalBook(entries, source.closed.derivedEntries);
   return renderPdf(titleOf(taxYear, printout), 'none', pdf =>
-    BOOKS[printout](pdf, source, journal, year.consumption),
+    LEDGERS[printout](pdf, source, journal, year.consumption),
   );
 }

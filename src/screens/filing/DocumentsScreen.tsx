@@ -1,6 +1,5 @@
-import {isEtaxOnly} from '@choba/core/filing/etaxFindings';
-import {offeredPrintouts, type Printout} from '@choba/core/filing/printouts';
-import {isBlocking} from '@choba/core/finding';
+import {isLedger, offeredPrintouts} from '@choba/core/filing/printouts';
+import {isUnfinished} from '@choba/core/filing/taxFindings';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
@@ -9,25 +8,21 @@ import {OfflineNotice} from '../../components/Offline';
 import {Screen} from '../../components/Screen';
 import {Txt} from '../../components/Txt';
 import type {ScreenProps} from '../../navigation/routes';
-import {selectTaxFilings} from '../../store/filing';
+import {selectFilingFacts, selectTaxFilings} from '../../store/filing';
 import {useAppSelector, useProfile} from '../../store/hooks';
 import {FilesCard} from './files/FilesCard';
 import {useServerFiles} from './files/useServerFiles';
-
-const isLedger = (printout: Printout) => printout === 'journal' || printout === 'generalLedger';
 
 export function DocumentsScreen({navigation}: ScreenProps<'Documents'>): ReactElement {
   const {t} = useTranslation('filing');
   const profile = useProfile();
   const {pdf} = useServerFiles();
+  const facts = useAppSelector(selectFilingFacts);
   const filings = useAppSelector(selectTaxFilings);
   const offered = offeredPrintouts(profile);
   const ledgers = offered.filter(isLedger);
   const hasFiled = filings.some(({filed}) => filed);
-  const isDraft = filings.some(
-    ({status, findings}) =>
-      status === 'draft' && findings.some(each => isBlocking(each) && !isEtaxOnly(each)),
-  );
+  const isDraft = filings.some(({tax}) => isUnfinished(facts, tax));
   const footer = (
     <Button
       title={t(hasFiled ? 'seeFiling' : 'goToFiling')}

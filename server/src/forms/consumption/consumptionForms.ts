@@ -2,8 +2,7 @@ import {versionOf} from '@choba/core/filing/formVersions';
 import type {JournalEntry} from '@choba/core/records/entry';
 import {formOf} from '@choba/core/tax/consumption/filing';
 import type {ConsumptionTax} from '@choba/core/tax/consumption/prepare';
-import type {FilledForm} from '../form';
-import {pagedForm} from '../pagedForm';
+import {type Form, pagedForm} from '../form';
 import type {BooksSource} from '../source';
 import {deemedCreditSchedule} from './schedules/deemedCredit';
 import {purchaseCreditSchedule} from './schedules/purchaseCredit';
@@ -15,7 +14,7 @@ import {firstPage} from './return/firstPage';
 import {secondPage} from './return/secondPage';
 import {type ReturnFigures, VARIANTS} from './return/variants';
 
-function schedulesOf(source: BooksSource, figures: ReturnFigures): FilledForm[] {
+function schedulesOf(source: BooksSource, figures: ReturnFigures): Form[] {
   const {schedule, sales} = figures;
   switch (schedule.kind) {
     case 'general':
@@ -39,7 +38,7 @@ export function consumptionForms(
   source: BooksSource,
   {filing, chosen, methods, liability}: ConsumptionTax,
   entries: readonly JournalEntry[],
-): FilledForm[] {
+): Form[] {
   const figures: ReturnFigures | null = filing ?? (chosen && {...chosen, form: formOf(methods)});
   if (!figures || !versionOf(VARIANTS[figures.form].code, source.taxYear)) {
     return [];

@@ -9,7 +9,7 @@ import {
 import {groupBy, sortBy} from '@choba/core/lists';
 import type {TaxYear} from '@choba/core/taxYears';
 import {XMLBuilder} from 'fast-xml-parser';
-import type {FilledForm} from '../form';
+import type {Form} from '../form';
 import type {Taxpayer} from '../taxpayer';
 import type {Content, Elements, SharedFact} from './elements';
 import {sharedFacts} from './sharedFacts';
@@ -19,7 +19,7 @@ import {assertSums} from './sums';
 type Envelope = {
   taxYear: TaxYear;
   taxpayer: Taxpayer;
-  forms: readonly FilledForm[];
+  forms: readonly Form[];
   /** Issuers' signed certificates, in the schema's order: each root element's own bytes. */
   certificates: readonly {id: string | null; element: Buffer}[];
   /** The procedure's, where it is not the year's usual one. */
@@ -86,9 +86,8 @@ function formsOf({taxYear, taxpayer, forms}: Envelope, facts: Elements, today: I
     sortBy(forms, form => FORM_ORDER.indexOf(form.code)),
     form => form.code,
   );
-  const copyOf = (form: FilledForm, n: number): Elements => {
-    const elements = form.elements();
-    assertSums(elements, form.sums);
+  const copyOf = (form: Form, n: number): Elements => {
+    assertSums(form.content, form.sums);
     return {
       '@VR': requireVersion(form.code, taxYear),
       '@id': `${form.code}-${n + 1}`,
@@ -96,7 +95,7 @@ function formsOf({taxYear, taxpayer, forms}: Envelope, facts: Elements, today: I
       '@sakuseiDay': today,
       '@sakuseiNM': etaxSpelling(taxpayer.name),
       '@softNM': SOFTWARE,
-      ...(written(elements, facts) as Elements | false),
+      ...(written(form.content, facts) as Elements | false),
     };
   };
   return Object.fromEntries([...byCode].map(([code, copies]) => [code, copies.map(copyOf)]));

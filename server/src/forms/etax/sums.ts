@@ -11,7 +11,7 @@ export type Sum = {
 };
 
 /** e-Tax refuses totals that don't add up. One here is our fault, so it throws. */
-export function assertSums(elements: Elements, sums: readonly Sum[]): void {
+export function assertSums(elements: Elements, sums: readonly Sum[] = []): void {
   const added = (tags: readonly string[]) =>
     sumBy(
       tags.flatMap(tag => valuesAt(elements, tag)),

@@ -1,4 +1,4 @@
-import type {FilledForm} from '../form';
+import type {Form} from '../form';
 import type {ReturnSource} from '../source';
 import {returnForm} from './return/returnForm';
 import {giftCreditForms} from './schedules/giftCredits';
@@ -22,6 +22,6 @@ const SCHEDULES = [
 ];
 
 /** The return and each schedule that it calls for, in the order that they are printed. */
-export function incomeTaxForms(source: ReturnSource): FilledForm[] {
+export function incomeTaxForms(source: ReturnSource): Form[] {
   return [returnForm(source), ...SCHEDULES.flatMap(fill => fill(source))];
 }

@@ -7,14 +7,14 @@ export function andOthers(names: readonly string[], maxLength: number = Infinity
 }
 
 /** A list's share of one copy of a form. Only the first copy has the two sums. */
-export type Leaf<Row> = {rows: readonly Row[]; furtherYen: number; totalYen: number};
+export type Portion<Row> = {rows: readonly Row[]; furtherYen: number; totalYen: number};
 
-export function leafOf<Row>(
+export function portionOf<Row>(
   rows: readonly Row[],
   size: number,
   nth: number,
   yenOf: (row: Row) => number,
-): Leaf<Row> {
+): Portion<Row> {
   return {
     rows: rows.slice(nth * size, (nth + 1) * size),
     furtherYen: nth === 0 ? sumBy(rows.slice(size), yenOf) : 0,

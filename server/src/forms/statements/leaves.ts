@@ -1,5 +1,5 @@
 import type {Elements} from '../etax/elements';
-import type {Page} from '../pagedForm';
+import type {Page} from '../form';
 import {caption} from '../pdf/cells';
 import type {Part} from '../pdf/sheet';
 import type {FormSource} from '../source';

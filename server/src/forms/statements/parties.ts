@@ -3,7 +3,7 @@ import {etaxText} from '@choba/core/filing/characters';
 import {sumBy} from '@choba/core/money';
 import {evenZero} from '../etax/elements';
 import type {Sum} from '../etax/sums';
-import {tagAfter, tagged} from '../pagedForm';
+import {tagAfter, tagged} from '../etax/tags';
 import {amount, centred, entry, label, spread} from '../pdf/cells';
 import {noted, titled} from '../pdf/headings';
 import {across, down, gap, table} from '../pdf/layout';

@@ -3,7 +3,7 @@ import {etaxText} from '@choba/core/filing/characters';
 import {sortBy} from '@choba/core/lists';
 import {sumBy} from '@choba/core/money';
 import type {Elements} from '../etax/elements';
-import {gathered, tagAfter} from '../pagedForm';
+import {gathered, tagAfter} from '../etax/tags';
 import {amount, caption, entry, label, spread} from '../pdf/cells';
 import {noted, titled} from '../pdf/headings';
 import {boxed, type Column, down, heavy, padded, table} from '../pdf/layout';

@@ -12,7 +12,7 @@ import {
   linesPart,
   rowsIn,
 } from '../numberedLines';
-import {tagAfter} from '../pagedForm';
+import {tagAfter} from '../etax/tags';
 import {amount, entry, spread} from '../pdf/cells';
 import {across, down, heavy} from '../pdf/layout';
 import type {Part} from '../pdf/sheet';

@@ -255,7 +255,7 @@ test('the totals add up by the agency’s formulas, whatever is booked', () => {
     const source = {taxYear, profile, taxpayer, books: booksFrom(records), closed: year};
     const [form] = statementForms(source, tax);
     expect(form!.sums.length).toBeGreaterThan(15);
-    assertSums(form!.elements(), form!.sums);
+    assertSums(form!.content, form!.sums);
   });
   fc.assert(property, {numRuns: 40});
 });

@@ -1,6 +1,5 @@
 import type {IncomeTax} from '@choba/core/tax/income/compute';
-import type {FilledForm} from '../form';
-import {pagedForm} from '../pagedForm';
+import {type Form, pagedForm} from '../form';
 import type {BooksSource} from '../source';
 import {balancePage} from './blue/balancePage';
 import {blueDetailPages} from './blue/detailPages';
@@ -10,7 +9,7 @@ import {whiteDetailPages} from './white/detailPages';
 import {whiteProfitPages} from './white/profitPages';
 
 /** 青色申告決算書 or 収支内訳書, as the year's return type has it. */
-export function statementForms(source: BooksSource, {incomes}: IncomeTax): FilledForm[] {
+export function statementForms(source: BooksSource, {incomes}: IncomeTax): Form[] {
   return [
     source.profile.returnType === 'blue'
       ? pagedForm('KOA210', 'landscape', [

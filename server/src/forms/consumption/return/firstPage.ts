@@ -8,7 +8,7 @@ import {
   linesPart,
   lineSums,
 } from '../../numberedLines';
-import type {Page} from '../../pagedForm';
+import type {Page} from '../../form';
 import {blank, caption, label, mark, spread, upright} from '../../pdf/cells';
 import {flanked, topped} from '../../pdf/headings';
 import {down, gap, heavy} from '../../pdf/layout';

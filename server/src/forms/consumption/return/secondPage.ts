@@ -10,7 +10,7 @@ import {
   lineSums,
   rowsIn,
 } from '../../numberedLines';
-import type {Page} from '../../pagedForm';
+import type {Page} from '../../form';
 import {caption, label, mark, spread} from '../../pdf/cells';
 import {across, down, gap, heavy, type Share} from '../../pdf/layout';
 import type {FormSource} from '../../source';

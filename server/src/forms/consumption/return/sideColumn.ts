@@ -1,7 +1,7 @@
 import {groupDigits} from '@choba/core/money';
 import {BUSINESS_TYPE_NUMBERS} from '@choba/core/tax/consumption/rules';
 import {code, type Elements, evenZero, ticked} from '../../etax/elements';
-import {gathered, tagAfter} from '../../pagedForm';
+import {gathered, tagAfter} from '../../etax/tags';
 import {blank, centred, entry, label, mark, spread, upright} from '../../pdf/cells';
 import {boxName, flanked, noted} from '../../pdf/headings';
 import {across, down, gap, heavy, type Share} from '../../pdf/layout';

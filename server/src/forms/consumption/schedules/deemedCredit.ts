@@ -9,9 +9,9 @@ import {
 } from '@choba/core/tax/consumption/forms/simplifiedSchedule';
 import {BUSINESS_TYPE_NUMBERS, BUSINESS_TYPES} from '@choba/core/tax/consumption/rules';
 import {code} from '../../etax/elements';
-import type {FilledForm} from '../../form';
+import {tagAfter} from '../../etax/tags';
+import {type Form, type Page, pagedForm} from '../../form';
 import {type Line, lineElements, type Lines, lineSums} from '../../numberedLines';
-import {type Page, pagedForm, tagAfter} from '../../pagedForm';
 import {caption, entry, label} from '../../pdf/cells';
 import {across, down} from '../../pdf/layout';
 import type {Part} from '../../pdf/sheet';
@@ -196,7 +196,7 @@ export function deemedCreditSchedule(
   source: FormSource,
   sales: SalesLines,
   schedule: SimplifiedSchedule,
-): FilledForm {
+): Form {
   return pagedForm('SHB067', 'portrait', [
     firstSide(source, sales, schedule),
     secondSide(source, schedule),

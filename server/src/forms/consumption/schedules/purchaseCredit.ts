@@ -1,8 +1,7 @@
 import type {GeneralSchedule} from '@choba/core/tax/consumption/forms/generalSchedule';
 import type {SalesLines} from '@choba/core/tax/consumption/forms/salesLines';
-import type {FilledForm} from '../../form';
+import {type Form, pagedForm} from '../../form';
 import {type Formula, lineElements, type Lines, lineSums} from '../../numberedLines';
-import {pagedForm} from '../../pagedForm';
 import {entry, struck} from '../../pdf/cells';
 import {across} from '../../pdf/layout';
 import type {FormSource} from '../../source';
@@ -103,7 +102,7 @@ export function purchaseCreditSchedule(
   source: FormSource,
   sales: SalesLines,
   schedule: GeneralSchedule,
-): FilledForm {
+): Form {
   const lines = [
     ...ratioLines(sales, schedule),
     {tag: 'DTE00000', lines: purchaseLines(schedule)},

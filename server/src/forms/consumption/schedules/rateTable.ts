@@ -2,7 +2,7 @@ import {isoDate} from '@choba/core/dates';
 import type {Columns} from '@choba/core/tax/consumption/forms/columns';
 import {type Elements, ref} from '../../etax/elements';
 import {type Line, type LineNumber, type Lines, linesPart, rowsIn} from '../../numberedLines';
-import {tagAfter} from '../../pagedForm';
+import {tagAfter} from '../../etax/tags';
 import {blank, caption, centred, entry, label, spread, struck} from '../../pdf/cells';
 import {noted, topped} from '../../pdf/headings';
 import {across, down, gap, heavy, type Share} from '../../pdf/layout';

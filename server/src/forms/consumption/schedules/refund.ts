@@ -1,8 +1,7 @@
 import {etaxText} from '@choba/core/filing/characters';
 import type {RefundStatement} from '@choba/core/tax/consumption/filing';
 import {code, type Elements, eraDate, ref, ticked} from '../../etax/elements';
-import type {FilledForm} from '../../form';
-import {type Page, pagedForm} from '../../pagedForm';
+import {type Form, type Page, pagedForm} from '../../form';
 import {blank, caption, centred, entry, label, mark, spread} from '../../pdf/cells';
 import {flanked, titled} from '../../pdf/headings';
 import {across, down, heavy} from '../../pdf/layout';
@@ -105,7 +104,7 @@ export function refundSchedule(
   source: FormSource,
   statement: RefundStatement,
   deals: MainDeals,
-): FilledForm {
+): Form {
   return pagedForm('SHC025', 'portrait', [
     salesSide(source, statement, deals),
     purchasesSide(source, statement, deals),

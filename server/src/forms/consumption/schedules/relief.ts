@@ -1,8 +1,7 @@
 import type {ReliefSchedule} from '@choba/core/tax/consumption/forms/reliefSchedule';
 import type {SalesLines} from '@choba/core/tax/consumption/forms/salesLines';
-import type {FilledForm} from '../../form';
+import {type Form, type Page, pagedForm} from '../../form';
 import {lineElements} from '../../numberedLines';
-import {type Page, pagedForm} from '../../pagedForm';
 import {down} from '../../pdf/layout';
 import type {FormSource} from '../../source';
 import {drawScheduleHead, rateLine, scheduleHead, section} from './rateTable';
@@ -20,7 +19,7 @@ export function reliefSchedule(
   source: FormSource,
   sales: SalesLines,
   schedule: ReliefSchedule,
-): FilledForm {
+): Form {
   // prettier-ignore
   const basis = [
     rateLine(1, '課税資産の譲渡等\nの対価の額', 'AYB00010', sales.netSales, '第二表の⑦'),

@@ -1,8 +1,8 @@
 import type {ComputedTax} from '@choba/core/tax/consumption/compute';
 import type {Settlement} from '@choba/core/tax/consumption/forms/settlement';
-import type {FilledForm} from '../../form';
+import {tagAfter} from '../../etax/tags';
+import {type Form, type Page, pagedForm} from '../../form';
 import {lineElements, type Lines, lineSums} from '../../numberedLines';
-import {type Page, pagedForm, tagAfter} from '../../pagedForm';
 import {struck} from '../../pdf/cells';
 import type {FormSource} from '../../source';
 import {NATIONAL_TAX_FORMULAS} from '../nationalTaxFormulas';
@@ -91,13 +91,13 @@ function pageOf(source: FormSource, title: ScheduleTitle, headTag: string, lines
 }
 
 /** 付表1-3 */
-export function generalTaxSchedule(source: FormSource, tax: ComputedTax): FilledForm {
+export function generalTaxSchedule(source: FormSource, tax: ComputedTax): Form {
   const title = {style: '第4-(9)号様式', title: `付表1－3　${TITLE}`, kind: '一般'} as const;
   return pagedForm('SHB017', 'portrait', [pageOf(source, title, 'DSA00000', generalLines(tax))]);
 }
 
 /** 付表4-3 */
-export function simplifiedTaxSchedule(source: FormSource, tax: ComputedTax): FilledForm {
+export function simplifiedTaxSchedule(source: FormSource, tax: ComputedTax): Form {
   const title = {style: '第4-(11)号様式', title: `付表4－3　${TITLE}`, kind: '簡易'} as const;
   return pagedForm('SHB047', 'portrait', [pageOf(source, title, 'DUA00000', simplifiedLines(tax))]);
 }

@@ -9,7 +9,7 @@ import type {CreditableGift} from '@choba/core/tax/income/facts';
 import {isOnePercent} from '@choba/core/tax/income/rules/housingLoan';
 import {eraDateWords} from '../../pdf/wording';
 import type {ReturnSource} from '../../source';
-import {andOthers, copiesFor, type Leaf, leafOf} from '../rows';
+import {andOthers, copiesFor, type Portion, portionOf} from '../rows';
 import {giftsByClaim} from '../schedules/giftReceipts';
 import {type PayerRow, PAYERS_ON_RETURN, payersOnReturn} from '../schedules/payers';
 import {type FamilyRows, fillFamily} from './fillFamily';
@@ -35,7 +35,7 @@ type Details = Pick<Particulars, 'premiums' | 'schemes' | 'widowCause' | 'reside
 
 /** One sheet of 第二表. Further sheets hold only the rows that the first had no room for. */
 export type SecondPage = Partial<Details> &
-  Pick<FamilyRows, 'relatives' | 'workers'> & {payers: Leaf<PayerRow>};
+  Pick<FamilyRows, 'relatives' | 'workers'> & {payers: Portion<PayerRow>};
 
 const GIFT_PROVISIONS: Record<CreditableGift, string> = {
   political: '措法41の18',
@@ -130,7 +130,7 @@ export function fillSecondPages(source: ReturnSource): SecondPage[] {
   const family = fillFamily(source);
   const payers = payersOnReturn(source.worked);
   const sheet = (nth: number): SecondPage => ({
-    payers: leafOf(payers, ROWS.payers, nth, row => row.withheldYen),
+    payers: portionOf(payers, ROWS.payers, nth, row => row.withheldYen),
     relatives: family.relatives.slice(nth * ROWS.relatives, (nth + 1) * ROWS.relatives),
     workers: family.workers.slice(nth * ROWS.workers, (nth + 1) * ROWS.workers),
   });

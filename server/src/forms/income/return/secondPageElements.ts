@@ -14,6 +14,7 @@ import type {Sum} from '../../etax/sums';
 import {FURTHER_SHEETS} from '../../form';
 import type {RelativeRow, WorkerRow} from './fillFamily';
 import type {SecondPage} from './fillSecondPage';
+import {hasLine} from './lines';
 
 export const SECOND_PAGE_SUMS: readonly Sum[] = [
   {total: 'ABD00070', of: ['ABD00060']},
@@ -111,7 +112,7 @@ function spouse(row: RelativeRow, taxYear: TaxYear): Elements {
     },
     ABY00080: {ABY00090: ticked(row.abroad > 0), ABY00100: ticked(row.abroadAdjusted)},
     ABY00110: {ABY00120: ticked(row.residentTaxOnly), ABY00130: ticked(row.livesApart)},
-    ...(taxYear === 2024 ? {ABY00135: row.other} : {ABY00133: code(row.other)}),
+    ...(hasLine(taxYear, 'flatCut') ? {ABY00135: row.other} : {ABY00133: code(row.other)}),
   };
 }
 
@@ -128,7 +129,7 @@ function relative(row: RelativeRow, taxYear: TaxYear): Elements {
     ABY00230: {ABY00235: row.abroad, ABY00250: ticked(row.abroadAdjusted)},
     ABY00253: row.specificDeduction,
     ABY00260: {ABY00270: ticked(row.residentTaxOnly), ABY00280: ticked(row.livesApart)},
-    ...(taxYear === 2024 ? {ABY00285: row.other} : {ABY00283: code(row.other)}),
+    ...(hasLine(taxYear, 'flatCut') ? {ABY00285: row.other} : {ABY00283: code(row.other)}),
   };
 }
 

@@ -1,5 +1,5 @@
 import {sumBy} from '@choba/core/money';
-import {type Block, totalRow} from './frame';
+import {type Strip, totalRow} from './frame';
 
 /** What was paid for care or medicine, and how much of it came back. */
 export type Cost = {amountYen: number; reimbursedYen: number};
@@ -15,6 +15,6 @@ export function costOf(rows: readonly Cost[]): Cost {
 export const FURTHER_ROWS = 25;
 export const COST_WIDTH = 80;
 
-export function costRow(words: string, {amountYen, reimbursedYen}: Cost): Block {
+export function costRow(words: string, {amountYen, reimbursedYen}: Cost): Strip {
   return totalRow(words, COST_WIDTH, amountYen, reimbursedYen);
 }

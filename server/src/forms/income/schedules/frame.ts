@@ -6,20 +6,20 @@ import {eraYearWords} from '../../pdf/wording';
 import type {FormSource} from '../../source';
 
 /** A part that runs across the page, with its height in points. */
-export type Block = readonly [height: number, part: Part];
+export type Strip = readonly [height: number, part: Part];
 
 const LEFT = 40;
 const WIDTH = 515;
 
-/** A page headed by the year, the title and the taxpayer, with the blocks one under another. */
+/** A page headed by the year, the title and the taxpayer, with the strips one under another. */
 export function drawSchedule(
   pdf: Pdf,
   {taxYear, taxpayer}: FormSource,
   title: string,
-  blocks: readonly Block[],
+  strips: readonly Strip[],
 ): void {
   const sheet = pdf.page();
-  const head: Block[] = [
+  const head: Strip[] = [
     [
       36,
       caption(`${eraYearWords(taxYear)}分　${title}`, {size: 14, align: 'center', valign: 'top'}),
@@ -35,17 +35,17 @@ export function drawSchedule(
     ],
   ];
   let top = 38;
-  for (const [height, part] of [...head, ...blocks]) {
+  for (const [height, part] of [...head, ...strips]) {
     sheet.place(LEFT, top, WIDTH, height, part);
     top += height;
   }
 }
 
-export function sectionTitle(words: string): Block {
+export function sectionTitle(words: string): Strip {
   return [28, down([6, caption(words, {size: 10, valign: 'bottom', pad: 0})], gap)];
 }
 
-export function note(words: string): Block {
+export function note(words: string): Strip {
   return [18, caption(words, {size: 7, ink: 'faint', pad: 0})];
 }
 
@@ -56,7 +56,7 @@ export function heading(words: string): Part {
 export type Step = readonly [words: string, number: number | string, value: number | string];
 
 /** A sum set out a step to a row. The last step is its result. */
-export function working(steps: readonly Step[], rowHeight: number = 22): Block {
+export function working(steps: readonly Step[], rowHeight: number = 22): Strip {
   const rows = steps.map(([words, number, value], n) => {
     const box =
       typeof value === 'number'
@@ -72,7 +72,7 @@ export function working(steps: readonly Step[], rowHeight: number = 22): Block {
 }
 
 /** A row under a table that ends in one amount `width` wide for each of `amounts`. */
-export function totalRow(words: string, width: number, ...amounts: number[]): Block {
+export function totalRow(words: string, width: number, ...amounts: number[]): Strip {
   return [
     19,
     across(

@@ -4,7 +4,7 @@ import {sumBy} from '@choba/core/money';
 import type {DonationWorksheet} from '@choba/core/tax/income/credits/donation';
 import type {CreditableGift} from '@choba/core/tax/income/facts';
 import {type Elements, eraDate, evenZero, ref} from '../../etax/elements';
-import {filled, type FilledForm} from '../../form';
+import type {Form} from '../../form';
 import {amount, centred, entry} from '../../pdf/cells';
 import {type Column, table} from '../../pdf/layout';
 import type {Pdf} from '../../pdf/pdf';
@@ -152,21 +152,23 @@ function rowsOf(gifts: readonly GiftRow[]): readonly GiftRow[] {
   return gifts.length <= ROWS ? gifts : [...gifts.slice(0, ROWS - 1), others];
 }
 
-export function giftCreditForms(source: ReturnSource): FilledForm[] {
+export function giftCreditForms(source: ReturnSource): Form[] {
   const {computed, rules} = source.worked;
   const gifts = giftsByClaim(source.worked);
-  return computed.tax.donationCredits.worksheets.map(({credit, ...boxes}) =>
-    filled(
-      {code: GIFT_WORKSHEETS[boxes.kind], elements: ELEMENTS[boxes.kind], draw},
-      {
-        ...boxes,
-        source,
-        rows: rowsOf(gifts[boxes.kind]),
-        percent: rules.donation.creditPercent[boxes.kind],
-        totalIncomeYen: computed.incomes.total.amountYen,
-        taxYen: computed.tax.computed.amountYen,
-        creditYen: credit.amountYen,
-      },
-    ),
-  );
+  return computed.tax.donationCredits.worksheets.map(({credit, ...boxes}) => {
+    const sheet: Worksheet = {
+      ...boxes,
+      source,
+      rows: rowsOf(gifts[boxes.kind]),
+      percent: rules.donation.creditPercent[boxes.kind],
+      totalIncomeYen: computed.incomes.total.amountYen,
+      taxYen: computed.tax.computed.amountYen,
+      creditYen: credit.amountYen,
+    };
+    return {
+      code: GIFT_WORKSHEETS[sheet.kind],
+      content: ELEMENTS[sheet.kind](sheet),
+      draw: pdf => draw(pdf, sheet),
+    };
+  });
 }

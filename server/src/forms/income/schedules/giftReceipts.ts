@@ -3,13 +3,13 @@ import type {DeductionItem} from '@choba/core/records/deductionItem';
 import type {WorkedReturn} from '@choba/core/return/worked';
 import type {CreditableGift} from '@choba/core/tax/income/facts';
 import {eraDate, ref} from '../../etax/elements';
-import {filled, type FilledForm, type Form, FURTHER_SHEETS} from '../../form';
+import {type Form, FURTHER_SHEETS} from '../../form';
 import {amount, centred, entry} from '../../pdf/cells';
 import {type Column, table} from '../../pdf/layout';
 import {eraDateWords} from '../../pdf/wording';
 import type {FormSource, ReturnSource} from '../../source';
-import {copiesFor, type Leaf, leafOf} from '../rows';
-import {type Block, drawSchedule, heading, note, sectionTitle, totalRow} from './frame';
+import {copiesFor, type Portion, portionOf} from '../rows';
+import {type Strip, drawSchedule, heading, note, sectionTitle, totalRow} from './frame';
 
 type Claim = 'deducted' | CreditableGift;
 
@@ -36,7 +36,7 @@ const COLUMNS: Column<DeductionItem>[] = [
   [90, heading('金額（円）'), gift => amount(gift.amountYen)],
 ];
 
-type FilledSection = Section & Leaf<DeductionItem>;
+type FilledSection = Section & Portion<DeductionItem>;
 
 function sectionElements({tags: [row, further, total], rows, furtherYen, totalYen}: FilledSection) {
   return Object.entries({
@@ -54,26 +54,28 @@ function sectionElements({tags: [row, further, total], rows, furtherYen, totalYe
   });
 }
 
-const RECEIPTS: Form<{source: FormSource; sections: FilledSection[]}> = {
-  code: 'KOE070',
-  elements: ({sections}) => ({
-    IGA00000: ref('NENBUN'),
-    IGB00000: ref('NOZEISHA_NM'),
-    ...Object.fromEntries(sections.flatMap(sectionElements)),
-  }),
-  draw: (pdf, {source, sections}) =>
-    drawSchedule(pdf, source, FORM_NAMES.KOE070.ja, [
-      ...sections.flatMap(({title, rows, furtherYen, totalYen}): Block[] => [
-        sectionTitle(title),
-        [96, table(COLUMNS, rows, ROWS, 0.7)],
-        totalRow(FURTHER_SHEETS, 90, furtherYen),
-        totalRow('合計', 90, totalYen),
+function receiptsSheet({source, sections}: {source: FormSource; sections: FilledSection[]}): Form {
+  return {
+    code: 'KOE070',
+    content: {
+      IGA00000: ref('NENBUN'),
+      IGB00000: ref('NOZEISHA_NM'),
+      ...Object.fromEntries(sections.flatMap(sectionElements)),
+    },
+    draw: pdf =>
+      drawSchedule(pdf, source, FORM_NAMES.KOE070.ja, [
+        ...sections.flatMap(({title, rows, furtherYen, totalYen}): Strip[] => [
+          sectionTitle(title),
+          [96, table(COLUMNS, rows, ROWS, 0.7)],
+          totalRow(FURTHER_SHEETS, 90, furtherYen),
+          totalRow('合計', 90, totalYen),
+        ]),
+        note(
+          'e-Taxでは紙の受領証の代わりにこの内容を送信します。受領証は5年間保存してください。書面で提出するときは、受領証を添付します。',
+        ),
       ]),
-      note(
-        'e-Taxでは紙の受領証の代わりにこの内容を送信します。受領証は5年間保存してください。書面で提出するときは、受領証を添付します。',
-      ),
-    ]),
-};
+  };
+}
 
 /** The year's gifts by how the return claims them. */
 export function giftsByClaim({items, facts}: WorkedReturn): Record<Claim, DeductionItem[]> {
@@ -90,18 +92,18 @@ export function giftsByClaim({items, facts}: WorkedReturn): Record<Claim, Deduct
 }
 
 /** 寄附金の受領証等の記載事項: the gifts that no attached certificate proves. */
-export function giftReceiptForms(source: ReturnSource): FilledForm[] {
+export function giftReceiptForms(source: ReturnSource): Form[] {
   const gifts = giftsByClaim(source.worked);
   const onPaper = SECTIONS.map(section => ({
     section,
     rows: gifts[section.claim].filter(gift => !source.attachedIds.has(gift.documentId)),
   }));
   return copiesFor(onPaper.map(({rows}) => [rows, ROWS])).map(nth =>
-    filled(RECEIPTS, {
+    receiptsSheet({
       source,
       sections: onPaper.map(({section, rows}) => ({
         ...section,
-        ...leafOf(rows, ROWS, nth, gift => gift.amountYen),
+        ...portionOf(rows, ROWS, nth, gift => gift.amountYen),
       })),
     }),
   );

@@ -5,7 +5,7 @@ import type {HousingLoanDetails} from '@choba/core/return/inputs/amounts';
 import type {HousingCredit} from '@choba/core/tax/income/credits/housingLoan';
 import type {HomeGrade} from '@choba/core/tax/income/facts';
 import {type Elements, eraDate, ref} from '../../etax/elements';
-import {filled, type FilledForm, type Form} from '../../form';
+import type {Form} from '../../form';
 import {printedYen} from '../../pdf/cells';
 import {eraDateWords} from '../../pdf/wording';
 import type {FormSource, ReturnSource} from '../../source';
@@ -79,76 +79,81 @@ function formulaElements(sheet: Worksheet): Elements {
   return {[tags.group]: {[row]: {[amount]: sheet.creditYen}}};
 }
 
-const WORKSHEET: Form<Worksheet> = {
-  code: 'KOB130',
-  elements: sheet => ({
-    'KOB130-1': {
-      '@page': 1,
-      HAA00000: ref('NENBUN'),
-      HAB00000: {
-        HAB00010: {
-          HAB00020: ref('NOZEISHA_ZIP'),
-          HAB00030: ref('NOZEISHA_ADR'),
-          HAB00040: ref('NOZEISHA_TEL'),
+function worksheetOf(sheet: Worksheet): Form {
+  const {source, loan} = sheet;
+  return {
+    code: 'KOB130',
+    content: {
+      'KOB130-1': {
+        '@page': 1,
+        HAA00000: ref('NENBUN'),
+        HAB00000: {
+          HAB00010: {
+            HAB00020: ref('NOZEISHA_ZIP'),
+            HAB00030: ref('NOZEISHA_ADR'),
+            HAB00040: ref('NOZEISHA_TEL'),
+          },
+          HAB00050: ref('NOZEISHA_NM_KN'),
+          HAB00060: ref('NOZEISHA_NM'),
         },
-        HAB00050: ref('NOZEISHA_NM_KN'),
-        HAB00060: ref('NOZEISHA_NM'),
-      },
-      HAD00000: {HAD00010: {HAD00020: eraDate(sheet.loan.movedInDate)}},
-      HAF00000: {HAF00110: {HAF00120: sheet.loan.costYen}},
-      HAG00000: {
-        HAG00150: {
-          HAG00160: sheet.loan.balanceYen,
-          HAG00170: sheet.loan.debtPercent,
-          HAG00180: sheet.ownDebtYen,
-          HAG00190: sheet.withinCostYen,
-          HAG00200: sheet.loan.livingPercent,
-          HAG00210: sheet.baseYen,
+        HAD00000: {HAD00010: {HAD00020: eraDate(loan.movedInDate)}},
+        HAF00000: {HAF00110: {HAF00120: loan.costYen}},
+        HAG00000: {
+          HAG00150: {
+            HAG00160: loan.balanceYen,
+            HAG00170: loan.debtPercent,
+            HAG00180: sheet.ownDebtYen,
+            HAG00190: sheet.withinCostYen,
+            HAG00200: loan.livingPercent,
+            HAG00210: sheet.baseYen,
+          },
+          HAG00355: sheet.baseYen,
         },
-        HAG00355: sheet.baseYen,
+        HAM00000: {HAM00020: sheet.creditYen},
       },
-      HAM00000: {HAM00020: sheet.creditYen},
+      'KOB130-2': {
+        '@page': 2,
+        HAN00000: ref('NENBUN'),
+        HAO00000: ref('NOZEISHA_NM'),
+        HAP00000: {HAP00010: sheet.baseYen},
+        ...formulaElements(sheet),
+      },
     },
-    'KOB130-2': {
-      '@page': 2,
-      HAN00000: ref('NENBUN'),
-      HAO00000: ref('NOZEISHA_NM'),
-      HAP00000: {HAP00010: sheet.baseYen},
-      ...formulaElements(sheet),
-    },
-  }),
-  draw: (pdf, {source, loan, ...sheet}) =>
-    drawSchedule(pdf, source, `（特定増改築等）${FORM_NAMES.KOB130.ja}`, [
-      sectionTitle('２　新築又は購入した家屋等に係る事項'),
-      working([['居住開始年月日', 'ア', eraDateWords(loan.movedInDate)]]),
-      sectionTitle('４　家屋や土地等の取得対価の額'),
-      working([['あなたの持分に係る取得対価の額等（Ⓒ合計）', 4, loan.costYen]]),
-      sectionTitle('７　居住用部分の家屋又は土地等に係る住宅借入金等の年末残高（Ⓖ住宅及び土地等）'),
-      working([
-        ['新築、購入及び増改築等に係る住宅借入金等の年末残高', 5, loan.balanceYen],
-        ['連帯債務に係るあなたの負担割合', 6, `${loan.debtPercent}％`],
-        ['住宅借入金等の年末残高（⑤×⑥）', 7, sheet.ownDebtYen],
-        ['④と⑦のいずれか少ない方の金額', 8, sheet.withinCostYen],
-        ['居住用割合', 9, `${loan.livingPercent}％`],
-        ['居住用部分に係る住宅借入金等の年末残高（⑧×⑨）', 10, sheet.baseYen],
-        ['住宅借入金等の年末残高の合計額', 11, sheet.baseYen],
+    draw: pdf =>
+      drawSchedule(pdf, source, `（特定増改築等）${FORM_NAMES.KOB130.ja}`, [
+        sectionTitle('２　新築又は購入した家屋等に係る事項'),
+        working([['居住開始年月日', 'ア', eraDateWords(loan.movedInDate)]]),
+        sectionTitle('４　家屋や土地等の取得対価の額'),
+        working([['あなたの持分に係る取得対価の額等（Ⓒ合計）', 4, loan.costYen]]),
+        sectionTitle(
+          '７　居住用部分の家屋又は土地等に係る住宅借入金等の年末残高（Ⓖ住宅及び土地等）',
+        ),
+        working([
+          ['新築、購入及び増改築等に係る住宅借入金等の年末残高', 5, loan.balanceYen],
+          ['連帯債務に係るあなたの負担割合', 6, `${loan.debtPercent}％`],
+          ['住宅借入金等の年末残高（⑤×⑥）', 7, sheet.ownDebtYen],
+          ['④と⑦のいずれか少ない方の金額', 8, sheet.withinCostYen],
+          ['居住用割合', 9, `${loan.livingPercent}％`],
+          ['居住用部分に係る住宅借入金等の年末残高（⑧×⑨）', 10, sheet.baseYen],
+          ['住宅借入金等の年末残高の合計額', 11, sheet.baseYen],
+        ]),
+        sectionTitle('９　（特定増改築等）住宅借入金等特別控除額'),
+        working([
+          [
+            `⑪×${sheet.ratePerMille / 10}％（100円未満の端数切捨て、最高${printedYen(sheet.ceilingYen)}円）`,
+            20,
+            sheet.creditYen,
+          ],
+        ]),
+        note('2年目以後の申告で記入する欄だけを載せています。'),
       ]),
-      sectionTitle('９　（特定増改築等）住宅借入金等特別控除額'),
-      working([
-        [
-          `⑪×${sheet.ratePerMille / 10}％（100円未満の端数切捨て、最高${printedYen(sheet.ceilingYen)}円）`,
-          20,
-          sheet.creditYen,
-        ],
-      ]),
-      note('2年目以後の申告で記入する欄だけを載せています。'),
-    ]),
-};
+  };
+}
 
-export function housingForms(source: ReturnSource): FilledForm[] {
+export function housingForms(source: ReturnSource): Form[] {
   const {worksheet, amountYen: creditYen} = source.worked.computed.tax.housingCredit;
   const loan = source.worked.record.housingLoan;
   return needsHousingSheet(source.worked) && worksheet && loan
-    ? [filled(WORKSHEET, {...worksheet, source, loan, creditYen})]
+    ? [worksheetOf({...worksheet, source, loan, creditYen})]
     : [];
 }

@@ -5,7 +5,7 @@ import {sumBy} from '@choba/core/money';
 import type {WorkedReturn} from '@choba/core/return/worked';
 import type {IncomeKind} from '@choba/core/tax/income/withholding';
 import {ref} from '../../etax/elements';
-import {filled, type FilledForm, type Form} from '../../form';
+import type {Form} from '../../form';
 import {amount, entry} from '../../pdf/cells';
 import {type Column, gap, table} from '../../pdf/layout';
 import type {FormSource, ReturnSource} from '../../source';
@@ -44,25 +44,27 @@ const COLUMNS: Column<PayerRow>[] = [
 ];
 
 /** 所得の内訳書 */
-const PAYERS: Form<{source: FormSource; rows: PayerRow[]}> = {
-  code: 'KOB060',
-  elements: ({rows}) => ({
-    BFA00000: {BFA00010: ref('NOZEISHA_ADR'), BFA00020: ref('NOZEISHA_NM')},
-    BFB00000: ref('NENBUN'),
-    BFC00000: rows.map(row => ({
-      BFC00010: row.kind,
-      BFC00020: etaxText(row.category, 10),
-      BFC00030: {BFC00050: row.payer, BFC00055: etaxText(row.address, 100)},
-      BFC00080: row.grossYen,
-      BFC00090: {BFC00100: row.withheldYen},
-    })),
-  }),
-  draw: (pdf, {source, rows}) =>
-    drawSchedule(pdf, source, FORM_NAMES.KOB060.ja, [
-      [14, gap],
-      [672, table(COLUMNS, rows, ROWS)],
-    ]),
-};
+function payersSheet(source: FormSource, rows: PayerRow[]): Form {
+  return {
+    code: 'KOB060',
+    content: {
+      BFA00000: {BFA00010: ref('NOZEISHA_ADR'), BFA00020: ref('NOZEISHA_NM')},
+      BFB00000: ref('NENBUN'),
+      BFC00000: rows.map(row => ({
+        BFC00010: row.kind,
+        BFC00020: etaxText(row.category, 10),
+        BFC00030: {BFC00050: row.payer, BFC00055: etaxText(row.address, 100)},
+        BFC00080: row.grossYen,
+        BFC00090: {BFC00100: row.withheldYen},
+      })),
+    },
+    draw: pdf =>
+      drawSchedule(pdf, source, FORM_NAMES.KOB060.ja, [
+        [14, gap],
+        [672, table(COLUMNS, rows, ROWS)],
+      ]),
+  };
+}
 
 function everyPayer({computed}: WorkedReturn): PayerRow[] {
   return computed.tax.withheld.byPayer.map(row => ({
@@ -94,9 +96,9 @@ export function payersOnReturn(worked: WorkedReturn): PayerRow[] {
   );
 }
 
-export function payerForms(source: ReturnSource): FilledForm[] {
+export function payerForms(source: ReturnSource): Form[] {
   const payers = everyPayer(source.worked);
   return payers.length > PAYERS_ON_RETURN
-    ? chunk(payers, ROWS).map(rows => filled(PAYERS, {source, rows}))
+    ? chunk(payers, ROWS).map(rows => payersSheet(source, rows))
     : [];
 }

@@ -11,21 +11,21 @@ import {
 import {quakePair} from '@choba/core/return/facts/paymentFacts';
 import type {WorkedReturn} from '@choba/core/return/worked';
 import {type Elements, ref} from '../../etax/elements';
-import {filled, type FilledForm, type Form, FURTHER_SHEETS} from '../../form';
-import {tagAfter} from '../../pagedForm';
+import {tagAfter} from '../../etax/tags';
+import {type Form, FURTHER_SHEETS} from '../../form';
 import {amount, entry, label} from '../../pdf/cells';
 import {across, down, gap, table} from '../../pdf/layout';
 import type {Part} from '../../pdf/sheet';
 import type {FormSource, ReturnSource} from '../../source';
-import {copiesFor, type Leaf, leafOf} from '../rows';
-import {type Block, drawSchedule, heading, note, sectionTitle} from './frame';
+import {copiesFor, type Portion, portionOf} from '../rows';
+import {type Strip, drawSchedule, heading, note, sectionTitle} from './frame';
 
 type ListedKind = Exclude<PremiumKind, 'mutualAid'>;
 type PremiumRow = {name: string; amountYen: number};
 
 type PremiumDetails = {
   source: FormSource;
-  lists: Record<ListedKind, Leaf<PremiumRow>>;
+  lists: Record<ListedKind, Portion<PremiumRow>>;
   /** One for each of `MUTUAL_AID_SCHEMES`. */
   mutualAidYen: number[];
 };
@@ -50,7 +50,7 @@ const MUTUAL_AID_NAMES = [
 ];
 
 /** An insurers' list takes seven tags that count up in tens from `first`. */
-function insurers(first: string, {rows, furtherYen, totalYen}: Leaf<PremiumRow>): Elements {
+function insurers(first: string, {rows, furtherYen, totalYen}: Portion<PremiumRow>): Elements {
   const tag = (nth: number) => tagAfter(first, nth);
   return {
     [tag(0)]: rows.map(row => ({[tag(1)]: row.name, [tag(2)]: row.amountYen})),
@@ -79,60 +79,67 @@ function listPart({lists}: PremiumDetails, kind: ListedKind): Part {
   );
 }
 
-const PREMIUMS: Form<PremiumDetails> = {
-  code: 'KOE040',
-  elements: ({lists: {socialInsurance: social, ...lists}, mutualAidYen}) => ({
-    IDA00000: ref('NENBUN'),
-    IDB00000: ref('NOZEISHA_NM'),
-    IDC00000: social.rows.map(row => ({IDC00010: etaxText(row.name, 10), IDC00020: row.amountYen})),
-    IDD00000: social.furtherYen > 0 && {IDD00010: FURTHER_SHEETS, IDD00020: social.furtherYen},
-    IDE00000: social.totalYen,
-    IDF00000: {
-      IDF00010: mutualAidYen[0],
-      IDF00020: mutualAidYen[1],
-      IDF00030: mutualAidYen[2],
-      IDF00040: sumBy(mutualAidYen, Number),
+function premiumsSheet(details: PremiumDetails): Form {
+  const {lists, mutualAidYen} = details;
+  const social = lists.socialInsurance;
+  return {
+    code: 'KOE040',
+    content: {
+      IDA00000: ref('NENBUN'),
+      IDB00000: ref('NOZEISHA_NM'),
+      IDC00000: social.rows.map(row => ({
+        IDC00010: etaxText(row.name, 10),
+        IDC00020: row.amountYen,
+      })),
+      IDD00000: social.furtherYen > 0 && {IDD00010: FURTHER_SHEETS, IDD00020: social.furtherYen},
+      IDE00000: social.totalYen,
+      IDF00000: {
+        IDF00010: mutualAidYen[0],
+        IDF00020: mutualAidYen[1],
+        IDF00030: mutualAidYen[2],
+        IDF00040: sumBy(mutualAidYen, Number),
+      },
+      IDG00000: {
+        ...insurers('IDG00150', lists.newGeneral),
+        ...insurers('IDG00010', lists.oldGeneral),
+        ...insurers('IDG00220', lists.newAnnuity),
+        ...insurers('IDG00080', lists.oldAnnuity),
+        ...insurers('IDG00290', lists.care),
+      },
+      IDH00000: {
+        ...insurers('IDH00010', lists.earthquake),
+        ...insurers('IDH00080', lists.oldLongTerm),
+      },
     },
-    IDG00000: {
-      ...insurers('IDG00150', lists.newGeneral),
-      ...insurers('IDG00010', lists.oldGeneral),
-      ...insurers('IDG00220', lists.newAnnuity),
-      ...insurers('IDG00080', lists.oldAnnuity),
-      ...insurers('IDG00290', lists.care),
+    draw(pdf) {
+      const list = (kind: ListedKind) => listPart(details, kind);
+      const pair = (height: number, left: Part, right: Part): Strip => [
+        height,
+        across([25, left], gap, [25, right]),
+      ];
+      const mutualAid = down(
+        across([2, heading('掛金の種類')], heading('支払掛金（円）')),
+        [6, down(...MUTUAL_AID_NAMES.map((name, n) => sumLine(name, details.mutualAidYen[n])))],
+        sumLine('合計', sumBy(details.mutualAidYen, Number)),
+      );
+      drawSchedule(pdf, details.source, FORM_NAMES.KOE040.ja, [
+        pair(28, sectionTitle('１　社会保険料')[1], sectionTitle('２　小規模企業共済等掛金')[1]),
+        pair(130, list('socialInsurance'), mutualAid),
+        sectionTitle('３　生命保険料'),
+        pair(116, list('newGeneral'), list('oldGeneral')),
+        [8, gap],
+        pair(116, list('newAnnuity'), list('oldAnnuity')),
+        [8, gap],
+        pair(116, list('care'), gap),
+        sectionTitle('４　地震保険料等'),
+        pair(100, list('earthquake'), list('oldLongTerm')),
+        note(
+          'e-Taxでは紙の控除証明書の代わりにこの内容を送信します。証明書は5年間保存してください。書面で提出するときは、証明書を添付します。',
+        ),
+      ]);
     },
-    IDH00000: {
-      ...insurers('IDH00010', lists.earthquake),
-      ...insurers('IDH00080', lists.oldLongTerm),
-    },
-  }),
-  draw(pdf, details) {
-    const list = (kind: ListedKind) => listPart(details, kind);
-    const pair = (height: number, left: Part, right: Part): Block => [
-      height,
-      across([25, left], gap, [25, right]),
-    ];
-    const mutualAid = down(
-      across([2, heading('掛金の種類')], heading('支払掛金（円）')),
-      [6, down(...MUTUAL_AID_NAMES.map((name, n) => sumLine(name, details.mutualAidYen[n])))],
-      sumLine('合計', sumBy(details.mutualAidYen, Number)),
-    );
-    drawSchedule(pdf, details.source, FORM_NAMES.KOE040.ja, [
-      pair(28, sectionTitle('１　社会保険料')[1], sectionTitle('２　小規模企業共済等掛金')[1]),
-      pair(130, list('socialInsurance'), mutualAid),
-      sectionTitle('３　生命保険料'),
-      pair(116, list('newGeneral'), list('oldGeneral')),
-      [8, gap],
-      pair(116, list('newAnnuity'), list('oldAnnuity')),
-      [8, gap],
-      pair(116, list('care'), gap),
-      sectionTitle('４　地震保険料等'),
-      pair(100, list('earthquake'), list('oldLongTerm')),
-      note(
-        'e-Taxでは紙の控除証明書の代わりにこの内容を送信します。証明書は5年間保存してください。書面で提出するときは、証明書を添付します。',
-      ),
-    ]);
-  },
-};
+  };
+}
 
 /** Of one contract's earthquake and old long-term premiums, the return claims only one. */
 function claimedItems({items, answers, particulars}: WorkedReturn): DeductionItem[] {
@@ -144,7 +151,7 @@ function claimedItems({items, answers, particulars}: WorkedReturn): DeductionIte
 }
 
 /** 控除証明書等の記載事項: the premiums that neither a slip nor an attached certificate proves. */
-export function premiumForms(source: ReturnSource): FilledForm[] {
+export function premiumForms(source: ReturnSource): Form[] {
   const onPaper = claimedItems(source.worked).filter(
     item => !source.attachedIds.has(item.documentId),
   );
@@ -163,13 +170,13 @@ export function premiumForms(source: ReturnSource): FilledForm[] {
   );
   const lists = KINDS.map(kind => [rowsOf(kind), LISTS[kind][1]] as const);
   return copiesFor([...lists, [rowsOf('mutualAid'), MUTUAL_AID_SCHEMES.length]]).map(nth => {
-    const leaves = lists.map(([rows, size], n) => [
+    const portions = lists.map(([rows, size], n) => [
       KINDS[n],
-      leafOf(rows, size, nth, row => row.amountYen),
+      portionOf(rows, size, nth, row => row.amountYen),
     ]);
-    return filled(PREMIUMS, {
+    return premiumsSheet({
       source,
-      lists: Object.fromEntries(leaves),
+      lists: Object.fromEntries(portions),
       mutualAidYen: nth === 0 ? mutualAidYen : [],
     });
   });

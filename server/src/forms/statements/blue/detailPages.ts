@@ -1,5 +1,5 @@
 import {ref} from '../../etax/elements';
-import type {Page} from '../../pagedForm';
+import type {Page} from '../../form';
 import type {BooksSource} from '../../source';
 import {depreciationBlock, depreciationSums} from '../depreciation';
 import {drawPageNumber, yearAndName} from '../heading';

@@ -11,7 +11,7 @@ import {
   rowsIn,
   sliceLines,
 } from '../../numberedLines';
-import type {Page} from '../../pagedForm';
+import type {Page} from '../../form';
 import {caption} from '../../pdf/cells';
 import {eraYearWords} from '../../pdf/wording';
 import type {BooksSource} from '../../source';

@@ -1,4 +1,4 @@
-import type {Page} from '../../pagedForm';
+import type {Page} from '../../form';
 import type {BooksSource} from '../../source';
 import {depreciationBlock, depreciationSums} from '../depreciation';
 import {drawPageNumber} from '../heading';

@@ -3,7 +3,7 @@ import {clamp} from '@choba/core/money';
 import type {Incomes} from '@choba/core/tax/income/incomes/incomes';
 import {code, monthDay, ref} from '../../etax/elements';
 import {type Formula, lineElements, type Lines, lineSums, sliceLines} from '../../numberedLines';
-import type {Page} from '../../pagedForm';
+import type {Page} from '../../form';
 import {caption, choice} from '../../pdf/cells';
 import {across, boxed} from '../../pdf/layout';
 import {eraYearWords} from '../../pdf/wording';

@@ -1,8 +1,8 @@
 import {etaxText} from '@choba/core/filing/characters';
 import type {FamilyWorker, Worker} from '@choba/core/records/yearEnd';
 import type {Sum} from '../../etax/sums';
+import {tagged} from '../../etax/tags';
 import {FURTHER_SHEETS} from '../../form';
-import {tagged} from '../../pagedForm';
 import {amount, centred, entry, label, spread, struck} from '../../pdf/cells';
 import {titled} from '../../pdf/headings';
 import {across, down, heavy} from '../../pdf/layout';

@@ -4,7 +4,7 @@ import type {Pdf} from '../../../pdf/pdf';
 import type {Part} from '../../../pdf/sheet';
 import {eraYearWords} from '../../../pdf/wording';
 import type {FormSource} from '../../../source';
-import {type Block, drawSchedule, sectionTitle} from '../../schedules/frame';
+import {type Strip, drawSchedule, sectionTitle} from '../../schedules/frame';
 import {numberOf} from '../lines';
 import type {EarlierLoss, LossPages} from '../lossPages';
 
@@ -19,7 +19,7 @@ function wideRow(words: string, number: Part, yen: Part): Part {
   return across([385, rowName(words)], [20, number], [110, yen]);
 }
 
-function incomesBlock(pages: LossPages, box: Box): Block {
+function incomesStrip(pages: LossPages, box: Box): Strip {
   const line = (name: Part, middle: Part[], number: Part, last: Part) =>
     across([133, name], [252, across(...middle)], [20, number], [110, last]);
   const unused = (name: string, nth: number) =>
@@ -61,7 +61,7 @@ function incomesBlock(pages: LossPages, box: Box): Block {
   return [rows.length * 26, down(...rows)];
 }
 
-function offsetBlock(pages: LossPages, box: Box): Block {
+function offsetStrip(pages: LossPages, box: Box): Strip {
   const line = (name: Part, cells: Part[]) => across([133, name], [382, across(...cells)]);
   const rounds = (name: string, beforeYen = 0, afterYen = 0, lastYen = 0) =>
     line(
@@ -105,7 +105,7 @@ function earlierYear({year, broughtYen, usedYen, carriedYen}: EarlierLoss, nth: 
   return [rows.length, across([60, label(heading)], [455, down(...rows)])];
 }
 
-function carryBlocks(pages: LossPages, box: Box): Block[] {
+function carryStrips(pages: LossPages, box: Box): Strip[] {
   const columns = [
     'Ⓐ前年分までに引き\nきれなかった損失額',
     'Ⓑ本年分で差し引く\n損失額',
@@ -148,9 +148,9 @@ export function drawLossPages(pdf: Pdf, source: FormSource, pages: LossPages): v
   const box: Box = nth => boxNumber(numberOf(source.taxYear, 'deferred') + nth);
   drawSchedule(pdf, source, `${TITLE}第四表（一）`, [
     sectionTitle('１　損失額又は所得金額'),
-    incomesBlock(pages, box),
+    incomesStrip(pages, box),
     sectionTitle('２　損益の通算'),
-    offsetBlock(pages, box),
+    offsetStrip(pages, box),
   ]);
-  drawSchedule(pdf, source, `${TITLE}第四表（二）`, carryBlocks(pages, box));
+  drawSchedule(pdf, source, `${TITLE}第四表（二）`, carryStrips(pages, box));
 }

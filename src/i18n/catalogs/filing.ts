@@ -42,8 +42,8 @@ export const filingWords = {
     'Your e-Tax user ID, address and tax office',
   ),
   correctFirst: text(
-    '税額は提出した申告と同じです。訂正したい取引や回答を直してから、提出してください。',
-    'The tax is the same as you filed. Put the entry or answer right first, and then submit.',
+    '税額は提出した申告と同じです。まだ直していなければ、先に取引や回答を直してください。',
+    'The tax is the same as you filed. If you have not yet put the entry or answer right, do that first.',
   ),
   openReview: text('確認する', 'Review'),
   goOnTo_incomeTax: text('所得税の提出へ進む', 'Go on to income tax'),

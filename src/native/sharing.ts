@@ -17,7 +17,7 @@ async function saveOnAndroid({uri, name, mime}: LocalFile): Promise<boolean> {
   // Android adds the type's usual extension to a name that lacks it, and e-Tax takes no .xtx.xml.
   const mimeType = name.endsWith('.xtx') ? UNKNOWN_MIME : mime;
   const saved = await unlessCancelled(
-    saveDocuments({sourceUris: [uri], fileName: name, mimeType, copy: true}),
+    saveDocuments({sourceUris: [uri], fileName: name, mimeType}),
     errorCodes.OPERATION_CANCELED,
   );
   if (saved?.[0].error) {

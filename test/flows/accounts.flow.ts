@@ -225,6 +225,45 @@ test('a journal kept without tax and with an unknown account is brought over', a
   ]);
 });
 
+test('a preview shows a gap against the total, a settled purchase, and what a list of deals lacks', async ({
+  newFiler,
+  openPhone,
+}) => {
+  const user = await newFiler();
+  const heading = '利用日,利用店名,利用金額,確定情報';
+  await importCsv(user, `${heading}\n2026/3/10,港石油,5000,未確定`, {
+    type: 'card',
+    newAccountName: 'Work card',
+  });
+  const phone = await openPhone(user);
+  await openAccounts(phone);
+  await phone.tap('Import a file');
+  await phone.pick(
+    'Choose files',
+    csvFile('bill.csv', 'ご請求額,5585', heading, '2026/3/10,港石油,4210,確定'),
+  );
+  await phone.sees(/^The transactions are ¥1,375 off the total on line 1/);
+  await phone.group('Changed').sees('1');
+  await phone.tap('Import');
+  await phone.tap('Done');
+  expect(await user.list('entries')).toMatchObject([
+    {lines: [{amountYen: 4210}, {amountYen: 4210}]},
+  ]);
+
+  await phone.tap(/^Import a journal/);
+  await phone.pick(
+    'Choose files',
+    csvFile(
+      'deals.csv',
+      '収支区分,発生日,勘定科目,金額,決済日,決済口座,決済金額',
+      '支出,2026/5/6,通信費,1200,2026/5/6,港銀行,1200',
+    ),
+  );
+  await phone.sees(/^This is a list of deals/, '1 account is new to Choba');
+  await phone.tap('Next');
+  await phone.sees('通信費 / 港銀行', /^This is a list of deals/);
+});
+
 test('offline nothing can be linked or imported, and a server that cannot link leads to files', async ({
   app,
   newFiler,

@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
 import {anEntry, credit, debit} from '../../../test/support/records';
 import {chartOf} from '../books/chart';
-import {isFed, statementAccounts, takesFiles} from './statementAccounts';
+import {isFed, statementAccounts, statementTypeNamed, takesFiles} from './statementAccounts';
 
 const own = (id, parentId, archived = false) => ({
   id,
@@ -55,4 +55,15 @@ test('files go to an account of your own, or to a built-in one that you already 
     'visa',
     'emoney',
   ]);
+});
+
+test.each([
+  ['みなと銀行（API）', 'bank'],
+  ['ＰａｙＰａｙカード', 'card'],
+  ['モバイルSuica', 'emoney'],
+  ['銀行手数料', undefined],
+  ['カード年会費', undefined],
+  ['銀行借入金', undefined],
+])('a journal’s account %s is taken for %s', (name, type) => {
+  expect(statementTypeNamed(name)).toBe(type);
 });

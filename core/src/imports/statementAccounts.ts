@@ -69,3 +69,15 @@ export function isFed({account, connection, lastImportAt}: StatementAccount): bo
 export function takesFiles(held: StatementAccount): boolean {
   return isFed(held) || (held.account.builtIn ? held.usedByHand : !held.account.archived);
 }
+
+const TYPE_WORDS: [StatementType, RegExp][] = [
+  ['card', /(カード|card)(?![一-龠])/],
+  ['bank', /(銀行|信用金庫|信金|信用組合|労働金庫|ろうきん|ゆうちょ|bank)(?!.*[料費息金])/],
+  ['emoney', /(suica|pasmo|icoca|nanaco|waon|edy|pay|ペイ)(?![一-龠a-z])/],
+];
+
+/** freee's journals name each bank and card as an account of its own. */
+export function statementTypeNamed(name: string): StatementType | undefined {
+  const words = name.normalize('NFKC').toLowerCase();
+  return TYPE_WORDS.find(([, pattern]) => pattern.test(words))?.[0];
+}

@@ -83,6 +83,7 @@ export const LEFT_OUT_REASONS = {
   otherAccount: text('ほかの口座の取引です', 'A transaction of another account'),
   taxTransfer: text('消費税を分けるだけの仕訳です。帳場は税込で記帳するので要りません', 'It only separates consumption tax, which Choba keeps in each amount'),
   interest: text('分割・リボなどの手数料です。買い物の代金だけを取り込むので、仕事の買い物なら手数料は手で登録してください', 'Interest or a fee. Only the price is imported, so add this by hand if the purchase was for work'),
+  laterInstalment: text('前に買ったものの分割払いです。買った月の明細を取り込まない場合は、手で登録してください', 'An instalment on an earlier purchase. Add that by hand unless you import the statement that lists it'),
   otherTable: text('明細とは別の表にある行です。取引であれば手で登録してください', 'It is in a table apart from the statement. If it is a transaction, add it by hand'),
   otherColumn: text('入金か出金か分からない列に金額があります。取引であれば手で登録してください', 'Its amount is in a column that does not say in or out. If it is a transaction, add it by hand'),
   badDate: text('日付を読み取れません', 'Its date cannot be read'),

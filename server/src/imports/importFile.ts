@@ -59,9 +59,11 @@ export async function previewFile(
     inYen,
     outYen: journal ? inYen : sumBy(rows, row => Math.max(0, -row.amountYen)),
     tally: (await planIngest(scope, batch, alsoHeld)).tally,
-    firstRows: rows
-      .slice(0, PREVIEW_LIMITS.rows)
-      .map(({date, description, amountYen}) => ({date, description, amountYen})),
+    firstRows: rows.slice(0, PREVIEW_LIMITS.rows).map(({date, description, amountYen}, place) => ({
+      date,
+      description: description || (file.nameAt?.(place) ?? ''),
+      amountYen,
+    })),
     leftOut: sortBy(leftOut, line => (needsAttention(line) ? 0 : 1)).slice(
       0,
       PREVIEW_LIMITS.leftOut,

@@ -67,6 +67,10 @@ function asSourceRow({
   return sourceRow({date, description, amountYen: sideTotal(lines, 'debit'), draft});
 }
 
+function nameOf({counterparty, lines}: JournalFileEntry): string {
+  return counterparty || [...new Set(lines.map(line => line.account))].join(' / ');
+}
+
 /** Entries made in Choba count as held, so that reading back its own export doubles nothing. */
 async function entriesAsLines(
   scope: Scope,
@@ -111,6 +115,7 @@ export async function prepareJournal(
   return {
     kind: 'prepared',
     batch: {...JOURNAL, rows: entries.map(asSourceRow)},
+    nameAt: place => nameOf(file[place]!),
     alsoHeld: await entriesAsLines(scope, file),
     leftOut,
     proof: null,

@@ -11,6 +11,8 @@ export type PreparedFile = Pick<
 > & {
   kind: 'prepared';
   batch: Batch;
+  /** What a preview calls a row that has no description. */
+  nameAt?(place: number): string;
   alsoHeld: HeldLine[];
   leftOut: LeftOutLine[];
   newAccounts: LedgerAccount[];

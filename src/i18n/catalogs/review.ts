@@ -110,7 +110,7 @@ const pairs = {
     'Entries of one amount and about the same date appear here, such as a receipt and its card line.',
   ),
 
-  criteria: text('金額のほかに同じもの', 'Also the same'),
+  criteria: text('同じ項目で絞り込む', 'Also the same'),
   same_date: text('日付', 'Date'),
   same_payee: text('取引先', 'Payee'),
   same_account: text('科目', 'Account'),

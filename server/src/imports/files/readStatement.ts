@@ -8,8 +8,7 @@ import type {
   StatementType,
 } from '@choba/core/imports/statementFile';
 import {sortBy} from '@choba/core/lists';
-import {sumBy} from '@choba/core/money';
-import {refuseFirstFault} from './leftOut';
+import {leaveOut, refuseFirstFault} from './leftOut';
 import {inDateOrder} from './statement/chronology';
 import {withDirections} from './statement/directions';
 import {type DatedDraft, draftsOf, type Situation} from './statement/drafts';
@@ -18,7 +17,7 @@ import {proofByBalances, proofByTotals} from './statement/proof';
 import {Ambiguity} from './statement/questions';
 import {withSideAmountsApart} from './statement/sideAmounts';
 import {fundingOf} from './statement/vocabulary';
-import {readTable} from './table';
+import {readTable, type TableLine} from './table';
 
 /** Reads a bank, card or e-money CSV. Every line that is not blank ends as a row or in `leftOut`. */
 export function readStatement(
@@ -27,9 +26,14 @@ export function readStatement(
   choices: StatementChoices,
   today: IsoDate,
 ): StatementReading {
-  const layout = layoutOf(readTable(bytes), type);
+  const table = readTable(bytes);
+  const layout = layoutOf(table, type);
   try {
-    return {kind: 'rows', layout: layout.fingerprint, ...readRows(layout, {type, choices, today})};
+    return {
+      kind: 'rows',
+      layout: layout.fingerprint,
+      ...readRows(table, layout, {type, choices, today}),
+    };
   } catch (error) {
     if (error instanceof Ambiguity) {
       return {kind: 'question', layout: layout.fingerprint, question: error.question};
@@ -38,44 +42,51 @@ export function readStatement(
   }
 }
 
+const moves = ({inYen, outYen}: {inYen: number; outYen: number}) => inYen !== 0 || outYen !== 0;
+
 function readRows(
+  table: TableLine[],
   layout: Layout,
   situation: Situation,
 ): {rows: StatementRow[]; leftOut: LeftOutLine[]; proof: Proof | null} {
-  const parts = layout.sections(situation.choices).map(section => draftsOf(section, situation));
+  const parts = layout
+    .sections(situation.choices)
+    .map(section => ({section, ...draftsOf(section, situation)}));
   const {dated, undated} = inDateOrder(
     parts.flatMap(part => part.drafts),
     situation,
   );
-  const rows = withSoundIds(withSideAmountsApart(withDirections(dated, situation)).flatMap(rowsOf));
+  const settled = withSideAmountsApart(withDirections(dated, situation));
+  const steps = settled.flatMap(rowsOf);
+  const rows = withSoundIds(steps.filter(moves));
+  const notes = settled.filter(draft => !moves(draft)).map(({source}) => leaveOut(source, 'note'));
   const leftOut = sortBy(
-    [...layout.leftOut, ...parts.flatMap(part => part.leftOut), ...undated],
+    [...layout.leftOut, ...parts.flatMap(part => part.leftOut), ...undated, ...notes],
     ({line}) => line,
   );
   if (rows.length === 0) {
     refuseFirstFault(leftOut);
   }
-  const byTotals = proofByTotals(
-    rows,
-    sumBy(dated, draft => draft.billedYen ?? draft.amountYen) +
-      sumBy(parts, part => part.repaidYen),
-    [...layout.bills, ...parts.flatMap(part => part.totals)],
+  const above = new Set(
+    layout.leftOut.map(
+      ({line, reason}) => situation.type === 'card' && reason === 'heading' && line,
+    ),
   );
-  // A bill can't be worked out where the file does not say how much of a purchase it holds.
-  const isOpenEnded = dated.some(draft => draft.instalment && !draft.billedYen);
-  const proof = proofByBalances(rows) ?? (isOpenEnded && byTotals?.gapYen ? null : byTotals);
+  const titles = table.filter(({line}) => above.has(line));
+  const proof = proofByBalances(steps) ?? proofByTotals(rows, parts, titles);
   return {rows, leftOut, proof};
 }
 
 /** A line with money both in and out, such as a fare with an automatic top-up, is two rows. */
 function rowsOf(draft: DatedDraft): StatementRow[] {
-  return [draft.inYen, -draft.outYen].filter(Boolean).map((yen, index, moves) => ({
+  const amounts = moves(draft) ? [draft.inYen, -draft.outYen].filter(Boolean) : [0];
+  return amounts.map((yen, index) => ({
     line: draft.source.line,
     date: draft.date,
     description: draft.description,
     inYen: Math.max(yen, 0),
     outYen: Math.max(-yen, 0),
-    balanceYen: index === moves.length - 1 ? draft.balanceYen : null,
+    balanceYen: index === amounts.length - 1 ? draft.balanceYen : null,
     sourceId: /^[\w-]{10,100}$/.test(draft.id) ? draft.id : null,
     instalment: draft.instalment,
     pending: draft.pending,

@@ -123,7 +123,7 @@ export async function planIngest(
 }
 
 export function bringsAnythingNew({steps}: IngestPlan): boolean {
-  return steps.some(step => step.action === 'insert');
+  return steps.some(({action}) => action === 'insert' || action === 'revise');
 }
 
 /** The one way into the books for feeds and files. The plan must come from the same write. */

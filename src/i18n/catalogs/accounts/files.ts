@@ -131,8 +131,8 @@ export const fileWords = {
     '{{n, counted(one: account is; other: accounts are)}} new to Choba',
   ),
   unknownAccountsHelp: text(
-    'それぞれ、いちばん近い科目を選んでください。次からは同じ科目を使います。',
-    'Choose the closest account for each. Choba remembers it for next time.',
+    'それぞれ、いちばん近い科目を選んでください。銀行の口座なら「普通預金」です。次からは同じ科目を使います。',
+    'Choose the closest account for each: Bank account for a bank. Choba remembers it for next time.',
   ),
   accountsLeft: text(
     'あと{{n, digits}}個の科目を選んでください',
@@ -153,7 +153,7 @@ export const fileWords = {
   homeOfficeAdjustment: text('家事按分', 'home-office shares'),
   familyAdjustment: text('専従者控除', 'family-worker deduction'),
   dealsOnly: text(
-    'このファイルは「取引」の一覧なので、口座間の振替、期首残高、振替伝票は入っていません。すべて引き継ぐには、代わりに仕訳帳を書き出して取り込んでください。',
+    'これは「取引」の一覧で、口座間の振替・期首残高・振替伝票が入っていません。すべて引き継ぐには「仕訳帳」を書き出してください。',
     'This is a list of deals, so it holds no transfers between accounts, opening balances or manual journals. To bring everything, export the journal (仕訳帳) and import that instead.',
   ),
   taxExclusive: text(

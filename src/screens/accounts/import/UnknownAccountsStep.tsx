@@ -1,4 +1,5 @@
-import {unknownAccountsOf, withOptions} from '@choba/core/imports/fileBatch';
+import {summariesOf, unknownAccountsOf, withOptions} from '@choba/core/imports/fileBatch';
+import {statementTypeNamed} from '@choba/core/imports/statementAccounts';
 import {CHOOSE} from '@choba/core/validation';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,6 +7,7 @@ import {AccountSelect} from '../../../components/books/AccountPicker';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {CheckField} from '../../../components/form/CheckField';
+import {Notice} from '../../../components/Notice';
 import {toast} from '../../../components/Toasts';
 import {Txt} from '../../../components/Txt';
 import {useOnline} from '../../../store/hooks';
@@ -17,7 +19,15 @@ export function UnknownAccountsStep({flow, batch}: {flow: FileImport; batch: Bat
   const {t} = useTranslation('accounts');
   const online = useOnline();
   const names = unknownAccountsOf(batch);
-  const [chosen, setChosen] = useState<ReadonlyMap<string, string>>(new Map());
+  const [chosen, setChosen] = useState<ReadonlyMap<string, string>>(
+    () =>
+      new Map(
+        names.flatMap(name => {
+          const type = statementTypeNamed(name);
+          return type ? [[name, type] as const] : [];
+        }),
+      ),
+  );
   const [keepName, setKeepName] = useState(true);
   const [tried, setTried] = useState(false);
 
@@ -39,6 +49,9 @@ export function UnknownAccountsStep({flow, batch}: {flow: FileImport; batch: Bat
     <Step
       flow={flow}
       main={<Button title={t('next')} disabled={!online} busy={flow.read.busy} onPress={next} />}>
+      {summariesOf(batch).some(({journal}) => journal?.dealsOnly) && (
+        <Notice tone="caution" message={t('dealsOnly')} />
+      )}
       <Card title={t('unknownAccounts', {n: names.length})}>
         <Txt tone="muted">{t('unknownAccountsHelp')}</Txt>
         {names.map(name => (

@@ -20,9 +20,12 @@ export function withAmountsFound(
     return block.meanings;
   }
   const [date = 0] = dateColumns(block.meanings);
-  const columns = samplesOf(block, 'unknown').filter(
+  const numbers = samplesOf(block, 'unknown').filter(
     sample => holdsFigures(sample) && !isNumbering(sample, date),
   );
+  // Leading zeros mark a code, unless the file pads all its numbers.
+  const unpadded = numbers.filter(({filled}) => !filled.every(cell => /^0\d/.test(cell)));
+  const columns = unpadded.some(({yen}) => yen.some(value => value !== 0)) ? unpadded : numbers;
   // A column of zeros can only be the side on which nothing moved.
   const figures = columns.filter(({yen}) => yen.some(value => value !== 0));
   const named = figures.filter(({heading}) => MONEY_WORD.test(heading));
@@ -36,14 +39,10 @@ export function withAmountsFound(
   );
 }
 
-/** Serial numbers, codes with leading zeros, and the record type that some files begin with. */
-function isNumbering({index, filled, yen}: Sample, dateColumn: number): boolean {
+/** Serial numbers, and the record type that some files begin with. */
+function isNumbering({index, yen}: Sample, dateColumn: number): boolean {
   const stepsBy = (step: number) => yen.every((value, row) => value === (yen[0] ?? 0) + row * step);
-  return (
-    filled.every(cell => /^0\d/.test(cell)) ||
-    (index < dateColumn && (stepsBy(0) || stepsBy(1))) ||
-    (yen.length > 2 && stepsBy(1))
-  );
+  return (index < dateColumn && (stepsBy(0) || stepsBy(1))) || (yen.length > 2 && stepsBy(1));
 }
 
 function chosenAmount(figures: Sample[], {amountColumn}: StatementChoices): Sample | undefined {
@@ -57,13 +56,13 @@ function chosenAmount(figures: Sample[], {amountColumn}: StatementChoices): Samp
 
 /** Issuers print the price, then the number of payments, then the part billed this month. */
 function cardColumns(figures: Sample[], choices: StatementChoices): Verdicts {
-  const counts = figures.filter(
-    ({yen}) =>
-      yen.some(Boolean) &&
-      yen.every(value => value === null || (value >= 0 && value <= MOST_INSTALMENTS)),
-  );
-  const amounts =
-    counts.length < figures.length ? figures.filter(column => !counts.includes(column)) : figures;
+  const upTo = (most: number) =>
+    figures.filter(
+      ({yen}) =>
+        yen.some(Boolean) && yen.every(value => value === null || (value >= 0 && value <= most)),
+    );
+  const counts = [MOST_INSTALMENTS, 1].map(upTo).find(small => small.length < figures.length) ?? [];
+  const amounts = figures.filter(column => !counts.includes(column));
   const [price, billed] = amounts;
   if (price && billed && !price.heading) {
     const together = [...price.yen.keys()].filter(row => price.yen[row] && billed.yen[row]);

@@ -183,9 +183,11 @@ function byDates(table: TableLine[], type: StatementType): Found {
   const meanings = Array.from({length: width}, (_, column) =>
     column === date ? 'date' : meaningOf(headings[column] ?? '', type),
   );
-  const hasRecordTypes = dated.every(cells => cells[0] === '2');
+  const hasRecordTypes = dated.every(
+    ([first]) => first === '2' || (first === '1' && isTrailer(table.at(-1)!.cells)),
+  );
   const isRow = ({cells}: TableLine, index: number) =>
-    index >= start && !(hasRecordTypes && isTrailer(cells));
+    index >= start && !(hasRecordTypes && (cells[0] === '1' || isTrailer(cells)));
   return {
     blocks: [{headings, meanings, lines: table.filter(isRow)}],
     leftOut: table

@@ -43,7 +43,8 @@ export function inDateOrder(
     if (date) {
       dated.push({date, ...draft});
     } else {
-      undated.push(leaveOut(draft.source, 'badDate'));
+      const moves = draft.inYen || draft.outYen || draft.amountYen;
+      undated.push(leaveOut(draft.source, moves ? 'badDate' : 'note'));
     }
   }
   const newestFirst = (flowOfDates(dated) || flow || flowOfTimes(dated)) < 0;

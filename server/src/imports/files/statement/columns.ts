@@ -51,9 +51,11 @@ export function columnsOf(meanings: Meanings, type: StatementType): Columns {
       ? all('fromAccount', 'toAccount')
       : all('account', 'householdAccount');
   const priceIsOut = has('moneyIn') && !has('moneyOut');
+  // Beside the whole amount, a wallet's 支払額 is only what points left to pay.
+  const paidIsPart = type === 'emoney' && !has('moneyIn') && (has('price') || has('amount'));
   const amount = priceIsOut
     ? all('signedAmount', 'amount', 'billed')
-    : all('signedAmount', 'price', 'amount', 'billed');
+    : all('signedAmount', 'price', 'amount', paidIsPart ? 'moneyOut' : 'billed');
   const date = dateColumns(meanings);
   const gross = has('signedAmount') ? all('amount')[0] : undefined;
   // What is billed has the interest in it.
@@ -67,7 +69,7 @@ export function columnsOf(meanings: Meanings, type: StatementType): Columns {
     spareDate: has('datePart') ? undefined : all('useDate', 'date')[1],
     inUtc: date.some(column => meanings[column] === 'utcDate'),
     moneyIn: all('moneyIn'),
-    moneyOut: all(priceIsOut ? 'price' : 'moneyOut'),
+    moneyOut: paidIsPart ? [] : all(priceIsOut ? 'price' : 'moneyOut'),
     amount,
     amountStyle: has('signedAmount') || has('householdAccount') ? 'inIsPositive' : unsignedStyle,
     price: all('price'),

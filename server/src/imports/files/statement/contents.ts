@@ -43,12 +43,20 @@ export function meaningsByContent(
 }
 
 /** A debit card lists each amount after its currency: one in yen, one as the shop charged it. */
-function withForeignAmounts({meanings, lines}: Block): Meanings {
-  const isForeign = (column: number) =>
-    meanings[column] === 'currencyOfNext' && lines.some(({cells}) => !isYen(cellAt(cells, column)));
+function withForeignAmounts({headings, meanings, lines}: Block): Meanings {
+  const isForeign = (column: number, meaning: Meaning = 'currencyOfNext') =>
+    meanings[column] === meaning && lines.some(({cells}) => !isYen(cellAt(cells, column)));
   const isAmount = (meaning: Meaning) => ['price', 'amount', 'billed'].includes(meaning);
   const hasTwo = countOf(meanings, isAmount) > 1;
+  const saysYen = (column: number) => /円|￥|jpy/i.test(headings[column] ?? '');
+  const hasYen = meanings.some((meaning, column) => hasMoney([meaning]) && saysYen(column));
   return meanings.map((meaning, column) => {
+    if (hasYen && meaning === 'currency') {
+      return 'ignored';
+    }
+    if (hasYen && isAmount(meaning) && !saysYen(column) && isForeign(column + 1, 'currency')) {
+      return 'foreignAmount';
+    }
     if (hasTwo) {
       return isAmount(meaning) && isForeign(column - 1) ? 'foreignAmount' : meaning;
     }
@@ -56,15 +64,21 @@ function withForeignAmounts({meanings, lines}: Block): Meanings {
   });
 }
 
-/** 入出金 and 収支 head an amount in some files, and the word for its direction in others. */
-function withDirectionWords(block: Block): Meanings {
+function namesBothDirections({filled}: Sample, type: StatementType): boolean {
+  const plain = [...new Set(filled)].map(readable).filter(word => PLAIN_DIRECTION.test(word));
+  return new Set(plain.map(word => directionOf(word, type))).size > 1;
+}
+
+/** The word for the direction may stand under 入出金 or 収支, which elsewhere head an amount, or under any heading. */
+function withDirectionWords(block: Block, type: StatementType): Meanings {
   const signed = block.meanings.includes('amount') ? samplesOf(block, 'signedAmount') : [];
+  const worded = samplesOf(block, 'unknown').filter(
+    sample =>
+      namesBothDirections(sample, type) && sample.filled.every(cell => PLAIN_DIRECTION.test(cell)),
+  );
   return withVerdicts(
     block.meanings,
-    allAs(
-      signed.filter(sample => !holdsFigures(sample)),
-      'direction',
-    ),
+    allAs([...signed.filter(sample => !holdsFigures(sample)), ...worded], 'direction'),
   );
 }
 
@@ -83,7 +97,12 @@ function withOtherAmounts({headings, meanings, lines}: Block, type: StatementTyp
       return meaning;
     }
     const heading = headings[column] ?? '';
-    if (known.length === 1 && lacking.length === 1 && Math.abs(known[0]! - column) === 1) {
+    if (
+      type === 'bank' &&
+      known.length === 1 &&
+      lacking.length === 1 &&
+      Math.abs(known[0]! - column) === 1
+    ) {
       return lacking[0]!;
     }
     const direction =
@@ -99,10 +118,9 @@ function withTwoWayAmount(block: Block, type: StatementType): Meanings {
   if (countOf(meanings, meaning => hasMoney([meaning])) !== 1) {
     return meanings;
   }
-  const namesBoth = samplesOf(block, 'kind', 'direction').some(({filled}) => {
-    const plain = [...new Set(filled)].map(readable).filter(word => PLAIN_DIRECTION.test(word));
-    return new Set(plain.map(word => directionOf(word, type))).size > 1;
-  });
+  const namesBoth = samplesOf(block, 'kind', 'direction').some(sample =>
+    namesBothDirections(sample, type),
+  );
   const lone = namesBoth ? samplesOf(block, 'moneyIn', 'moneyOut') : [];
   return withVerdicts(meanings, allAs(lone, 'amount'));
 }

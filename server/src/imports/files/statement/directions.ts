@@ -103,7 +103,14 @@ function signGivesDirection(open: Open[], {type}: Situation): boolean {
     const payments = countOf(positives, ({shown}) => shown === OUT);
     return payments <= negatives || !positives.some(({shown}) => shown === IN);
   }
-  return open.every(({draft, shown}) => draft.amountStyle === 'inIsPositive' && shown !== OUT);
+  // Where some lines are plainly called deposits, the others may not be.
+  const namesDeposits = open.some(({draft}) =>
+    draft.kinds.some(kind => PLAIN_DIRECTION.test(kind)),
+  );
+  return open.every(
+    ({draft, shown}) =>
+      draft.amountStyle === 'inIsPositive' && (shown === IN || (!shown && !namesDeposits)),
+  );
 }
 
 function ruleBySign(open: Open[], example: DatedDraft, situation: Situation): Rule {
@@ -120,7 +127,10 @@ function ruleBySign(open: Open[], example: DatedDraft, situation: Situation): Ru
   if (!positive) {
     throw whichSign(example);
   }
-  return ({draft, shown}) => (type === 'card' && shown) || positive * Math.sign(draft.amountYen);
+  const hasMinus = open.some(({draft}) => draft.amountYen < 0);
+  return ({draft, shown}) =>
+    (type === 'card' && shown) ||
+    (draft.markedRefund && !hasMinus ? IN : positive * Math.sign(draft.amountYen));
 }
 
 /** What a positive amount means where nothing in the rows says so: most of a card's rows are purchases. */
@@ -136,7 +146,10 @@ function customaryPositive(open: Open[], {amountStyle}: DatedDraft, {type}: Situ
     case 'emoney':
       return negatives > positives ? IN : 0;
     case 'card': {
-      const plusRefunds = countOf(open, ({draft, shown}) => draft.amountYen > 0 && shown === IN);
+      const plusRefunds = countOf(
+        open,
+        ({draft, shown}) => draft.amountYen > 0 && (shown === IN || draft.markedRefund),
+      );
       const fewest =
         plusRefunds > 0 && plusRefunds === positives ? 0 : Math.max(positives, FEW_REFUNDS);
       return negatives > fewest ? IN : positives > negatives ? OUT : 0;

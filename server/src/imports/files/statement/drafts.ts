@@ -6,10 +6,10 @@ import type {
   StatementType,
 } from '@choba/core/imports/statementFile';
 import {groupBy} from '@choba/core/lists';
-import {formatYen, sumBy} from '@choba/core/money';
+import {formatYen} from '@choba/core/money';
 import {remembering} from '@choba/core/remembering';
 import {fitWords} from '@choba/core/validation';
-import {cellAt, yenIn} from '../cells';
+import {cellAt, hasDigits, yenIn} from '../cells';
 import {leaveOut} from '../leftOut';
 import type {TableLine} from '../table';
 import {accountToRead} from './accounts';
@@ -18,15 +18,15 @@ import {type Amounts, amountsOn, discountOn, looseFeesOn, sideYen, spareSide} fr
 import type {AmountStyle, Columns} from './columns';
 import type {Section} from './layout';
 import {closesList, type Position, type Reader, takesDateAbove, whyNoRow} from './otherLines';
-import type {StatedTotal} from './proof';
+import {repaymentsIn} from './proof';
 import {
   type Direction,
   isInstalment,
-  NO_SUM,
   NOT_COMPLETED,
   PENDING,
   PLAIN_PAYMENT,
   readable,
+  REFUND_MARK,
   SUBTITLE,
 } from './vocabulary';
 
@@ -51,6 +51,7 @@ export type Draft = Amounts & {
   balanceYen: number | null;
   id: string;
   instalment: boolean;
+  markedRefund: boolean;
   pending: boolean;
   /** Its status says that it failed or was cancelled. */
   voided: boolean;
@@ -66,7 +67,7 @@ const DIRECTION_CODES = new Map([
 export function draftsOf(
   section: Section,
   {type, choices}: Situation,
-): {drafts: Draft[]; leftOut: LeftOutLine[]; totals: StatedTotal[]; repaidYen: number} {
+): {drafts: Draft[]; leftOut: LeftOutLine[]} {
   const reader = {
     columns: section.columns,
     type,
@@ -95,17 +96,8 @@ export function draftsOf(
       }
     }
   }
-  const amountsWhere = (wanted: (line: LeftOutLine) => boolean) => {
-    const numbers = new Set(leftOut.filter(wanted).map(({line}) => line));
-    return section.lines.flatMap(({line, cells}) => {
-      const amounts = numbers.has(line) && amountsOn(cells, section.columns, reader.account);
-      return amounts ? {line, ...amounts} : [];
-    });
-  };
-  const totals = amountsWhere(({reason, content}) => reason === 'total' && !NO_SUM.test(content));
-  const bills = amountsWhere(({reason}) => reason === 'cardBill').map(bill => bill.amountYen);
   // Where the payment of a bill has a minus, purchases have none.
-  const isPriced = bills.some(yen => yen < 0);
+  const isPriced = repaymentsIn(section, leftOut).some(yen => yen < 0);
   const failed = failedAmong(drafts);
   return {
     drafts: drafts
@@ -114,11 +106,6 @@ export function draftsOf(
         isPriced && draft.amountStyle === 'unstated' ? {...draft, amountStyle: 'price'} : draft,
       ),
     leftOut: [...leftOut, ...Array.from(failed, ({source}) => leaveOut(source, 'notCompleted'))],
-    repaidYen: sumBy(bills, yen => Math.max(yen, 0)),
-    totals: totals.map(({line, inYen, outYen, amountYen}) => ({
-      line,
-      yen: amountYen || inYen + Math.abs(outYen),
-    })),
   };
 }
 
@@ -166,13 +153,14 @@ function draftOf(source: TableLine, position: Position, reader: Reader): Draft |
     describe(wordsOn(cells, columns.description.concat(spareSide(cells, columns) ?? []), reader)) ||
     describe(wordsOn(cells, columns.remarks, reader));
   const amounts = amountsOn(cells, columns, reader.account);
-  const instalment = wordsOn(cells, columns.plan, reader).some(isInstalment);
-  const printed = {cells, dateCell, description, amounts, instalment};
+  const printed = {cells, dateCell, description, amounts};
   const reason = whyNoRow(printed, position, reader);
-  if (reason || !amounts) {
+  const balance = cellAt(cells, columns.balance);
+  // A line with only a balance still says how the lines beside it moved.
+  const showsBalance = reason === 'note' && hasDigits(dateCell) && hasDigits(balance);
+  if ((reason && !showsBalance) || !amounts) {
     return reason ?? 'badAmount';
   }
-  const balance = cellAt(cells, columns.balance);
   const direction = words(cellAt(cells, columns.direction));
   const kinds = wordsOn(cells, columns.kind, reader);
   return {
@@ -191,7 +179,8 @@ function draftOf(source: TableLine, position: Position, reader: Reader): Draft |
     code: DIRECTION_CODES.get(direction) ?? 0,
     balanceYen: balance ? yenIn(balance) : null,
     id: cellAt(cells, columns.id),
-    instalment,
+    instalment: wordsOn(cells, columns.plan, reader).some(isInstalment),
+    markedRefund: reader.type === 'card' && cells.some(cell => REFUND_MARK.test(cell)),
     pending: reader.type === 'card' && cells.some(cell => PENDING.test(cell)),
     voided: wordsOn(cells, columns.status, reader).some(status => NOT_COMPLETED.test(status)),
     funding: words(cellAt(cells, columns.funding)),

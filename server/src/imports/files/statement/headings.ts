@@ -25,7 +25,7 @@ const MEANINGS = [
   ['paid', /^(支払|引落)(金?額|高)?$/],
   ['paidBack', /^払戻(金?額|高)?$/],
   ['billed', /(請求|支払)(予定)?(金|総)?額/],
-  ['amount', /^(取引(通貨)?|異動|決済|振替|合計|税込|円換算|円貨|確定)?金?額$|^(合計|総額|gross)$|^(transaction|billing)?amount(jpy)?$/],
+  ['amount', /^(取引(通貨)?|異動|決済|振替|合計|税込|円換算|円貨|確定)?金?額$|^(決済|取引)?(合計|総額)$|^gross$|^(transaction|billing)?amount(jpy)?$/],
   ['transfer', /^振替$/],
   ['currency', /^(口座)?通貨$|^currency$/],
   ['currencyOfNext', /^(取引|利用)通貨$/],

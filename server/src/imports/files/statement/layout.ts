@@ -8,7 +8,6 @@ import {type Block, findBlocks} from './blocks';
 import {type Columns, columnsOf, dateColumns} from './columns';
 import {meaningsByContent} from './contents';
 import {hasAny, hasMoney, headingKey} from './headings';
-import {billsAmong, type StatedTotal} from './proof';
 
 /** The lines under one row of headings, which has `width` cells. */
 export type Section = {columns: Columns; width: number; lines: TableLine[]};
@@ -17,7 +16,6 @@ export type Layout = {
   fingerprint: string;
   /** The lines that are in no section. */
   leftOut: LeftOutLine[];
-  bills: StatedTotal[];
   sections(choices: StatementChoices): Section[];
 };
 
@@ -47,11 +45,9 @@ export function layoutOf(table: TableLine[], type: StatementType): Layout {
   if (isSalesReport(blocks[0])) {
     throw refuseField('file', IS_A_SALES_REPORT);
   }
-  const titles = new Set(leftOut.map(({line, reason}) => reason === 'heading' && line));
   return {
     fingerprint: fingerprintOf(blocks[0], type),
     leftOut,
-    bills: type === 'card' ? billsAmong(table.filter(({line}) => titles.has(line))) : [],
     sections: choices => blocks.map(block => sectionOf(block, type, choices)),
   };
 }

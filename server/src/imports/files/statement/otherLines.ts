@@ -8,6 +8,7 @@ import {
   BALANCE_LABEL,
   CARD_BILL,
   CARD_BREAKDOWN,
+  countsPayments,
   ISSUER_ITEM,
   isYen,
   movesOnlyPoints,
@@ -29,7 +30,6 @@ type Printed = {
   dateCell: string;
   description: string;
   amounts: Amounts | null;
-  instalment: boolean;
 };
 
 /** Where a line stands. A total, or the headings of some summary, closes the list until its next row. */
@@ -48,8 +48,13 @@ export function whyNoRow(line: Printed, position: Position, reader: Reader): Lef
     const isUnplaced = hasDigits(dateCell) && columns.unplaced.some(at => sideYen(cells, at));
     return isUnplaced ? 'otherColumn' : 'note';
   }
-  if (type === 'card' && repaysCard(line, columns)) {
-    return 'cardBill';
+  if (type === 'card' && !ISSUER_ITEM.test(description)) {
+    if (CARD_BILL.test(description)) {
+      return 'cardBill';
+    }
+    if (isLaterInstalment(line, reader)) {
+      return 'laterInstalment';
+    }
   }
   if (type === 'emoney' && movesOnlyPoints(description, words(cellAt(cells, columns.funding)))) {
     return 'points';
@@ -67,14 +72,15 @@ export function whyNoRow(line: Printed, position: Position, reader: Reader): Lef
   return amounts && isYen(cellAt(cells, columns.currency)) ? null : 'badAmount';
 }
 
-/** The payment of a bill, or a later instalment, which has no price of its own. */
-function repaysCard({cells, description, amounts, instalment}: Printed, {price}: Columns): boolean {
-  const isLaterInstalment =
-    instalment &&
+/** One of several payments, on a line with no price of its own. */
+function isLaterInstalment({cells, amounts}: Printed, {columns, words}: Reader): boolean {
+  const {price, plan} = columns;
+  return (
     Number(amounts?.amountYen) > 0 &&
     price.length > 0 &&
-    !price.some(column => sideYen(cells, column));
-  return (isLaterInstalment || CARD_BILL.test(description)) && !ISSUER_ITEM.test(description);
+    !price.some(column => sideYen(cells, column)) &&
+    plan.some(column => countsPayments(words(cellAt(cells, column))))
+  );
 }
 
 function isTotal(

@@ -24,6 +24,11 @@ test('a missing line shows as a gap in the balances, at the line after it', () =
   );
 });
 
+test('an amount that is missing from the last line shows as a gap', () => {
+  const {proof} = rowsIn('bank', '日付,摘要,出金,残高\n2026/3/2,A,100,900\n2026/3/3,B,,821');
+  expect(proof).toEqual({by: 'balances', line: 3, gapYen: 79});
+});
+
 describe('a card’s total', () => {
   const HEADINGS = '利用日,利用先,支払区分,利用金額,今回支払金額';
   const BOOK = '2026/3/2,青葉書店,1回,1200,1200';

@@ -4,6 +4,7 @@ import {formatYen} from '@choba/core/money';
 import {asWritten, text} from '@choba/core/text';
 import {fitWords} from '@choba/core/validation';
 import type {DateOrder} from '../dateCells';
+import type {Sample} from './samples';
 
 /** Stops the reading where only the user can say what the file means. */
 export class Ambiguity extends Error {
@@ -57,13 +58,13 @@ export function whichDateOrder(example: string, orders: readonly DateOrder[]): A
 
 export function whichColumn(
   about: keyof typeof COLUMN_WORDINGS,
-  columns: readonly {index: number; heading: string; filled: string[]}[],
+  columns: readonly Sample[],
 ): Ambiguity {
   return new Ambiguity({
     about,
     wording: COLUMN_WORDINGS[about],
-    options: columns.map(({index, heading, filled}) => {
-      const sample = fitWords(`${heading} ${filled.slice(0, 3).join(' / ')}`, 80);
+    options: columns.map(({index, heading, examples}) => {
+      const sample = fitWords(`${heading && `[${heading}]`} ${examples().join(' / ') || '0'}`, 80);
       return {
         label: text(`${index + 1}列目：${sample}`, `Column ${index + 1}: ${sample}`),
         answer: {[about]: index},

@@ -1,8 +1,11 @@
 import {remembering} from '@choba/core/remembering';
-import {cellAt, commonest, countOf, hasDigits, yenIn} from '../cells';
+import {cellAt, commonest, countOf, hasDigits, hasWords, yenIn} from '../cells';
 import {type Block, SAMPLE_LINES} from './blocks';
 import {dateColumns} from './columns';
 import type {Meaning, Meanings} from './headings';
+import {readable} from './vocabulary';
+
+const EXAMPLES = 2;
 
 /** What one column holds on a block's first dated lines. */
 export type Sample = {
@@ -11,6 +14,8 @@ export type Sample = {
   meaning: Meaning;
   filled: string[];
   yen: (number | null)[];
+  /** The first few cells, each with the words on its line, for the user to know them by. */
+  examples(): string[];
 };
 
 /** New meanings for some columns. */
@@ -27,8 +32,13 @@ export function samplesOf({headings, meanings, lines}: Block, ...wanted: Meaning
   return meanings.flatMap((meaning, index) => {
     const column = wanted.includes(meaning) ? aligned.map(({cells}) => cellAt(cells, index)) : [];
     const filled = column.filter(Boolean);
+    const examples = () =>
+      aligned
+        .filter(({cells}) => yenOf(cellAt(cells, index)) !== 0)
+        .slice(0, EXAMPLES)
+        .map(({cells}) => readable(`${cells.find(hasWords)?.slice(0, 20) ?? ''} ${cells[index]}`));
     return filled.length > 0
-      ? {index, heading: headings[index] ?? '', meaning, filled, yen: column.map(yenOf)}
+      ? {index, heading: headings[index] ?? '', meaning, filled, yen: column.map(yenOf), examples}
       : [];
   });
 }

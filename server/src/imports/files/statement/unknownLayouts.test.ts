@@ -182,3 +182,25 @@ test('a list of sales is not taken for spending', () => {
   const content = '取引日,商品名,決済金額,販売手数料\n2026/3/2,古本,2500,250';
   expect(() => rowsIn('emoney', content)).toThrow('This is a list of sales');
 });
+
+test('a later instalment is reported, and not taken for a purchase', () => {
+  const content =
+    '利用日,内容,支払回数,新規利用額,今回請求額\n2025/4/3,A,12/24回目,0,3115\n2026/3/2,B,,90,90';
+  expect(summaryOf('card', content)).toEqual(['2026-03-02 B -90']);
+  expect(reported('card', content)).toEqual(['2 laterInstalment']);
+});
+
+test('beside plain deposits, a line of another kind is asked about', () => {
+  const content = '取引日,区分,入出金額\n2026/3/2,入金,500\n2026/3/5,振替,70';
+  expect(questionIn('bank', content).about).toBe('directions');
+});
+
+test('a wallet’s payment counts in full, whatever was left to pay', () => {
+  const content =
+    '日時,店舗,決済総額,キャッシュ,お支払金額\n2026/3/2,A,1200,0,1000\n2026/3/4,B,300,300,0';
+  expect(summaryOf('emoney', content)).toEqual(['2026-03-02 A -1200', '2026-03-04 B -300']);
+});
+
+test.each(['0000000055', '55,1,1,55'])('with no headings, %s is 55 yen', cells => {
+  expect(summaryOf('card', `20260302,A,${cells}`)).toEqual(['2026-03-02 A -55']);
+});

@@ -18,7 +18,7 @@ const REVERSAL = /取り?消|キャンセル|返品|返金|払い?戻|refund|rev
 const MONEY_IN =
   /(?<![借購])入金|預け?入|預か?り|受け?入|受け?取|チャージ(?![ァ-ヶ])|^(オート|販売)$|売上金|(さん|様)から|収入|給与|給料|利息|還元|獲得|付与|キャッシュバック|ダウンロード|income|deposit|top.?up|received|^(credit|cr|in)$/i;
 const MONEY_OUT =
-  /出金|支払|払い?出|引き?出|引き?落|口座振替|デビット|支出|利用|購入|買い?物|決済|物販|運賃|乗車|バス|改札|精算|送金(?!.?受)|送った|手数料|請求書払|アップロード|^(鉄道|電車|交通|ショッピング|自販機)$|payment|withdraw|purchase|expense|sent|^(debit|dr|out)$/i;
+  /出金|支払|払い?出|引き?出|引き?落|口座振替|デビット|支出|利用|購入|買い?物|決済|物販|運賃|乗車|[入出]場|バス|改札|精算|送金(?!.?受)|送った|手数料|請求書払|アップロード|^(鉄道|電車|交通|ショッピング|自販機)$|payment|withdraw|purchase|expense|sent|^(debit|dr|out)$/i;
 const BANK_SHORTHAND = new Map([
   ['入', 1],
   ['出', -1],
@@ -41,11 +41,14 @@ export function directionOf(words: string, type: StatementType): Direction {
   return Number(MONEY_IN.test(words)) - Number(MONEY_OUT.test(words));
 }
 
+/** As a card line's whole remark or status. */
+export const REFUND_MARK = /^(返品|返金)分?$/;
+
 /** The amounts under a title such as ■ご利用キャンセルなど are refunds, though printed with no minus. */
 export const SUBTITLE = /^[■◆●【<≪《]/;
 
 /** Leaves no doubt, whereas a word such as 送金 is used for both directions. */
-export const PLAIN_DIRECTION = /^([入出]金?|支払い?|チャージ|in|out)$/i;
+export const PLAIN_DIRECTION = /^([入出]金?|支払い?|チャージ|in|out|cr|dr)$/i;
 
 /** Adds nothing to a payee's name. */
 export const PLAIN_PAYMENT = /^(お?支払い?|ご?利用|決済|購入|payment)$/i;
@@ -99,9 +102,11 @@ export function movesOnlyPoints(description: string, funding: string): boolean {
 
 /** Reads a cell of 支払区分 or 支払回数. Some issuers cut リボ and ボーナス to one letter. */
 export function isInstalment(plan: string): boolean {
-  return (
-    /分割|リボ|ボーナス|^[リボ]$/.test(plan) || Number(/^\d\d?(?=$|回|\/)/.exec(plan)?.[0]) > 1
-  );
+  return /分割|リボ|ボーナス|^[リボ]$/.test(plan) || countsPayments(plan);
+}
+
+export function countsPayments(plan: string): boolean {
+  return Number(/^\d\d?(?=$|回|\/)/.exec(plan)?.[0]) > 1;
 }
 
 /** Reads a cell such as `ポイント (73円), クレジット VISA 1234 (257円)`. */

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {themedStyles} from '../theme/theme';
+import {Beside} from './Beside';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
 import {Txt} from './Txt';
@@ -21,6 +22,8 @@ type Props = {
   banner?: boolean;
 };
 
+const NARROWEST_MESSAGE = 160;
+
 export function Notice({
   message,
   tone = 'link',
@@ -30,23 +33,32 @@ export function Notice({
 }: Props): ReactElement {
   const styles = useStyles();
   const warns = tone === 'caution' || tone === 'bad';
+  const words = (
+    <Txt
+      kind={banner ? 'caption' : 'body'}
+      tone={tone === 'bad' ? tone : 'body'}
+      style={styles.message}>
+      {message}
+    </Txt>
+  );
+  const button = action && (
+    <Touchable onPress={() => action.onPress()} style={styles.action}>
+      <Txt kind="strong" tone="link" centred>
+        {action.label}
+      </Txt>
+    </Touchable>
+  );
   return (
     <View
       role={tone === 'bad' ? 'alert' : undefined}
       style={[styles.notice, warns && styles.warning, !banner && styles.rounded]}>
       <Icon name={icon} size={20} tone={tone} />
-      <Txt
-        kind={banner ? 'caption' : 'body'}
-        tone={tone === 'bad' ? tone : 'body'}
-        style={styles.message}>
-        {message}
-      </Txt>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Txt kind="strong" tone="link" centred>
-            {action.label}
-          </Txt>
-        </Touchable>
+      {button ? (
+        <Beside narrowest={NARROWEST_MESSAGE} end={button}>
+          {words}
+        </Beside>
+      ) : (
+        words
       )}
     </View>
   );
@@ -62,6 +74,6 @@ const useStyles = themedStyles(colors => ({
   },
   warning: {backgroundColor: colors.notice},
   rounded: {borderRadius: 8},
-  message: {flex: 1, paddingVertical: 8},
-  action: {maxWidth: '35%'},
+  message: {flexShrink: 1, paddingVertical: 8},
+  action: {maxWidth: '100%'},
 }));

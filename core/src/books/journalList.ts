@@ -6,7 +6,7 @@ import {asWritten, type Text, text} from '../text';
 import type {Chart} from './chart';
 import type {Day, Days} from './journalDays';
 import type {JournalFilter} from './journalFilter';
-import {type JournalMatches, searchFor, searchJournal} from './searchJournal';
+import {type JournalMatches, searchFor, searchJournal, textsOf} from './searchJournal';
 
 export type Listing<Entry> = Omit<JournalMatches<Entry>, 'entries'> & {
   /** Each date, newest first, followed by its matches in an order that every device agrees on. */
@@ -16,6 +16,11 @@ export type Listing<Entry> = Omit<JournalMatches<Entry>, 'entries'> & {
 const NOTHING = {count: 0, toReview: 0, sumYen: 0, incomeYen: 0, expenseYen: 0};
 
 const newestFirst = rememberingEach(({entries}: Day) => [...entries].sort(byDateAndId).reverse());
+
+/** Does ahead of time what would otherwise slow the first search. */
+export function prepareSearch(days: Days): void {
+  days.forEach(day => textsOf(newestFirst(day)));
+}
 
 /** Lists what matches the filter. Listing again searches only the days that changed. */
 export function listerFor<Entry extends JournalEntry>(

@@ -20,38 +20,48 @@ export type JournalMatches<Entry> = EntryTotals & {
 };
 
 type Test = (entry: JournalEntry) => boolean;
+type WordTest = (entry: JournalEntry, text: string) => boolean;
 type LineTest = (line: JournalLine, entry: JournalEntry) => boolean;
 
 // Folding text is most of a search's cost, and a journal repeats the same few names.
 const foldedWords = remembering(searchKey);
 const foldedParty = remembering(partyKey);
 
-/** No search key holds a space, so none can match across the two parts. */
-const wordsOf = rememberingEach(({description, counterparty}: JournalEntry) =>
-  [foldedWords(description), foldedWords(counterparty)].join(' '),
+/** Each entry's folded text. No search key holds a space, so none can match across its two parts. */
+export const textsOf = rememberingEach((entries: readonly JournalEntry[]) =>
+  entries.map(entry => [foldedWords(entry.description), foldedWords(entry.counterparty)].join(' ')),
 );
 
-/** Does ahead of time what would otherwise slow the first search. */
-export function prepareSearch(entries: readonly JournalEntry[]): void {
-  entries.forEach(wordsOf);
-}
-
 /** A word may be in the text, be part of an account's name, or be an amount. */
-function wordTest(word: string, chart: Chart): Test {
+function wordTest(word: string, chart: Chart): WordTest {
   const key = searchKey(word);
   const yen = parseYen(word);
   const named = chart.accounts.filter(
     ({name}) => foldedWords(name.ja).includes(key) || foldedWords(name.en).includes(key),
   );
   const accountIds = new Set(named.map(account => account.id));
-  const inText: Test = entry => wordsOf(entry).includes(key);
-  const inLines: Test = ({lines}) =>
+  if (yen === null && named.length === 0) {
+    return (_, text) => text.includes(key);
+  }
+  return ({lines}, text) =>
+    text.includes(key) ||
     lines.some(line => line.amountYen === yen || accountIds.has(line.accountId));
-  return yen === null && named.length === 0 ? inText : entry => inText(entry) || inLines(entry);
+}
+
+function withWords<Entry extends JournalEntry>(
+  all: readonly Entry[],
+  tests: readonly WordTest[],
+): readonly Entry[] {
+  if (tests.length === 0) {
+    return all;
+  }
+  const texts = textsOf(all);
+  const hasAll = tests.reduce((a, b) => (entry, text) => a(entry, text) && b(entry, text));
+  return all.filter((entry, n) => hasAll(entry, texts[n]!));
 }
 
 function entryTests(filter: JournalFilter, chart: Chart): Test[] {
-  const {status, month, from, to, text = '', counterparty} = filter;
+  const {status, month, from, to, counterparty} = filter;
   const party = partyKey(counterparty ?? '');
   const tests: [wanted: unknown, test: Test][] = [
     [status, entry => entry.status === status],
@@ -61,10 +71,7 @@ function entryTests(filter: JournalFilter, chart: Chart): Test[] {
     [sumsLines(filter) && !takesAdjustments(filter), entry => !entry.adjustment],
     [party, entry => foldedParty(entry.counterparty).includes(party)],
   ];
-  return [
-    ...tests.flatMap(([wanted, test]) => (wanted ? test : [])),
-    ...text.split(/\s+/).flatMap(word => (word ? wordTest(word, chart) : [])),
-  ];
+  return tests.flatMap(([wanted, test]) => (wanted ? test : []));
 }
 
 /** Null when the filter asks nothing of lines. */
@@ -91,17 +98,18 @@ function matchedYen(entry: JournalEntry, isWanted: LineTest | null, chart: Chart
   return lines.length > 0 ? sumBy(lines, line => growthOf(chart.get(line.accountId), line)) : null;
 }
 
-type Search = <Entry extends JournalEntry>(all: Iterable<Entry>) => JournalMatches<Entry>;
+type Search = <Entry extends JournalEntry>(all: readonly Entry[]) => JournalMatches<Entry>;
 
 /** Reads the filter once, for searching many lists with it. */
 export function searchFor(filter: JournalFilter, chart: Chart): Search {
-  const {minYen = 0, maxYen = Infinity} = filter;
+  const {minYen = 0, maxYen = Infinity, text = ''} = filter;
+  const wordTests = text.split(/\s+/).flatMap(word => (word ? wordTest(word, chart) : []));
   const tests = entryTests(filter, chart);
   const isWanted = lineTest(filter, chart);
   return all => {
     const entries = [];
     let sumYen = 0;
-    for (const entry of all) {
+    for (const entry of withWords(all, wordTests)) {
       const yen = tests.every(test => test(entry)) ? matchedYen(entry, isWanted, chart) : null;
       if (yen !== null && Math.abs(yen) >= minYen && Math.abs(yen) <= maxYen) {
         entries.push(entry);
@@ -113,7 +121,7 @@ export function searchFor(filter: JournalFilter, chart: Chart): Search {
 }
 
 export function searchJournal<Entry extends JournalEntry>(
-  all: Iterable<Entry>,
+  all: readonly Entry[],
   filter: JournalFilter,
   chart: Chart,
 ): JournalMatches<Entry> {

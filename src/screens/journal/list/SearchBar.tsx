@@ -1,5 +1,5 @@
 import {isNarrowed} from '@choba/core/books/journalFilter';
-import {prepareSearch} from '@choba/core/books/searchJournal';
+import {prepareSearch} from '@choba/core/books/journalList';
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
@@ -24,7 +24,7 @@ export function SearchBar({filter, onChange}: FilterProps): ReactElement {
 
   function begin() {
     // The work is done while the keyboard slides up.
-    selectDays(store.getState()).forEach(day => prepareSearch(day.entries));
+    prepareSearch(selectDays(store.getState()));
     if (text === undefined) {
       onChange({...others, text: ''});
     }

@@ -35,12 +35,15 @@ export function workbook(rows: readonly Cell[][], firstRow = 1): Buffer {
   const link = {'@Id': 'rId1', '@Type': `${links}/worksheet`, '@Target': 'worksheets/sheet1.xml'};
   const sheet = {'@name': 'Sheet1', '@sheetId': 1, '@r:id': 'rId1'};
   return Buffer.from(
-    zipSync({
-      'xl/workbook.xml': part({workbook: {...main, sheets: {sheet}}}),
-      'xl/_rels/workbook.xml.rels': part({Relationships: {Relationship: link}}),
-      'xl/theme/theme1.xml': part({theme: {fillToRect: {'@r': 50_000}}}),
-      'xl/worksheets/sheet1.xml': part({worksheet: {...main, sheetData: {row}}}),
-    }),
+    zipSync(
+      {
+        'xl/workbook.xml': part({workbook: {...main, sheets: {sheet}}}),
+        'xl/_rels/workbook.xml.rels': part({Relationships: {Relationship: link}}),
+        'xl/theme/theme1.xml': part({theme: {fillToRect: {'@r': 50_000}}}),
+        'xl/worksheets/sheet1.xml': part({worksheet: {...main, sheetData: {row}}}),
+      },
+      {mtime: new Date(2027, 0, 1)},
+    ),
   );
 }
 

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import type {InputOf} from '@choba/core/api/collections';
 import {type Books, booksOf} from '@choba/core/books/books';
 import {chartOf} from '@choba/core/books/chart';
@@ -9,6 +8,7 @@ import {assetSchema, type FixedAsset} from '@choba/core/records/asset';
 import type {JournalEntry} from '@choba/core/records/entry';
 import {type TaxProfile, yearId} from '@choba/core/records/profile';
 import {type YearEnd, yearEndSchema} from '@choba/core/records/yearEnd';
+import {v7 as risingId} from 'uuid';
 import {aProfile} from './records';
 
 export type Records = {
@@ -46,7 +46,7 @@ export function aYearEnd(changes: Partial<InputOf<'yearEnds'>> = {}): YearEnd {
 export function anAsset(changes: Partial<InputOf<'assets'>> = {}): FixedAsset {
   const {acquiredOn = '2026-01-10'} = changes;
   return assetSchema.parse({
-    id: randomUUID(),
+    id: risingId(),
     name: 'パソコン',
     accountId: 'equipment',
     costYen: 480_000,

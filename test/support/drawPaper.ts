@@ -91,7 +91,7 @@ export async function drawPhoto(paper: string, options: PaperOptions = {}): Prom
 
 /** A PDF that holds only a picture, as a scanner saves it. */
 export function scannedPdf(jpeg: Buffer): Promise<Buffer> {
-  const pdf = new PDFDocument({size: 'A5', margin: 0});
+  const pdf = new PDFDocument({size: 'A5', margin: 0, info: {CreationDate: new Date(0)}});
   pdf.image(jpeg, 0, 0, {fit: [pdf.page.width, pdf.page.height]}).end();
   return buffer(pdf);
 }

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import type {InputOf} from '@choba/core/api/collections';
 import {deductionItemSchema} from '@choba/core/records/deductionItem';
 import {yearId} from '@choba/core/records/profile';
@@ -7,6 +6,7 @@ import {taxReturnSchema} from '@choba/core/records/taxReturn';
 import {FILER_ID} from '@choba/core/return/myNumber';
 import {gatherPapers} from '@choba/core/return/papers';
 import {type PreparedReturn, prepareReturn} from '@choba/core/return/prepare';
+import {v7 as risingId} from 'uuid';
 import {booksFrom, type Records} from './books';
 
 /** A user's records with only what a test cares about filled in. All are for 2026 unless they say. */
@@ -28,7 +28,7 @@ const SLIP = {
 export function prepared(filer: Filer, taxYear = 2026): PreparedReturn {
   const {slips = [], items = [], returns = [], entries = []} = filer;
   const {numbersHeld = [FILER_ID], today = '2027-02-20'} = filer;
-  const typed = () => ({id: randomUUID(), taxYear: 2026, source: 'manual'});
+  const typed = () => ({id: risingId(), taxYear: 2026, source: 'manual'});
   const papers = gatherPapers(
     booksFrom(filer),
     slips.map(slip => slipSchema.parse({...typed(), ...SLIP, ...slip})),

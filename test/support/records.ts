@@ -1,8 +1,8 @@
-import {randomUUID} from 'node:crypto';
 import {BUILT_IN_ACCOUNTS, isBuiltIn} from '@choba/core/books/builtInAccounts';
 import {yearOf} from '@choba/core/dates';
 import type {JournalEntry, JournalLine, Side} from '@choba/core/records/entry';
 import {type TaxProfile, yearId} from '@choba/core/records/profile';
+import {v7 as risingId} from 'uuid';
 
 /** A 2026 profile: blue in Business mode, white in the others, unless `changes` says otherwise. */
 export function aProfile(changes: Partial<TaxProfile> = {}): TaxProfile {
@@ -46,7 +46,7 @@ export const credit = lineOn('credit');
 export function anEntry(changes: Partial<JournalEntry> = {}): JournalEntry {
   const {date = '2026-03-05'} = changes;
   return {
-    id: randomUUID(),
+    id: risingId(),
     taxYear: yearOf(date),
     date,
     description: 'コピー用紙',

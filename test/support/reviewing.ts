@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {BUILT_IN_ACCOUNTS} from '@choba/core/books/builtInAccounts';
 import {chartOf} from '@choba/core/books/chart';
 import type {StatementType} from '@choba/core/imports/statementFile';
@@ -10,6 +9,7 @@ import type {Decision, HeldEntry} from '@choba/core/review/decision';
 import {type Group, groupLines} from '@choba/core/review/queue';
 import {newReader} from '@choba/core/review/reader';
 import {type Review, reviewOf} from '@choba/core/review/review';
+import {v7 as risingId} from 'uuid';
 import {booksFrom, type Records} from './books';
 import {anEntry, credit, debit} from './records';
 
@@ -41,7 +41,7 @@ export function aLine(
     yen < 0
       ? [debit(posting.accountId, -yen, posting), credit(accountId, -yen)]
       : [debit(accountId, yen), credit(posting.accountId, yen, posting)];
-  const imported = {source: via, status: 'toReview', externalTxnId: randomUUID()} as const;
+  const imported = {source: via, status: 'toReview', externalTxnId: risingId()} as const;
   return anEntry({date, description, lines, ...imported, ...changes});
 }
 
@@ -75,7 +75,7 @@ export class Desk {
       } else if ('remove' in step) {
         byId.delete(step.remove.id);
       } else {
-        this.dismissals.push({...step.dismiss, id: randomUUID()});
+        this.dismissals.push({...step.dismiss, id: risingId()});
       }
     }
     this.entries = [...byId.values()];

@@ -125,3 +125,13 @@ test.each(['card', 'visa'])(
     expect(desk.review(2027)).toMatchObject({matches: [], duplicates: [], lines: []});
   },
 );
+
+test('a transaction that its feed brought twice keeps the confirmed copy, and an equal fare stays', () => {
+  const confirmed = fare('2026-03-05', {status: 'confirmed', description: '客先へ'});
+  const again = fare('2026-03-05', {externalTxnId: confirmed.externalTxnId});
+  const another = fare('2026-03-05');
+  const desk = new Desk([again, confirmed, another]);
+  expect(desk.review().duplicates).toMatchObject([{sure: true}]);
+  desk.acceptAll();
+  expect(desk.entries).toEqual([confirmed, another]);
+});

@@ -99,14 +99,18 @@ function isSameWay(a: Leg, b: Leg, chart: Chart): boolean {
   return chart.get(a.accountId).role === chart.get(b.accountId).role;
 }
 
+function isRuledOut(a: Leg, b: Leg, search: Search): boolean {
+  return search.isRuledOut('duplicate', a, b.name) || search.isRuledOut('duplicate', b, a.name);
+}
+
 /** Cash from an ATM is not the purchase that it paid for, nor is an invoice its payment. */
-function couldBeOne(a: Leg, b: Leg, {chart, isRuledOut}: Search): boolean {
+function couldBeOne(a: Leg, b: Leg, search: Search): boolean {
+  const {chart} = search;
   const isPlain = (leg: Leg) => !leg.isMove && !isOwed(chart.get(leg.accountId));
   return (
     originOf(a) !== originOf(b) &&
     (isSameWay(a, b, chart) || (isPlain(a) && isPlain(b))) &&
-    !isRuledOut('duplicate', a, b.name) &&
-    !isRuledOut('duplicate', b, a.name)
+    !isRuledOut(a, b, search)
   );
 }
 
@@ -120,6 +124,22 @@ function duplicateOf(a: Leg, b: Leg, sure: boolean, merging: Merge): Duplicate {
       account: categoryOf(a) === categoryOf(b),
     },
   };
+}
+
+/** A server that was restored from a backup fetches again what a device then gives back. */
+export function findRefetched(lines: readonly Line[], search: Search): Duplicate[] {
+  const repeated = [...groupBy(lines, line => line.entry.externalTxnId)].flatMap(([id, same]) =>
+    id !== null && same.length > 1 ? same : [],
+  );
+  const keysOf = (line: Line) => [
+    `${line.accountId} ${line.entry.externalTxnId} ${signedYen(line)}`,
+  ];
+  return pairUp(
+    repeated,
+    repeated,
+    {keysOf, days: {before: 0, after: 0}, fits: (a, b) => a !== b && !isRuledOut(a, b, search)},
+    search,
+  ).map(([a, b]) => duplicateOf(a, b, true, merge(a, b, search.chart)));
 }
 
 /** Scanned and typed entries with the statement's line for the same payment, a few days apart. */

@@ -9,7 +9,7 @@ import {findBillPayments} from './bills';
 import {billAddresser, findLoneCardBills} from './cardBills';
 import type {HeldEntry} from './decision';
 import {findDeposits} from './deposits';
-import {type Duplicate, findReceiptLines, findSameDay} from './duplicates';
+import {type Duplicate, findReceiptLines, findRefetched, findSameDay} from './duplicates';
 import {isWaiting, type Leg, typedLegs} from './legs';
 import {type Line, type Reading, readLine} from './lines';
 import {following, withCaution} from './queue';
@@ -73,6 +73,7 @@ export function reviewOf(
 
   // The surest searches go first, since each takes its entries from those that follow.
   const search = startSearch(entries, dismissals, chart, reader);
+  const refetched = findRefetched(open, search);
   const transfers = findTransfers(open, search);
   const address = billAddresser(lines, typed, search);
   const receipts = findReceiptLines(typed, open, isLocked, search);
@@ -91,7 +92,7 @@ export function reviewOf(
       ({rows}) => rows.at(-1)!.date,
     );
   const matches = ofYear([...transfers, ...settlements, ...refunds.pairs]);
-  const duplicates = ofYear([...receipts, ...sameDay]);
+  const duplicates = ofYear([...refetched, ...receipts, ...sameDay]);
   const paired = new Set(
     [...matches, ...duplicates].flatMap(({rows}) => rows.map(row => row.entry)),
   );

@@ -18,6 +18,9 @@ const NUMBER =
   /\b[a-z]*\d+[a-z]+\d[a-z\d]*|\d+ ?(?:[年月日]分?|回目?|号店|期|ガツブン|ガツ|ネン)?/g;
 const BRANCH = /(?:[^商書酒貨理具茶]店|[^ウヨ]テン|営業所)$/;
 
+/** After a shop's name, a mall's is only where the branch stands. */
+const IN_MALL = /(?<=.)イオン(?:モール|タウン).*/;
+
 function keyOf(wording: string, payee: KnownPayee | null): string {
   if (payee?.brand) {
     return payee.brand;
@@ -33,7 +36,7 @@ type Description = {wording: string; payee: KnownPayee | null; key: string};
 
 export function readDescription(description: string): Description {
   const wording = plainWording(description);
-  const payee = knownPayee(wording);
+  const payee = knownPayee(wording.replace(IN_MALL, ''));
   return {wording, payee, key: keyOf(wording, payee)};
 }
 

@@ -26,6 +26,7 @@ describe('built-in knowledge', () => {
     ['card', 'out', 'ｽﾀ-ﾊﾞﾂｸｽ ｺ-ﾋ-', 'meetings', 'purchase'],
     ['card', 'out', 'ＥＴＣ利用 チャージ', 'travel', 'purchase'],
     ['card', 'out', 'モバイルSuica 定期券', 'travel', 'purchase'],
+    ['card', 'out', '青空書店イオンモール港', 'books', 'purchase'],
     ['card', 'out', 'PAYPAY *青空書店', 'books', 'purchase'],
     ['card', 'out', '青空文具（うち消費税１００円）', 'supplies', 'purchase'],
     ['bank', 'out', 'JCBデビット ﾖﾄﾞﾊﾞｼｶﾒﾗ', 'supplies', 'purchase'],

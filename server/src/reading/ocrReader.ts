@@ -1,22 +1,11 @@
 import {Refusal} from '@choba/core/refusal';
 import pLimit from 'p-limit';
 import type {DocumentReader} from './documentReader';
+import {onDemand} from './ocr/onDemand';
 import {loadPaddle} from './ocr/paddle';
 import {loadTesseract} from './ocr/tesseract';
 import {openTextLayer} from './openTextLayer';
 import {readReceipt} from './readReceipt';
-
-function onDemand<Engine extends {release(): Promise<void>}>(load: () => Promise<Engine>) {
-  let engine: Engine | undefined;
-  return {
-    get: async () => (engine ??= await load()),
-    async release() {
-      const loaded = engine;
-      engine = undefined;
-      await loaded?.release();
-    },
-  };
-}
 
 /** The server's own reader. Each model loads when a paper first needs it. */
 export function createOcrReader(): DocumentReader {

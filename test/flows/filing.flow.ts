@@ -173,6 +173,9 @@ test('the shop is rejected in the final notice, sends again, and files consumpti
   trouble.holdsFinalNotices = false;
   await phone.sees('It was not accepted', REJECTIONS.rejectLater);
   await phone.audit('rejected');
+  await phone.tap(/^Check your details/);
+  await expect(phone.role('textbox', 'Full name')).toHaveValue('中村 浩二');
+  await phone.tap('Back');
 
   await sendReturn(phone);
   await seesAccepted(phone);

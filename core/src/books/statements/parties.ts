@@ -2,7 +2,7 @@ import {yearOf} from '../../dates';
 import {groupBy, sortBy} from '../../lists';
 import {clamp, shareFloor, sumBy} from '../../money';
 import type {PartyDetails} from '../../records/yearEnd';
-import {remembering} from '../../remembering';
+import {remembering, rememberingEach} from '../../remembering';
 import type {BuiltInId} from '../builtInAccounts';
 import type {AdjustedYear} from '../closing/adjustYear';
 import {fullerName, partyKey} from '../partyKey';
@@ -25,9 +25,19 @@ export type ClientRow = Party & {
 export type SupplierRow = Party & {purchasesYen: number};
 
 export function blankParty(name: string): PartyDetails {
-  const words = {printedName: '', address: '', registrationNo: '', property: ''};
-  const amounts = {keyMoneyYen: 0, renewalYen: 0, owedYen: 0, withheldYen: 0};
-  return {name, ...words, ...amounts, adviser: null, privateLender: null};
+  return {
+    name,
+    printedName: '',
+    address: '',
+    registrationNo: '',
+    property: '',
+    keyMoneyYen: 0,
+    renewalYen: 0,
+    adviser: null,
+    withheldYen: 0,
+    privateLender: null,
+    owedYen: 0,
+  };
 }
 
 /** Of those that share a row, one that was renamed, so that the renaming can be taken back. */
@@ -43,18 +53,22 @@ export function partyPrintedAs(
   return byPrintedKey(parties).get(partyKey(name));
 }
 
+/** The lists of a year share most of their names. */
+export const partyKeysOf = rememberingEach((_: AdjustedYear) => remembering(partyKey));
+
 /** One row for each party however its name was spelled, the largest first. */
 export function rowsByParty<Item extends {counterparty: string}, Row>(
-  {yearEnd}: AdjustedYear,
+  year: AdjustedYear,
   items: readonly Item[],
   rowOf: (details: PartyDetails, items: Item[]) => Row,
   sizeOf: (row: Row) => number,
 ): Row[] {
+  const {yearEnd} = year;
   const known = byPrintedKey(yearEnd.parties);
   const renamed = new Map(
     yearEnd.parties.map(({name, printedName}) => [partyKey(name), partyKey(printedName)]),
   );
-  const keyOf = remembering(partyKey);
+  const keyOf = partyKeysOf(year);
   const groups = groupBy(items, ({counterparty}) => {
     const key = keyOf(counterparty);
     return renamed.get(key) || key;
@@ -62,7 +76,7 @@ export function rowsByParty<Item extends {counterparty: string}, Row>(
   const rows = sortBy(groups, ([key]) => key).map(([key, group]) => {
     const party =
       known.get(key) ?? blankParty(group.map(item => item.counterparty).reduce(fullerName));
-    return rowOf({...party, name: party.printedName || party.name}, group);
+    return rowOf(party.printedName ? {...party, name: party.printedName} : party, group);
   });
   return sortBy(rows, row => -sizeOf(row));
 }

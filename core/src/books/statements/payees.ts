@@ -1,12 +1,11 @@
 import {groupBy, sortBy} from '../../lists';
 import {sumBy} from '../../money';
 import type {PartyDetails} from '../../records/yearEnd';
-import {searchKey} from '../../text';
 import type {BuiltInId} from '../builtInAccounts';
 import type {AdjustedYear} from '../closing/adjustYear';
 import {spread} from '../spread';
 import {FEE_ROLES} from '../totals';
-import {rowsByParty, totalsIn} from './parties';
+import {partyKeysOf, rowsByParty, totalsIn} from './parties';
 
 export type PayeeRow = PartyDetails & {
   paidYen: number;
@@ -16,7 +15,7 @@ export type PayeeRow = PartyDetails & {
   listed: boolean;
 };
 
-// Both are matched against a `searchKey`. Banks write no small kana.
+// Both are matched against a `partyKey`. Banks write no small kana.
 const ADVISER =
   /税理士|弁護士|会計士|弁理士|書士|労務士|社労士|(会計|法律|税務)事務所|ゼイリシ|ベンゴシ|カイケイ(シ|ジム)|ホウリツジム|(シホウ|セイ)シ[ヨョ]シ/;
 const INSTITUTION =
@@ -70,7 +69,7 @@ export function lenderRows(year: AdjustedYear): PayeeRow[] {
   return payeesIn(
     year,
     ['interest'],
-    ({name, privateLender}) => privateLender ?? !INSTITUTION.test(searchKey(name)),
+    ({name, privateLender}) => privateLender ?? !INSTITUTION.test(partyKeysOf(year)(name)),
   ).filter(isPaidByName);
 }
 
@@ -81,7 +80,7 @@ export function feePayeeRows(year: AdjustedYear): PayeeRow[] {
     FEE_ROLES,
     ({name, adviser}, accountIds) =>
       adviser ??
-      (ADVISER.test(searchKey(name)) ||
+      (ADVISER.test(partyKeysOf(year)(name)) ||
         accountIds.some(id => ADVISER.test(year.chart.get(id).name.ja))),
   ).filter(isPaidByName);
 }

@@ -48,10 +48,17 @@ export function statementTypeOf(role: BuiltInId): StatementType | null {
 
 /** The line of an imported entry that stands for the bank, card or e-money account itself. */
 function statementLineOf(entry: JournalEntry, chart: Chart): JournalLine | null {
-  const lines = entry.lines.filter(
-    line => statementTypeOf(chart.get(line.accountId).role) === entry.source,
-  );
-  return lines.find(line => !chart.get(line.accountId).builtIn) ?? lines[0] ?? null;
+  let first: JournalLine | null = null;
+  for (const line of entry.lines) {
+    const {role, builtIn} = chart.get(line.accountId);
+    if (statementTypeOf(role) === entry.source) {
+      if (!builtIn) {
+        return line;
+      }
+      first ??= line;
+    }
+  }
+  return first;
 }
 
 /** The statement's line, or the owner's money where points or an outside card paid. */

@@ -41,6 +41,9 @@ export function findBillPayments(
     !entry.adjustment &&
     entry.lines.some(line => isDebt(line.accountId));
   const onCredit = sortBy(entries.filter(movesDebt), entry => entry.date + entry.id);
+  if (onCredit.length === 0) {
+    return [];
+  }
   const debtsOn = (side: Side) =>
     onCredit.flatMap(entry =>
       entry.lines

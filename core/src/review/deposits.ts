@@ -146,6 +146,9 @@ export function findDeposits(
   isLocked: (line: Line) => boolean,
   search: Search,
 ): Pair[] {
+  if (unpaid.length === 0) {
+    return [];
+  }
   const payers = payersOf(unpaid, lines, search);
   const payerOf = ({payees}: Line) => payees.flatMap(payee => payers.get(payee) ?? [])[0];
   const deposits = lines.filter(line => !isLocked(line) && mayPayASale(line, search));

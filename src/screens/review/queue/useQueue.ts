@@ -31,9 +31,10 @@ export function useQueue(waiting: readonly Line[], {decide}: Decisions): Queue {
   const {t} = useTranslation('review');
   const chart = useChart();
   // Only the server knows what a line said before. Offline, a changed line waits like any other.
-  const changed = useServerData<LinesPage>('/imported-lines?list=changed').value;
+  const {value} = useServerData<LinesPage>('/imported-lines?list=changed');
+  const changed = value?.total ? value.lines : undefined;
   const groups = useMemo(
-    () => groupLines(waiting, new Map(changed?.lines.map(({id, was}) => [id, was]))),
+    () => groupLines(waiting, new Map(changed?.map(({id, was}) => [id, was]))),
     [waiting, changed],
   );
   const [openId, setOpenId] = useState<string | null>(null);

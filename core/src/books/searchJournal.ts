@@ -60,7 +60,7 @@ function withWords<Entry extends JournalEntry>(
   return all.filter((entry, n) => hasAll(entry, texts[n]!));
 }
 
-function entryTests(filter: JournalFilter, chart: Chart): Test[] {
+function entryTests(filter: JournalFilter): Test[] {
   const {status, month, from, to, counterparty} = filter;
   const party = partyKey(counterparty ?? '');
   const tests: [wanted: unknown, test: Test][] = [
@@ -104,7 +104,7 @@ type Search = <Entry extends JournalEntry>(all: readonly Entry[]) => JournalMatc
 export function searchFor(filter: JournalFilter, chart: Chart): Search {
   const {minYen = 0, maxYen = Infinity, text = ''} = filter;
   const wordTests = text.split(/\s+/).flatMap(word => (word ? wordTest(word, chart) : []));
-  const tests = entryTests(filter, chart);
+  const tests = entryTests(filter);
   const isWanted = lineTest(filter, chart);
   return all => {
     const entries = [];

@@ -93,8 +93,6 @@ type PartyRows = {
 /** The statements name the four largest clients and suppliers, and sum the rest. */
 const NAMED_ROWS = 4;
 const MOST_LISTED = 30;
-/** A year's fees below this are nobody's adviser unless the name says so. */
-const ADVISER_FROM_YEN = 5000;
 
 /** Those whose addresses are printed. The return also names each client that withheld tax. */
 export function partyRows(record: YearEnd, closed: ClosedYear): PartyRows {
@@ -117,11 +115,7 @@ export function partyRows(record: YearEnd, closed: ClosedYear): PartyRows {
     clients: clients.slice(0, MOST_LISTED).map(row => rowOf(row.name, row.salesYen)),
     suppliers: suppliers.slice(0, NAMED_ROWS).map(row => rowOf(row.name, row.purchasesYen)),
     landlords: payees(closed.landlords),
-    advisers: payees(
-      closed.feePayees.filter(
-        row => row.listed || row.adviser === false || row.paidYen >= ADVISER_FROM_YEN,
-      ),
-    ),
+    advisers: payees(closed.feePayees),
     lenders: payees(closed.lenders),
   };
   return {parties, rows};

@@ -73,14 +73,20 @@ export function lenderRows(year: AdjustedYear): PayeeRow[] {
   ).filter(isPaidByName);
 }
 
-/** Everyone who was paid a fee. 税理士・弁護士等の報酬・料金の内訳 lists the advisers. */
+/** A year's fees below this are nobody's adviser unless the name says so. */
+const ADVISER_FROM_YEN = 5000;
+const LIKELY_ADVISERS = 30;
+
+/** Those whom 税理士・弁護士等の報酬・料金の内訳 lists, and the largest others for the user to tick. */
 export function feePayeeRows(year: AdjustedYear): PayeeRow[] {
-  return payeesIn(
-    year,
-    FEE_ROLES,
-    ({name, adviser}, accountIds) =>
-      adviser ??
-      (ADVISER.test(partyKeysOf(year)(name)) ||
-        accountIds.some(id => ADVISER.test(year.chart.get(id).name.ja))),
-  ).filter(isPaidByName);
+  const isAdviser = ({name, adviser}: PartyDetails, accountIds: string[]) =>
+    adviser ??
+    (ADVISER.test(partyKeysOf(year)(name)) ||
+      accountIds.some(id => ADVISER.test(year.chart.get(id).name.ja)));
+  return payeesIn(year, FEE_ROLES, isAdviser)
+    .filter(isPaidByName)
+    .filter(
+      ({listed, adviser, paidYen}, place) =>
+        listed || adviser === false || (place < LIKELY_ADVISERS && paidYen >= ADVISER_FROM_YEN),
+    );
 }

@@ -58,8 +58,16 @@ async function readFigures(layer: TextLayer, today: IsoDate): Promise<Figures> {
 
 export async function readReceipt(layer: TextLayer, today: IsoDate): Promise<ReceiptReading> {
   const texts = layer.rows.map(({text}) => text);
-  const {vendor, addressee} = await readParties(layer);
-  const fields = {...(await readFigures(layer, today)), vendor};
+  const reading = readFigures(layer, today);
+  const parts = [
+    readParties(layer),
+    reading,
+    reading.then(({total}) => readWayPaid(layer, total.value)),
+  ] as const;
+  // A failure is reported only when nothing is running.
+  await Promise.allSettled(parts);
+  const [{vendor, addressee}, figures, paidBy] = await Promise.all(parts);
+  const fields = {...figures, vendor};
   return {
     looksLike: pickPaperKind(texts),
     vendor: vendor.candidates[0] ?? null,
@@ -72,7 +80,7 @@ export async function readReceipt(layer: TextLayer, today: IsoDate): Promise<Rec
     withheldTaxYen: fields.total.withheldTaxYen,
     taxRate: fields.taxRate.taxRate,
     rates: fields.taxRate.rates,
-    paidBy: await readWayPaid(layer, fields.total.value),
+    paidBy,
     unsure: RECEIPT_FIELDS.filter(field => !fields[field].sure),
   };
 }

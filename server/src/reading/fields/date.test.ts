@@ -65,3 +65,10 @@ test('kana that only a later pass reads count against a date in every pass', () 
   const passes = ['', 'より'].map(kana => ['2026/03/05', `2026年4月1日(水)${kana}`]);
   expect(pickDate(passes, '2026-06-30')).toEqual({value: '2026-03-05', sure: true});
 });
+
+test.each([
+  ['令和六年六月二十七日', '2024-06-27'],
+  ['令和七年十二月十日', '2025-12-10'],
+])('%s is in kanji numerals', (row, value) => {
+  expect(pickDate([[row]], '2027-01-08').value).toBe(value);
+});

@@ -80,9 +80,18 @@ function labelOf(before: string, rowAbove: string): string {
   return isUnderIt ? heading : before.slice(-14);
 }
 
+/** 六月二十七日, as formal receipts have it. */
+function withArabicNumerals(text: string): string {
+  const digit = (kanji: string) => '〇一二三四五六七八九'.indexOf(kanji);
+  return text.replace(
+    /(?:([二三]?)(十))?([一二三四五六七八九]?)(?=[年月日])/g,
+    (found, tens, ten, ones) => found && String((ten ? 10 * (digit(tens) || 1) : 0) + digit(ones)),
+  );
+}
+
 function sightingsIn(rows: Transcript, row: number, today: IsoDate): Sighting[] {
   const sightings: Sighting[] = [];
-  let text = (rows[row] ?? '')
+  let text = withArabicNumerals(rows[row] ?? '')
     .replace(/(?<=[\d年月/])[Oo](?![a-zA-Z])|[Oo](?=\d)/g, '0')
     .replace(/(?<=[\d年月/])[lI|](?=[\d年月日/])/g, '1');
   for (const {pattern, score} of SPELLINGS) {

@@ -30,11 +30,15 @@ function isOnlyAPart(paper: Paper, yen: number): boolean {
 /** What a gift voucher left of the total. A card slip below gives that as a 合計 of its own. */
 function isPartPayment({amounts, printed}: Paper, yen: number): boolean {
   const firstRow = printed.get(yen)?.[0]?.row ?? 0;
-  const total = amounts.find(({role, isMarked}) => role === 'total' && isMarked);
-  const rest = total && printed.get(total.yen - yen)?.filter(({row}) => row > total.row);
-  return Boolean(
-    rest?.some(({row, role}) => row < firstRow && ['plain', 'payment'].includes(role)),
-  );
+  return amounts
+    .filter(({role, isMarked}) => isMarked && ['total', 'charge'].includes(role))
+    .some(total =>
+      printed
+        .get(total.yen - yen)
+        ?.some(
+          ({row, role}) => row > total.row && row < firstRow && ['plain', 'payment'].includes(role),
+        ),
+    );
 }
 
 /** Whether `read` is `yen` with its thousands lost, or with ¥, 円 or ) taken for a digit. */

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
 export const THREADS = 2;
+const whenAThreadIsFree = pLimit(THREADS);
 
 /** An asynchronous `map` that finishes each item before it starts the next. */
 export async function inTurn<T, R>(
@@ -24,14 +25,13 @@ export async function together<T, R>(
   return Promise.all(results);
 }
 
-/** Gives each job an engine to itself. The other jobs wait, so no engine is idle between two. */
+/** Gives each job one of `THREADS` engines to itself. Engines of every kind share those threads. */
 export function sharing<Engine>(
   engines: readonly Engine[],
 ): <R>(job: (engine: Engine) => Promise<R>) => Promise<R> {
   const idle = [...engines];
-  const whenOneIsIdle = pLimit(engines.length);
   return job =>
-    whenOneIsIdle(() => {
+    whenAThreadIsFree(() => {
       const engine = idle.pop()!;
       return job(engine).finally(() => idle.push(engine));
     });

@@ -6,7 +6,7 @@ import {type Bitmap, cut} from './bitmap';
 import {WORKING_PIXELS} from './decodeImage';
 import {together} from './inTurn';
 import type {Paddle} from './paddle';
-import {lineImage} from './readLine';
+import {readLine} from './readLine';
 
 /** A page set upright, and its lines of print in rows. */
 type PageLayout = {page: Bitmap; rows: Frame[][]};
@@ -43,7 +43,7 @@ async function legibility(paddle: Paddle, page: Bitmap, frames: Frame[]): Promis
   const samples = sortBy(frames, ({width, height}) => Math.abs(width / height - 6)).slice(0, 10);
   let sum = 0;
   for (const pair of chunk(samples, 2)) {
-    const read = await together(pair, frame => paddle.recognise(lineImage(page, frame)));
+    const read = await together(pair, frame => readLine(paddle, page, frame));
     if (read.some(isSurelyUpright)) {
       return 1;
     }
@@ -82,10 +82,12 @@ function joinNeighbours(row: Frame[]): Frame[] {
     }
   }
   return runs.map(run =>
-    around(
-      run,
-      typical(run, ({angle}) => angle),
-    ),
+    run.length === 1
+      ? run[0]!
+      : around(
+          run,
+          typical(run, ({angle}) => angle),
+        ),
   );
 }
 

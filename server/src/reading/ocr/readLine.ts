@@ -25,6 +25,15 @@ function digitCount({text}: Words): number {
 
 type Framed = Words & {frame: Frame};
 
+/** The lines that showed which way up a page is need not be read a second time. */
+const alreadyRead = new WeakMap<Frame, Words>();
+
+export async function readLine(paddle: Paddle, page: Bitmap, frame: Frame): Promise<Framed> {
+  const words = alreadyRead.get(frame) ?? (await recognise(paddle, lineImage(page, frame)));
+  alreadyRead.set(frame, words);
+  return {frame, ...words};
+}
+
 /** Tills print the total at double width, which reads better when it is squeezed back. */
 async function squeezedIfWide(paddle: Paddle, page: Bitmap, plain: Framed): Promise<Framed> {
   const {frame} = plain;
@@ -37,10 +46,7 @@ async function squeezedIfWide(paddle: Paddle, page: Bitmap, plain: Framed): Prom
 }
 
 export async function readRow(paddle: Paddle, page: Bitmap, frames: Frame[]): Promise<Framed[]> {
-  const lines = await together(frames, async frame => ({
-    frame,
-    ...(await recognise(paddle, lineImage(page, frame))),
-  }));
+  const lines = await together(frames, frame => readLine(paddle, page, frame));
   return lines.some(digitCount)
     ? together(lines, line => squeezedIfWide(paddle, page, line))
     : lines;

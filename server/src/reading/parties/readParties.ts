@@ -25,6 +25,10 @@ function addresseeLine(rows: readonly Row[]): Line | undefined {
     .at(0);
 }
 
+function isBareHonorific({text, frame}: Line): boolean {
+  return !text.replace(HONORIFIC, '') && frame.width < 1.5 * frame.height;
+}
+
 async function readVendor(layer: TextLayer, addressee: Line | undefined): Promise<PickedVendor> {
   const texts = layer.rows.map(({text}) => text);
   const places = nameLines(layer.rows).filter(({line}) => line !== addressee);
@@ -55,7 +59,7 @@ export async function readParties(
   layer: TextLayer,
 ): Promise<{vendor: PickedVendor; addressee: string | null}> {
   const line = addresseeLine(layer.rows);
-  const [read] = await layer.readKana(line ? [line] : []);
+  const [read] = await layer.readKana(line && !isBareHonorific(line) ? [line] : []);
   const name = fitWords(read?.text.replace(HONORIFIC, '') ?? '', MAX_NAME_LENGTH);
   const isLegible = (read?.confidence ?? 0) > 0.6 && couldBeName(name);
   return {vendor: await readVendor(layer, line), addressee: isLegible ? name : null};

@@ -6,8 +6,8 @@ import {LINES_DO_NOT_ADD_UP, readGoods} from './goods/readGoods';
 import {itemReading, type Origin} from './itemReading';
 
 const NONE_MARKED = text(
-  'どれが対象の医薬品か読み取れませんでした。レシートで★などの印がついた品目だけを、税込で数えてください',
-  'Choba could not tell which items qualify. Count only those that the receipt marks, with a ★ or the like, including tax',
+  'どれが対象の医薬品か読み取れませんでした。レシートで★などの印がついた品目にチェックを付けるか、その合計（税込）を入力してください',
+  'Choba could not tell which items qualify. Tick those that the receipt marks with a ★ or the like, or enter their total with tax',
 );
 const CHECK_MARKS = text(
   '印のついた品目だけを税込で数えました。もれがないかレシートと見比べてください',

@@ -7,6 +7,7 @@ import {useText} from '../../i18n/useText';
 import {useAppNavigation} from '../../navigation/routes';
 import {usePalette} from '../../theme/theme';
 import {Amount} from '../Amount';
+import {Badge} from '../Badge';
 import {Beside} from '../Beside';
 import {Icon} from '../Icon';
 import {SyncBadge} from '../SyncBadge';
@@ -32,8 +33,10 @@ export function ScanDraftRow({document, onPress}: Props): ReactElement {
   const colors = usePalette();
   const navigation = useAppNavigation();
   const {stage, reason} = useReading(document);
-  const {id, vendor, fileName, date, amountYen} = document;
-  const read = date ? say(longDate(date)) : t('noDate');
+  const {id, kind, vendor, fileName, date, amountYen} = document;
+  const read = date
+    ? say(longDate(date))
+    : t(kind === 'withholdingSlip' ? 'kind_withholdingSlip' : 'noDate');
   return (
     <Touchable
       onPress={() =>
@@ -48,6 +51,8 @@ export function ScanDraftRow({document, onPress}: Props): ReactElement {
         <Txt kind="caption" tone={stage === 'refused' ? 'bad' : 'muted'}>
           {stage === 'done' ? read : stage === 'refused' && reason ? say(reason) : t(stage)}
         </Txt>
+        {/* On a deduction's card it stands among the items that already count. */}
+        {stage === 'done' && !isScanKind(kind) && <Badge label={t('toReview')} tone="caution" />}
         <SyncBadge collection="documents" id={id} />
       </Beside>
       {(stage === 'uploading' || stage === 'reading') && (

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {opensStoredData} from '@choba/server/db/sealedData';
 import {createSecrets} from '@choba/server/support/secrets';
 import {expect, onTestFinished, test} from 'vitest';
 import {serverForFile} from '../support/serverForFile';
@@ -29,6 +30,9 @@ test('the data secret can be changed, with everything readable throughout', asyn
   await operator.npmRun(['reseal'], {...settings, SPARE_DATA_SECRET: OLD});
   expect(await opensWith(NEW)).toEqual([true, true, true]);
   expect(await opensWith(OLD)).toEqual([false, false, false]);
+
+  await services.db.rows('DELETE FROM my_numbers');
+  expect(await opensStoredData(services), 'any sealed value gives it away').toBe(false);
 });
 
 test('every binary column that holds a user’s data is named as resealing expects', async () => {

@@ -2,6 +2,13 @@ import type {Services} from '../services';
 
 type Place = {table: string; column: string};
 
+const sealedColumns = ({db}: Services) =>
+  db.rows<Place>(
+    `SELECT quote_ident(table_name) AS table, quote_ident(column_name) AS column
+     FROM information_schema.columns
+     WHERE table_schema = current_schema() AND column_name LIKE 'sealed%'`,
+  );
+
 async function resealColumn({db, secrets}: Services, {table, column}: Place): Promise<number> {
   let count = 0;
   const owners = await db.rows<{id: string}>(`SELECT DISTINCT user_id AS id FROM ${table}`);
@@ -23,27 +30,26 @@ async function resealColumn({db, secrets}: Services, {table, column}: Place): Pr
   return count;
 }
 
-/** Seals the values of every column named `sealed…` under the current secret, and counts them. */
+/** Seals every stored value under the current secret, and counts them. */
 export async function reseal(services: Services): Promise<number> {
-  const places = await services.db.rows<Place>(
-    `SELECT quote_ident(table_name) AS table, quote_ident(column_name) AS column
-     FROM information_schema.columns
-     WHERE table_schema = current_schema() AND column_name LIKE 'sealed%'`,
-  );
   let count = 0;
-  for (const place of places) {
+  for (const place of await sealedColumns(services)) {
     count += await resealColumn(services, place);
   }
   return count;
 }
 
 /** A process with the wrong secret would seal new data that the right one could not open. */
-export async function opensStoredData({db, secrets}: Services): Promise<boolean> {
-  const sample = await db.rows<{userId: string; sealed: Buffer}>(
-    'SELECT user_id AS "userId", sealed FROM my_numbers ORDER BY user_id, id LIMIT 1',
+export async function opensStoredData(services: Services): Promise<boolean> {
+  const oneFromEach = (await sealedColumns(services)).map(
+    ({table, column}) =>
+      `(SELECT user_id AS id, ${column} AS sealed FROM ${table} WHERE ${column} IS NOT NULL LIMIT 1)`,
+  );
+  const samples = await services.db.rows<{id: string; sealed: Buffer}>(
+    oneFromEach.join(' UNION ALL '),
   );
   try {
-    sample.forEach(({userId, sealed}) => secrets.open(userId, sealed));
+    samples.forEach(({id, sealed}) => services.secrets.open(id, sealed));
     return true;
   } catch {
     return false;

@@ -6,7 +6,9 @@ CREATE TABLE users (
   created_at timestamptz NOT NULL,
   -- Every write locks this row and advances the counter, so versions commit in their own order.
   change_counter bigint NOT NULL DEFAULT 0,
-  version_gaps jsonb NOT NULL DEFAULT '[]'
+  version_gaps jsonb NOT NULL DEFAULT '[]',
+  -- The account that a restore lost, whose records a device gave back to this one.
+  replaces uuid
 );
 
 -- One row per signed-in device: a family of refresh tokens, of which one generation is current.

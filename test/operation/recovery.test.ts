@@ -157,6 +157,24 @@ describe('an account made since the backup', () => {
       expect([device.entries(), (await http.get('/sync')).data.changes]).toEqual([[], []]);
     }
   });
+
+  test('stays gone once the account that it came back as is deleted, but not a stranger’s', async () => {
+    const restore = await backUp();
+    const user = await aFiler();
+    await user.save('entries', anEntry());
+    const [phone, tablet] = [await deviceOf(user), await deviceOf(user)];
+
+    await restore();
+    const stranger = await server.signIn();
+    await accepted(stranger.http.post(`/account/earlier/${user.session.user.id}`));
+    await deleteAccount(services, stranger.session.user.id);
+    const again = await comeBack(user, phone);
+    expect(await again.list('entries')).toHaveLength(1);
+
+    await deleteAccount(services, again.session.user.id);
+    const {http} = await comeBack(user, tablet);
+    expect([tablet.entries(), (await http.get('/sync')).data.changes]).toEqual([[], []]);
+  });
 });
 
 describe('a return filed since the backup', () => {

@@ -13,8 +13,8 @@ export async function deleteAccount(services: Services, userId: string): Promise
   await withWrite(services, userId, async ({sql}) => {
     // In case this process dies between the rows and the files.
     await enqueue(sql, 'removeUserFiles', {userId}, {delayMs: FILE_SWEEP_DELAY_MS});
-    await sql.rows('DELETE FROM users WHERE id = $1', [userId]);
     await noteDeleted(sql, userId);
+    await sql.rows('DELETE FROM users WHERE id = $1', [userId]);
   });
   // The id now leads to no one. It lets `after-restore` erase what an older backup brings back.
   services.log.warn({userId}, 'account deleted');

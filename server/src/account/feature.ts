@@ -9,7 +9,7 @@ import {forgetSpentJobs} from '../support/jobs';
 import {deleteAccount} from './deleteAccount';
 import {emailOf} from './emailOf';
 import {exportAccount} from './export/exportAccount';
-import {wasLost} from './lostAccounts';
+import {replaceIfLost} from './lostAccounts';
 
 const STALLED_DOWNLOAD_MS = 60_000;
 
@@ -20,8 +20,9 @@ export const account: Feature = {
       await exportAccount(services, callerOf(res).userId, res);
     });
 
-    router.get('/account/earlier/:id', async (req, res) => {
-      const lost = await wasLost(services.db, parse(z.uuid(), req.params.id));
+    router.post('/account/earlier/:id', async (req, res) => {
+      const earlierId = parse(z.uuid(), req.params.id);
+      const lost = await replaceIfLost(services.db, callerOf(res).userId, earlierId);
       res.json({lost} satisfies EarlierAccount);
     });
 

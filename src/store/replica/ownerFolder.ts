@@ -32,6 +32,7 @@ async function adoptIfLost(
   folder: string,
 ): Promise<void> {
   const {lost} = await send<EarlierAccount>(credentials.serverUrl, {
+    method: 'POST',
     url: `/account/earlier/${folder.split('/')[2]}`,
     headers: {Authorization: `Bearer ${credentials.accessToken}`},
   });

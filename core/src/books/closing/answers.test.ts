@@ -129,6 +129,18 @@ test.each([
   },
 );
 
+test('a fee that may be an adviser’s cannot be skipped unseen', () => {
+  const entries = [moved('fees', 'bank', 330_000, {counterparty: '山田 太郎'})];
+  expect(closed({entries}).checklist.at(-1)).toMatchObject({step: 'details', inBooks: true});
+});
+
+test('fees and interest that name nobody are kept to point out, but not a few bank charges', () => {
+  const year = yen => closed({entries: ['fees', 'interest'].map(to => moved(to, 'bank', yen))});
+  const unnamed = [{name: '', paidYen: 330_000, listed: false}];
+  expect(year(330_000)).toMatchObject({feePayees: unnamed, lenders: unnamed});
+  expect(year(440).feePayees).toEqual([]);
+});
+
 test('cash that is drawn all year and never spent is questioned', () => {
   const drawn = moved('cash', 'bank', 1_800_000);
   expect(severityOf('idleCash:cash', [drawn])).toBe('warning');

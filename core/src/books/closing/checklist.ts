@@ -4,6 +4,7 @@ import {type Text, text} from '../../text';
 import type {ClosedYear} from '../closeYear';
 import {growthIn} from '../statements/months';
 import {type AccountBalance, closingIn} from '../statements/trialBalance';
+import {FEE_ROLES} from '../totals';
 import type {AdjustedYear} from './adjustYear';
 
 export const STEP_TEXTS: Record<YearEndStep, {title: Text; question: Text}> = {
@@ -115,7 +116,7 @@ function isInBooks(step: YearEndStep, year: AdjustedYear): boolean {
     case 'family':
       return closingIn(balances, 'familyWages') > 0;
     case 'details':
-      return closingIn(balances, 'rent', 'wages', 'interest') > 0;
+      return closingIn(balances, 'rent', 'wages', 'interest', ...FEE_ROLES) > 0;
   }
 }
 

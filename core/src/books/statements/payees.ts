@@ -57,8 +57,6 @@ function payeesIn(
   );
 }
 
-const isPaidByName = ({name, paidYen}: PayeeRow) => name !== '' && paidYen > 0;
-
 /** 地代家賃の内訳 */
 export function landlordRows(year: AdjustedYear): PayeeRow[] {
   return payeesIn(year, ['rent'], () => true);
@@ -69,8 +67,9 @@ export function lenderRows(year: AdjustedYear): PayeeRow[] {
   return payeesIn(
     year,
     ['interest'],
-    ({name, privateLender}) => privateLender ?? !INSTITUTION.test(partyKeysOf(year)(name)),
-  ).filter(isPaidByName);
+    ({name, privateLender}) =>
+      name !== '' && (privateLender ?? !INSTITUTION.test(partyKeysOf(year)(name))),
+  ).filter(row => row.paidYen > 0);
 }
 
 /** A year's fees below this are nobody's adviser unless the name says so. */
@@ -80,13 +79,12 @@ const LIKELY_ADVISERS = 30;
 /** Those whom 税理士・弁護士等の報酬・料金の内訳 lists, and the largest others for the user to tick. */
 export function feePayeeRows(year: AdjustedYear): PayeeRow[] {
   const isAdviser = ({name, adviser}: PartyDetails, accountIds: string[]) =>
-    adviser ??
-    (ADVISER.test(partyKeysOf(year)(name)) ||
-      accountIds.some(id => ADVISER.test(year.chart.get(id).name.ja)));
-  return payeesIn(year, FEE_ROLES, isAdviser)
-    .filter(isPaidByName)
-    .filter(
-      ({listed, adviser, paidYen}, place) =>
-        listed || adviser === false || (place < LIKELY_ADVISERS && paidYen >= ADVISER_FROM_YEN),
-    );
+    name !== '' &&
+    (adviser ??
+      (ADVISER.test(partyKeysOf(year)(name)) ||
+        accountIds.some(id => ADVISER.test(year.chart.get(id).name.ja))));
+  return payeesIn(year, FEE_ROLES, isAdviser).filter(
+    ({listed, adviser, paidYen}, place) =>
+      listed || adviser === false || (place < LIKELY_ADVISERS && paidYen >= ADVISER_FROM_YEN),
+  );
 }

@@ -204,9 +204,17 @@ const details = {
   propertyExample: text('例: 自宅兼事務所', 'e.g. 自宅兼事務所'),
   keyMoneyYen: text('うち権利金・礼金', 'Key money within that rent'),
   renewalYen: text('うち更新料', 'Renewal fees within that rent'),
-  unnamedRent: text(
+  unnamed_landlords: text(
     '家賃{{amount, yen}}に支払先の名前がありません。取引に名前を入れると、ここで住所を入力できます。',
     '{{amount, yen}} of rent names no landlord. Add the name to those entries, and you can give the address here.',
+  ),
+  unnamed_feePayees: text(
+    '手数料など{{amount, yen}}に支払先の名前がありません。税理士や弁護士などへの報酬があれば、その取引に名前を入れてください。',
+    '{{amount, yen}} of fees names no payee. If any went to a tax accountant or lawyer, add the name to that entry.',
+  ),
+  unnamed_lenders: text(
+    '利息{{amount, yen}}に支払先の名前がありません。金融機関以外への支払いがあれば、その取引に名前を入れてください。',
+    '{{amount, yen}} of interest names no lender. If any went to a private lender, add the name to that entry.',
   ),
   owedYen: text('年末の借入残高', 'Still owed on 31 December'),
   choosePayees: text('載せる支払先を選ぶ', 'Choose who is listed'),

@@ -1,5 +1,6 @@
 import {idsInRoles} from '@choba/core/books/chart';
 import type {PartyKind, PartyRow} from '@choba/core/books/closing/stepRows';
+import {FEE_ROLES} from '@choba/core/books/totals';
 import {formatYen} from '@choba/core/money';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -34,14 +35,24 @@ const AMOUNTS = {
 const CHOICES = {advisers: 'adviser', lenders: 'privateLender'} as const;
 const isChosen = (kind: PartyKind): kind is keyof typeof CHOICES => kind in CHOICES;
 
+/** Where each kind of payee is in the closed year, and the accounts that pay them. */
+const PAYEES = {
+  clients: null,
+  suppliers: null,
+  landlords: {list: 'landlords', roles: ['rent']},
+  advisers: {list: 'feePayees', roles: FEE_ROLES},
+  lenders: {list: 'lenders', roles: ['interest']},
+} as const;
+
 type Props = {kind: PartyKind; rows: PartyRow[]; draft: DetailsDraft};
 
 /** One kind of the journal's parties, each unfolding to what the statement asks of it. */
 export function PartyCard({kind, rows, draft}: Props): ReactElement | null {
   const {t} = useTranslation('books');
   const navigation = useAppNavigation();
-  const accountIds = idsInRoles(useChart(), ['rent']);
-  const unnamed = kind === 'landlords' && draft.preview.landlords.find(({name}) => !name);
+  const chart = useChart();
+  const payees = PAYEES[kind];
+  const unnamed = payees && draft.preview[payees.list].find(({name}) => !name);
   const faults = Object.keys(draft.failure?.fields ?? {});
   const partyOf = ({index}: PartyRow) => draft.field(`parties.${index}`).value;
   const nameOf = (row: PartyRow) => partyOf(row).printedName || partyOf(row).name;
@@ -76,13 +87,16 @@ export function PartyCard({kind, rows, draft}: Props): ReactElement | null {
           </Fold>
         )}
       </Rows>
-      {unnamed && (
+      {payees && unnamed && (
         <Notice
           tone="caution"
-          message={t('unnamedRent', {amount: unnamed.paidYen})}
+          message={t(`unnamed_${payees.list}`, {amount: unnamed.paidYen})}
           action={{
             label: t('look'),
-            onPress: () => navigation.navigate('Entries', {filter: {accountIds}}),
+            onPress: () =>
+              navigation.navigate('Entries', {
+                filter: {accountIds: idsInRoles(chart, payees.roles)},
+              }),
           }}
         />
       )}

@@ -92,4 +92,7 @@ test('prepaid tax is told from last year’s by its name or its two equal instal
   expect(totals(year, {prepaidYen: 150_000})).toEqual({});
   expect(totals(year.slice(0, 2))).toEqual({});
   expect(totals([spring, tax('2026-06-25', 200_000, '予定納税')])).toEqual({incomeTax: 200_000});
+  expect(totals([tax('2026-01-15', 100_000, '予定納税 第2期')]), 'last year’s, paid late').toEqual(
+    {},
+  );
 });

@@ -61,6 +61,8 @@ const CAUTIONS = {
 };
 
 const PREPAYMENT = wordingPattern(/予定|ヨテイ/);
+/** A year's notice comes in June, so what is paid before that is an earlier year's. */
+const NOTICE_MONTH = 6;
 const FIRST_INSTALMENT_MONTH = 7;
 
 function totalOf({ja, en}: Text, payments: readonly BookedPayment[]): Figure {
@@ -74,7 +76,9 @@ function totalOf({ja, en}: Text, payments: readonly BookedPayment[]): Figure {
 
 /** A bank calls both kinds 申告所得税. Prepayments are the two equal ones from July (所得税法 第104条). */
 function instalmentsAmong(payments: readonly BookedPayment[]): BookedPayment[] {
-  const paid = payments.filter(({amountYen}) => amountYen > 0);
+  const paid = payments.filter(
+    ({amountYen, entry}) => amountYen > 0 && monthOf(entry.date) >= NOTICE_MONTH,
+  );
   const late = paid.filter(({entry}) => monthOf(entry.date) >= FIRST_INSTALMENT_MONTH);
   return late.length === 2 && late[0]?.amountYen === late[1]?.amountYen
     ? late

@@ -141,6 +141,11 @@ test('fees and interest that name nobody are kept to point out, but not a few ba
   expect(year(440).feePayees).toEqual([]);
 });
 
+test('an adviser who only paid money back is not listed', () => {
+  const entries = [moved('bank', 'fees', 11_000, {counterparty: '山田税理士事務所'})];
+  expect(closed({entries}).feePayees).toEqual([]);
+});
+
 test('cash that is drawn all year and never spent is questioned', () => {
   const drawn = moved('cash', 'bank', 1_800_000);
   expect(severityOf('idleCash:cash', [drawn])).toBe('warning');

@@ -83,8 +83,10 @@ export function feePayeeRows(year: AdjustedYear): PayeeRow[] {
     (adviser ??
       (ADVISER.test(partyKeysOf(year)(name)) ||
         accountIds.some(id => ADVISER.test(year.chart.get(id).name.ja))));
-  return payeesIn(year, FEE_ROLES, isAdviser).filter(
-    ({listed, adviser, paidYen}, place) =>
-      listed || adviser === false || (place < LIKELY_ADVISERS && paidYen >= ADVISER_FROM_YEN),
-  );
+  return payeesIn(year, FEE_ROLES, isAdviser)
+    .filter(row => row.paidYen > 0)
+    .filter(
+      ({listed, adviser, paidYen}, place) =>
+        listed || adviser === false || (place < LIKELY_ADVISERS && paidYen >= ADVISER_FROM_YEN),
+    );
 }

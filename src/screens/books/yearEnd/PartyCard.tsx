@@ -73,7 +73,7 @@ export function PartyCard({kind, rows, draft}: Props): ReactElement | null {
             <PartyFields kind={kind} index={row.index} draft={draft} />
           </Fold>
         ))}
-        {isChosen(kind) && (
+        {isChosen(kind) && rows.length > 0 && (
           <Fold title={t('choosePayees')} hint={t(`choose_${kind}`)}>
             {rows.map(row => (
               <CheckField

@@ -5,7 +5,7 @@ import {type Consent, consentOf, type OAuthProvider, oauthProvider} from './oaut
 
 type Transaction = SampleTransaction & {id: string; updatedAt: number};
 
-export type StandInAccount = Omit<SampleAccount, 'transactions'> & {
+type StandInAccount = Omit<SampleAccount, 'transactions'> & {
   id: string;
   state: 'success' | 'running' | 'needs_user' | 'error';
   transactions: Transaction[];

@@ -16,7 +16,7 @@ export type OpenSale = {
   owedYen: number;
 };
 
-export type ClientBalance = {
+type ClientBalance = {
   name: string;
   openingYen: number;
   closingYen: number;

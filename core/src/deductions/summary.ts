@@ -17,7 +17,7 @@ import type {ItemTopic} from './topics';
 
 const PREMIUMS = heading('保険料・年金の控除', 'Insurance and pension deductions');
 
-export type Saving = {incomeTaxYen: number; residentTaxYen: number};
+type Saving = {incomeTaxYen: number; residentTaxYen: number};
 
 export type TopicFigures = {
   /** After reimbursements, and with nothing counted twice. */

@@ -21,7 +21,7 @@ const PAPER_KINDS = [
 ] as const;
 export type PaperKind = (typeof PAPER_KINDS)[number];
 
-export const DOCUMENT_KINDS = [...SCAN_KINDS, ...PAPER_KINDS] as const;
+const DOCUMENT_KINDS = [...SCAN_KINDS, ...PAPER_KINDS] as const;
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
 export function isScanKind(kind: DocumentKind): kind is ScanKind {

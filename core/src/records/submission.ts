@@ -13,7 +13,7 @@ export type OwnWay = (typeof OWN_WAYS)[number];
 export const NOTICES = ['immediateNotice', 'finalNotice'] as const;
 
 /** What can be kept of a submission. */
-export const FILED_PARTS = [...PRINTOUTS, 'xtx', ...NOTICES] as const;
+const FILED_PARTS = [...PRINTOUTS, 'xtx', ...NOTICES] as const;
 export type FiledPart = (typeof FILED_PARTS)[number];
 
 /** One attempt to file one tax, and what it said at that moment. Only the server writes it. */

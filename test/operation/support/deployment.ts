@@ -13,7 +13,7 @@ import {type ApiUser, signInByMail} from '../../support/apiUser';
 import {throwawayDatabase} from '../../support/postgres';
 import {startServerProcess} from '../../support/serverProcess';
 
-export type Running = {
+type Running = {
   logLines: string[];
   /** Sends the signal, and gives the exit code once the process has gone. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;

@@ -13,7 +13,7 @@ import {type Rate, rateOn} from './rates';
 import {BUSINESS_TYPES, SMALL_PURCHASES, transitionalPercentOn} from './rules';
 
 /** All that decides how a line is taxed. */
-export type Treatment = {
+type Treatment = {
   taxRate: TaxRate;
   rate?: Rate;
   /** On a sale marked with a type of its own. */

@@ -12,7 +12,7 @@ import {answeredDealings, type Trade, tradeWhere, tradeWhileLiable} from './trad
 import {type TradeBooks, tradeBooksOf} from './tradeBooks';
 
 /** Where a year stands on liability: all that later years need of it. */
-export type Standing = PastYear & {
+type Standing = PastYear & {
   taxYear: TaxYear;
   books: TradeBooks;
   hints: Hints;

@@ -15,7 +15,7 @@ import {text} from '../../text';
 import {explainFloor} from './forms/columns';
 
 /** An asset sold, or taken for private use, which the law treats as a sale (消費税法 第4条第5項). */
-export type Disposal = {asset: FixedAsset; date: IsoDate; price: Figure};
+type Disposal = {asset: FixedAsset; date: IsoDate; price: Figure};
 
 /** What consumption tax reads of a year's books. */
 export type TradeBooks = {

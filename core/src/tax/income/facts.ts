@@ -174,7 +174,7 @@ export type HomePurchase = {
 };
 
 /** A credit that an employer worked out. The slip also prints the move-in date and the class. */
-export type SlipHousingCredit = Partial<HomePurchase> & {
+type SlipHousingCredit = Partial<HomePurchase> & {
   from: 'slip';
   /** 住宅借入金等特別控除可能額 where that is filled in, else 住宅借入金等特別控除の額. */
   credit: Figure;

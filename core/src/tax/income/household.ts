@@ -7,7 +7,7 @@ import {pensionAfterDeduction} from './incomes/pension';
 import type {DependantClass, IncomeTaxRules} from './rules/types';
 
 /** Why someone earns nothing on this return, whatever their income. */
-export type Exclusion = 'outsideYear' | 'familyWorker' | 'claimedByOther';
+type Exclusion = 'outsideYear' | 'familyWorker' | 'claimedByOther';
 
 /** The first two are 同一生計配偶者. One who is `overLimit` may still earn 配偶者特別控除. */
 export type SpouseStatus = 'spouse' | 'elderlySpouse' | 'overLimit' | Exclusion;

@@ -4,7 +4,7 @@ import {isTaxYear} from '@choba/core/taxYears';
 import {profileStore} from '../../profiles/profileStore';
 import type {Scope} from '../../sync/write';
 
-export type YearObstacle = Extract<LineReason, `year${string}`>;
+type YearObstacle = Extract<LineReason, `year${string}`>;
 
 /** Why nothing can be booked on a date, or null if it can. */
 export type ObstacleOn = (date: IsoDate) => YearObstacle | null;

@@ -7,7 +7,7 @@ import {balance, type Columns, columns, excessOf, explainFloor, netOf, yenOf} fr
 import type {SalesLines} from './salesLines';
 
 /** The boxes that 第一表 has twice: national tax first, local tax second. None is negative. */
-export type TaxBoxes = {
+type TaxBoxes = {
   /** ⑧ and ⑰, or ⑲. 付表1-3 ⑧ and ⑩, or ⑫. */
   refund: Figure;
   /** ⑨ and ⑱, or ⑳. 付表1-3 ⑨ and ⑪, or ⑬. */

@@ -7,7 +7,7 @@ import {WORDING, type Wording} from './wording';
 type Answer<Key extends AnswerKey> = NonNullable<ConsumptionAnswers[Key]>;
 
 /** What earlier years say about a question. */
-export type Hint<Key extends AnswerKey> = {
+type Hint<Key extends AnswerKey> = {
   value: Answer<Key>;
   /** A certain hint is the answer until the filer changes it. Any other is only offered. */
   certain: boolean;

@@ -28,7 +28,7 @@ const MUTUAL_AID = heading(
 );
 const TOTAL = heading('所得控除の合計', 'Total deductions', '所得税法 第87条');
 
-export type ClaimedMedical =
+type ClaimedMedical =
   (MedicalDeduction & {claim: 'medical'}) | (BillsDeduction & {claim: 'selfMedication'});
 
 /** 所得控除 */

@@ -38,7 +38,7 @@ export function offsetLosses(ordinaryYen: number, occasionalYen: number): Offset
 }
 
 /** A row of 繰越損失を差し引く計算. What the oldest year leaves unused lapses. */
-export type LossRow = {
+type LossRow = {
   year: number;
   broughtYen: number;
   used: Figure;

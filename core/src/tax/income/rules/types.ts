@@ -7,7 +7,7 @@ import type {Bands, Formula} from './bands';
 export type PayFormula = Formula & {stepYen?: number};
 
 /** For a filer in each of the three bands of `spouseFilerBands`. */
-export type ByFilerBand = readonly [number, number, number];
+type ByFilerBand = readonly [number, number, number];
 
 export type DependantClass = 'general' | 'age19to22' | 'elderly' | 'parentAtHome';
 
@@ -40,7 +40,7 @@ export type InsuranceRules = {
   earthquakeCapYen: number;
 };
 
-export type BlueTiers = {
+type BlueTiers = {
   /** Double entry, filed on time. "Records" are qualifying electronic ones, with their notice. */
   eFiledWithRecordsYen: number;
   eFiledYen: number;

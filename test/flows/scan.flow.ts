@@ -114,7 +114,7 @@ test('a batch: a correction carries on, a copy is noticed, bad files lose nothin
   await phone.audit('scan-doubts');
   await phone.choose('Possible vendors', '青空書房');
   await phone.choose('Account', 'Books and news');
-  await phone.role('button', 'Confirm').dblclick({delay: 60});
+  await phone.doubleTap('Confirm');
 
   await phone.sees('This is in 2027, and the open tax year is 2026');
   await phone.tap('Confirm');

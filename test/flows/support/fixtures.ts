@@ -9,6 +9,7 @@ import {phoneState} from '../../support/chromium';
 import {aProfile} from '../../support/records';
 import {serveWebApp, type WebApp} from '../../support/webApp';
 import {Phone} from './phone';
+import {noteToasts} from './toasts';
 
 type Fixtures = {
   /** A new user with a profile (see `aProfile`), for entering data before the app opens. */
@@ -53,7 +54,12 @@ export const test = base.extend<Fixtures, {app: WebApp}>({
           complaints.push(message.text());
         }
       });
+      await noteToasts(page);
       await page.goto(app.pageUrl);
+      // Words are measured in the app's own font, also if the flow goes offline at once.
+      await page.evaluate(
+        'Promise.all([...document.fonts].map(font => font.load())).then(() => {})',
+      );
       return new Phone(page, app);
     });
     await Promise.all(contexts.map(context => context.close()));

@@ -1,10 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {expect, type Locator, type Page} from '@playwright/test';
-import axe from 'axe-core';
 import {codeMailedTo} from '../../support/apiUser';
 import type {WebApp} from '../../support/webApp';
-
-const ANIMATION_MS = 300;
+import {audit} from './audit';
+import {wasToasted} from './toasts';
 
 type Name = string | RegExp;
 
@@ -75,6 +74,27 @@ export class Phone extends Area {
     super(page.locator('body'));
   }
 
+  override async sees(...all: Name[]): Promise<void> {
+    for (const words of all) {
+      const seen = async () => (await this.text(words).count()) > 0 || wasToasted(this.page, words);
+      await expect.poll(seen, {message: `sees ${words}`, intervals: [20, 50, 100, 250]}).toBe(true);
+    }
+  }
+
+  /** The second tap lands on whatever has just taken the button's place. */
+  async doubleTap(name: Name): Promise<void> {
+    await this.role('button', name).evaluate(button => {
+      const {x, y, width, height} = button.getBoundingClientRect();
+      new MutationObserver((_, observer) => {
+        if (!button.isConnected) {
+          observer.disconnect();
+          (document.elementFromPoint(x + width / 2, y + height / 2) as HTMLElement).click();
+        }
+      }).observe(document, {subtree: true, childList: true});
+    });
+    await this.tap(name);
+  }
+
   tab(name: string): Promise<void> {
     return this.role('tab', name).click();
   }
@@ -106,29 +126,7 @@ export class Phone extends Area {
     await this.tap('Sign in');
   }
 
-  /** Fails on a serious accessibility finding in either theme. With SHOTS_DIR set, saves pictures too. */
-  async audit(name: string): Promise<void> {
-    const {page} = this;
-    if (!(await page.evaluate('window.axe !== undefined'))) {
-      await page.evaluate(axe.source);
-    }
-    for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({colorScheme});
-      // The theme reaches the screen over two renders.
-      await page.evaluate(
-        'new Promise(done => requestAnimationFrame(() => requestIdleCallback(done, {timeout: 2000})))',
-      );
-      if (process.env.SHOTS_DIR) {
-        await page.waitForTimeout(ANIMATION_MS);
-        await page.screenshot({path: `${process.env.SHOTS_DIR}/${name}-${colorScheme}.png`});
-      }
-      const violations: axe.Result[] = await page.evaluate(
-        "axe.run({resultTypes: ['violations'], iframes: false}).then(result => result.violations)",
-      );
-      const serious = violations
-        .filter(({impact}) => impact === 'serious' || impact === 'critical')
-        .map(({id, nodes}) => `${id}: ${nodes[0]?.html}`);
-      expect.soft(serious, `${name} in the ${colorScheme} theme`).toEqual([]);
-    }
+  audit(name: string): Promise<void> {
+    return audit(this.page, name);
   }
 }

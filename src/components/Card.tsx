@@ -22,7 +22,7 @@ export function Card({title, icon, corner, children}: Props): ReactElement {
           <View style={styles.heading}>
             {icon && <Icon name={icon} />}
             {corner ? (
-              <Beside narrowest={80} end={<View style={styles.corner}>{corner}</View>}>
+              <Beside end={<View style={styles.corner}>{corner}</View>}>
                 <Txt kind="title" role="heading">
                   {title}
                 </Txt>

@@ -12,7 +12,12 @@ import {
 } from '../services/credentials';
 import type {Platform} from '../services/device';
 import {preferred} from './preferences';
-import {clearOtherFolders, eraseFolder, ownerFolder} from './replica/ownerFolder';
+import {
+  clearOtherFolders,
+  eraseFolder,
+  ownerFolder,
+  settleEarlierAccounts,
+} from './replica/ownerFolder';
 import {NOT_STORED} from './replica/replica';
 import {
   createStore,
@@ -126,6 +131,8 @@ export function createRuntime(platform: Platform): Runtime {
     workspace: () => current?.workspace ?? null,
     async signIn(serverUrl, email, code) {
       const credentials = await redeemCode(serverUrl, email, code);
+      // If this fails, so does the sign-in: an empty account would hide books that are still here.
+      await settleEarlierAccounts(platform, credentials);
       await keep(credentials);
       // Housekeeping: if it fails, the next sign-in does it.
       await clearOtherFolders(platform, credentials).catch(() => {});

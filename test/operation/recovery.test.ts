@@ -140,6 +140,20 @@ describe('an account made since the backup', () => {
     expect(file.data).toEqual(PHOTO_BYTES);
   });
 
+  test('is not passed over when the server cannot say what became of it', async () => {
+    const restore = await backUp();
+    const user = await aFiler();
+    await user.save('entries', anEntry());
+    const phone = await deviceOf(user);
+
+    await restore();
+    await services.db.rows('ALTER TABLE restores RENAME TO out_of_reach');
+    const refusal = await comeBack(user, phone).catch(error => error);
+    await services.db.rows('ALTER TABLE out_of_reach RENAME TO restores');
+    expect(refusal.code).toBe('internal');
+    expect(await (await comeBack(user, phone)).list('entries')).toHaveLength(1);
+  });
+
   test('stays gone if it was deleted, like one deleted before the backup or after the restore', async () => {
     async function leaver(user) {
       const device = await deviceOf(user);

@@ -44,22 +44,34 @@ async function adoptIfLost(
   }
 }
 
+const upTo = (depth: number, path: string) => `${path.split('/', depth).join('/')}/`;
+
+async function otherFolders({storage}: Platform, own: string, under: string): Promise<Set<string>> {
+  const keys = await storage.getAllKeys();
+  return new Set(
+    keys.filter(key => key.startsWith(under) && !key.startsWith(own)).map(key => upTo(3, key)),
+  );
+}
+
+/** Takes over or erases each account that this address had before. */
+export async function settleEarlierAccounts(
+  platform: Platform,
+  credentials: Credentials,
+): Promise<void> {
+  const own = ownerFolder(credentials);
+  for (const folder of await otherFolders(platform, own, upTo(2, own))) {
+    await adoptIfLost(platform, credentials, folder);
+    await eraseFolder(platform, folder);
+  }
+}
+
 /** Clears what ended sign-ins left behind, apart from unsent work that its owner can still send. */
 export async function clearOtherFolders(
   platform: Platform,
   credentials: Credentials,
 ): Promise<void> {
-  const own = ownerFolder(credentials);
-  const upTo = (depth: number, path: string) => `${path.split('/', depth).join('/')}/`;
-  const keys = await platform.storage.getAllKeys();
-  const folders = new Set(keys.filter(key => key.startsWith(ROOT)).map(key => upTo(3, key)));
-  folders.delete(own);
-  for (const folder of folders) {
-    const samePerson = folder.startsWith(upTo(2, own));
-    if (samePerson) {
-      await adoptIfLost(platform, credentials, folder);
-    }
-    if (samePerson || (await openReplica(platform.storage, folder)).data().outbox.length === 0) {
+  for (const folder of await otherFolders(platform, ownerFolder(credentials), ROOT)) {
+    if ((await openReplica(platform.storage, folder)).data().outbox.length === 0) {
       await eraseFolder(platform, folder);
     }
   }

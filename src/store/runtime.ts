@@ -48,6 +48,9 @@ const UNREADABLE = text(
   'The data on this device could not be read. Nothing has been erased. Try again',
 );
 
+const asUnreadable = (error: unknown) =>
+  error instanceof Refusal ? error : new Refusal('unavailable', UNREADABLE);
+
 export function createRuntime(platform: Platform): Runtime {
   const {keychain} = platform;
   const today = () => japanDate(platform.now());
@@ -110,8 +113,7 @@ export function createRuntime(platform: Platform): Runtime {
       const [credentials] = await Promise.all([readCredentials(keychain), preferencesRead]);
       await (credentials ? open(credentials) : close());
     } catch (error) {
-      const reason = error instanceof Refusal ? error.reason : UNREADABLE;
-      store.dispatch(sessionChanged({phase: 'unreadable', reason}));
+      store.dispatch(sessionChanged({phase: 'unreadable', reason: asUnreadable(error).reason}));
     }
   }
 
@@ -132,7 +134,9 @@ export function createRuntime(platform: Platform): Runtime {
     async signIn(serverUrl, email, code) {
       const credentials = await redeemCode(serverUrl, email, code);
       // If this fails, so does the sign-in: an empty account would hide books that are still here.
-      await settleEarlierAccounts(platform, credentials);
+      await settleEarlierAccounts(platform, credentials).catch(error =>
+        Promise.reject(asUnreadable(error)),
+      );
       await keep(credentials);
       // Housekeeping: if it fails, the next sign-in does it.
       await clearOtherFolders(platform, credentials).catch(() => {});

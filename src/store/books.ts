@@ -4,7 +4,7 @@ import {totalEntries} from '@choba/core/books/totals';
 import {sameItems} from '@choba/core/lists';
 import {cutDateOf} from '@choba/core/records/consumptionReturn';
 import {requireTaxYear, TAX_YEARS} from '@choba/core/taxYears';
-import isEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal/es6';
 import {
   derive,
   selectAll,

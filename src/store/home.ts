@@ -1,6 +1,6 @@
 import {earningsOf} from '@choba/core/home/earnings';
 import {outlookOf} from '@choba/core/home/outlook';
-import isEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal/es6';
 import {selectClosedYear} from './books';
 import {selectConsumptionTax} from './consumptionTax';
 import {selectSentFilings} from './filing';

@@ -1,6 +1,6 @@
 import type {Refusal} from '@choba/core/refusal';
 import type {Text} from '@choba/core/text';
-import isEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal/es6';
 import {useLayoutEffect, useState} from 'react';
 import {
   createFormControl,

@@ -1,5 +1,5 @@
 import type {Category, YearEarnings} from '@choba/core/home/earnings';
-import isEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal/es6';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';

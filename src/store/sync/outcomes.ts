@@ -1,6 +1,6 @@
 import type {Change} from '@choba/core/api/sync';
 import {groupBy} from '@choba/core/lists';
-import isEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal/es6';
 import {type Data, type Patch, type Pending, type Problem, refKey} from '../replica/data';
 import {knownPart} from './unknownFields';
 

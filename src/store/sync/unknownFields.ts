@@ -1,6 +1,6 @@
 import {type Collection, type RecordOf, schemaOf} from '@choba/core/api/collections';
 import type {Stamp} from '@choba/core/api/sync';
-import isEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal/es6';
 
 // A newer server's records may have fields that this app's schemas strip. A record is saved whole,
 // so an edit that left them out would erase them.

@@ -3,7 +3,7 @@ import {earlierSlips} from '@choba/core/deductions/earlierRecords';
 import {checkSlip, showsAdjustment, type SlipDoubt} from '@choba/core/deductions/slipCheck';
 import {slipSchema, type WithholdingSlip} from '@choba/core/records/slip';
 import {check, parse} from '@choba/core/validation';
-import isEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal/es6';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../../components/Confirm';
 import {type Draft, useDraft} from '../../../components/form/useDraft';

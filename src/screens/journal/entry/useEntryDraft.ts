@@ -8,7 +8,7 @@ import {type IsoDate, yearOf} from '@choba/core/dates';
 import {entrySchema, type JournalEntry} from '@choba/core/records/entry';
 import type {FieldErrors} from '@choba/core/refusal';
 import {parse} from '@choba/core/validation';
-import isEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal/es6';
 import {useRef, useState} from 'react';
 import {useHabits} from '../../../components/books/useHabits';
 import {type Draft, useDraft} from '../../../components/form/useDraft';

@@ -2,7 +2,7 @@ import type {Offer} from '@choba/core/return/offers/offers';
 import type {Step} from '@choba/core/return/questions/interview';
 import type {Detail} from '@choba/core/return/questions/question';
 import {CHOOSE} from '@choba/core/validation';
-import isEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal/es6';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';

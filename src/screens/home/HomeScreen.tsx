@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {Guarded} from '../../components/Guarded';
 import {Screen} from '../../components/Screen';
 import {usePullToSync} from '../../hooks/usePullToSync';
@@ -17,6 +17,8 @@ export function HomeScreen(): ReactElement {
   const {mode} = useProfile();
   const {earnings, outlook, hasEntries, toReview} = useAppSelector(selectHome);
   const keepsBooks = mode !== 'deductionsOnly';
+  // The donut is a scroll away, so the rest need not wait for it.
+  const forDonut = useDeferredValue(earnings, null);
   return (
     <Screen top={<RelinkBanner />} refresh={usePullToSync()}>
       <SubmissionsCard />
@@ -29,9 +31,9 @@ export function HomeScreen(): ReactElement {
         </Guarded>
       )}
       <TaxCard outlook={outlook} />
-      {mode === 'business' && hasEntries && earnings && (
+      {mode === 'business' && hasEntries && forDonut && (
         <Guarded>
-          <CategoriesCard earnings={earnings} />
+          <CategoriesCard earnings={forDonut} />
         </Guarded>
       )}
     </Screen>

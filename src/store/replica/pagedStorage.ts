@@ -1,13 +1,16 @@
 import {chunk} from '@choba/core/lists';
 import type {Storage} from '../../services/device';
 
-/** In UTF-16 units. Far below Android's 2 MB for one value, and quick to rewrite on every save. */
-const PAGE_SIZE = 48_000;
+/**
+ * In UTF-16 units. Far below Android's 2 MB for one value, quick to rewrite on every save, and under
+ * the 64 KB past which a browser reads a value three times as slowly.
+ */
+const PAGE_SIZE = 30_000;
 /** `getMany` binds all its keys in one SQL statement. */
 const KEYS_PER_CALL = 200;
 
 export type Items = ReadonlyMap<string, unknown>;
-type Page = Record<string, unknown>;
+type Page = Map<string, unknown>;
 
 export type PagedStorage = {
   /** What was stored when it was opened. */
@@ -15,6 +18,9 @@ export type PagedStorage = {
   /** Stores all of the changes or none; null removes an item. One call at a time. */
   write(changes: Items): Promise<void>;
 };
+
+/** As pairs, which parse far quicker than an object with a hundred keys that no other has. */
+const jsonOf = (page: Page) => JSON.stringify([...page]);
 
 export async function removeStored(storage: Storage, prefix: string): Promise<void> {
   const keys = (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
@@ -33,7 +39,7 @@ async function readPages(storage: Storage, prefix: string): Promise<Map<string, 
       if (json === null) {
         throw new Error('A stored page could not be read');
       }
-      pages.set(key, JSON.parse(json));
+      pages.set(key, new Map(JSON.parse(json)));
     }
   }
   return pages;
@@ -42,14 +48,14 @@ async function readPages(storage: Storage, prefix: string): Promise<Map<string, 
 function split(page: Page): Page[] {
   const parts: Page[] = [];
   let room = 0;
-  for (const [name, value] of Object.entries(page)) {
+  for (const [name, value] of page) {
     const size = name.length + JSON.stringify(value).length;
     if (size > room) {
-      parts.push({});
+      parts.push(new Map());
       // Leaves space for edits, which would otherwise split the page again.
       room = PAGE_SIZE * 0.9;
     }
-    parts.at(-1)![name] = value;
+    parts.at(-1)!.set(name, value);
     room -= size;
   }
   return parts;
@@ -71,10 +77,10 @@ export async function openPagedStorage(storage: Storage, prefix: string): Promis
   for (const [key, page] of pages) {
     const [group = '', number] = key.slice(prefix.length).split('/');
     tails.set(group, Math.max(tails.get(group) ?? 0, Number(number)));
-    for (const name in page) {
-      items.set(name, page[name]);
+    page.forEach((value, name) => {
+      items.set(name, value);
       homes.set(name, key);
-    }
+    });
   }
 
   function tailFor(name: string, step = 0): string {
@@ -84,15 +90,15 @@ export async function openPagedStorage(storage: Storage, prefix: string): Promis
   }
 
   async function write(changes: Items): Promise<void> {
-    const drafts = new Map([...doubtful].map(key => [key, {...pages.get(key)}]));
+    const drafts = new Map([...doubtful].map(key => [key, new Map(pages.get(key))]));
     for (const [name, value] of changes) {
       const key = homes.get(name) ?? tailFor(name);
-      const draft = drafts.get(key) ?? {...pages.get(key)};
+      const draft = drafts.get(key) ?? new Map(pages.get(key));
       drafts.set(key, draft);
       if (value === null) {
-        delete draft[name];
+        draft.delete(name);
       } else {
-        draft[name] = value;
+        draft.set(name, value);
       }
     }
     if (drafts.size === 0) {
@@ -100,12 +106,12 @@ export async function openPagedStorage(storage: Storage, prefix: string): Promis
     }
     const values: Record<string, string> = {};
     for (const [key, draft] of [...drafts]) {
-      values[key] = JSON.stringify(draft);
+      values[key] = jsonOf(draft);
       if (values[key].length > PAGE_SIZE) {
         split(draft).forEach((part, n) => {
           const partKey = n === 0 ? key : tailFor(key.slice(prefix.length), 1);
           drafts.set(partKey, part);
-          values[partKey] = JSON.stringify(part);
+          values[partKey] = jsonOf(part);
         });
       }
     }
@@ -116,7 +122,7 @@ export async function openPagedStorage(storage: Storage, prefix: string): Promis
     changes.forEach((_, name) => homes.delete(name));
     for (const [key, page] of drafts) {
       pages.set(key, page);
-      Object.keys(page).forEach(name => homes.set(name, key));
+      page.forEach((_, name) => homes.set(name, key));
     }
   }
 

@@ -57,3 +57,9 @@ export function taxYearName(year: number): Text {
   const reign = eraYearOf(isoDate(year, 12, 31));
   return text(`${year}年分（${reign.era.name}${reign.year}年分）`, `Tax year ${year}`);
 }
+
+export function weekdayDate(date: IsoDate): Text {
+  const day = shortDate(date);
+  const weekday = WEEKDAYS[new Date(date).getUTCDay()]!;
+  return text(`${day.ja}（${weekday.ja}）`, `${weekday.en}, ${day.en}`);
+}

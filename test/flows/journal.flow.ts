@@ -1,3 +1,6 @@
+import {addDays} from '@choba/core/dates';
+import {entryStore} from '@choba/server/journal/entryStore';
+import {putRecords, withWrite} from '@choba/server/sync/write';
 import sharp from 'sharp';
 import {designerBooks} from '../../dev/filers/books/designer';
 import type {ApiUser} from '../support/apiUser';
@@ -245,6 +248,31 @@ test('a designer browses, searches and bills a client in Japanese', async ({
   await onServer(user).toContainEqual(
     expect.objectContaining({counterparty: 'みなと出版株式会社', lines}),
   );
+});
+
+test('a long journal scrolls to its first entry, and a search starts from the top', async ({
+  app,
+  newFiler,
+  openPhone,
+}) => {
+  const user = await newFiler();
+  const entries = Array.from({length: 300}, (_, n) =>
+    anEntry({date: addDays('2026-01-01', n), description: `Order ${n + 1}`}),
+  );
+  await withWrite(app.services, user.session.user.id, write =>
+    putRecords(write, entryStore, entries),
+  );
+  const phone = await openPhone(user);
+  await phone.tab('Journal');
+  await phone.text('300 entries').hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 100_000);
+    await expect(phone.text('Order 1')).toBeInViewport({timeout: 500});
+  }).toPass({timeout: 60_000});
+  await phone.sees('Thu, 1 Jan');
+
+  await phone.type('Search', 'order');
+  await expect(phone.text('Order 300')).toBeInViewport();
 });
 
 test('an own account is added, used, renamed and archived', async ({newFiler, openPhone}) => {

@@ -8,11 +8,6 @@ import type {Day, Days} from './journalDays';
 import type {JournalFilter} from './journalFilter';
 import {type JournalMatches, searchFor, searchJournal, textsOf} from './searchJournal';
 
-export type Listing<Entry> = Omit<JournalMatches<Entry>, 'entries'> & {
-  /** Each date, newest first, followed by its matches in an order that every device agrees on. */
-  items: (IsoDate | Entry)[];
-};
-
 const NOTHING = {count: 0, toReview: 0, sumYen: 0, incomeYen: 0, expenseYen: 0};
 
 const newestFirst = rememberingEach(({entries}: Day) => [...entries].sort(byDateAndId).reverse());
@@ -22,26 +17,26 @@ export function prepareSearch(days: Days): void {
   days.forEach(day => textsOf(newestFirst(day)));
 }
 
-/** Lists what matches the filter. Listing again searches only the days that changed. */
+/**
+ * Lists what matches the filter, newest first, in an order that every device agrees on. Listing
+ * again searches only the days that changed.
+ */
 export function listerFor<Entry extends JournalEntry>(
   filter: JournalFilter,
   chart: Chart,
-): (days: Days<Entry>) => Listing<Entry> {
+): (days: Days<Entry>) => JournalMatches<Entry> {
   const search = searchFor(filter, chart);
   const matchesOn = rememberingEach((day: Day<Entry>) => search(newestFirst(day) as Entry[]));
   return days => {
-    const listing: Listing<Entry> = {...NOTHING, items: []};
+    const listing: JournalMatches<Entry> = {...NOTHING, entries: []};
     for (const day of days) {
       const {entries, count, toReview, sumYen, incomeYen, expenseYen} = matchesOn(day);
-      if (count > 0) {
-        listing.items.push(day.date);
-        entries.forEach(entry => listing.items.push(entry));
-        listing.count += count;
-        listing.toReview += toReview;
-        listing.sumYen += sumYen;
-        listing.incomeYen += incomeYen;
-        listing.expenseYen += expenseYen;
-      }
+      entries.forEach(entry => listing.entries.push(entry));
+      listing.count += count;
+      listing.toReview += toReview;
+      listing.sumYen += sumYen;
+      listing.incomeYen += incomeYen;
+      listing.expenseYen += expenseYen;
     }
     return listing;
   };

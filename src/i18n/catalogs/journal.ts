@@ -195,7 +195,6 @@ const list = {
   expenseSum: text('経費 {{yen, yen}}', 'Expenses {{yen, yen}}'),
   reviewIncluded: text('確認待ち{{n, digits}}件を含む', 'Includes {{n, digits}} to review'),
   reviewLeftOut: text('確認待ち{{n, digits}}件は未集計', '{{n, digits}} to review not counted'),
-  dayHeading: text('{{date}}（{{weekday}}）', '{{weekday}}, {{date}}'),
   automatic: text('自動計算', 'Automatic'),
   hasDocument: text('書類あり', 'Has a document'),
 

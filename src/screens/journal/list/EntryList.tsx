@@ -2,7 +2,6 @@ import type {DerivedEntry} from '@choba/core/books/closing/derivedEntry';
 import {type JournalFilter, sumsLines, takesAdjustments} from '@choba/core/books/journalFilter';
 import {amendDays} from '@choba/core/books/journalDays';
 import {listerFor, partOfSum} from '@choba/core/books/journalList';
-import type {IsoDate} from '@choba/core/dates';
 import {FlashList} from '@shopify/flash-list';
 import {type ReactElement, type ReactNode, useCallback, useMemo} from 'react';
 import {View} from 'react-native';
@@ -12,7 +11,7 @@ import {selectClosedYear} from '../../../store/books';
 import {useAppSelector, useChart} from '../../../store/hooks';
 import {selectDays} from '../../../store/journal';
 import {themedStyles} from '../../../theme/theme';
-import {DateHeading, ListedEntry} from './ListedEntry';
+import {ListedEntry} from './ListedEntry';
 import {ListHeading, type ListHeadingProps} from './ListHeading';
 import {type Listed, useRowActions} from './useRowActions';
 import {useScrolledList} from './useScrolledList';
@@ -25,14 +24,14 @@ type Props = Pick<ListHeadingProps, 'title' | 'actions' | 'onShowAll'> & {
   /** Scrolls away with the list. */
   above: ReactNode;
 };
-type Item = IsoDate | Listed;
+/** A day's first entry brings its heading. With one kind of item, any row can be reused for any other. */
+type Item = {entry: Listed; headed: boolean};
 
 const NONE: readonly DerivedEntry[] = [];
 /** The library would otherwise hold the old first row in place, and hide a new one above it. */
 const UNANCHORED = {disabled: true};
 
-const keyOf = (item: Item) => (typeof item === 'string' ? item : item.id);
-const typeOf = (item: Item) => typeof item;
+const keyOf = ({entry}: Item) => entry.id;
 
 /** The open year's entries that match, under date headings, with their count and sum. */
 export function EntryList({
@@ -51,22 +50,23 @@ export function EntryList({
   const lister = useMemo(() => listerFor<Listed>(filter, chart), [filter, chart]);
   const days = useMemo(() => amendDays<Listed>(stored, derived), [stored, derived]);
   const matches = useMemo(() => lister(days), [lister, days]);
-  const {items} = matches;
+  const [entries, scrolling] = useScrolledList<Listed, Item>(matches.entries, rewindOn);
+  const items = useMemo(
+    () => entries.map((entry, n) => ({entry, headed: entry.date !== entries[n - 1]?.date})),
+    [entries],
+  );
   const summed = sumsLines(filter) ? filter : undefined;
   const {actions, element} = useRowActions();
 
   const renderItem = useCallback(
-    ({item}: {item: Item}) =>
-      typeof item === 'string' ? (
-        <DateHeading date={item} style={styles.strip} />
-      ) : (
-        <ListedEntry
-          entry={item}
-          partYen={summed && partOfSum(item, summed, chart)}
-          actions={actions}
-          style={styles.strip}
-        />
-      ),
+    ({item}: {item: Item}) => (
+      <ListedEntry
+        {...item}
+        partYen={summed && partOfSum(item.entry, summed, chart)}
+        actions={actions}
+        style={styles.strip}
+      />
+    ),
     [styles, summed, chart, actions],
   );
 
@@ -74,10 +74,10 @@ export function EntryList({
     <>
       {element}
       <FlashList
-        {...useScrolledList(items, rewindOn)}
+        {...scrolling}
+        data={items}
         renderItem={renderItem}
         keyExtractor={keyOf}
-        getItemType={typeOf}
         maintainVisibleContentPosition={UNANCHORED}
         keyboardShouldPersistTaps="handled"
         {...usePullToSync()}

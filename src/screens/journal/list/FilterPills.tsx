@@ -1,4 +1,4 @@
-import type {JournalFilter} from '@choba/core/books/journalFilter';
+import {isNarrowed, type JournalFilter} from '@choba/core/books/journalFilter';
 import {monthName, shortDate} from '@choba/core/dateWords';
 import {BUSINESS_TYPES} from '@choba/core/tax/consumption/rules';
 import type {ReactElement} from 'react';
@@ -46,13 +46,17 @@ function labelOf<Name extends keyof Parts>(
 }
 
 /** Each part of the filter as a pill that takes it away. */
-export function FilterPills({filter, onChange}: FilterProps): ReactElement | null {
+export function FilterPills(props: FilterProps): ReactElement | null {
+  return isNarrowed({...props.filter, text: undefined}) ? <Pills {...props} /> : null;
+}
+
+function Pills({filter, onChange}: FilterProps) {
   const {t} = useTranslation('journal');
   const wording = useWording();
   const parts = (Object.keys(wording) as (keyof Parts)[])
     .map(name => ({name, label: labelOf(name, filter, wording)}))
     .filter(({label}) => label);
-  return parts.length === 0 ? null : (
+  return (
     <PillRow label={t('filtersOn')}>
       {parts.map(({name, label}) => (
         <Pill

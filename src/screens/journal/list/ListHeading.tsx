@@ -1,4 +1,4 @@
-import type {Listing} from '@choba/core/books/journalList';
+import type {JournalMatches} from '@choba/core/books/searchJournal';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,7 +8,7 @@ import {themedStyles, TOUCH_TARGET} from '../../../theme/theme';
 
 export type ListHeadingProps = {
   title: string;
-  matches: Listing<unknown>;
+  matches: JournalMatches<unknown>;
   /** The sum is that of one account's or kind's lines. */
   ofLines: boolean;
   actions?: ReactNode;

@@ -1,8 +1,6 @@
 import {isDerived} from '@choba/core/books/closing/derivedEntry';
-import type {IsoDate} from '@choba/core/dates';
-import {shortDate, WEEKDAYS} from '@choba/core/dateWords';
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {weekdayDate} from '@choba/core/dateWords';
+import {memo} from 'react';
 import {StyleSheet, View, type ViewStyle} from 'react-native';
 import {EntryRow} from '../../../components/books/EntryRow';
 import {SwipeRow} from '../../../components/SwipeRow';
@@ -12,34 +10,41 @@ import {useText} from '../../../i18n/useText';
 import {themedStyles} from '../../../theme/theme';
 import type {Listed, RowActions} from './useRowActions';
 
-type Props = {entry: Listed; partYen?: number; actions: RowActions; style: ViewStyle};
+type Props = {
+  entry: Listed;
+  /** By its date. */
+  headed: boolean;
+  partYen?: number;
+  actions: RowActions;
+  style: ViewStyle;
+};
 
-export function ListedEntry({entry, partYen, actions, style}: Props): ReactElement {
-  const row = <EntryRow entry={entry} partYen={partYen} style={useStyles().inset} />;
-  const open = () => actions.open(entry);
-  return isDerived(entry) ? (
-    <Touchable style={style} onPress={open}>
-      {row}
-    </Touchable>
-  ) : (
-    <SwipeRow id={entry.id} style={style} actions={actions.swipesFor(entry)} onPress={open}>
-      {row}
-    </SwipeRow>
-  );
-}
-
-export function DateHeading({date, style}: {date: IsoDate; style: ViewStyle}): ReactElement {
-  const {t} = useTranslation('journal');
+export const ListedEntry = memo(function DatedRow({entry, headed, partYen, actions, style}: Props) {
   const say = useText();
-  const weekday = say(WEEKDAYS[new Date(date).getUTCDay()]!);
+  const styles = useStyles();
+  const row = <EntryRow entry={entry} partYen={partYen} style={styles.inset} />;
+  const open = () => actions.open(entry);
   return (
-    <View style={[style, useStyles().date]}>
-      <Txt kind="caption" tone="link" role="heading">
-        {t('dayHeading', {date: say(shortDate(date)), weekday})}
-      </Txt>
-    </View>
+    <>
+      {headed && (
+        <View style={[style, styles.date]}>
+          <Txt kind="caption" tone="link" role="heading">
+            {say(weekdayDate(entry.date))}
+          </Txt>
+        </View>
+      )}
+      {isDerived(entry) ? (
+        <Touchable style={style} onPress={open}>
+          {row}
+        </Touchable>
+      ) : (
+        <SwipeRow id={entry.id} style={style} actions={actions.swipesFor(entry)} onPress={open}>
+          {row}
+        </SwipeRow>
+      )}
+    </>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   inset: {paddingHorizontal: 15},

@@ -25,7 +25,7 @@ const jsonOf = (page: Page) => JSON.stringify([...page]);
 export async function removeStored(storage: Storage, prefix: string): Promise<void> {
   const keys = (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
   // Emptied in one step first, so that a failure half way cannot leave part of the books behind.
-  await storage.setMany(Object.fromEntries(keys.map(key => [key, '{}'])));
+  await storage.setMany(Object.fromEntries(keys.map(key => [key, jsonOf(new Map())])));
   for (const some of chunk(keys, KEYS_PER_CALL)) {
     await storage.removeMany(some);
   }

@@ -4,7 +4,7 @@ import {emptyDisk, memoryPlatform} from '../../../test/support/memoryPlatform';
 import {anEntry, aProfile} from '../../../test/support/records';
 import {planEdits} from '../sync/edits';
 import {migrate} from './migrations';
-import {openPagedStorage} from './pagedStorage';
+import {openPagedStorage, removeStored} from './pagedStorage';
 import {openReplica} from './replica';
 
 const changeOf = (collection, record) => ({
@@ -100,6 +100,15 @@ test('pages hold just what was written with success, whichever writes fail and h
       expect((await openPagedStorage(storage, 'a/')).items).toEqual(expected);
     }),
   );
+});
+
+test('an erasure that stops half way leaves storage that opens empty', async () => {
+  const {storage} = memoryPlatform(emptyDisk());
+  const replica = await openReplica(storage, 'a/');
+  await replica.commit(() => ({changes: [changeOf('profiles', aProfile())]}));
+  const stopping = {...storage, removeMany: () => Promise.reject(new Error('Killed'))};
+  await expect(removeStored(stopping, 'a/')).rejects.toThrow('Killed');
+  expect((await openReplica(storage, 'a/')).data().records.profiles.size).toBe(0);
 });
 
 test('migrations run in order, once, and all or not at all', async () => {
